@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { LANGUAGES, PLACE_KINDS } from '../vocabulary';
+import {
+  CityId,
+  Currency,
+  Latitude,
+  Longitude,
+  Place,
+  Point,
+  queryNumber,
+  ServiceKind,
+  text,
+} from './common';
+
+export const City = z.object({
+  id: CityId,
+  name: z.string(),
+  /** The name in French, where it differs. */
+  nameFr: z.string().nullable(),
+  countryCode: z.string(),
+  currency: Currency,
+  centre: Point,
+  radiusKm: z.number(),
+  serviceKinds: z.array(ServiceKind),
+  /** In `GET /cities`, false everywhere while the server has no card vault. */
+  cardsAllowed: z.boolean(),
+  active: z.boolean(),
+  timeZone: z.string(),
+  cashStep: z.number(),
+  referralReward: z.number(),
+});
+export type City = z.infer<typeof City>;
+
+export const PlaceQuery = z.object({
+  q: text(200),
+  lat: queryNumber(Latitude).optional(),
+  lng: queryNumber(Longitude).optional(),
+  cityId: CityId.optional(),
+});
+
+export const FoundPlace = Place.extend({
+  kind: z.enum(PLACE_KINDS),
+  cityId: CityId,
+  district: z.string().nullable(),
+  /** The position is unsurveyed, so the rider should confirm the pin. */
+  approximate: z.boolean(),
+});
+export type FoundPlace = z.infer<typeof FoundPlace>;
+
+export const ReverseQuery = z.object({
+  lat: queryNumber(Latitude),
+  lng: queryNumber(Longitude),
+  language: z.enum(LANGUAGES).optional(),
+});
+
+export const DescribedPoint = Place.extend({ cityId: CityId.nullable() });
+export type DescribedPoint = z.infer<typeof DescribedPoint>;
+
+export const RouteQuery = z.object({
+  fromLat: queryNumber(Latitude),
+  fromLng: queryNumber(Longitude),
+  toLat: queryNumber(Latitude),
+  toLng: queryNumber(Longitude),
+});
+
+export const Route = z.object({
+  distanceM: z.int(),
+  durationS: z.int(),
+  /** Precision 5. */
+  polyline: z.string(),
+  /** A straight line times the city's detour factor, for lack of roads. */
+  approximate: z.boolean(),
+});
+export type Route = z.infer<typeof Route>;

@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import { MAX_SPLIT } from '../cash';
+import { Route } from './areas';
+import { Amount, CityId, Currency, Instant, PlaceInput, ServiceKind, Trace } from './common';
+
+export const SplitCount = z.int().min(1).max(MAX_SPLIT);
+export const QuoteId = z.string().min(1).max(40_000);
+
+export const FareRule = z.object({
+  cityId: CityId,
+  kind: ServiceKind,
+  baseFare: Amount,
+  perKm: Amount,
+  perMin: Amount,
+  minimumFare: Amount,
+  commissionRate: z.number().min(0).max(1),
+  capacity: z.int().min(1).max(20).default(4),
+});
+export type FareRule = z.infer<typeof FareRule>;
+
+export const Rates = z.object({
+  baseFare: z.number(),
+  perKm: z.number(),
+  perMin: z.number(),
+  minimumFare: z.number(),
+});
+export type Rates = z.infer<typeof Rates>;
+
+/** base + distance + time + minimumTopUp − capSaving = fare. */
+export const FareBreakdown = z.object({
+  base: z.number(),
+  distance: z.number(),
+  time: z.number(),
+  minimumTopUp: z.number(),
+  capSaving: z.number(),
+  fare: z.number(),
+});
+export type FareBreakdown = z.infer<typeof FareBreakdown>;
+
+export const EstimateRequest = z.object({ pickup: PlaceInput, destination: PlaceInput });
+export type EstimateRequest = z.infer<typeof EstimateRequest>;
+
+export const FareOption = z.object({
+  quoteId: QuoteId,
+  kind: ServiceKind,
+  estimateLow: z.number(),
+  estimateHigh: z.number(),
+  pickupEtaS: z.int().nullable(),
+  capacity: z.int(),
+  rates: Rates,
+  /** The fare if the trip goes as quoted. */
+  lines: FareBreakdown,
+});
+export type FareOption = z.infer<typeof FareOption>;
+
+export const Estimate = Route.extend({
+  cityId: CityId,
+  currency: Currency,
+  expiresAt: Instant,
+  options: z.array(FareOption),
+});
+export type Estimate = z.infer<typeof Estimate>;
+
+export const FarePreviewRequest = z.object({
+  cityId: CityId,
+  kind: ServiceKind,
+  distanceM: z.int().min(0).max(1_000_000),
+  durationS: z.int().min(0).max(86_400),
+  splitCount: SplitCount.default(1),
+});
+
+export const FarePreview = z.object({
+  estimateLow: z.number(),
+  estimateHigh: z.number(),
+  fare: z.number(),
+  driverNet: z.number(),
+  commission: z.number(),
+  sharePerPerson: z.number(),
+  cashDue: z.number(),
+});
+export type FarePreview = z.infer<typeof FarePreview>;
+
+export const MeterRequest = z.object({ fixes: Trace });
+export const MeterReading = z.object({ distanceM: z.int() });
