@@ -1,0 +1,21 @@
+import { execFile } from 'node:child_process';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { precompress } from './precompress.mjs';
+import { ROOT } from './root.mjs';
+
+/**
+ * @param {string} folder
+ * @returns {Promise<void>}
+ */
+export async function buildWebApp(folder) {
+  const app = path.join(ROOT, 'frontend');
+  const expo = createRequire(path.join(app, 'package.json')).resolve('expo/bin/cli');
+  await promisify(execFile)(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', folder], {
+    cwd: app,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' },
+    maxBuffer: 64 * 1024 * 1024,
+  });
+  await precompress(folder);
+}
