@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_TILE_ZOOM } from '../map-style';
 import { LANGUAGES, PLACE_KINDS } from '../vocabulary';
 import {
   CityId,
@@ -72,3 +73,19 @@ export const Route = z.object({
   approximate: z.boolean(),
 });
 export type Route = z.infer<typeof Route>;
+
+export const TileParams = z.object({
+  z: queryNumber(z.int().min(0).max(MAX_TILE_ZOOM)),
+  x: queryNumber(z.int().min(0)),
+  y: queryNumber(z.int().min(0)),
+});
+
+export const MapSources = z.object({
+  /** A path on this server, with `{z}`, `{x}` and `{y}`. It changes when the map's data does. */
+  tiles: z.string(),
+  /** Plain text that must be shown on the map. */
+  credit: z.string(),
+  /** The cities that have imported streets. The others show only sea and place names. */
+  citiesWithStreets: z.array(CityId),
+});
+export type MapSources = z.infer<typeof MapSources>;
