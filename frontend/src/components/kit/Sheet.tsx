@@ -1,0 +1,97 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { colors, column, floating, radius, space } from '../../theme/theme';
+import { useEdgeInsets } from './use-edge-insets';
+import { useSheetDrag } from './use-sheet-drag';
+
+const LOWEST_SHARE = 0.24;
+const HIGHEST_SHARE = 0.92;
+/** The handle and one row, which stay in view above the footer however low the sheet is pulled. */
+const LEAST_ABOVE_FOOTER = 96;
+
+interface SheetProps {
+  children: ReactNode;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
+  /** Floats over the map just above the sheet's right corner, such as a recentre button. */
+  above?: ReactNode;
+  /** The most of the window's height that it takes until it is dragged. */
+  restingShare?: number;
+  /** For fitting the map's camera above the sheet. */
+  onHeightChange?: (height: number) => void;
+}
+
+/** The white sheet over a map. It is as tall as its content, up to a stop that the handle moves. */
+export function Sheet({
+  children,
+  footer,
+  above,
+  restingShare = 0.5,
+  onHeightChange,
+}: SheetProps): ReactElement {
+  const insets = useEdgeInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const stopAt = (share: number): number => Math.max(share * windowHeight, footerHeight + LEAST_ABOVE_FOOTER);
+  const drag = useSheetDrag(stopAt(LOWEST_SHARE), stopAt(restingShare), stopAt(HIGHEST_SHARE));
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.layer, { paddingTop: insets.top }]}>
+      {above ? <View style={styles.above}>{above}</View> : null}
+      <Animated.View
+        style={[sheetStyles.surface, { maxHeight: drag.limit }]}
+        onLayout={({ nativeEvent: { layout } }) => {
+          drag.recordHeight(layout.height);
+          onHeightChange?.(Math.round(layout.height));
+        }}
+      >
+        <View {...drag.handlers} hitSlop={space.md} style={styles.grip}>
+          <View style={styles.handle} />
+        </View>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={sheetStyles.content}
+        >
+          {children}
+        </ScrollView>
+        <View
+          style={[
+            Boolean(footer) && sheetStyles.footer,
+            { paddingBottom: insets.bottom + (footer ? space.lg : 0) },
+          ]}
+          onLayout={({ nativeEvent: { layout } }) => setFooterHeight(layout.height)}
+        >
+          {footer}
+        </View>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export const sheetStyles = StyleSheet.create({
+  surface: {
+    ...column,
+    ...floating,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: space.md, paddingHorizontal: space.xl, paddingBottom: space.md },
+  footer: { gap: space.sm, paddingHorizontal: space.xl, paddingTop: space.sm },
+});
+
+const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  above: { ...column, alignItems: 'flex-end', gap: space.sm, padding: space.lg, pointerEvents: 'box-none' },
+  grip: { alignItems: 'center', paddingTop: space.sm, paddingBottom: space.md, userSelect: 'none' },
+  handle: { width: 40, height: 4, borderRadius: radius.round, backgroundColor: colors.border },
+});

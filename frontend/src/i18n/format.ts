@@ -1,0 +1,80 @@
+import type { City } from '@ride-hailing/domain/api/areas';
+import { formatMoney, formatMoneyRange } from '@ride-hailing/domain/money-format';
+import type { Currency, Language } from '@ride-hailing/domain/vocabulary';
+import { format } from 'date-fns/format';
+import type { Locale } from 'date-fns/locale';
+import { enUS } from 'date-fns/locale/en-US';
+import { fr } from 'date-fns/locale/fr';
+import { useLanguage } from './language';
+
+const NO_BREAK = '\u00a0';
+
+/** An ISO string or ms since the epoch, shown in the phone's time zone. */
+type Moment = string | number | Date;
+
+export interface Formatters {
+  /** Major units: `€9.00`, `2 400 F CFA`. */
+  money: (amount: number, currency: Currency) => string;
+  moneyRange: (low: number, high: number, currency: Currency) => string;
+  /** `850 m`, `5.2 km`. */
+  distance: (distanceM: number) => string;
+  /** `12 min`, `1 h 05`; never less than a minute. */
+  duration: (durationS: number) => string;
+  /** A running timer: `1:05`. */
+  timer: (seconds: number) => string;
+  /** `14:05`. */
+  time: (moment: Moment) => string;
+  /** `6 Jan 2027`. */
+  date: (moment: Moment) => string;
+  /** `6 Jan 2027, 14:05`. */
+  dateTime: (moment: Moment) => string;
+  /** `Wed`. */
+  weekday: (moment: Moment) => string;
+  cityName: (city: Pick<City, 'name' | 'nameFr'>) => string;
+}
+
+function twoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+function duration(durationS: number): string {
+  const minutes = Math.max(1, Math.round(durationS / 60));
+  if (minutes < 60) return `${minutes}${NO_BREAK}min`;
+  return `${Math.floor(minutes / 60)}${NO_BREAK}h${NO_BREAK}${twoDigits(minutes % 60)}`;
+}
+
+function timer(seconds: number): string {
+  const whole = Math.max(0, Math.floor(seconds));
+  return `${Math.floor(whole / 60)}:${twoDigits(whole % 60)}`;
+}
+
+function distance(distanceM: number, language: Language): string {
+  const roundedM = Math.round(distanceM / 10) * 10;
+  if (roundedM < 1000) return `${roundedM}${NO_BREAK}m`;
+  const km = (distanceM / 1000).toFixed(1);
+  return `${language === 'fr' ? km.replace('.', ',') : km}${NO_BREAK}km`;
+}
+
+function createFormatters(language: Language, locale: Locale): Formatters {
+  return {
+    money: (amount, currency) => formatMoney(amount, currency, language),
+    moneyRange: (low, high, currency) => formatMoneyRange(low, high, currency, language),
+    distance: (distanceM) => distance(distanceM, language),
+    duration,
+    timer,
+    time: (moment) => format(moment, 'HH:mm'),
+    date: (moment) => format(moment, 'd MMM y', { locale }),
+    dateTime: (moment) => format(moment, 'd MMM y, HH:mm', { locale }),
+    weekday: (moment) => format(moment, 'EEE', { locale }),
+    cityName: (city) => (language === 'fr' ? (city.nameFr ?? city.name) : city.name),
+  };
+}
+
+export const FORMATTERS: Record<Language, Formatters> = {
+  en: createFormatters('en', enUS),
+  fr: createFormatters('fr', fr),
+};
+
+export function useFormat(): Formatters {
+  return FORMATTERS[useLanguage()];
+}

@@ -1,0 +1,46 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CodeSent } from '@ride-hailing/domain/api/accounts';
+
+type TripEnd = 'pickup' | 'destination';
+
+export type TabRoutes = {
+  Home: undefined;
+  Trips: undefined;
+  DriverHome: undefined;
+  Earnings: undefined;
+  Account: undefined;
+};
+
+export type Routes = {
+  SignIn: undefined;
+  Code: { countryCode: string; sent: CodeSent };
+  ProfileSetup: undefined;
+
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  PlaceSearch: { end?: TripEnd } | undefined;
+  PickOnMap: { end: TripEnd };
+  FareOptions: undefined;
+  /** While booking, `cityId` is the pickup's city and a choice leads straight back. */
+  PaymentMethods: { cityId?: string } | undefined;
+  TripDetail: { rideId: string };
+  UnpaidRide: { rideId: string };
+  Referral: undefined;
+  /** Driver home, as a driver who is not verified reaches it from Account. */
+  DriverApplication: undefined;
+
+  Ride: undefined;
+  ChangeDestination: undefined;
+  TripSummary: undefined;
+  DriverTrip: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- the library's own way to type useNavigation()
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- as above
+    interface RootParamList extends Routes {}
+  }
+}
