@@ -38,5 +38,4 @@ export interface ServerEvents {
   'share:ended': (link: { id?: string; rideId?: string }) => void;
 }
 
-/** Every HTTP reply carries the server's time in this header, in ms since the epoch. */
-export const SERVER_TIME_HEADER = 'x-server-time';
+export { SERVER_TIME_HEADER } from './headers';

@@ -1,0 +1,26 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useSession } from '../store/session';
+import { restoreSavedStores } from '../store/session-stores';
+import { watchConnectivity } from './connectivity';
+import { runLiveSession } from './live-session';
+import { queryClient, SAVED_QUERIES } from './query-client';
+
+/** Reads back what the phone saved, then shows its children and keeps them in step with the server. */
+export function AppServices({ children }: PropsWithChildren): ReactElement | null {
+  const [isRestored, setIsRestored] = useState(false);
+  const userId = useSession((state) => state.user?.id);
+
+  useEffect(watchConnectivity, []);
+
+  useEffect(() => {
+    const [stopSaving, queriesRestored] = persistQueryClient(SAVED_QUERIES);
+    void Promise.allSettled([restoreSavedStores(), queriesRestored]).then(() => setIsRestored(true));
+    return stopSaving;
+  }, []);
+
+  useEffect(() => (isRestored && userId ? runLiveSession() : undefined), [isRestored, userId]);
+
+  return isRestored ? <QueryClientProvider client={queryClient}>{children}</QueryClientProvider> : null;
+}

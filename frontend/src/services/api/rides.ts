@@ -1,0 +1,89 @@
+import type { Fix, PlaceInput } from '@ride-hailing/domain/api/common';
+import type {
+  ActiveRide,
+  CancelRequest,
+  DestinationChange,
+  DestinationPreview,
+  EndRequest,
+  Rating,
+  Ride,
+  RidePage,
+  RideRequest,
+} from '@ride-hailing/domain/api/rides';
+import { applyRide } from '../apply-ride';
+import { refreshQueries } from '../query-client';
+import { get, post, remove, signedCall } from '../signed-call';
+
+// Every reply that is a ride goes through `applyRide`, so screens follow the store and not the reply.
+function step(rideId: string, name: string, body?: object): Promise<Ride> {
+  return post<Ride>(`/rides/${rideId}/${name}`, body).then(applyRide);
+}
+
+/** Screens book through `requestRide`, which looks after the key. */
+export function createRide(data: RideRequest, idempotencyKey: string): Promise<Ride> {
+  const headers = { 'Idempotency-Key': idempotencyKey };
+  return signedCall<Ride>({ method: 'POST', url: '/rides', data, headers }).then(applyRide);
+}
+
+export function fetchRide(rideId: string): Promise<Ride> {
+  return get<Ride>(`/rides/${rideId}`).then(applyRide);
+}
+
+export function fetchActiveRide(): Promise<ActiveRide> {
+  return get('/rides/active');
+}
+
+export function fetchHistory(cursor?: string): Promise<RidePage> {
+  return get('/rides', { cursor });
+}
+
+export async function hideRide(rideId: string): Promise<void> {
+  await remove(`/rides/${rideId}`);
+  await refreshQueries('history');
+}
+
+export function cancelRide(rideId: string, request: CancelRequest = {}): Promise<Ride> {
+  return step(rideId, 'cancel', request);
+}
+
+export function previewDestination(
+  rideId: string,
+  destination: PlaceInput,
+  signal?: AbortSignal,
+): Promise<DestinationPreview> {
+  return post(`/rides/${rideId}/destination/preview`, { destination }, signal);
+}
+
+export function changeDestination(rideId: string, change: DestinationChange): Promise<Ride> {
+  return step(rideId, 'destination', change);
+}
+
+export function markArrived(rideId: string, fix?: Fix): Promise<Ride> {
+  return step(rideId, 'arrive', { fix });
+}
+
+export function startTrip(rideId: string, fix?: Fix): Promise<Ride> {
+  return step(rideId, 'start', { fix });
+}
+
+export function endTrip(rideId: string, request: EndRequest = {}): Promise<Ride> {
+  return step(rideId, 'end', request);
+}
+
+export function stateCash(rideId: string, received: number): Promise<Ride> {
+  return step(rideId, 'cash', { received });
+}
+
+/** With a card it charges again; with Cash it switches the debt to cash. */
+export function payRide(rideId: string, paymentMethodId: string): Promise<Ride> {
+  return step(rideId, 'pay', { paymentMethodId });
+}
+
+export function disputeRide(rideId: string, note: string): Promise<Ride> {
+  return step(rideId, 'dispute', { note });
+}
+
+export async function rateRide(rideId: string, rating: Rating): Promise<void> {
+  await post(`/rides/${rideId}/rating`, rating);
+  void refreshQueries('history', 'ride');
+}

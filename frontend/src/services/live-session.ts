@@ -1,0 +1,30 @@
+import { AppState } from 'react-native';
+import { isOffline, useConnection } from '../store/connection';
+import { takePosition } from '../store/live-position';
+import { fetchAccount } from './api/accounts';
+import { applyRide } from './apply-ride';
+import { refreshQueries } from './query-client';
+import { resyncRide } from './resync';
+import { onServerEvent, onSocketConnect } from './socket';
+import { keepSocketConnected } from './socket-connection';
+
+/** What runs for as long as someone is signed in. Returns the function that stops it. */
+export function runLiveSession(): () => void {
+  const foreground = AppState.addEventListener('change', (state) => {
+    if (state === 'active') void resyncRide();
+  });
+  const stops = [
+    onServerEvent('ride:status', applyRide),
+    onServerEvent('driver:location', takePosition),
+    onServerEvent('share:ended', () => void refreshQueries('shareLink')),
+    onSocketConnect(resyncRide),
+    // HTTP can time out and recover under a socket that never noticed.
+    useConnection.subscribe((now, before) => {
+      if (isOffline(before) && !isOffline(now) && before.socketConnected) void resyncRide();
+    }),
+    keepSocketConnected(),
+    (): void => foreground.remove(),
+  ];
+  fetchAccount().catch(() => undefined);
+  return () => stops.forEach((stop) => stop());
+}

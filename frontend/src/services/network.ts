@@ -1,0 +1,12 @@
+import NetInfo from '@react-native-community/netinfo';
+import { SERVER_URL } from './server-address';
+
+/** Reports whether the phone has a network, now and at each change. Returns the function that stops it. */
+export function watchNetwork(report: (hasNetwork: boolean) => void): () => void {
+  // Left alone, NetInfo probes an address of Google's.
+  NetInfo.configure({
+    reachabilityUrl: `${SERVER_URL}/health`,
+    reachabilityTest: async (response) => response.ok,
+  });
+  return NetInfo.addEventListener((state) => report(state.isConnected !== false));
+}

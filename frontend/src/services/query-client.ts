@@ -1,0 +1,63 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DAY_MS, SECOND_MS } from '@ride-hailing/domain/timings';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient, type Query } from '@tanstack/react-query';
+import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import { SESSION_KEY_PREFIX } from '../store/session-stores';
+
+export const QUERY_KEYS = {
+  config: ['config'],
+  cities: ['cities'],
+  account: ['account'],
+  paymentMethods: ['payment-methods'],
+  standing: ['standing'],
+  history: ['history'],
+  ride: ['ride'],
+  shareLink: ['share-link'],
+  referrals: ['referrals'],
+  driver: ['driver'],
+  earnings: ['earnings'],
+} as const;
+
+/** What can be read without signal, also after a restart. */
+const SAVED_KEYS = [
+  QUERY_KEYS.config,
+  QUERY_KEYS.cities,
+  QUERY_KEYS.paymentMethods,
+  QUERY_KEYS.history,
+  QUERY_KEYS.driver,
+];
+
+// "always" makes a call fail at once without signal. The default would hold it and send it later.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: 'always', retry: false, refetchOnReconnect: true, staleTime: 30 * SECOND_MS },
+    mutations: { networkMode: 'always', retry: false },
+  },
+});
+SAVED_KEYS.forEach((key) => queryClient.setQueryDefaults(key, { gcTime: Infinity }));
+
+// A refetch that failed keeps its data, and that is the copy most worth saving.
+function isSaved(query: Query): boolean {
+  return query.state.data !== undefined && SAVED_KEYS.some(([name]) => name === query.queryKey[0]);
+}
+
+export const SAVED_QUERIES: PersistQueryClientOptions = {
+  queryClient,
+  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: `${SESSION_KEY_PREFIX}queries` }),
+  maxAge: 90 * DAY_MS,
+  dehydrateOptions: { shouldDehydrateQuery: isSaved, shouldDehydrateMutation: () => false },
+  hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+};
+
+/** Marks data as out of date, and reloads what is on screen. Resolves once that is done or has failed. */
+export async function refreshQueries(...names: (keyof typeof QUERY_KEYS)[]): Promise<void> {
+  await Promise.all(names.map((name) => queryClient.invalidateQueries({ queryKey: QUERY_KEYS[name] })));
+}
+
+/** Drops everything but the two lists that are the same for everyone. */
+export function clearPersonalQueries(): void {
+  const shared: unknown[] = [...QUERY_KEYS.config, ...QUERY_KEYS.cities];
+  queryClient.removeQueries({ predicate: (query) => !shared.includes(query.queryKey[0]) });
+  queryClient.getMutationCache().clear();
+}

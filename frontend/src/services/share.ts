@@ -1,0 +1,18 @@
+import { File, Paths } from 'expo-file-system';
+import * as Sharing from 'expo-sharing';
+import { Share } from 'react-native';
+
+/** `copied` is a browser without a share sheet; the caller should say so. */
+export type ShareOutcome = 'shared' | 'copied' | 'dismissed';
+
+/** Opens the share sheet. A link belongs in the message, since Android drops the `url` field. */
+export async function shareText(message: string): Promise<ShareOutcome> {
+  const { action } = await Share.share({ message });
+  return action === Share.dismissedAction ? 'dismissed' : 'shared';
+}
+
+export async function shareTextFile(name: string, text: string): Promise<void> {
+  const file = new File(Paths.cache, name);
+  file.write(text);
+  await Sharing.shareAsync(file.uri, { mimeType: 'text/plain', UTI: 'public.plain-text' });
+}

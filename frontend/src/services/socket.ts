@@ -1,0 +1,70 @@
+import type { Fix } from '@ride-hailing/domain/api/common';
+import type {
+  Acknowledgement,
+  ClientEvents,
+  OnlineRequest,
+  ServerEvents,
+} from '@ride-hailing/domain/api/events';
+import type { Ride } from '@ride-hailing/domain/api/rides';
+import { REQUEST_TIMEOUT_MS } from '@ride-hailing/domain/timings';
+import { io, type Socket } from 'socket.io-client';
+import { ApiError } from './api-error';
+import { applyRide } from './apply-ride';
+import { SERVER_URL } from './server-address';
+
+/** `keepSocketConnected` opens it. The library's own retries are off: they stop once the server refuses or closes. */
+export const socket: Socket<ServerEvents, ClientEvents> = io(SERVER_URL, {
+  autoConnect: false,
+  reconnection: false,
+  timeout: REQUEST_TIMEOUT_MS,
+  transports: ['websocket', 'polling'],
+  tryAllTransports: true,
+});
+
+/** Listens to the server's events, across reconnects. Returns the function that stops listening. */
+export function onServerEvent<Name extends keyof ServerEvents>(
+  name: Name,
+  listener: ServerEvents[Name],
+): () => void {
+  // The library's listener type does not resolve for a generic event name.
+  socket.on(name, listener as never);
+  return () => void socket.off(name, listener as never);
+}
+
+/** Calls back after each connect, the first included. Returns the function that stops listening. */
+export function onSocketConnect(listener: () => void): () => void {
+  socket.on('connect', listener);
+  return () => void socket.off('connect', listener);
+}
+
+/** Nothing is queued: without a connection the fix is dropped, and the answer is false. */
+export function sendFix(fix: Fix): boolean {
+  if (socket.connected) socket.emit('driver:location', fix);
+  return socket.connected;
+}
+
+export async function sendOnline(request: OnlineRequest): Promise<void> {
+  await ask(() => timed().emitWithAck('driver:online', request));
+}
+
+export async function acceptOffer(offerId: string): Promise<Ride> {
+  const { ride } = await ask<{ ride: Ride }>(() => timed().emitWithAck('request:accept', { offerId }));
+  return applyRide(ride);
+}
+
+export async function declineOffer(offerId: string): Promise<void> {
+  await ask(() => timed().emitWithAck('request:decline', { offerId }));
+}
+
+function timed(): ReturnType<typeof socket.timeout> {
+  return socket.timeout(REQUEST_TIMEOUT_MS);
+}
+
+async function ask<Extra>(send: () => Promise<Acknowledgement<Extra>>): Promise<Extra> {
+  if (!socket.connected) throw new ApiError('OFFLINE');
+  const reply = await send().catch(() => {
+    throw new ApiError(socket.connected ? 'TIMEOUT' : 'OFFLINE');
+  });
+  if (!reply.ok) throw new ApiError(reply.code);
+  return reply;
+}
