@@ -21,7 +21,7 @@ export const Driver = z.object({
 export type Driver = z.infer<typeof Driver>;
 
 export const Offer = z.object({
-  offerId: Id,
+  offerId: z.string(),
   rideId: Id,
   expiresInMs: z.int(),
   kind: ServiceKind,

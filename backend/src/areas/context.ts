@@ -1,0 +1,24 @@
+import type { FoundPlace, Route } from '@ride-hailing/domain/api/areas';
+import type { Point } from '@ride-hailing/domain/geo';
+import type { Language } from '@ride-hailing/domain/vocabulary';
+import type { PlatformContext } from '../platform/context';
+import type { CityDirectory } from './city-directory';
+import type { CityRow } from './tables';
+
+/** A route without its time, which comes from the city's learned pace. */
+export type Way = Omit<Route, 'durationS'>;
+
+/** Places and roads: the bundled ones, and whatever was imported. */
+export interface Atlas {
+  search(city: CityRow, text: string, near?: Point): Promise<FoundPlace[]>;
+  /** A point in words. */
+  describe(city: CityRow, point: Point, language: Language): Promise<string>;
+  hasRoads(city: CityRow): boolean;
+  /** By road where it can be; otherwise `straightWay`. */
+  route(city: CityRow, from: Point, to: Point, detourFactor: number): Promise<Way>;
+}
+
+export interface AreasContext extends PlatformContext {
+  cities: CityDirectory;
+  atlas: Atlas;
+}

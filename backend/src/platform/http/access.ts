@@ -1,0 +1,44 @@
+import { createHash, timingSafeEqual } from 'node:crypto';
+import { Refusal } from '@ride-hailing/domain/refusal';
+import type { FastifyContextConfig, FastifyRequest } from 'fastify';
+import type { Authenticate, Identity } from '../identity';
+
+export type Access = 'public' | 'user' | 'ops';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+  interface FastifyRequest {
+    /** Set on routes whose access is `user`. */
+    identity: Identity;
+  }
+}
+
+/** The `config` of a route that needs no token. */
+export const PUBLIC = { access: 'public' } as const;
+
+/** A route that declares nothing is closed: it needs the operations token under /ops, and a signed-in user elsewhere. */
+export function accessOf(url: string, config: FastifyContextConfig | undefined): Access {
+  return url.startsWith('/ops/') ? 'ops' : (config?.access ?? 'user');
+}
+
+function digest(token: string): Buffer {
+  return createHash('sha256').update(token).digest();
+}
+
+export function accessGuard(
+  authenticate: Authenticate,
+  opsToken: string,
+): (request: FastifyRequest) => Promise<void> {
+  const opsDigest = digest(opsToken);
+  return async (request) => {
+    const { url, config } = request.routeOptions;
+    const access = url === undefined ? 'public' : accessOf(url, config);
+    if (access === 'public') return;
+    const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    if (token === undefined) throw new Refusal('UNAUTHENTICATED');
+    if (access === 'user') request.identity = await authenticate(token);
+    else if (!timingSafeEqual(digest(token), opsDigest)) throw new Refusal('UNAUTHENTICATED');
+  };
+}

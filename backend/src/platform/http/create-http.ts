@@ -1,0 +1,66 @@
+import type { IncomingMessage, Server, ServerResponse } from 'node:http';
+import { SERVER_TIME_HEADER } from '@ride-hailing/domain/api/events';
+import { Refusal } from '@ride-hailing/domain/refusal';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Clock } from '../clock';
+import type { Authenticate } from '../identity';
+import type { Settings } from '../settings';
+import { accessGuard } from './access';
+import { replyWithError } from './errors';
+
+export type Http = FastifyInstance<
+  Server,
+  IncomingMessage,
+  ServerResponse,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+const BODY_LIMIT_BYTES = 64 * 1024;
+/** The `bodyLimit` of a route that takes a whole GPS trace. */
+export const TRACE_BODY_LIMIT_BYTES = 4 * 1024 * 1024;
+
+interface HttpParts {
+  settings: Settings;
+  clock: Clock;
+  log: FastifyBaseLogger;
+  authenticate: Authenticate;
+}
+
+export function createHttp({ settings, clock, log, authenticate }: HttpParts): Http {
+  const app = Fastify({
+    loggerInstance: log,
+    // Fastify's own request log holds the URL, and with it share tokens and positions.
+    disableRequestLogging: true,
+    // Only the nearest proxy is believed: a client can write anything to the left of its entry.
+    trustProxy: settings.trustProxy && ((_address, hop) => hop === 0),
+    bodyLimit: BODY_LIMIT_BYTES,
+    frameworkErrors: replyWithError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('NOT_FOUND');
+  });
+
+  // A POST with nothing to say may send no body, with or without a content type.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    parseJson(request, body || '{}', done),
+  );
+  app.addHook('preValidation', (request, _reply, done) => {
+    if (request.body === undefined) request.body = {};
+    done();
+  });
+
+  app.decorateRequest('identity');
+  app.addHook('onRequest', (_request, reply, done) => {
+    void reply.header(SERVER_TIME_HEADER, clock.now()).header('cache-control', 'no-store');
+    done();
+  });
+  app.addHook('onRequest', accessGuard(authenticate, settings.opsToken));
+  return app;
+}

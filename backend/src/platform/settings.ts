@@ -1,0 +1,16 @@
+export interface Settings {
+  host: string;
+  port: number;
+  dataDir: string;
+  databaseUrl?: string;
+  redisUrl?: string;
+  authSecret: string;
+  opsToken: string;
+  /** Without it, the address that the server listens on. */
+  publicUrl?: string;
+  smsWebhookUrl?: string;
+  smsHourlyLimit: number;
+  cardVault?: string;
+  trustProxy: boolean;
+  sentryDsn?: string;
+}

@@ -1,0 +1,22 @@
+import type { ServiceKind } from '@ride-hailing/domain/vocabulary';
+import { integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { cities } from '../areas/tables';
+import { minor } from '../platform/database/columns';
+
+export const fareRules = pgTable(
+  'fare_rules',
+  {
+    cityId: text()
+      .notNull()
+      .references(() => cities.id),
+    kind: text().$type<ServiceKind>().notNull(),
+    baseMinor: minor().notNull(),
+    perKmMinor: minor().notNull(),
+    perMinMinor: minor().notNull(),
+    minimumMinor: minor().notNull(),
+    commissionBp: integer().notNull(),
+    capacity: integer().notNull(),
+  },
+  (rule) => [primaryKey({ columns: [rule.cityId, rule.kind] })],
+);
+export type FareRuleRow = typeof fareRules.$inferSelect;

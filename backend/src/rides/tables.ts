@@ -1,0 +1,180 @@
+import type { Route } from '@ride-hailing/domain/api/areas';
+import type { Place } from '@ride-hailing/domain/api/common';
+import type { DriverContact, Rating, RiderContact } from '@ride-hailing/domain/api/rides';
+import type { Bill, Standing } from '@ride-hailing/domain/cash';
+import type { FareLines, Tariff } from '@ride-hailing/domain/fare';
+import type { Point } from '@ride-hailing/domain/geo';
+import type {
+  CancelCause,
+  DisputeStatus,
+  OfferOutcome,
+  PaymentStatus,
+  PaymentType,
+  RideFlag,
+  RideStatus,
+  Role,
+  ServiceKind,
+} from '@ride-hailing/domain/vocabulary';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant, minor } from '../platform/database/columns';
+
+export interface RideOffer {
+  driverId: string;
+  pickupDistanceM: number;
+  offeredAt: number;
+  expiresAt: number;
+  /** Null while the offer is open, which only the last one can be. */
+  outcome: OfferOutcome | null;
+}
+
+export const rides = pgTable(
+  'rides',
+  {
+    id: uuid().primaryKey(),
+    version: integer().notNull(),
+    status: text().$type<RideStatus>().notNull(),
+    /** When the server must next act by itself: the end of an offer, a search, a silence, a trip or a cash prompt. */
+    dueAt: instant(),
+    riderId: uuid(),
+    /** Whose balance the ride is on: the rider, or their deleted account while something is owed. */
+    payerId: uuid(),
+    driverId: uuid(),
+    idempotencyKey: text(),
+    riderContact: jsonb().$type<RiderContact>(),
+    driverContact: jsonb().$type<DriverContact>(),
+    offers: jsonb().$type<RideOffer[]>().notNull(),
+
+    cityId: text().notNull(),
+    kind: text().$type<ServiceKind>().notNull(),
+    pickup: jsonb().$type<Place>().notNull(),
+    pickupNote: text(),
+    destination: jsonb().$type<Place>().notNull(),
+    destinationChanged: boolean().notNull(),
+    distanceM: integer().notNull(),
+    durationS: integer().notNull(),
+    polyline: text().notNull(),
+    approximate: boolean().notNull(),
+    approach: jsonb().$type<Route>(),
+    startPoint: jsonb().$type<Point>(),
+    actualDistanceM: integer(),
+    actualDurationS: integer(),
+
+    tariff: jsonb().$type<Tariff>().notNull(),
+    cashStepMinor: minor().notNull(),
+    estimateLowMinor: minor().notNull(),
+    estimateHighMinor: minor().notNull(),
+    /** The rider's credit and carried debt at the request. */
+    standing: jsonb().$type<Standing>().notNull(),
+    lines: jsonb().$type<FareLines>(),
+    feeMinor: minor().notNull(),
+    driverNetMinor: minor(),
+    bill: jsonb().$type<Bill>(),
+
+    paymentMethodId: uuid(),
+    paymentType: text().$type<PaymentType>().notNull(),
+    card: jsonb().$type<{ brand: string; last4: string }>(),
+    paymentStatus: text().$type<PaymentStatus>().notNull(),
+    splitCount: integer().notNull(),
+    cashDueMinor: minor(),
+    cashReceivedMinor: minor(),
+    /** The part of the payer's negative balance that this ride accounts for. */
+    outstandingMinor: minor().notNull(),
+    /** The part of the driver's held balance that this ride accounts for. */
+    heldMinor: minor().notNull(),
+    /** The later ride whose bill took over this one's debt. */
+    carriedToRideId: uuid(),
+    disputeStatus: text().$type<DisputeStatus>().notNull(),
+    /** A referral's reward waits for this ride to be paid. */
+    rewardPending: boolean().notNull(),
+
+    createdAt: instant().notNull(),
+    acceptedAt: instant(),
+    arrivedAt: instant(),
+    startedAt: instant(),
+    endedAt: instant(),
+    cancelCause: text().$type<CancelCause>(),
+    flags: jsonb().$type<RideFlag[]>().notNull(),
+    rating: jsonb().$type<Rating>(),
+    hiddenForRider: boolean().notNull(),
+  },
+  (ride) => [
+    index('rides_by_rider').on(ride.riderId, ride.id),
+    index('rides_by_status').on(ride.status, ride.id),
+    index('rides_by_driver')
+      .on(ride.driverId, ride.endedAt)
+      .where(sql`ended_at is not null`),
+    index('rides_due')
+      .on(ride.dueAt)
+      .where(sql`due_at is not null`),
+    index('rides_unsettled')
+      .on(ride.payerId)
+      .where(sql`payment_status in ('PENDING', 'UNPAID', 'CARRIED')`),
+    index('rides_flagged')
+      .on(ride.id)
+      .where(sql`flags <> '[]'::jsonb`),
+    uniqueIndex('one_ride_per_key')
+      .on(ride.riderId, ride.idempotencyKey)
+      .where(sql`idempotency_key is not null`),
+    uniqueIndex('one_open_dispute')
+      .on(ride.payerId)
+      .where(sql`dispute_status = 'OPEN'`),
+  ],
+);
+export type RideRow = typeof rides.$inferSelect;
+
+/** OFFERED holds an open offer; COLLECTING has yet to state the cash received. */
+export type SeatRole = Role | 'OFFERED' | 'COLLECTING';
+
+/**
+ * What each person is busy with. The primary key is what refuses a second active ride, in either role, and a second
+ * open offer; the unique index refuses a second driver on one ride.
+ */
+export const seats = pgTable(
+  'seats',
+  {
+    userId: uuid().primaryKey(),
+    rideId: uuid().notNull(),
+    role: text().$type<SeatRole>().notNull(),
+  },
+  (seat) => [uniqueIndex('one_seat_per_side').on(seat.rideId, sql`(role = 'RIDER')`)],
+);
+
+export type Actor = Role | 'SYSTEM' | 'OPERATIONS';
+
+/** One row for each version of a ride: who changed it, and why. */
+export const rideEvents = pgTable(
+  'ride_events',
+  {
+    rideId: uuid().notNull(),
+    version: integer().notNull(),
+    at: instant().notNull(),
+    actor: text().$type<Actor>().notNull(),
+    type: text().notNull(),
+    /** What a person wrote: a reason, or a dispute's note. */
+    note: text(),
+  },
+  (event) => [primaryKey({ columns: [event.rideId, event.version] })],
+);
+
+export type StoredFix = [ts: number, lat: number, lng: number, accuracy: number | null];
+
+/** The driver's fixes from acceptance to the end, a batch a row. */
+export const rideTraces = pgTable(
+  'ride_traces',
+  {
+    rideId: uuid().notNull(),
+    fixes: jsonb().$type<StoredFix[]>().notNull(),
+  },
+  (trace) => [index('traces_by_ride').on(trace.rideId)],
+);
