@@ -1,0 +1,36 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashBoundary } from './components/CrashBoundary';
+import { DriverDuty } from './components/driver/DriverDuty';
+import { ConnectionBar } from './components/kit/ConnectionBar';
+import { ToastHost } from './components/kit/Toast';
+import { restoreLanguage } from './i18n/language';
+import { AppNavigator } from './navigation/AppNavigator';
+import { AppServices } from './services/AppServices';
+import { useIsOffline } from './store/connection';
+import { useSession } from './store/session';
+import { watchMotionSetting } from './theme/motion';
+
+export function App(): ReactElement {
+  const isOffline = useIsOffline();
+  const isDriver = useSession((state) => state.user?.isDriver);
+
+  useEffect(() => watchMotionSetting(), []);
+  useEffect(() => void restoreLanguage(), []);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style="dark" />
+      <AppServices>
+        <ConnectionBar offline={isOffline}>
+          <CrashBoundary>
+            <AppNavigator />
+          </CrashBoundary>
+          <ToastHost />
+        </ConnectionBar>
+        {isDriver && <DriverDuty />}
+      </AppServices>
+    </SafeAreaProvider>
+  );
+}

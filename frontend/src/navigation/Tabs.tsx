@@ -1,0 +1,42 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { TabBarShown } from '../components/kit/use-edge-insets';
+import { AccountScreen } from '../screens/AccountScreen';
+import { DriverHomeScreen } from '../screens/driver/DriverHomeScreen';
+import { EarningsScreen } from '../screens/driver/EarningsScreen';
+import { HomeScreen } from '../screens/rider/HomeScreen';
+import { TripsScreen } from '../screens/rider/TripsScreen';
+import { useDriver } from '../store/driver';
+import { useSession } from '../store/session';
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs(): ReactElement {
+  const mode = useSession((state) => state.mode);
+  const isOnline = useDriver((state) => state.online);
+  const showsBar = mode === 'RIDER' || !isOnline;
+  return (
+    <TabBarShown value={showsBar}>
+      <Tab.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => showsBar && <TabBar {...props} />}
+      >
+        {mode === 'RIDER' ? (
+          <>
+            <Tab.Screen name="Home" component={HomeScreen} />
+            <Tab.Screen name="Trips" component={TripsScreen} />
+          </>
+        ) : (
+          <>
+            <Tab.Screen name="DriverHome" component={DriverHomeScreen} />
+            <Tab.Screen name="Earnings" component={EarningsScreen} />
+          </>
+        )}
+        {/* The key drops this route when the mode changes, so the switch lands on the new mode's home. */}
+        <Tab.Screen name="Account" component={AccountScreen} navigationKey={mode} />
+      </Tab.Navigator>
+    </TabBarShown>
+  );
+}
