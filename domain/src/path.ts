@@ -1,4 +1,4 @@
-import { decode, encode } from '@googlemaps/polyline-codec';
+import codec from '@mapbox/polyline';
 import {
   headingBetween,
   METRES_PER_DEGREE,
@@ -16,11 +16,14 @@ export interface Path {
 }
 
 export function encodePolyline(points: readonly Point[]): string {
-  return encode([...points], 5);
+  return codec.encode(
+    points.map(({ lat, lng }) => [lat, lng]),
+    5,
+  );
 }
 
 export function decodePolyline(polyline: string, precision = 5): Point[] {
-  return decode(polyline, precision).map(([lat, lng]) => ({ lat, lng }));
+  return codec.decode(polyline, precision).map(([lat, lng]) => ({ lat, lng }));
 }
 
 export function pathThrough(points: Point[]): Path {
