@@ -4,6 +4,7 @@ import * as booking from './messages/booking';
 import * as common from './messages/common';
 import * as driver from './messages/driver';
 import * as errors from './messages/errors';
+import * as map from './messages/map';
 import * as payments from './messages/payments';
 import * as referral from './messages/referral';
 import * as ride from './messages/ride';
@@ -11,7 +12,7 @@ import * as trips from './messages/trips';
 import type { Language } from '@ride-hailing/domain/vocabulary';
 
 /** A key is the area's name and then the path inside it, as in `common.retry`. */
-const AREAS = { account, auth, booking, common, driver, errors, payments, referral, ride, trips };
+const AREAS = { account, auth, booking, common, driver, errors, map, payments, referral, ride, trips };
 
 export type Messages = { [Area in keyof typeof AREAS]: (typeof AREAS)[Area]['en'] };
 

@@ -1,4 +1,4 @@
-import type { City, DescribedPoint, FoundPlace, Route } from '@ride-hailing/domain/api/areas';
+import type { City, DescribedPoint, FoundPlace, MapSources, Route } from '@ride-hailing/domain/api/areas';
 import type { Point } from '@ride-hailing/domain/geo';
 import type { Language } from '@ride-hailing/domain/vocabulary';
 import { get } from '../signed-call';
@@ -25,4 +25,8 @@ export function describePoint(
 
 export function fetchRoute(from: Point, to: Point, signal?: AbortSignal): Promise<Route> {
   return get('/route', { fromLat: from.lat, fromLng: from.lng, toLat: to.lat, toLng: to.lng }, signal);
+}
+
+export function fetchMapSources(): Promise<MapSources> {
+  return exchange({ url: '/map/sources' });
 }

@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Fix } from '@ride-hailing/domain/api/common';
+import type { Point } from '@ride-hailing/domain/geo';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+export interface DeviceLocation {
+  /** `no-signal`: not refused, but location is switched off or finds nothing. */
+  access: 'asking' | 'granted' | 'refused' | 'no-signal';
+  /** The sensor's last reading, with `ts` on the phone's clock. */
+  fix: Fix | null;
+  /** Under the demo, a place that acts as the device's position. */
+  standIn: Fix | null;
+}
+
+export const useDeviceLocation = create<DeviceLocation>()(
+  persist((): DeviceLocation => ({ access: 'asking', fix: null, standIn: null }), {
+    name: 'stand-in',
+    storage: createJSONStorage(() => AsyncStorage),
+    partialize: ({ standIn }) => ({ standIn }),
+  }),
+);
+
+/** Where the device counts as being. Use it as a selector. */
+export function devicePosition({ fix, standIn }: DeviceLocation): Fix | null {
+  return standIn ?? fix;
+}
+
+/** Null goes back to the sensor. */
+export function standAt(place: (Point & { heading?: number }) | null): void {
+  const standIn = place && { lat: place.lat, lng: place.lng, heading: place.heading, ts: Date.now() };
+  useDeviceLocation.setState({ standIn });
+}
