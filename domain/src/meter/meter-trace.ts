@@ -1,26 +1,48 @@
 import type { Fix } from '../api/common';
+import { courseLengthM, spotAt } from './course';
+import { pinLongStops } from './long-stops';
+import { noiseIn } from './noise';
+import { cutIntoPieces, type Piece } from './pieces';
 import { plausibleFixes } from './plausible-fixes';
-import { apart, flatten, GAP_S } from './track';
+import { withoutSpikes } from './spikes';
+import { apart, isGap, samplesOf } from './track';
+
+/** Across a shorter gap than this, a route would say more about the nearest one-way street than about the trip. */
+const SHORTEST_GAP_M = 75;
 
 export interface Reading {
+  /** Whole metres, with each gap counted as its straight line. */
   distanceM: number;
+  /** Silences of over 30 s across which the car moved, for a caller with a router to bridge. */
   gaps: { from: Fix; to: Fix }[];
   plausibleFixes: number;
+  /** The `ts` at which the car came to its last stop, or null if it never moved. */
   lastMovedAt: number | null;
 }
 
-export function meterTrace(fixes: readonly Fix[]): Reading {
-  const samples = flatten(plausibleFixes(fixes));
-  const reading: Reading = { distanceM: 0, gaps: [], plausibleFixes: samples.length, lastMovedAt: null };
-  let anchor = samples[0]!;
-  samples.forEach((sample, index) => {
-    const before = samples[index - 1] ?? sample;
-    const stepM = apart(anchor, sample);
-    if (stepM < 75 && (index < samples.length - 1 || reading.lastMovedAt === null)) return;
-    if (sample.t - before.t > GAP_S && stepM >= 75) reading.gaps.push({ from: before.fix, to: sample.fix });
-    if (stepM >= 75) reading.lastMovedAt = sample.fix.ts;
-    reading.distanceM += stepM;
-    anchor = sample;
+function gapsBetween(pieces: readonly Piece[]): Reading['gaps'] {
+  return pieces.slice(1).flatMap((to, index) => {
+    const from = pieces[index]!;
+    if (!isGap(from.last, to.first)) return [];
+    const movedM = apart(spotAt(from, from.last.t), spotAt(to, to.first.t));
+    return movedM < SHORTEST_GAP_M ? [] : { from: from.last.lastFix, to: to.first.firstFix };
   });
-  return { ...reading, distanceM: Math.round(reading.distanceM) };
+}
+
+/** How far a car drove, from its fixes in the order that they were received. */
+export function meterTrace(fixes: readonly Fix[]): Reading {
+  const plausible = plausibleFixes(fixes);
+  if (plausible.length === 0) return { distanceM: 0, gaps: [], plausibleFixes: 0, lastMovedAt: null };
+  const samples = samplesOf(plausible);
+  const noise = noiseIn(samples);
+  const pieces = cutIntoPieces(pinLongStops(withoutSpikes(samples, noise), noise), noise);
+  const distanceM = Math.round(courseLengthM(pieces));
+  const final = pieces.at(-1)!;
+  const stoppedAt = final.velocity ? final.last.lastFix.ts : final.first.firstFix.ts;
+  return {
+    distanceM,
+    gaps: gapsBetween(pieces),
+    plausibleFixes: plausible.length,
+    lastMovedAt: distanceM === 0 ? null : stoppedAt,
+  };
 }

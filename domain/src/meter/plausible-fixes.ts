@@ -1,12 +1,15 @@
 import type { Fix } from '../api/common';
-import { metresBetween } from '../geo';
+import { METRES_PER_DEGREE, metresBetween } from '../geo';
+import { quantile } from '../statistics';
 import { SECOND_MS } from '../timings';
+import { withoutMisdated, withoutTimeLeaps } from './misdated-fixes';
 
 const TOP_SPEED_M_PER_S = 70;
 /** Two honest fixes of a standing car can be this far apart. */
 const SCATTER_M = 120;
-/** A position this vague comes from a cell tower, not from satellites. */
-const VAGUEST_M = 150;
+/** A fix is left out when its stated accuracy is worse than this, and several times worse than the good ones'. */
+const VAGUE_M = 60;
+const VAGUE_RATIO = 4;
 const LOOK_BACK = 16;
 
 function isPosition({ lat, lng, ts }: Fix): boolean {
@@ -16,40 +19,51 @@ function isPosition({ lat, lng, ts }: Fix): boolean {
 
 function canReach(from: Fix, to: Fix): boolean {
   const elapsedS = (to.ts - from.ts) / SECOND_MS;
-  return elapsedS > 0 && metresBetween(from, to) <= SCATTER_M + TOP_SPEED_M_PER_S * elapsedS;
+  const reachM = SCATTER_M + TOP_SPEED_M_PER_S * elapsedS;
+  const northM = Math.abs(to.lat - from.lat) * METRES_PER_DEGREE;
+  if (elapsedS === 0 || northM > reachM) return false;
+  // Most pairs are settled without trigonometry.
+  return northM + Math.abs(to.lng - from.lng) * METRES_PER_DEGREE <= reachM || metresBetween(from, to) <= reachM;
 }
 
 /** No fix is trusted for coming first: the answer is the longest chain, wherever it starts. */
 function longestChain(fixes: readonly Fix[]): Fix[] {
   const lengths = new Int32Array(fixes.length);
   const previous = new Int32Array(fixes.length);
+  const extend = (from: number, to: number): boolean => {
+    if (lengths[from]! < lengths[to]! || !canReach(fixes[from]!, fixes[to]!)) return false;
+    previous[to] = from;
+    lengths[to] = lengths[from]! + 1;
+    return true;
+  };
   let longest = -1;
-  fixes.forEach((fix, index) => {
-    let [from, length] = [-1, 0];
-    if (longest >= 0 && canReach(fixes[longest]!, fix)) [from, length] = [longest, lengths[longest]!];
-    for (let other = index - 1; other >= Math.max(0, index - LOOK_BACK); other--) {
-      if (lengths[other]! > length && canReach(fixes[other]!, fix)) [from, length] = [other, lengths[other]!];
+  fixes.forEach((_, index) => {
+    previous[index] = -1;
+    lengths[index] = 1;
+    if (longest >= 0 && extend(longest, index)) {
+      longest = index;
+      return;
     }
-    previous[index] = from;
-    lengths[index] = length + 1;
-    if (longest < 0 || length >= lengths[longest]!) longest = index;
+    for (let other = index - 1; other >= Math.max(0, index - LOOK_BACK); other--) extend(other, index);
+    if (longest < 0 || lengths[index] >= lengths[longest]!) longest = index;
   });
   const chain: Fix[] = [];
   for (let index = longest; index >= 0; index = previous[index]!) chain.push(fixes[index]!);
   return chain.reverse();
 }
 
+function withoutVague(fixes: Fix[]): Fix[] {
+  if (!fixes.some((fix) => (fix.accuracy ?? 0) > VAGUE_M)) return fixes;
+  const goodM = quantile(
+    fixes.map((fix) => fix.accuracy ?? 0),
+    0.25,
+  );
+  return fixes.filter((fix) => (fix.accuracy ?? 0) <= Math.max(VAGUE_M, VAGUE_RATIO * goodM));
+}
+
 /** The fixes that one car could have produced, in time order and without repeats. */
-export function plausibleFixes(fixes: readonly Fix[]): Fix[] {
-  const positions = fixes.filter(isPosition);
-  const sharp = positions.filter((fix) => (fix.accuracy ?? 0) <= VAGUEST_M);
-  const sorted = (sharp.length >= 2 ? sharp : positions).sort(
-    (a, b) => a.ts - b.ts || a.lat - b.lat || a.lng - b.lng,
-  );
-  return longestChain(
-    sorted.filter((fix, index) => {
-      const before = index > 0 ? sorted[index - 1] : undefined;
-      return !(before?.ts === fix.ts && before.lat === fix.lat && before.lng === fix.lng);
-    }),
-  );
+export function plausibleFixes(received: readonly Fix[]): Fix[] {
+  const positions = withoutTimeLeaps(withoutVague(received.filter(isPosition)));
+  const sorted = positions.sort((a, b) => a.ts - b.ts || a.lat - b.lat || a.lng - b.lng);
+  return withoutMisdated(longestChain(sorted), received);
 }

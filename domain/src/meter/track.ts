@@ -3,7 +3,9 @@ import { METRES_PER_DEGREE, metresPerDegreeEast } from '../geo';
 import { SECOND_MS } from '../timings';
 
 /** Silence longer than this is a gap: the way taken in it is unknown. */
-export const GAP_S = 30;
+export const GAP_MS = 30 * SECOND_MS;
+/** Fixes closer together than this are averaged: they say more about the error than about the road. */
+const SAMPLE_MS = 3 * SECOND_MS;
 
 /** Metres east and north of the trace's first fix. */
 export interface Spot {
@@ -11,10 +13,11 @@ export interface Spot {
   y: number;
 }
 
-/** A fix on a flat map, `t` seconds into the trace. */
+/** The mean of one or a few fixes on a flat map, `t` seconds into the trace. */
 export interface Sample extends Spot {
   t: number;
-  fix: Fix;
+  firstFix: Fix;
+  lastFix: Fix;
 }
 
 export function apart(from: Spot, to: Spot): number {
@@ -25,14 +28,41 @@ export function spotBetween(from: Spot, to: Spot, share: number): Spot {
   return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
 }
 
-/** Each step is scaled at its own latitude, so lengths stay true however far the trace runs. */
-export function flatten(fixes: readonly Fix[]): Sample[] {
-  let x = 0;
-  return fixes.map((fix, index) => {
-    const before = index > 0 ? fixes[index - 1]! : fix;
+export function meanOf(samples: readonly Sample[], read: (sample: Sample) => number): number {
+  return samples.reduce((sum, sample) => sum + read(sample), 0) / samples.length;
+}
+
+export function centreOf(samples: readonly Sample[]): Spot {
+  return { x: meanOf(samples, ({ x }) => x), y: meanOf(samples, ({ y }) => y) };
+}
+
+export function isGap(before: Sample, after: Sample): boolean {
+  return after.firstFix.ts - before.lastFix.ts > GAP_MS;
+}
+
+/** Takes fixes in time order. Each step is scaled at its own latitude, so lengths stay true however far it runs. */
+export function samplesOf(fixes: readonly Fix[]): Sample[] {
+  const samples: Sample[] = [];
+  const origin = fixes[0]!;
+  let [before, x, count] = [origin, 0, 0];
+  for (const fix of fixes) {
     const degreesEast = fix.lng - before.lng;
-    x += (degreesEast - 360 * Math.round(degreesEast / 360)) * metresPerDegreeEast((fix.lat + before.lat) / 2);
-    const y = (fix.lat - fixes[0]!.lat) * METRES_PER_DEGREE;
-    return { x, y, t: (fix.ts - fixes[0]!.ts) / SECOND_MS, fix };
-  });
+    x +=
+      (degreesEast - 360 * Math.round(degreesEast / 360)) * metresPerDegreeEast((fix.lat + before.lat) / 2);
+    const y = (fix.lat - origin.lat) * METRES_PER_DEGREE;
+    const t = (fix.ts - origin.ts) / SECOND_MS;
+    const open = samples.at(-1);
+    if (open && fix.ts - open.firstFix.ts < SAMPLE_MS) {
+      count++;
+      open.x += (x - open.x) / count;
+      open.y += (y - open.y) / count;
+      open.t += (t - open.t) / count;
+      open.lastFix = fix;
+    } else {
+      count = 1;
+      samples.push({ x, y, t, firstFix: fix, lastFix: fix });
+    }
+    before = fix;
+  }
+  return samples;
 }
