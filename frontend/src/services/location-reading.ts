@@ -1,24 +1,29 @@
 import type { Fix } from '@ride-hailing/domain/api/common';
 
+export interface SensorReading extends Fix {
+  speedMps?: number | null;
+}
+
 export interface SensorListener {
-  onReading: (fix: Fix) => void;
+  onReading: (fix: SensorReading) => void;
   onRefused: () => void;
   onNoSignal: () => void;
 }
 
 /** What phones and browsers both report. */
 interface SensedLocation {
-  coords: { latitude: number; longitude: number; heading: number | null; accuracy: number | null };
+  coords: { latitude: number; longitude: number; heading: number | null; accuracy: number | null; speed: number | null };
   timestamp: number;
 }
 
-export function readingOf({ coords, timestamp }: SensedLocation): Fix {
+export function readingOf({ coords, timestamp }: SensedLocation): SensorReading {
   return {
     lat: coords.latitude,
     lng: coords.longitude,
     // At rest a browser reports NaN and an iPhone -1.
     heading: coords.heading !== null && coords.heading >= 0 ? coords.heading : null,
     accuracy: coords.accuracy,
+    speedMps: coords.speed,
     ts: timestamp,
   };
 }

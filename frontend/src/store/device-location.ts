@@ -3,12 +3,13 @@ import type { Fix } from '@ride-hailing/domain/api/common';
 import type { Point } from '@ride-hailing/domain/geo';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import type { SensorReading } from '../services/location-reading';
 
 export interface DeviceLocation {
   /** `no-signal`: not refused, but location is switched off or finds nothing. */
   access: 'asking' | 'granted' | 'refused' | 'no-signal';
   /** The sensor's last reading, with `ts` on the phone's clock. */
-  fix: Fix | null;
+  fix: SensorReading | null;
   /** Under the demo, a place that acts as the device's position. */
   standIn: Fix | null;
 }

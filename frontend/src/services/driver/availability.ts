@@ -1,0 +1,81 @@
+import { MINUTE_MS } from '@ride-hailing/domain/timings';
+import { rideBeingDriven, useDriver, useOffer, type StopCause } from '../../store/driver';
+import { useRideStore } from '../../store/ride';
+import { useSession } from '../../store/session';
+import { ApiError, isUnanswered } from '../api-error';
+import { switchMode } from '../api/accounts';
+import { refreshQueries } from '../query-client';
+import { serverNow } from '../server-clock';
+import { onServerEvent, onSocketConnect, sendOnline, socket } from '../socket';
+import { ownFix } from './own-fix';
+
+/** An app closed for longer than this opens offline. */
+const SHIFT_BREAK_MS = 30 * MINUTE_MS;
+
+/** Whether this phone publishes positions. A suspended driver still finishes the trip under way. */
+export function isOnDuty(): boolean {
+  const { online, stoppedBy } = useDriver.getState();
+  return online || (rideBeingDriven() !== null && stoppedBy !== 'ONLINE_ELSEWHERE');
+}
+
+/** Takes over from any other phone. */
+export async function goOnline(): Promise<void> {
+  await announce(false);
+  useDriver.setState({ online: true, activeAt: serverNow(), stoppedBy: null });
+  if (useSession.getState().mode !== 'DRIVER') switchMode('DRIVER');
+}
+
+/** Works without signal too: the pings stop, and the server offers nothing to a driver it does not hear. */
+export function goOffline(): void {
+  useDriver.setState({ online: false });
+  useOffer.setState({ offer: null });
+  sendOnline({ online: false }).catch(() => undefined);
+}
+
+async function announce(resume: boolean): Promise<void> {
+  try {
+    await sendOnline({ online: true, location: ownFix(), resume });
+  } catch (error) {
+    const code = error instanceof ApiError && error.code;
+    if (code === 'ONLINE_ELSEWHERE' || code === 'DRIVER_NOT_VERIFIED') stop(code);
+    throw error;
+  }
+}
+
+function stop(cause: StopCause): void {
+  useDriver.setState({ online: false, stoppedBy: cause });
+  useOffer.setState({ offer: null });
+  void refreshQueries('driver', 'account');
+}
+
+function resumeDuty(): void {
+  if (!socket.connected || !isOnDuty()) return;
+  announce(true).catch((error: unknown) => {
+    // Without a verdict the server may not count this phone, and a new connection is what asks again.
+    if (isUnanswered(error) && socket.connected) socket.disconnect();
+  });
+}
+
+function noteActivity(): void {
+  const { online, activeAt } = useDriver.getState();
+  if (!online) return;
+  const hasLapsed = serverNow() - activeAt > SHIFT_BREAK_MS && !rideBeingDriven();
+  useDriver.setState(hasLapsed ? { online: false } : { activeAt: serverNow() });
+}
+
+/** Keeps the server's idea of this driver in step with the driver's own. Returns the function that stops it. */
+export function keepAvailability(): () => void {
+  noteActivity();
+  resumeDuty();
+  const timer = setInterval(noteActivity, MINUTE_MS);
+  const stops = [
+    onSocketConnect(resumeDuty),
+    onServerEvent('driver:offline', ({ code }) => stop(code)),
+    // A ride found on the server, as after signing in again mid-trip, needs this phone's positions.
+    useRideStore.subscribe((now, before) => {
+      if (!useDriver.getState().online && rideBeingDriven(now) && !rideBeingDriven(before)) resumeDuty();
+    }),
+    (): void => clearInterval(timer),
+  ];
+  return () => stops.forEach((stopListening) => stopListening());
+}

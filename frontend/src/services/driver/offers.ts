@@ -1,0 +1,45 @@
+import { rideBeingDriven, useOffer } from '../../store/driver';
+import { useRideStore } from '../../store/ride';
+import { isUnanswered } from '../api-error';
+import { resyncRide } from '../resync';
+import { acceptOffer, declineOffer, onServerEvent } from '../socket';
+
+/** Keeps the open offer in its store for exactly as long as it can be won. Returns the function that stops it. */
+export function followOffers(): () => void {
+  let expiry: ReturnType<typeof setTimeout> | undefined;
+  const stops = [
+    onServerEvent('ride:request', (offer) => {
+      useOffer.setState({ offer: { ...offer, closesAt: performance.now() + offer.expiresInMs } });
+      clearTimeout(expiry);
+      expiry = setTimeout(() => closeOffer(offer.offerId), offer.expiresInMs);
+    }),
+    onServerEvent('request:withdrawn', ({ offerId }) => closeOffer(offerId)),
+    useRideStore.subscribe((state) => {
+      if (rideBeingDriven(state)) useOffer.setState({ offer: null });
+    }),
+    (): void => clearTimeout(expiry),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+function closeOffer(offerId: string): void {
+  if (useOffer.getState().offer?.offerId === offerId) useOffer.setState({ offer: null });
+}
+
+/** Without a connection it fails at once and is never sent later; the driver may tap again while the offer lasts. */
+export async function takeOffer(offerId: string): Promise<void> {
+  try {
+    await acceptOffer(offerId);
+  } catch (error) {
+    // Only the reply may have been lost, in which case the ride is this driver's.
+    if (isUnanswered(error)) void resyncRide();
+    else closeOffer(offerId);
+    throw error;
+  }
+}
+
+export function passOffer(offerId: string): void {
+  closeOffer(offerId);
+  // A decline that is lost ends the same way, by the offer's deadline.
+  declineOffer(offerId).catch(() => undefined);
+}

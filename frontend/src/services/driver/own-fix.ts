@@ -1,0 +1,35 @@
+import type { Fix } from '@ride-hailing/domain/api/common';
+import { FIX_STALE_MS, PING_INTERVAL_MS } from '@ride-hailing/domain/timings';
+import { useDeviceLocation } from '../../store/device-location';
+import type { SensorReading } from '../location-reading';
+import { serverNow } from '../server-clock';
+
+const DRIVING_MPS = 3;
+const RECENT_MS = PING_INTERVAL_MS;
+/** How long the sensor gets to report again after the app has slept. */
+const WARM_UP_MS = 3 * PING_INTERVAL_MS;
+
+let lastAskedAt: number | null = null;
+let wokeAt = -Infinity;
+
+/**
+ * Where the car is now, stamped with the server's time, or null if the phone does not know. The ping timer asks all
+ * the time, so a long pause between calls means that the app was asleep.
+ */
+export function ownFix(): Fix | null {
+  const now = Date.now();
+  if (now - (lastAskedAt ?? now) > FIX_STALE_MS) wokeAt = now;
+  lastAskedAt = now;
+
+  const { standIn, fix } = useDeviceLocation.getState();
+  const place = standIn ?? (fix && stillHolds(fix, now) ? fix : null);
+  if (!place) return null;
+  const { lat, lng, heading, accuracy } = place;
+  return { lat, lng, heading, accuracy, ts: serverNow() };
+}
+
+/** A parked iPhone reports nothing, so its last reading stands. That of a car that drove into a tunnel does not. */
+function stillHolds(reading: SensorReading, now: number): boolean {
+  if (now - reading.ts <= RECENT_MS) return true;
+  return (reading.speedMps ?? 0) < DRIVING_MPS && now - wokeAt >= WARM_UP_MS;
+}

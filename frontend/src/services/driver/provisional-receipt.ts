@@ -1,0 +1,68 @@
+import type { Fix } from '@ride-hailing/domain/api/common';
+import type { Receipt, Ride } from '@ride-hailing/domain/api/rides';
+import { billFor } from '@ride-hailing/domain/cash';
+import { fareLines } from '@ride-hailing/domain/fare';
+import { metresBetween } from '@ride-hailing/domain/geo';
+import { meterTrace } from '@ride-hailing/domain/meter/meter-trace';
+import { toMajor, toMinor } from '@ride-hailing/domain/money';
+import { SECOND_MS } from '@ride-hailing/domain/timings';
+
+const MOST_WINDING = 2;
+
+/** The server bridges gaps in a trace by road. Without it, they are taken to wind as much as the priced route. */
+function meteredDistanceM(ride: Ride, fixes: readonly Fix[]): number {
+  const { distanceM, gaps, plausibleFixes } = meterTrace(fixes);
+  if (plausibleFixes < 2) return ride.distanceM;
+  const winding = Math.min(MOST_WINDING, ride.distanceM / metresBetween(ride.pickup, ride.destination));
+  const gapsM = gaps.reduce((sumM, { from, to }) => sumM + metresBetween(from, to), 0);
+  return Math.round(distanceM + gapsM * Math.max(0, winding - 1));
+}
+
+/** The ride as the server is expected to bill it, by the same rules, for a trip whose End has not reached it. */
+export function billProvisionally(
+  ride: Ride,
+  fixes: readonly Fix[],
+  endedAt: number,
+): Ride & { receipt: Receipt } {
+  const { currency, rates, standing } = ride;
+  const minor = (amount = 0): number => toMinor(amount, currency);
+  const major = (amountMinor: number): number => toMajor(amountMinor, currency);
+
+  const startedAt = ride.startedAt ? Date.parse(ride.startedAt) : endedAt;
+  const distanceM = meteredDistanceM(ride, fixes);
+  const durationS = Math.max(0, Math.round((endedAt - startedAt) / SECOND_MS));
+  const tariff = {
+    currency,
+    baseMinor: minor(rates.baseFare),
+    perKmMinor: minor(rates.perKm),
+    perMinMinor: minor(rates.perMin),
+    minimumMinor: minor(rates.minimumFare),
+    commissionBp: 0,
+  };
+  const capMinor = ride.destinationChanged ? null : minor(ride.estimateHigh);
+  const lines = fareLines(tariff, { distanceM, durationS }, capMinor);
+  const bill = billFor(
+    lines.fareMinor,
+    { creditMinor: minor(standing?.credit), carriedDebtMinor: minor(standing?.carriedDebt) },
+    minor(ride.cashStep),
+  );
+
+  return {
+    ...ride,
+    actualDistanceM: distanceM,
+    actualDurationS: durationS,
+    receipt: {
+      base: major(lines.baseMinor),
+      distance: major(lines.distanceMinor),
+      time: major(lines.timeMinor),
+      minimumTopUp: major(lines.minimumTopUpMinor),
+      capSaving: major(lines.capSavingMinor),
+      fare: major(lines.fareMinor),
+      cancellationFee: 0,
+      carriedDebt: major(bill.carriedDebtMinor),
+      credit: major(bill.creditMinor),
+      rounding: major(bill.roundingMinor),
+      total: major(bill.totalMinor),
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import type { Offer } from '@ride-hailing/domain/api/drivers';
+import type { Ride } from '@ride-hailing/domain/api/rides';
+import { isUnderWay } from '@ride-hailing/domain/ride-rules';
+import { roleIn, useRideStore } from './ride';
+import { createSavedStore, createSessionStore } from './session-stores';
+
+export type StopCause = 'ONLINE_ELSEWHERE' | 'DRIVER_NOT_VERIFIED';
+
+interface DriverState {
+  /** What the driver chose. After a lost connection or a restart, the app goes online again by itself. */
+  online: boolean;
+  /** When the app last ran while online, on the server's clock, to within a minute. */
+  activeAt: number;
+  /** Why the server took this phone offline. */
+  stoppedBy: StopCause | null;
+}
+
+export const useDriver = createSavedStore<DriverState>('driver', {
+  online: false,
+  activeAt: 0,
+  stoppedBy: null,
+});
+
+export interface OpenOffer extends Offer {
+  /** On `performance.now()`, which no setting of the phone's clock can move. */
+  closesAt: number;
+}
+
+export const useOffer = createSessionStore<{ offer: OpenOffer | null }>({ offer: null });
+
+export type SilenceCause = 'connection' | 'location';
+
+/** Why several pings in a row have not left the phone. */
+export const useSilence = createSessionStore<{ cause: SilenceCause | null }>({ cause: null });
+
+/** The ride that the signed-in person is driving, from acceptance to End. */
+export function rideBeingDriven({ ride } = useRideStore.getState()): Ride | null {
+  return ride && isUnderWay(ride.status) && roleIn(ride) === 'DRIVER' ? ride : null;
+}

@@ -1,0 +1,34 @@
+import type { Fix } from '@ride-hailing/domain/api/common';
+import { LONGEST_TRIP_MS, PING_INTERVAL_MS } from '@ride-hailing/domain/timings';
+import { createSavedStore } from './session-stores';
+
+const MOST_FIXES = LONGEST_TRIP_MS / PING_INTERVAL_MS;
+
+/** The phone's own record of the trip under way, which End carries to the server. */
+export interface TripLog {
+  rideId: string | null;
+  fixes: Fix[];
+  /** The first tap on End, on the server's clock. */
+  endTappedAt: number | null;
+}
+
+const EMPTY: TripLog = { rideId: null, fixes: [], endTappedAt: null };
+
+export const useTripLog = createSavedStore('trip-log', EMPTY);
+
+export function logOf(rideId: string, log: TripLog = useTripLog.getState()): TripLog {
+  return log.rideId === rideId ? log : { ...EMPTY, rideId };
+}
+
+export function logFix(rideId: string, { lat, lng, ts, accuracy }: Fix): void {
+  const log = logOf(rideId);
+  useTripLog.setState({ ...log, fixes: [...log.fixes, { lat, lng, ts, accuracy }].slice(-MOST_FIXES) });
+}
+
+export function logEnd(rideId: string, endTappedAt: number | null): void {
+  useTripLog.setState({ ...logOf(rideId), endTappedAt });
+}
+
+export function clearTripLog(): void {
+  useTripLog.setState(EMPTY);
+}
