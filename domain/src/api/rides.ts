@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_COMMENT_LENGTH, MAX_DISPUTE_NOTE_LENGTH, MAX_PICKUP_NOTE_LENGTH } from '../text-limits';
 import {
   CANCEL_CAUSES,
   CANCELLERS,
@@ -25,9 +26,6 @@ import {
 } from './common';
 import { Vehicle } from './drivers';
 import { FareBreakdown, QuoteId, Rates, SplitCount } from './pricing';
-
-export const MAX_COMMENT_LENGTH = 300;
-export const MAX_PICKUP_NOTE_LENGTH = 200;
 
 /** fare + cancellationFee + carriedDebt − credit − rounding = total. */
 export const Receipt = FareBreakdown.extend({
@@ -158,7 +156,7 @@ export const EndRequest = z.object({ endedAt: Instant.optional(), fixes: Trace.o
 export type EndRequest = z.infer<typeof EndRequest>;
 export const CashStatement = z.object({ received: Amount });
 export const PayRequest = z.object({ paymentMethodId: text(100) });
-export const DisputeRequest = z.object({ note: text(500).min(1) });
+export const DisputeRequest = z.object({ note: text(MAX_DISPUTE_NOTE_LENGTH).min(1) });
 
 export const ShareRequest = z.object({ rideId: text(100) });
 export const ShareLink = z.object({

@@ -12,9 +12,13 @@ export function useServerNow(tickMs: number = SECOND_MS): number {
   return now;
 }
 
-/** Whether a moment on the server's clock has come. It re-renders only when the answer changes. */
+/** Asks a question of the server's time each second, and re-renders only when the answer changes. */
+export function useTimedAnswer<Answer extends string | boolean>(ask: (now: number) => Answer): Answer {
+  return useSyncExternalStore(everySecond, () => ask(serverNow()));
+}
+
 export function useHasPassed(moment: number | null): boolean {
-  return useSyncExternalStore(everySecond, () => moment !== null && serverNow() >= moment);
+  return useTimedAnswer((now) => moment !== null && now >= moment);
 }
 
 function everySecond(check: () => void): () => void {

@@ -8,11 +8,25 @@ import * as map from './messages/map';
 import * as payments from './messages/payments';
 import * as referral from './messages/referral';
 import * as ride from './messages/ride';
+import * as summary from './messages/summary';
 import * as trips from './messages/trips';
 import type { Language } from '@ride-hailing/domain/vocabulary';
 
 /** A key is the area's name and then the path inside it, as in `common.retry`. */
-const AREAS = { account, auth, booking, common, driver, errors, map, payments, referral, ride, trips };
+const AREAS = {
+  account,
+  auth,
+  booking,
+  common,
+  driver,
+  errors,
+  map,
+  payments,
+  referral,
+  ride,
+  summary,
+  trips,
+};
 
 export type Messages = { [Area in keyof typeof AREAS]: (typeof AREAS)[Area]['en'] };
 

@@ -1,9 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useConfig } from '../hooks/server-data';
 import { useSession } from '../store/session';
 import { restoreSavedStores } from '../store/session-stores';
 import { watchConnectivity } from './connectivity';
+import { startCrashReports } from './crash-reports';
 import { runLiveSession } from './live-session';
 import { queryClient, SAVED_QUERIES } from './query-client';
 
@@ -22,5 +24,19 @@ export function AppServices({ children }: PropsWithChildren): ReactElement | nul
 
   useEffect(() => (isRestored && userId ? runLiveSession() : undefined), [isRestored, userId]);
 
-  return isRestored ? <QueryClientProvider client={queryClient}>{children}</QueryClientProvider> : null;
+  if (!isRestored) return null;
+  return (
+    <QueryClientProvider client={queryClient}>
+      <CrashReports />
+      {children}
+    </QueryClientProvider>
+  );
+}
+
+function CrashReports(): null {
+  const dsn = useConfig().data?.sentryDsn;
+  useEffect(() => {
+    if (dsn) startCrashReports(dsn);
+  }, [dsn]);
+  return null;
 }

@@ -3,8 +3,10 @@ import { isOffline, useConnection } from '../store/connection';
 import { takePosition } from '../store/live-position';
 import { fetchAccount } from './api/accounts';
 import { applyRide } from './apply-ride';
+import { createLocalPushGateway } from './push-gateway';
 import { refreshQueries } from './query-client';
 import { resyncRide } from './resync';
+import { runRideAlerts } from './ride-alerts';
 import { onServerEvent, onSocketConnect } from './socket';
 import { keepSocketConnected } from './socket-connection';
 
@@ -23,6 +25,7 @@ export function runLiveSession(): () => void {
       if (isOffline(before) && !isOffline(now) && before.socketConnected) void resyncRide();
     }),
     keepSocketConnected(),
+    runRideAlerts(createLocalPushGateway()),
     (): void => foreground.remove(),
   ];
   fetchAccount().catch(() => undefined);

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, space, typography } from '../../theme/theme';
+import { Row, Stack } from '../kit/Stack';
+import { Text } from '../kit/Text';
+
+interface RouteSummaryProps {
+  pickup: { label: string };
+  destination: { label: string };
+  /** The rider's pickup note. */
+  note?: string | null;
+  /** The most lines that each address may take. */
+  lines?: number;
+}
+
+/** The two ends of a trip, joined by a line. */
+export function RouteSummary({ pickup, destination, note, lines = 2 }: RouteSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Stack gap="none">
+      <Row style={styles.end}>
+        <View role="img" aria-label={t('ride.pickup')} style={styles.rail}>
+          <View style={[styles.mark, styles.pickup]} />
+          <View style={styles.line} />
+        </View>
+        <Stack gap="none" grow style={styles.spaced}>
+          <Text numberOfLines={lines}>{pickup.label}</Text>
+          {note ? (
+            <Text variant="caption" color="secondary">
+              {note}
+            </Text>
+          ) : null}
+        </Stack>
+      </Row>
+      <Row style={styles.end}>
+        <View role="img" aria-label={t('ride.destination')} style={styles.rail}>
+          <View style={styles.mark} />
+        </View>
+        <Stack grow>
+          <Text numberOfLines={lines}>{destination.label}</Text>
+        </Stack>
+      </Row>
+    </Stack>
+  );
+}
+
+const MARK = 10;
+
+const styles = StyleSheet.create({
+  end: { alignItems: 'stretch' },
+  rail: { alignItems: 'center', paddingTop: (typography.body.lineHeight - MARK) / 2 },
+  mark: { width: MARK, height: MARK, borderRadius: 2, backgroundColor: colors.ink },
+  pickup: { borderRadius: MARK / 2, backgroundColor: colors.actionPressed },
+  line: { flex: 1, width: 2, marginTop: space.xs, marginBottom: -3, backgroundColor: colors.border },
+  spaced: { paddingBottom: space.sm },
+});

@@ -1,0 +1,3 @@
+export function ChangeDestinationScreen(): null {
+  return null;
+}

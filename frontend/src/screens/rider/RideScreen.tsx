@@ -1,0 +1,3 @@
+export function RideScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TripSummaryScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UnpaidRideScreen(): null {
+  return null;
+}

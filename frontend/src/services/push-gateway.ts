@@ -1,0 +1,62 @@
+import type { Ride } from '@ride-hailing/domain/api/rides';
+import type { RideStatus } from '@ride-hailing/domain/vocabulary';
+import { i18n } from '../i18n/i18n';
+import { roleIn, useRideStore } from '../store/ride';
+import { allowNotifications, showNotification } from './push-notifications';
+
+export interface PushMessage {
+  rideId: string;
+  status: RideStatus;
+  title: string;
+  body?: string;
+}
+
+export interface PushGateway {
+  /** Resolves to this phone's address for pushes, or to null if the person refused them. */
+  register(): Promise<string | null>;
+  /** Returns the function that stops listening. */
+  onMessage(listener: (message: PushMessage) => void): () => void;
+}
+
+/** No vendor: it makes its messages from the ride changes that the socket brings, and shows them as local alerts. */
+export function createLocalPushGateway(): PushGateway {
+  let isAllowed = false;
+  return {
+    async register(): Promise<string | null> {
+      isAllowed = await allowNotifications(i18n.t('ride.alerts.channel')).catch(() => false);
+      return isAllowed ? 'local' : null;
+    },
+    // The store has already dropped repeated and outdated events.
+    onMessage: (listener) =>
+      useRideStore.subscribe(({ ride }, { ride: before }) => {
+        const hasMovedOn = ride && ride.id === before?.id && ride.status !== before.status;
+        const message = hasMovedOn && roleIn(ride) === 'RIDER' && messageFor(ride);
+        if (!message) return;
+        if (isAllowed) showNotification(message).catch(() => undefined);
+        listener(message);
+      }),
+  };
+}
+
+function messageFor({ id: rideId, status, driver, cancelledBy, cancelCause }: Ride): PushMessage | null {
+  const about = { rideId, status };
+  switch (status) {
+    case 'ACCEPTED':
+    case 'ARRIVED':
+    case 'COMPLETED': {
+      const body = driver ? i18n.t('ride.alerts.car', driver.vehicle) : undefined;
+      return { ...about, title: i18n.t(`ride.status.${status}`), body };
+    }
+    case 'NO_DRIVER':
+      return { ...about, title: i18n.t('ride.over.noDriver') };
+    case 'CANCELLED':
+      if (cancelledBy === 'RIDER' || !cancelCause) return null;
+      return {
+        ...about,
+        title: i18n.t('ride.over.cancelled'),
+        body: i18n.t(`ride.over.cause.${cancelCause}`),
+      };
+    default:
+      return null;
+  }
+}
