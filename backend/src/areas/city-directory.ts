@@ -6,18 +6,24 @@ import { keepTableCopy } from '../platform/table-copy';
 import { SEED_CITIES } from './seed-cities';
 import { cities, type CityRow } from './tables';
 
+type Watcher = (all: CityRow[]) => Promise<void>;
+
 export interface CityDirectory {
   all(): CityRow[];
   active(): CityRow[];
   /** Active or not; refuses an unknown id with NOT_FOUND. */
   get(id: string): CityRow;
   announceEdit(): Promise<void>;
+  /** Runs a listener now, and again before each reloaded list comes into force. */
+  watch(listener: Watcher): Promise<void>;
 }
 
 export async function openCityDirectory(ctx: PlatformContext): Promise<CityDirectory> {
   await ctx.db.orm.insert(cities).values(SEED_CITIES).onConflictDoNothing();
+  const watchers: Watcher[] = [];
   const copy = await keepTableCopy(ctx, 'cities', async () => {
     const all = await ctx.db.orm.select().from(cities).orderBy(cities.countryCode, cities.name);
+    for (const watcher of watchers) await watcher(all);
     return {
       all,
       active: all.filter((city) => city.active),
@@ -29,6 +35,10 @@ export async function openCityDirectory(ctx: PlatformContext): Promise<CityDirec
     active: () => copy.current().active,
     get: (id) => found(copy.current().byId.get(id)),
     announceEdit: copy.announceEdit,
+    watch(listener) {
+      watchers.push(listener);
+      return listener(copy.current().all);
+    },
   };
 }
 

@@ -3,6 +3,7 @@ import type { Point } from '@ride-hailing/domain/geo';
 import type { Language } from '@ride-hailing/domain/vocabulary';
 import type { PlatformContext } from '../platform/context';
 import type { CityDirectory } from './city-directory';
+import type { CityMap } from './map/city-map';
 import type { CityRow } from './tables';
 
 /** A route without its time, which comes from the city's learned pace. */
@@ -10,7 +11,8 @@ export type Way = Omit<Route, 'durationS'>;
 
 /** Places and roads: the bundled ones, and whatever was imported. */
 export interface Atlas {
-  search(city: CityRow, text: string, near?: Point): Promise<FoundPlace[]>;
+  map: CityMap;
+  search(where: CityRow | CityRow[], text: string, near?: Point): Promise<FoundPlace[]>;
   /** A point in words. */
   describe(city: CityRow, point: Point, language: Language): Promise<string>;
   hasRoads(city: CityRow): boolean;

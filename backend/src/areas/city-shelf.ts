@@ -1,0 +1,65 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { deserialize } from 'node:v8';
+import type { Log } from '../platform/log';
+import { circleKey, importsIn, PLACES_FILE, type CityImport } from './city-data-folder';
+import type { CityDirectory } from './city-directory';
+import { keepLatest } from './latest';
+import { bundledPlaces } from './places/bundled-places';
+import type { KnownPlace } from './places/place';
+import { indexPlaces, type PlaceIndex } from './places/place-index';
+import type { CityPlaces } from './places/search-places';
+import { worldPlacesIn } from './places/world-places';
+import type { CityRow } from './tables';
+
+/** Each city's data, loaded when it is first asked for and again when an import replaces it. */
+export interface CityShelf {
+  importsInForce(): CityImport[];
+  extractOf(city: CityRow): CityImport | undefined;
+  bundledPlacesOf(city: CityRow): Promise<PlaceIndex>;
+  placesOf(city: CityRow): Promise<CityPlaces>;
+}
+
+// One pass over the world's towns serves every city, and every server in this process.
+const latestWorldPlaces = keepLatest<KnownPlace[]>();
+
+/** Without `root`, there are only the bundled places. */
+export function openCityShelf(cities: CityDirectory, root: string | undefined, log: Log): CityShelf {
+  const latestIndex = keepLatest<PlaceIndex>();
+
+  function importsInForce(): CityImport[] {
+    const all = root === undefined ? [] : importsIn(root);
+    return all.filter(
+      (one) => one === all.find(({ cityId, kind }) => cityId === one.cityId && kind === one.kind),
+    );
+  }
+
+  function bundledPlacesOf(city: CityRow): Promise<PlaceIndex> {
+    return latestIndex(city.id, circleKey(city), async () => {
+      const all = cities.all();
+      const version = all.map(circleKey).join();
+      return bundledPlaces(city, await latestWorldPlaces('world', version, () => worldPlacesIn(all)));
+    });
+  }
+
+  function importedPlaces({ cityId, kind, folder }: CityImport): Promise<PlaceIndex> {
+    return latestIndex(`${cityId}.${kind}`, folder, async () => {
+      try {
+        return deserialize(await readFile(join(folder, PLACES_FILE))) as PlaceIndex;
+      } catch (error) {
+        log.error({ err: error, folder }, 'imported places cannot be read; import them again');
+        return indexPlaces([]);
+      }
+    });
+  }
+
+  return {
+    importsInForce,
+    extractOf: (city) => importsInForce().find(({ cityId, kind }) => cityId === city.id && kind === 'osm'),
+    bundledPlacesOf,
+    async placesOf(city) {
+      const imported = importsInForce().filter(({ cityId }) => cityId === city.id);
+      return { city, indexes: await Promise.all([bundledPlacesOf(city), ...imported.map(importedPlaces)]) };
+    },
+  };
+}

@@ -1,0 +1,75 @@
+import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import type { MapSources } from '@ride-hailing/domain/api/areas';
+import { LRUCache } from 'lru-cache';
+import { circleKey, TILES_FOLDER } from '../city-data-folder';
+import type { CityDirectory } from '../city-directory';
+import type { CityShelf } from '../city-shelf';
+import { keepLatest } from '../latest';
+import { encodeLayer, mergeTiles } from './encode-tile';
+import { FIRST_LANDMARK_ZOOM, placeLabels } from './place-labels';
+import { openSea, type Sea } from './sea';
+import { boxAround, boxesMeet, boxOfTile, tileName, type TileId } from './tile-grid';
+
+export interface CityMap {
+  sources(): MapSources;
+  /** A gzipped vector tile: the sea, any imported streets, and the names of places. */
+  tile(id: TileId): Promise<Buffer>;
+}
+
+const CREDIT = '© OpenStreetMap contributors, GeoNames';
+const CACHE_BYTES = 16 * 2 ** 20;
+const ENTRY_OVERHEAD_BYTES = 500;
+
+const latestSea = keepLatest<Sea>();
+
+export function openCityMap(cities: CityDirectory, shelf: CityShelf): CityMap {
+  const circlesVersion = (): string => cities.all().map(circleKey).join();
+  const extracts = (): ReturnType<CityShelf['importsInForce']> =>
+    shelf.importsInForce().filter(({ kind }) => kind === 'osm');
+
+  function version(): string {
+    const imports = shelf.importsInForce().map(({ folder }) => basename(folder));
+    return createHash('sha256')
+      .update([circlesVersion(), ...imports].join())
+      .digest('hex')
+      .slice(0, 12);
+  }
+
+  async function draw(id: TileId): Promise<Buffer> {
+    const shown = cities.all().filter((city) => boxesMeet(boxAround(city, 0), boxOfTile(id)));
+    const streetFiles = extracts().map(({ folder }) => join(folder, TILES_FOLDER, tileName(id)));
+    const [sea, streets, indexes] = await Promise.all([
+      latestSea('sea', circlesVersion(), () => openSea(cities.all())),
+      Promise.all(streetFiles.filter(existsSync).map((file) => readFile(file))),
+      Promise.all(
+        shown.map(async (city) =>
+          id.z < FIRST_LANDMARK_ZOOM ? shelf.bundledPlacesOf(city) : (await shelf.placesOf(city)).indexes,
+        ),
+      ),
+    ]);
+    const labels = placeLabels(indexes.flat(), id);
+    const layers = [encodeLayer('sea', sea(id)), mergeTiles(streets), encodeLayer('place', labels)];
+    return promisify(gzip)(Buffer.concat(layers));
+  }
+
+  const drawn = new LRUCache<string, Buffer, TileId>({
+    maxSize: CACHE_BYTES,
+    sizeCalculation: (bytes) => bytes.buffer.byteLength + ENTRY_OVERHEAD_BYTES,
+    fetchMethod: (_key, _stale, { context }) => draw(context),
+    ignoreFetchAbort: true,
+  });
+
+  return {
+    sources: () => ({
+      tiles: `/map/tiles/{z}/{x}/{y}?v=${version()}`,
+      credit: CREDIT,
+      citiesWithStreets: extracts().map(({ cityId }) => cityId),
+    }),
+    tile: (id) => drawn.forceFetch(`${version()}/${tileName(id)}`, { context: id }),
+  };
+}

@@ -1,0 +1,52 @@
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { metresBetween } from '@ride-hailing/domain/geo';
+import { cityHolds, type Circle } from '@ride-hailing/domain/service-area';
+import { packagePath } from '../../platform/paths';
+import { groupOf, type KnownPlace } from './place';
+import { indexPlaces, type PlaceIndex } from './place-index';
+import { readPlacesCsv } from './places-csv';
+import type { CityPlaces } from './search-places';
+import { nameKey } from './words';
+
+const SAME_AIRPORT_M = 4000;
+const SAME_TOWN_M = 3000;
+
+/** Our own list is in order of demand, and all of it is asked for more often than other places of its kind. */
+async function listedPlaces(city: Circle): Promise<KnownPlace[]> {
+  const file = packagePath(`backend/data/places/${city.id}.csv`);
+  if (!existsSync(file)) return [];
+  const { places } = readPlacesCsv(await readFile(file), city);
+  return places.map((place, order) => ({
+    ...place,
+    approximate: true,
+    importance: Math.min(1, place.importance + 0.25 - (0.15 * order) / places.length),
+  }));
+}
+
+function namesOf(place: KnownPlace): string[] {
+  return [place.name, ...(place.aliases ?? [])];
+}
+
+function isListedAs(listed: KnownPlace, place: KnownPlace): boolean {
+  const apartM = metresBetween(listed, place);
+  if (place.kind === 'airport') return listed.kind === 'airport' && apartM < SAME_AIRPORT_M;
+  const isNamesake = namesOf(listed).map(nameKey).includes(nameKey(place.name));
+  return groupOf(listed.kind) === 'area' && apartM < SAME_TOWN_M && isNamesake;
+}
+
+/** What a city has with no import: our list, and those of `worldPlaces` that are inside it and not on the list. */
+export async function bundledPlaces(
+  city: CityPlaces['city'],
+  worldPlaces: KnownPlace[],
+): Promise<PlaceIndex> {
+  const listed = await listedPlaces(city);
+  const others: KnownPlace[] = [];
+  for (const place of worldPlaces.filter((candidate) => cityHolds(city, candidate))) {
+    const twin = listed.find((candidate) => isListedAs(candidate, place));
+    if (twin) twin.aliases?.push(...namesOf(place));
+    else if (place.name === city.name && city.nameFr) others.push({ ...place, aliases: [city.nameFr] });
+    else others.push(place);
+  }
+  return indexPlaces([...listed, ...others]);
+}

@@ -1,0 +1,69 @@
+import { execFile } from 'node:child_process';
+import { mkdir } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
+import { promisify } from 'node:util';
+import type { Point } from '@ride-hailing/domain/geo';
+import { SEARCH_CUTOFF_M, valhallaSettings } from './valhalla-settings';
+
+const PACKAGE = '@valhallajs/valhallajs';
+const require = createRequire(import.meta.url);
+
+/** Routes on one of Node's worker threads. Shapes have precision 6, and lengths are in km. */
+export interface RoadGraph {
+  route(request: object): Promise<{ trip: { summary: { length: number }; legs: [{ shape: string }] } }>;
+}
+
+interface Valhalla {
+  Actor: new (settings: object) => RoadGraph;
+}
+
+let loaded: Valhalla | null | undefined;
+
+/** The router is optional: it may not be installed, and has binaries for only some platforms. */
+function valhalla(): Valhalla | null {
+  try {
+    if (loaded === undefined) loaded = require(PACKAGE) as Valhalla;
+  } catch {
+    loaded = null;
+  }
+  return loaded;
+}
+
+export function hasRouter(): boolean {
+  return valhalla() !== null;
+}
+
+// A graph is never let go. Valhalla's threads keep their state after one is collected, and a later graph
+// can be handed that state: after a second import, it then routed on the wrong roads.
+const graphs = new Map<string, RoadGraph>();
+
+/** Call only where `hasRouter()`. */
+export function openRoadGraph(folder: string): RoadGraph {
+  if (!graphs.has(folder)) graphs.set(folder, new (valhalla()!.Actor)(valhallaSettings(folder)));
+  return graphs.get(folder)!;
+}
+
+export function routeRequest(from: Point, to: Point): object {
+  return {
+    locations: [from, to].map(({ lat, lng }) => ({ lat, lon: lng, search_cutoff: SEARCH_CUTOFF_M })),
+    costing: 'auto',
+    directions_type: 'none',
+  };
+}
+
+export async function buildRoadGraph(
+  extractFile: string,
+  folder: string,
+  signal?: AbortSignal,
+): Promise<void> {
+  const builder = join(
+    dirname(require.resolve(PACKAGE)),
+    process.platform,
+    process.arch,
+    'valhalla_build_tiles',
+  );
+  await mkdir(folder);
+  const settings = JSON.stringify(valhallaSettings(folder));
+  await promisify(execFile)(builder, ['--inline-config', settings, extractFile], { signal });
+}
