@@ -1,7 +1,8 @@
+import type { CityPace } from '@ride-hailing/domain/pace';
 import type { ServiceKind } from '@ride-hailing/domain/vocabulary';
-import { integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { cities } from '../areas/tables';
-import { minor } from '../platform/database/columns';
+import { instant, minor } from '../platform/database/columns';
 
 export const fareRules = pgTable(
   'fare_rules',
@@ -20,3 +21,11 @@ export const fareRules = pgTable(
   (rule) => [primaryKey({ columns: [rule.cityId, rule.kind] })],
 );
 export type FareRuleRow = typeof fareRules.$inferSelect;
+
+export const cityPaces = pgTable('city_paces', {
+  cityId: text()
+    .primaryKey()
+    .references(() => cities.id),
+  pace: jsonb().$type<CityPace>().notNull(),
+  learnedAt: instant().notNull(),
+});

@@ -114,6 +114,9 @@ export const rides = pgTable(
     index('rides_by_driver')
       .on(ride.driverId, ride.endedAt)
       .where(sql`ended_at is not null`),
+    index('rides_completed')
+      .on(ride.cityId, ride.endedAt)
+      .where(sql`status = 'COMPLETED'`),
     index('rides_due')
       .on(ride.dueAt)
       .where(sql`due_at is not null`),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_SPLIT } from '../cash';
 import { Route } from './areas';
-import { Amount, CityId, Currency, Instant, PlaceInput, ServiceKind, Trace } from './common';
+import { Amount, CityId, Currency, Instant, PlaceInput, queryNumber, ServiceKind, Trace } from './common';
 
 export const SplitCount = z.int().min(1).max(MAX_SPLIT);
 export const QuoteId = z.string().min(1).max(40_000);
@@ -82,3 +82,21 @@ export type FarePreview = z.infer<typeof FarePreview>;
 
 export const MeterRequest = z.object({ fixes: Trace });
 export const MeterReading = z.object({ distanceM: z.int() });
+
+export const QuoteAccuracyQuery = z.object({ days: queryNumber(z.int().min(1).max(90)).default(30) });
+
+/** A city's completed rides whose destination did not change. The shares run from 0 to 1, and are null without rides. */
+export const QuoteAccuracy = z.object({
+  cityId: CityId,
+  rides: z.int(),
+  /** The metered fare, before the cap, fell inside the quoted range. */
+  inRangeShare: z.number().nullable(),
+  cappedShare: z.number().nullable(),
+  /** What quotes use at this hour, for a 5 km trip. */
+  speedKmh: z.number(),
+  detourFactor: z.number(),
+});
+export type QuoteAccuracy = z.infer<typeof QuoteAccuracy>;
+
+export const QuoteAccuracyReport = z.object({ items: z.array(QuoteAccuracy) });
+export type QuoteAccuracyReport = z.infer<typeof QuoteAccuracyReport>;
