@@ -91,6 +91,12 @@ CREATE TABLE "charges" (
 	"retry_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "city_paces" (
+	"city_id" text PRIMARY KEY NOT NULL,
+	"pace" jsonb NOT NULL,
+	"learned_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "fare_rules" (
 	"city_id" text NOT NULL,
 	"kind" text NOT NULL,
@@ -198,6 +204,7 @@ ALTER TABLE "driver_photos" ADD CONSTRAINT "driver_photos_driver_id_drivers_user
 ALTER TABLE "drivers" ADD CONSTRAINT "drivers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drivers" ADD CONSTRAINT "drivers_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "city_paces" ADD CONSTRAINT "city_paces_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fare_rules" ADD CONSTRAINT "fare_rules_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referrer_id_users_id_fk" FOREIGN KEY ("referrer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referee_id_users_id_fk" FOREIGN KEY ("referee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -214,6 +221,7 @@ CREATE INDEX "traces_by_ride" ON "ride_traces" USING btree ("ride_id");--> state
 CREATE INDEX "rides_by_rider" ON "rides" USING btree ("rider_id","id");--> statement-breakpoint
 CREATE INDEX "rides_by_status" ON "rides" USING btree ("status","id");--> statement-breakpoint
 CREATE INDEX "rides_by_driver" ON "rides" USING btree ("driver_id","ended_at") WHERE ended_at is not null;--> statement-breakpoint
+CREATE INDEX "rides_completed" ON "rides" USING btree ("city_id","ended_at") WHERE status = 'COMPLETED';--> statement-breakpoint
 CREATE INDEX "rides_due" ON "rides" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
 CREATE INDEX "rides_unsettled" ON "rides" USING btree ("payer_id") WHERE payment_status in ('PENDING', 'UNPAID', 'CARRIED');--> statement-breakpoint
 CREATE INDEX "rides_flagged" ON "rides" USING btree ("id") WHERE flags <> '[]'::jsonb;--> statement-breakpoint
