@@ -52,11 +52,7 @@ export function routeRequest(from: Point, to: Point): object {
   };
 }
 
-export async function buildRoadGraph(
-  extractFile: string,
-  folder: string,
-  signal?: AbortSignal,
-): Promise<void> {
+export async function buildRoadGraph(extractFile: string, folder: string): Promise<void> {
   const builder = join(
     dirname(require.resolve(PACKAGE)),
     process.platform,
@@ -65,5 +61,5 @@ export async function buildRoadGraph(
   );
   await mkdir(folder);
   const settings = JSON.stringify(valhallaSettings(folder));
-  await promisify(execFile)(builder, ['--inline-config', settings, extractFile], { signal });
+  await promisify(execFile)(builder, ['--inline-config', settings, extractFile]);
 }

@@ -1,0 +1,70 @@
+import type { RoadClass, TileLayer } from '@ride-hailing/domain/map-style';
+import type { PlaceKind } from '@ride-hailing/domain/vocabulary';
+import type { Tags } from './osm';
+
+/** Each meaning with the tags that give it: `key=value|value`, or `key=*`. The first meaning that fits wins. */
+function meaningOf<Meaning extends string>(
+  table: Partial<Record<Meaning, string>>,
+): (tags: Tags) => Meaning | undefined {
+  const rules = (Object.entries(table) as [Meaning, string][]).flatMap(([meaning, all]) =>
+    all.split(' ').map((rule) => {
+      const [key = '', ...values] = rule.split(/[=|]/);
+      return { meaning, key, values };
+    }),
+  );
+  return (tags) =>
+    rules.find(
+      ({ key, values }) => tags[key] !== undefined && (values[0] === '*' || values.includes(tags[key])),
+    )?.meaning;
+}
+
+export const placeKindOf = meaningOf<PlaceKind>({
+  airport: 'aeroway=terminal iata=*',
+  station: 'railway=station|halt amenity=bus_station|ferry_terminal public_transport=station',
+  town: 'place=city|town|village',
+  district: 'place=borough|suburb|quarter|neighbourhood|hamlet',
+  hospital: 'amenity=hospital|clinic',
+  university: 'amenity=university|college',
+  stadium: 'leisure=stadium',
+  market: 'amenity=marketplace',
+  hotel: 'tourism=hotel|hostel|guest_house|motel',
+  worship: 'amenity=place_of_worship',
+  shopping: 'shop=*',
+  landmark:
+    'amenity=* tourism=* leisure=* historic=* office=* healthcare=* building=* place=square natural=beach ' +
+    'highway=bus_stop railway=tram_stop',
+});
+
+export const roadClassOf = meaningOf<RoadClass>({
+  motorway: 'highway=motorway|trunk',
+  main: 'highway=primary|secondary',
+  link: 'highway=tertiary|motorway_link|trunk_link|primary_link|secondary_link|tertiary_link',
+  street: 'highway=residential|unclassified|living_street|road',
+  lane: 'highway=service|track|pedestrian',
+});
+
+export const areaLayerOf = meaningOf<TileLayer>({
+  water: 'natural=water waterway=riverbank|dock landuse=reservoir|basin',
+  green: 'leisure=park|garden|golf_course landuse=forest|grass|cemetery|recreation_ground natural=wood',
+});
+
+export const lineLayerOf = meaningOf<TileLayer>({ river: 'waterway=river|canal', rail: 'railway=rail' });
+
+export function isUnderground(tags: Tags): boolean {
+  return tags.tunnel === 'yes' || tags.tunnel === 'culvert';
+}
+
+/** Whether a node on a road can change a route: a gate, a bollard, a traffic light. */
+export function affectsRouting(tags: Tags): boolean {
+  return tags.barrier !== undefined || tags.highway !== undefined || tags.access !== undefined;
+}
+
+const ALIAS_KEYS = 'name:fr name:en name:nl name:pt name:ar alt_name short_name loc_name old_name iata'.split(
+  ' ',
+);
+
+export function aliasesIn(tags: Tags): string[] {
+  return [...new Set(ALIAS_KEYS.flatMap((key) => tags[key]?.split(';') ?? []))].filter(
+    (alias) => alias !== tags.name,
+  );
+}

@@ -1,0 +1,62 @@
+import { mkdir, mkdtemp, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { serialize } from 'node:v8';
+import pMap from 'p-map';
+import { importsIn, PLACES_FILE, type ImportKind } from '../city-data-folder';
+import type { KnownPlace } from '../places/place';
+import { indexPlaces } from '../places/place-index';
+
+const DRAFT_NAME = /^draft-(\d+)-/;
+/** The one in force, and the one before, which a running server may still be reading. */
+const IMPORTS_KEPT = 2;
+const GONE = { recursive: true, force: true };
+
+function isRunning(pid: number): boolean {
+  try {
+    return process.kill(pid, 0);
+  } catch (error) {
+    return (error as NodeJS.ErrnoException).code === 'EPERM';
+  }
+}
+
+async function removeAbandonedDrafts(root: string): Promise<void> {
+  for (const name of await readdir(root)) {
+    const pid = DRAFT_NAME.exec(name)?.[1];
+    if (pid !== undefined && !isRunning(Number(pid))) await rm(join(root, name), GONE);
+  }
+}
+
+async function syncToDisk(path: string): Promise<void> {
+  const file = await open(path, 'r+');
+  await file.sync().finally(() => file.close());
+}
+
+export function savePlaces(folder: string, places: readonly KnownPlace[]): Promise<void> {
+  return writeFile(join(folder, PLACES_FILE), serialize(indexPlaces(places)));
+}
+
+/** Lets `fill` write a new import, then puts it in force with one rename. Returns whether it replaced another. */
+export async function publish(
+  root: string,
+  { cityId, kind }: { cityId: string; kind: ImportKind },
+  fill: (folder: string) => Promise<void>,
+): Promise<boolean> {
+  await mkdir(root, { recursive: true, mode: 0o700 });
+  await removeAbandonedDrafts(root);
+  const prefix = join(root, `draft-${process.pid}-`);
+  const draft = await mkdtemp(prefix);
+  try {
+    await fill(draft);
+    const files = (await readdir(draft, { recursive: true, withFileTypes: true })).filter((entry) =>
+      entry.isFile(),
+    );
+    await pMap(files, (file) => syncToDisk(join(file.parentPath, file.name)), { concurrency: 8 });
+    const earlier = importsIn(root).filter((other) => other.cityId === cityId && other.kind === kind);
+    const number = (earlier[0]?.number ?? 0) + 1;
+    await rename(draft, join(root, [cityId, kind, number, draft.slice(prefix.length)].join('.')));
+    for (const { folder } of earlier.slice(IMPORTS_KEPT - 1)) await rm(folder, GONE);
+    return earlier.length > 0;
+  } finally {
+    await rm(draft, GONE);
+  }
+}

@@ -1,0 +1,69 @@
+import { open, type FileHandle } from 'node:fs/promises';
+import { inflateSync } from 'node:zlib';
+import { parse } from 'osm-pbf-parser-node';
+import { PbfReader } from 'pbf';
+import { ImportError } from './import-error';
+import type { OsmElement } from './osm';
+
+// The parser's own stream throws outside any promise on a damaged file, so the blocks are framed here.
+// Both limits are the format's.
+const MOST_HEADER_BYTES = 64 * 1024;
+const MOST_BLOCK_BYTES = 32 * 2 ** 20;
+const NOT_AN_EXTRACT = 'The file is not an OpenStreetMap extract in the .osm.pbf format.';
+
+class CutShort extends Error {}
+
+async function readExactly(file: FileHandle, length: number, most: number): Promise<Buffer> {
+  if (length > most) throw new RangeError('block too large');
+  const { buffer, bytesRead } = await file.read(Buffer.alloc(length), 0, length, null);
+  if (bytesRead < length) throw new CutShort();
+  return buffer;
+}
+
+function headerIn(bytes: Buffer): { type: string; size: number } {
+  const header = { type: '', size: 0 };
+  return new PbfReader(bytes).readFields((field, _, pbf) => {
+    if (field === 1) header.type = pbf.readString();
+    if (field === 3) header.size = pbf.readVarint();
+  }, header);
+}
+
+function elementsIn(blob: Buffer): OsmElement[] {
+  let block: Buffer | undefined;
+  new PbfReader(blob).readFields((field, _, pbf) => {
+    if (field === 1) block = Buffer.from(pbf.readBytes());
+    if (field === 3) block = inflateSync(pbf.readBytes(), { maxOutputLength: MOST_BLOCK_BYTES });
+  }, undefined);
+  if (block) return parse(block, {}) as OsmElement[];
+  throw new ImportError(
+    'The extract is not compressed with zlib. Convert it: osmium cat FILE -o city.osm.pbf',
+  );
+}
+
+/** The file's elements, a block at a time, with the share of the file that has been read. */
+export async function* readPbf(path: string): AsyncGenerator<{ elements: OsmElement[]; share: number }> {
+  const file = await open(path);
+  let isExtract = false;
+  let position = 0;
+  try {
+    const { size } = await file.stat();
+    do {
+      const headerBytes = (await readExactly(file, 4, 4)).readUInt32BE();
+      const header = headerIn(await readExactly(file, headerBytes, MOST_HEADER_BYTES));
+      isExtract ||= header.type === 'OSMHeader';
+      if (!isExtract) throw new ImportError(NOT_AN_EXTRACT);
+      const blob = await readExactly(file, header.size, MOST_BLOCK_BYTES);
+      const elements = header.type === 'OSMData' ? elementsIn(blob) : [];
+      if (!header.type.startsWith('OSM')) throw new RangeError('unknown block');
+      position += 4 + headerBytes + header.size;
+      yield { elements, share: position / size };
+    } while (position < size);
+  } catch (cause) {
+    if (cause instanceof ImportError) throw cause;
+    if (!isExtract) throw new ImportError(NOT_AN_EXTRACT, { cause });
+    const fault = cause instanceof CutShort ? 'is truncated' : `is damaged after byte ${position}`;
+    throw new ImportError(`The file ${fault}. Download it again.`, { cause });
+  } finally {
+    await file.close();
+  }
+}
