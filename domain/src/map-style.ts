@@ -8,16 +8,18 @@ import type {
 /** Tiles stop here; the map enlarges them beyond it. */
 export const MAX_TILE_ZOOM = 14;
 
-export type TileLayer = 'sea' | 'green' | 'water' | 'river' | 'rail' | 'road' | 'place';
+export type TileLayer = 'grid' | 'sea' | 'green' | 'water' | 'river' | 'rail' | 'road' | 'place';
 export type RoadClass = 'motorway' | 'main' | 'link' | 'street' | 'lane';
 
 export const MAP_COLOURS = {
   land: '#F2F5F2',
+  settled: '#E3E9E3',
+  shore: '#C4D8EA',
   park: '#D8EDDC',
   water: '#D8E6F2',
   road: '#FFFFFF',
   roadEdge: '#D9DEE4',
-  motorwayEdge: '#C6CDD6',
+  mainRoadEdge: '#C6CDD6',
   label: '#5F6673',
   townLabel: '#3D4654',
   dot: '#9AA0A6',
@@ -44,7 +46,7 @@ function from(layer: TileLayer, id: string = layer): { id: string; source: strin
 function roadWidth(edgePx: number): Expression {
   const at = (stop: 0 | 1 | 2): Expression => [
     '+',
-    edgePx * (stop + 1) * 0.5,
+    edgePx * (1 + stop * 0.35),
     ['get', ['get', 'class'], ['literal', widthsAt(stop)]],
   ];
   return ['interpolate', ['exponential', 1.5], ['zoom'], 10, at(0), 14, at(1), 18, at(2)];
@@ -58,6 +60,23 @@ function groundLayers(): Layer[] {
   const rounded = { 'line-cap': 'round', 'line-join': 'round' } as const;
   return [
     { id: 'land', type: 'background', paint: { 'background-color': MAP_COLOURS.land } },
+    {
+      ...from('place', 'settled'),
+      type: 'circle',
+      filter: IS_AREA,
+      paint: {
+        'circle-color': MAP_COLOURS.settled,
+        'circle-blur': 1,
+        'circle-radius': ['interpolate', ['exponential', 2], ['zoom'], 8, 8, 13, 190],
+        'circle-opacity': ['interpolate', ['linear'], ['zoom'], 13, 0.8, 14.5, 0],
+      },
+    },
+    {
+      ...from('grid'),
+      type: 'line',
+      paint: { 'line-color': MAP_COLOURS.roadEdge, 'line-width': 1, 'line-dasharray': [2, 3] },
+    },
+    { ...from('sea', 'shore'), type: 'line', paint: { 'line-color': MAP_COLOURS.shore, 'line-width': 3 } },
     { ...from('sea'), type: 'fill', paint: { 'fill-color': MAP_COLOURS.water } },
     { ...from('green'), type: 'fill', paint: { 'fill-color': MAP_COLOURS.park } },
     { ...from('water'), type: 'fill', paint: { 'fill-color': MAP_COLOURS.water } },
@@ -76,7 +95,13 @@ function groundLayers(): Layer[] {
       type: 'line',
       layout: rounded,
       paint: {
-        'line-color': ['match', ['get', 'class'], 'motorway', MAP_COLOURS.motorwayEdge, MAP_COLOURS.roadEdge],
+        'line-color': [
+          'match',
+          ['get', 'class'],
+          ['motorway', 'main'],
+          MAP_COLOURS.mainRoadEdge,
+          MAP_COLOURS.roadEdge,
+        ],
         'line-width': roadWidth(1.6),
       },
     },
@@ -106,7 +131,7 @@ function label(
 
 /** Where labels collide, the later layer wins, and within a layer the lower `rank`. */
 function labelLayers(): Layer[] {
-  const ranked: SymbolLayer['layout'] = { 'symbol-sort-key': ['get', 'rank'], 'text-padding': 8 };
+  const ranked: SymbolLayer['layout'] = { 'symbol-sort-key': ['get', 'rank'], 'text-padding': 5 };
   const isMajor: Expression = ['in', ['get', 'class'], ['literal', ['motorway', 'main', 'link']]];
   const alongRoad = { 'symbol-placement': 'line', 'text-size': 11, 'text-padding': 4 } as const;
   return [
@@ -132,12 +157,15 @@ function labelLayers(): Layer[] {
       'text-letter-spacing': 0.08,
       'text-size': ['interpolate', ['linear'], ['zoom'], 11, 10, 15, 12.5],
     }),
-    label(
-      from('place', 'town-name'),
-      ['==', ['get', 'kind'], 'town'],
-      { ...ranked, 'text-size': ['interpolate', ['linear'], ['zoom'], 8, 12, 14, 16] },
-      MAP_COLOURS.townLabel,
-    ),
+    {
+      ...label(
+        from('place', 'town-name'),
+        ['==', ['get', 'kind'], 'town'],
+        { ...ranked, 'text-size': ['interpolate', ['linear'], ['zoom'], 8, 12, 14, 16] },
+        MAP_COLOURS.townLabel,
+      ),
+      maxzoom: 14.5,
+    },
   ];
 }
 

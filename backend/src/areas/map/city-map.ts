@@ -13,7 +13,7 @@ import { keepLatest } from '../latest';
 import { encodeLayer, mergeTiles } from './encode-tile';
 import { FIRST_LANDMARK_ZOOM, placeLabels } from './place-labels';
 import { openSea, type Sea } from './sea';
-import { boxAround, boxesMeet, boxOfTile, tileName, type TileId } from './tile-grid';
+import { boxAround, boxesMeet, boxOfTile, TILE_EXTENT, tileName, type TileId } from './tile-grid';
 
 export interface CityMap {
   sources(): MapSources;
@@ -24,6 +24,25 @@ export interface CityMap {
 const CREDIT = '© OpenStreetMap contributors, GeoNames';
 const CACHE_BYTES = 16 * 2 ** 20;
 const ENTRY_OVERHEAD_BYTES = 500;
+
+/** Where there are no streets, a faint grid shows the scale and that the car is moving. */
+const GRID = encodeLayer(
+  'grid',
+  Array.from({ length: 8 }, (_, step) => (step * TILE_EXTENT) / 8).map((at) => ({
+    type: 2,
+    tags: {},
+    geometry: [
+      [
+        [at, 0],
+        [at, TILE_EXTENT],
+      ],
+      [
+        [0, at],
+        [TILE_EXTENT, at],
+      ],
+    ],
+  })),
+);
 
 const latestSea = keepLatest<Sea>();
 
@@ -54,6 +73,7 @@ export function openCityMap(cities: CityDirectory, shelf: CityShelf): CityMap {
     ]);
     const labels = placeLabels(indexes.flat(), id);
     const layers = [encodeLayer('sea', sea(id)), mergeTiles(streets), encodeLayer('place', labels)];
+    if (id.z >= FIRST_LANDMARK_ZOOM && !shown.some(shelf.extractOf)) layers.push(GRID);
     return promisify(gzip)(Buffer.concat(layers));
   }
 

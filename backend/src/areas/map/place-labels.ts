@@ -8,7 +8,7 @@ import { boxHolds, boxOfTile, gridPosition, TILE_EXTENT, type TileId } from './t
 /** Further out than this, only towns are named. */
 export const FIRST_LANDMARK_ZOOM = 10;
 /** The least importance that is named at each zoom from 9 up. */
-const LEAST_IMPORTANCE = [0.6, 0.55, 0.48, 0.4, 0.3, 0.2];
+const LEAST_IMPORTANCE = [0.6, 0.5, 0.35, 0.32, 0.28, 0.2];
 const MOST_LABELS = 60;
 
 function notableIn(index: PlaceIndex, tile: TileId): KnownPlace[] {

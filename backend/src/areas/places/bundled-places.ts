@@ -11,6 +11,7 @@ import { nameKey } from './words';
 
 const SAME_AIRPORT_M = 4000;
 const SAME_TOWN_M = 3000;
+const AT_CENTRE_M = 200;
 
 /** Our own list is in order of demand, and all of it is asked for more often than other places of its kind. */
 async function listedPlaces(city: Circle): Promise<KnownPlace[]> {
@@ -35,6 +36,16 @@ function isListedAs(listed: KnownPlace, place: KnownPlace): boolean {
   return groupOf(listed.kind) === 'area' && apartM < SAME_TOWN_M && isNamesake;
 }
 
+/** The city's own town outranks its suburbs, and answers to the city's names in both languages. */
+function promotedIfCentre(place: KnownPlace, city: CityPlaces['city']): KnownPlace {
+  if (place.kind !== 'town' || metresBetween(place, city.centre) > AT_CENTRE_M) return place;
+  return {
+    ...place,
+    importance: 0.85,
+    aliases: [...(place.aliases ?? []), city.name, city.nameFr ?? city.name],
+  };
+}
+
 /** What a city has with no import: our list, and those of `worldPlaces` that are inside it and not on the list. */
 export async function bundledPlaces(
   city: CityPlaces['city'],
@@ -45,8 +56,7 @@ export async function bundledPlaces(
   for (const place of worldPlaces.filter((candidate) => cityHolds(city, candidate))) {
     const twin = listed.find((candidate) => isListedAs(candidate, place));
     if (twin) twin.aliases?.push(...namesOf(place));
-    else if (place.name === city.name && city.nameFr) others.push({ ...place, aliases: [city.nameFr] });
     else others.push(place);
   }
-  return indexPlaces([...listed, ...others]);
+  return indexPlaces([...listed, ...others].map((place) => promotedIfCentre(place, city)));
 }

@@ -34,6 +34,7 @@ const MOST_ALIASES = 20;
 const LENIENT = { relax_column_count: true, relax_quotes: true, ltrim: true } as const;
 
 function headerOf(text: string): Header {
+  let nearestMiss = '';
   for (const [above, row] of text.split('\n', MOST_LINES_ABOVE_HEADER).entries()) {
     for (const delimiter of DELIMITERS) {
       const [cells = []] = parse(row, { ...LENIENT, delimiter, skip_records_with_error: true });
@@ -41,7 +42,9 @@ function headerOf(text: string): Header {
       const find = (column: Column): number =>
         HEADINGS[column].map((heading) => keys.indexOf(heading)).find((at) => at >= 0) ?? -1;
       const [name, lat, lng] = [find('name'), find('lat'), find('lng')];
-      if (Math.min(name, lat, lng) < 0) continue;
+      const missing = (['name', 'lat', 'lng'] as const).filter((column) => find(column) < 0);
+      if (missing.length === 1) nearestMiss ||= `Line ${above + 1} lacks ${missing[0]}.`;
+      if (missing.length > 0) continue;
       const twice = [name, lat, lng].find((at) => keys.lastIndexOf(keys[at]!) !== at);
       if (twice !== undefined) {
         throw new ImportError(`Line ${above + 1} has two columns named "${cells[twice]}". Remove one.`);
@@ -50,12 +53,15 @@ function headerOf(text: string): Header {
       return { line: above + 1, delimiter, width: cells.length, columns };
     }
   }
-  throw new ImportError('The file has no header row with the columns name, lat and lng.');
+  if (text.trim() === '') throw new ImportError('The file is empty.');
+  throw new ImportError(
+    `The file needs a header row with the columns name, lat and lng. ${nearestMiss}`.trim(),
+  );
 }
 
 /** Degrees never reach 1,000, so a comma can only be a decimal comma. */
 function degreesIn(cell: string, most: number): number | undefined {
-  const written = cell.replace(',', '.').replace('−', '-').replace(/\s*°$/, '');
+  const written = cell.normalize('NFKC').replace(',', '.').replace('−', '-').replace(/\s*°$/, '');
   const isValid = /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i.test(written) && Math.abs(Number(written)) <= most;
   return isValid ? Number(written) : undefined;
 }
@@ -96,7 +102,7 @@ export function readPlacesCsv(
   city: Circle,
 ): { places: KnownPlace[]; skipped: SkippedRow[] } {
   if (!isUtf8(bytes) || bytes.includes(0)) {
-    throw new ImportError('The file is not UTF-8 text. In the spreadsheet, save it as "CSV UTF-8".');
+    throw new ImportError('The file is not plain UTF-8 text. In the spreadsheet, save it as "CSV UTF-8".');
   }
   const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
   const header = headerOf(text);
