@@ -83,7 +83,10 @@ function isLesson({ straightM, distanceM, durationS }: PastTrip): boolean {
 /** A city's pace, worked out afresh from its completed trips in any order. */
 export function learnPace(pastTrips: readonly PastTrip[]): CityPace {
   const trips = pastTrips.filter(isLesson);
-  const exponent = vote(trips, STARTING_PACE.lengthExponent, exponentsIn);
+  // The hour is taken out of each time first, or traffic would hide what length does.
+  const roughKmh = speedsFrom(trips, STARTING_PACE.lengthExponent);
+  const evened = trips.map((trip) => ({ ...trip, durationS: trip.durationS * roughKmh[trip.hourOfWeek]! }));
+  const exponent = vote(evened, STARTING_PACE.lengthExponent, exponentsIn);
   const lengthExponent = clamp(exponent, LOWEST_EXPONENT, HIGHEST_EXPONENT);
   const detour = vote(trips, STARTING_PACE.detourFactor, (own) =>
     own.map((trip) => trip.distanceM / trip.straightM),

@@ -23,7 +23,9 @@ function canReach(from: Fix, to: Fix): boolean {
   const northM = Math.abs(to.lat - from.lat) * METRES_PER_DEGREE;
   if (elapsedS === 0 || northM > reachM) return false;
   // Most pairs are settled without trigonometry.
-  return northM + Math.abs(to.lng - from.lng) * METRES_PER_DEGREE <= reachM || metresBetween(from, to) <= reachM;
+  return (
+    northM + Math.abs(to.lng - from.lng) * METRES_PER_DEGREE <= reachM || metresBetween(from, to) <= reachM
+  );
 }
 
 /** No fix is trusted for coming first: the answer is the longest chain, wherever it starts. */

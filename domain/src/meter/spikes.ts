@@ -24,13 +24,18 @@ function strays(sample: Sample, from: Sample | undefined, to: Sample | undefined
 }
 
 /** How many samples from `index` on leave the course of those kept so far, and come back to it. */
-function spikeWidth(samples: readonly Sample[], index: number, kept: readonly Sample[], noise: Noise): number {
+function spikeWidth(
+  samples: readonly Sample[],
+  index: number,
+  kept: readonly Sample[],
+  noise: Noise,
+): number {
   const [sample, next] = [samples[index]!, samples[index + 1]];
   const [earlier, before] = [kept.at(-2), kept.at(-1)];
   if (!before || !next || !strays(sample, before, next, noise)) return 0;
   // A good sample just before a spike seems to stray as well, but it carries on from those before it.
   if (earlier && offCourseM(sample, earlier, before) < offCourseM(sample, before, next) / 2) return 0;
-  for (let width = 1; width <= WIDEST_SPIKE && index + width < samples.length; width++) {
+  for (let width = Math.min(WIDEST_SPIKE, samples.length - 1 - index); width > 0; width--) {
     const after = samples[index + width]!;
     const leaves = samples.slice(index, index + width).every((each) => strays(each, before, after, noise));
     if (leaves && !strays(after, before, samples[index + width + 1], noise)) return width;
@@ -42,7 +47,8 @@ function spikeWidth(samples: readonly Sample[], index: number, kept: readonly Sa
 export function withoutSpikes(samples: readonly Sample[], noise: Noise): Sample[] {
   let index = 0;
   // An end of the trace has neighbours on one side only, so it is judged by where they point.
-  while (index < WIDEST_SPIKE && strays(samples[index]!, samples[index + 1], samples[index + 2], noise)) index++;
+  while (index < WIDEST_SPIKE && strays(samples[index]!, samples[index + 1], samples[index + 2], noise))
+    index++;
   const kept: Sample[] = [];
   for (; index < samples.length; index++) {
     index += spikeWidth(samples, index, kept, noise);
