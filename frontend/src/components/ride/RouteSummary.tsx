@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, space, typography } from '../../theme/theme';
 import { Row, Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
+import { EndDot } from '../map/EndPin';
 
 interface RouteSummaryProps {
   pickup: { label: string };
@@ -21,7 +22,7 @@ export function RouteSummary({ pickup, destination, note, lines = 2 }: RouteSumm
     <Stack gap="none">
       <Row style={styles.end}>
         <View role="img" aria-label={t('ride.pickup')} style={styles.rail}>
-          <View style={[styles.mark, styles.pickup]} />
+          <EndDot end="pickup" size={MARK} />
           <View style={styles.line} />
         </View>
         <Stack gap="none" grow style={styles.spaced}>
@@ -35,7 +36,7 @@ export function RouteSummary({ pickup, destination, note, lines = 2 }: RouteSumm
       </Row>
       <Row style={styles.end}>
         <View role="img" aria-label={t('ride.destination')} style={styles.rail}>
-          <View style={styles.mark} />
+          <EndDot end="destination" size={MARK} />
         </View>
         <Stack grow>
           <Text numberOfLines={lines}>{destination.label}</Text>
@@ -45,13 +46,11 @@ export function RouteSummary({ pickup, destination, note, lines = 2 }: RouteSumm
   );
 }
 
-const MARK = 10;
+const MARK = 12;
 
 const styles = StyleSheet.create({
   end: { alignItems: 'stretch' },
   rail: { alignItems: 'center', paddingTop: (typography.body.lineHeight - MARK) / 2 },
-  mark: { width: MARK, height: MARK, borderRadius: 2, backgroundColor: colors.ink },
-  pickup: { borderRadius: MARK / 2, backgroundColor: colors.actionPressed },
   line: { flex: 1, width: 2, marginTop: space.xs, marginBottom: -3, backgroundColor: colors.border },
   spaced: { paddingBottom: space.sm },
 });

@@ -21,7 +21,7 @@ export const en = {
     unnamed: 'Your driver',
     photo: 'Photo of {{name}}',
     verified: 'Verified driver',
-    plate: 'Plate {{plate}}',
+    plate: 'Number plate',
     call: 'Call driver',
     cannotCall: "This device can't make calls. The number is {{phone}}.",
   },
@@ -32,7 +32,6 @@ export const en = {
   share: {
     start: 'Share trip',
     stop: 'Stop sharing',
-    active: 'Friends with the link can follow this trip.',
     message: 'Follow my trip live: {{url}}',
     copied: 'Link copied',
     stopped: 'Sharing stopped',
@@ -75,7 +74,7 @@ export const en = {
     retry: 'Try again',
     rebook: 'Book again',
     priceChanged: 'The price has changed. It is now {{range}}.',
-    otherOptions: 'See other options',
+    otherOptions: 'Other options',
   },
   change: {
     title: 'Change destination',
@@ -118,7 +117,7 @@ export const fr: typeof en = {
     unnamed: 'Votre chauffeur',
     photo: 'Photo de {{name}}',
     verified: 'Chauffeur vérifié',
-    plate: 'Plaque {{plate}}',
+    plate: 'Plaque d’immatriculation',
     call: 'Appeler le chauffeur',
     cannotCall: 'Cet appareil ne peut pas appeler. Le numéro est le {{phone}}.',
   },
@@ -129,7 +128,6 @@ export const fr: typeof en = {
   share: {
     start: 'Partager le trajet',
     stop: 'Arrêter le partage',
-    active: 'Vos proches peuvent suivre ce trajet avec le lien.',
     message: 'Suis mon trajet en direct\u00a0: {{url}}',
     copied: 'Lien copié',
     stopped: 'Partage arrêté',
@@ -172,7 +170,7 @@ export const fr: typeof en = {
     retry: 'Réessayer',
     rebook: 'Commander à nouveau',
     priceChanged: 'Le prix a changé. Il est maintenant de {{range}}.',
-    otherOptions: 'Voir les autres options',
+    otherOptions: 'Autres options',
   },
   change: {
     title: 'Changer de destination',

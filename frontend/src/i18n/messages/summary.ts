@@ -7,7 +7,7 @@ export const en = {
     awaited: 'Your driver will confirm the cash.',
     recorded: 'Your driver recorded {{amount}}.',
     credited: '{{amount}} is kept as credit for your next ride.',
-    parts: 'To pay without change: {{parts}}',
+    parts: 'To make up the amount in coins and notes',
   },
   card: {
     receipt: 'Card receipt',
@@ -84,7 +84,7 @@ export const fr: typeof en = {
     awaited: 'Votre chauffeur va confirmer le paiement.',
     recorded: 'Votre chauffeur a déclaré {{amount}}.',
     credited: 'Un avoir de {{amount}} est gardé pour votre prochaine course.',
-    parts: 'Pour faire l’appoint\u00a0: {{parts}}',
+    parts: 'Pour faire l’appoint en pièces et billets',
   },
   card: {
     receipt: 'Reçu de carte',

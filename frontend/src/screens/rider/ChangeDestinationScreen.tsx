@@ -1,3 +1,48 @@
-export function ChangeDestinationScreen(): null {
-  return null;
+import type { PlaceInput } from '@ride-hailing/domain/api/common';
+import { isUnderWay } from '@ride-hailing/domain/ride-rules';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { PlaceFinder } from '../../components/booking/PlaceFinder';
+import { DestinationPreviewSheet } from '../../components/ride/DestinationPreviewSheet';
+import { useCity } from '../../hooks/server-data';
+import type { ScreenProps } from '../../navigation/routes';
+import { useCurrentRide } from '../../store/ride';
+
+export function ChangeDestinationScreen({
+  navigation,
+}: ScreenProps<'ChangeDestination'>): ReactElement | null {
+  const { t } = useTranslation();
+  const ride = useCurrentRide();
+  const city = useCity(ride?.cityId);
+  const [destination, setDestination] = useState<PlaceInput | null>(null);
+  const isCancelled = ride?.status === 'CANCELLED';
+
+  useEffect(() => {
+    if (isCancelled) navigation.goBack();
+  }, [isCancelled, navigation]);
+
+  if (!ride || !isUnderWay(ride.status)) return null;
+  return (
+    <>
+      <PlaceFinder
+        title={t('ride.change.title')}
+        city={city}
+        near={ride.destination}
+        onChoose={(place) => {
+          Keyboard.dismiss();
+          setDestination(place);
+        }}
+        onBack={navigation.goBack}
+      />
+      {destination && (
+        <DestinationPreviewSheet
+          ride={ride}
+          destination={destination}
+          onClose={() => setDestination(null)}
+          onChanged={navigation.goBack}
+        />
+      )}
+    </>
+  );
 }

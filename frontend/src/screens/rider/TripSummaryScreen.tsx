@@ -1,3 +1,103 @@
-export function TripSummaryScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { Ride } from '@ride-hailing/domain/api/rides';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/kit/Button';
+import { Card } from '../../components/kit/Card';
+import { Notice } from '../../components/kit/Notice';
+import { Screen } from '../../components/kit/Screen';
+import { Text } from '../../components/kit/Text';
+import { showToast } from '../../components/kit/Toast';
+import { PaymentCard } from '../../components/ride/PaymentCard';
+import { PaymentDispute } from '../../components/ride/PaymentDispute';
+import { RatingForm, type RatingDraft } from '../../components/ride/RatingForm';
+import { ReceiptLines } from '../../components/ride/ReceiptLines';
+import { RouteSummary } from '../../components/ride/RouteSummary';
+import { ShareReceiptButton } from '../../components/ride/ShareReceiptButton';
+import { useConfig } from '../../hooks/server-data';
+import { errorText } from '../../i18n/error-text';
+import { useFormat } from '../../i18n/format';
+import { rateRide } from '../../services/api/rides';
+import { dismissRide, useCurrentRide } from '../../store/ride';
+
+export function TripSummaryScreen(): ReactElement | null {
+  const ride = useCurrentRide();
+  return ride && <Summary key={ride.id} ride={ride} />;
+}
+
+function Summary({ ride }: { ride: Ride }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const isDemo = Boolean(useConfig().data?.demo);
+  const [draft, setDraft] = useState<RatingDraft>({ stars: 0, comment: '' });
+  const [problem, setProblem] = useState<string | null>(null);
+  const mustSettle = ride.paymentStatus === 'UNPAID' && ride.disputeStatus !== 'OPEN';
+  const hasCardFailed = mustSettle && ride.paymentType === 'CARD';
+
+  useEffect(() => {
+    if (hasCardFailed) navigation.navigate('UnpaidRide', { rideId: ride.id });
+  }, [hasCardFailed, navigation, ride.id]);
+
+  const rating = useMutation({
+    mutationFn: () => rateRide(ride.id, { stars: draft.stars, comment: draft.comment.trim() || null }),
+    onSuccess: () => {
+      dismissRide();
+      showToast(t('summary.rating.thanks'));
+    },
+    onError: (error) => setProblem(errorText(error)),
+  });
+
+  function finish(): void {
+    if (draft.stars > 0) rating.mutate();
+    else if (draft.comment.trim()) setProblem(t('summary.rating.starsNeeded'));
+    else dismissRide();
+  }
+
+  const footer = (
+    <>
+      {problem && <Notice tone="red" message={problem} />}
+      {mustSettle && (
+        <Button
+          label={t('summary.payment.settle', { amount: format.money(ride.outstanding, ride.currency) })}
+          onPress={() => navigation.navigate('UnpaidRide', { rideId: ride.id })}
+        />
+      )}
+      <Button
+        label={t('common.done')}
+        variant={mustSettle ? 'muted' : 'primary'}
+        compact={mustSettle}
+        busy={rating.isPending}
+        onPress={finish}
+      />
+      {problem && <Button label={t('summary.rating.skip')} variant="link" compact onPress={dismissRide} />}
+    </>
+  );
+
+  return (
+    <Screen title={t('summary.title')} footer={footer}>
+      <PaymentCard ride={ride} />
+      <Card>
+        <ReceiptLines ride={ride} />
+        {isDemo && (
+          <Text variant="label" color="secondary">
+            {t('summary.demoPace')}
+          </Text>
+        )}
+      </Card>
+      {!ride.rating && (
+        <RatingForm
+          draft={draft}
+          onChange={(next) => {
+            setDraft(next);
+            setProblem(null);
+          }}
+        />
+      )}
+      <RouteSummary pickup={ride.pickup} destination={ride.destination} />
+      <ShareReceiptButton ride={ride} variant="muted" compact />
+      <PaymentDispute ride={ride} />
+    </Screen>
+  );
 }

@@ -1,0 +1,78 @@
+import type { Ride } from '@ride-hailing/domain/api/rides';
+import type { PaymentStatus } from '@ride-hailing/domain/vocabulary';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../i18n/format';
+import { space, type Tone } from '../../theme/theme';
+import { Card } from '../kit/Card';
+import { Stack } from '../kit/Stack';
+import { Text } from '../kit/Text';
+import { paymentName } from './payment-name';
+import { Shares } from './Shares';
+
+const TONES: Record<PaymentStatus, Tone> = {
+  NONE: 'neutral',
+  PENDING: 'green',
+  PAID: 'green',
+  WAIVED: 'green',
+  CARRIED: 'amber',
+  UNPAID: 'red',
+};
+
+/** The amount to hand over or the card receipt, large, with where the payment stands and each person's share. */
+export function PaymentCard({ ride }: { ride: Ride }): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { receipt, paymentStatus } = ride;
+  if (!receipt) return null;
+  const money = (amount: number): string => format.money(amount, ride.currency);
+  const isCash = ride.paymentType === 'CASH';
+  const showsStatus = paymentStatus !== 'NONE' && !(isCash && paymentStatus === 'PENDING');
+  const account = paymentAccount(ride, t, money);
+  return (
+    <Card tone={TONES[paymentStatus]} style={styles.card}>
+      <Stack gap="none">
+        <Text role="heading" aria-level={2} variant="captionStrong" color="secondary" centered>
+          {t(isCash ? 'summary.cash.due' : 'summary.card.receipt')}
+        </Text>
+        <Text variant="figure" numeric centered adjustsFontSizeToFit numberOfLines={1}>
+          {money(receipt.total)}
+        </Text>
+        <Text variant="captionStrong" centered>
+          {paymentName(ride)}
+          {showsStatus && ` · ${t(`summary.payment.${paymentStatus}`)}`}
+        </Text>
+        {account ? (
+          <Text aria-live="polite" variant="caption" color="secondary" centered>
+            {account}
+          </Text>
+        ) : null}
+      </Stack>
+      <Shares ride={ride} />
+    </Card>
+  );
+}
+
+/** What the driver recorded or the bank said, and what follows from it. */
+function paymentAccount(ride: Ride, t: TFunction, money: (amount: number) => string): string {
+  const { paymentStatus, cashReceived, cashDue, outstanding, receipt } = ride;
+  if (receipt?.total === 0) return receipt.credit > 0 ? t('summary.cash.covered') : '';
+  if (paymentStatus === 'PENDING') {
+    return t(
+      ride.paymentType === 'CASH' && cashReceived === null ? 'summary.cash.awaited' : 'summary.card.pending',
+    );
+  }
+  const overpaid = ride.paymentType === 'CASH' ? (cashReceived ?? 0) - (cashDue ?? 0) : 0;
+  return [
+    cashReceived !== null && t('summary.cash.recorded', { amount: money(cashReceived) }),
+    overpaid > 0 && t('summary.cash.credited', { amount: money(overpaid) }),
+    paymentStatus === 'UNPAID' && t('summary.payment.left', { amount: money(outstanding) }),
+    paymentStatus === 'CARRIED' && t('summary.payment.carried', { amount: money(outstanding) }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+const styles = StyleSheet.create({ card: { paddingVertical: space.xl } });

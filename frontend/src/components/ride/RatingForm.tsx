@@ -1,0 +1,69 @@
+import { MAX_COMMENT_LENGTH } from '@ride-hailing/domain/text-limits';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+import { haptic } from '../../services/haptics';
+import { colors, radius, space } from '../../theme/theme';
+import { Field } from '../kit/Field';
+import { Icon } from '../kit/Icon';
+import { Row, Stack } from '../kit/Stack';
+import { Text } from '../kit/Text';
+
+const SCALE = [1, 2, 3, 4, 5];
+
+export interface RatingDraft {
+  /** Zero until one is chosen. */
+  stars: number;
+  comment: string;
+}
+
+interface RatingFormProps {
+  draft: RatingDraft;
+  onChange: (draft: RatingDraft) => void;
+}
+
+export function RatingForm({ draft, onChange }: RatingFormProps): ReactElement {
+  const { t } = useTranslation();
+  const choose = (stars: number): void => {
+    haptic('tick');
+    onChange({ ...draft, stars });
+  };
+  return (
+    <Stack gap="sm">
+      <Text role="heading" aria-level={2} variant="strong" centered>
+        {t('summary.rating.title')}
+      </Text>
+      <Row role="radiogroup" aria-label={t('summary.rating.title')} gap="xs" style={styles.scale}>
+        {SCALE.map((stars) => (
+          <Pressable
+            key={stars}
+            role="radio"
+            aria-checked={stars === draft.stars}
+            aria-label={t('summary.rating.stars', { count: stars })}
+            onPress={() => choose(stars)}
+            style={({ pressed }) => [styles.star, pressed && styles.pressed]}
+          >
+            {stars <= draft.stars ? (
+              <Icon name="star" size={36} fill={colors.arrived} />
+            ) : (
+              <Icon name="star-outline" size={36} color="secondary" />
+            )}
+          </Pressable>
+        ))}
+      </Row>
+      <Field
+        label={t('summary.rating.comment')}
+        multiline
+        maxLength={MAX_COMMENT_LENGTH}
+        value={draft.comment}
+        onChangeText={(comment) => onChange({ ...draft, comment })}
+      />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  scale: { justifyContent: 'center' },
+  star: { padding: space.sm, borderRadius: radius.round },
+  pressed: { backgroundColor: colors.muted },
+});

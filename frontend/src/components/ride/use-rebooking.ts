@@ -1,0 +1,45 @@
+import type { FareOption } from '@ride-hailing/domain/api/pricing';
+import type { Ride } from '@ride-hailing/domain/api/rides';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { leaveRideFor } from '../../navigation/leave-ride';
+import { failedWith } from '../../services/api-error';
+import { fetchEstimate } from '../../services/api/pricing';
+import { requestRide } from '../../services/request-ride';
+import { draftAgain } from '../../store/booking-draft';
+
+interface Rebooking {
+  rebook: () => void;
+  isPending: boolean;
+  error: Error | null;
+  /** The range that the rider has yet to agree to, by asking again. */
+  changedPrice: FareOption | null;
+}
+
+export function openFareOptionsFor(ride: Ride): void {
+  draftAgain(ride);
+  leaveRideFor('FareOptions');
+}
+
+/** Books the same trip again in one tap, but never at a price that the rider has not seen. */
+export function useRebooking(ride: Ride): Rebooking {
+  const [changedPrice, setChangedPrice] = useState<FareOption | null>(null);
+  const { pickup, destination, kind, paymentMethodId, splitCount, pickupNote } = ride;
+
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: async () => {
+      const { options } = await fetchEstimate({ pickup, destination });
+      const option = options.find((offered) => offered.kind === kind);
+      if (!option || !paymentMethodId) return openFareOptionsFor(ride);
+      const seen = changedPrice ?? ride;
+      const isAsSeen = option.estimateLow === seen.estimateLow && option.estimateHigh === seen.estimateHigh;
+      if (!isAsSeen) return setChangedPrice(option);
+      await requestRide({ quoteId: option.quoteId, paymentMethodId, splitCount, pickupNote });
+    },
+    onError: (refusal) => {
+      const needsAnotherPayment = failedWith(refusal, 'CASH_REQUIRED', 'CARD_EXPIRED', 'CARDS_NOT_ALLOWED');
+      if (needsAnotherPayment) openFareOptionsFor(ride);
+    },
+  });
+  return { rebook: mutate, isPending, error, changedPrice };
+}
