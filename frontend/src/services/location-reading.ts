@@ -12,7 +12,13 @@ export interface SensorListener {
 
 /** What phones and browsers both report. */
 interface SensedLocation {
-  coords: { latitude: number; longitude: number; heading: number | null; accuracy: number | null; speed: number | null };
+  coords: {
+    latitude: number;
+    longitude: number;
+    heading: number | null;
+    accuracy: number | null;
+    speed: number | null;
+  };
   timestamp: number;
 }
 

@@ -28,6 +28,12 @@ export interface OpenOffer extends Offer {
 
 export const useOffer = createSessionStore<{ offer: OpenOffer | null }>({ offer: null });
 
+/** An offer can overtake the reply to going online, so it is kept at once and shown only when online. */
+export function useOpenOffer(): OpenOffer | null {
+  const online = useDriver((state) => state.online);
+  return useOffer(({ offer }) => (online ? offer : null));
+}
+
 export type SilenceCause = 'connection' | 'location';
 
 /** Why several pings in a row have not left the phone. */

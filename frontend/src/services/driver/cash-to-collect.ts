@@ -12,10 +12,10 @@ export function lateCashDeadline(ride: Ride): number | null {
 }
 
 /** What the driver is to collect and answer for now, or null. */
-export function cashToCollect(ride: Ride, now: number): number | null {
+export function cashToCollect(ride: Ride): number | null {
   const { currency, status, paymentType, paymentStatus } = ride;
   if (status === 'COMPLETED' && paymentType === 'CASH' && paymentStatus === 'PENDING') return ride.cashDue;
-  if (now >= (lateCashDeadline(ride) ?? now)) return null;
+  if (serverNow() >= (lateCashDeadline(ride) ?? 0)) return null;
   const dueMinor = roundDownTo(toMinor(ride.outstanding, currency), toMinor(ride.cashStep, currency));
   return dueMinor > 0 ? toMajor(dueMinor, currency) : null;
 }
@@ -24,6 +24,6 @@ export function cashToCollect(ride: Ride, now: number): number | null {
 export function watchForLateCash(): () => void {
   return onServerEvent('ride:status', (ride) => {
     const isNewest = ride.version >= (seenVersion(ride.id) ?? 0);
-    if (isNewest && roleIn(ride) === 'DRIVER' && cashToCollect(ride, serverNow()) !== null) showRide(ride);
+    if (isNewest && roleIn(ride) === 'DRIVER' && cashToCollect(ride) !== null) showRide(ride);
   });
 }

@@ -1,9 +1,9 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
 import { rideBeingDriven } from '../../store/driver';
-import { useRideStore } from '../../store/ride';
+import { dismissRide, useRideStore } from '../../store/ride';
 import { clearTripLog, logEnd, logFix, logOf, useTripLog } from '../../store/trip-log';
 import { failedWith } from '../api-error';
-import { endTrip, markArrived, startTrip } from '../api/rides';
+import { endTrip, markArrived, startTrip, stateCash } from '../api/rides';
 import { resyncRide } from '../resync';
 import { serverNow } from '../server-clock';
 import { ownFix } from './own-fix';
@@ -34,6 +34,11 @@ export function end(rideId: string): Promise<Ride> {
   logEnd(rideId, tappedAt);
   const request = { endedAt: new Date(tappedAt).toISOString(), fixes: logOf(rideId).fixes };
   return endTrip(rideId, request).catch(catchUp);
+}
+
+export async function confirmCash(rideId: string, received: number): Promise<void> {
+  await stateCash(rideId, received).catch(catchUp);
+  dismissRide();
 }
 
 /** No position stays on the phone once its trip is over. Returns the function that stops it. */

@@ -1,0 +1,87 @@
+import type { Earnings, EarningsTotal } from '@ride-hailing/domain/api/drivers';
+import type { Currency } from '@ride-hailing/domain/vocabulary';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/format';
+import { Segmented } from '../kit/Segmented';
+import { Row, Stack } from '../kit/Stack';
+import { Text } from '../kit/Text';
+import { Tile } from '../kit/Tile';
+import { BalanceCard } from './BalanceCard';
+import { EarnedRides } from './EarnedRides';
+import { noonOf, WeekBars } from './WeekBars';
+
+function totalIn(currency: Currency, totals: EarningsTotal[]): EarningsTotal {
+  return totals.find((total) => total.currency === currency) ?? { currency, gross: 0, commission: 0, net: 0 };
+}
+
+/** One currency's earnings, for a day of this week or for all of it. */
+export function EarningsReport({
+  earnings,
+  currency,
+}: {
+  earnings: Earnings;
+  currency: Currency;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [period, setPeriod] = useState<'day' | 'week'>('day');
+  const [pickedDate, setPickedDate] = useState<string | null>(null);
+  const { days } = earnings;
+  const pickedDay = days.find(({ date }) => date === pickedDate) ?? days.find(({ isToday }) => isToday);
+  const day = period === 'day' ? pickedDay : undefined;
+  const total = totalIn(currency, day?.totals ?? earnings.week);
+  const balance = earnings.balances.find((entry) => entry.currency === currency);
+  const dayName = day && (day.isToday ? t('driver.earnings.today') : format.date(noonOf(day.date)));
+  const tile = (name: 'gross' | 'commission' | 'net'): ReactElement => (
+    <Tile
+      label={t(`driver.earnings.${name}`)}
+      // A long symbol may go under its figure, which three tiles on a small phone need.
+      value={format.money(total[name], currency).replace(/\u00a0(?=[A-Z])/, ' ')}
+      variant="strong"
+      tone={name === 'net' ? 'green' : 'neutral'}
+    />
+  );
+
+  return (
+    <>
+      <Segmented
+        label={t('driver.earnings.period')}
+        options={[
+          { value: 'day', label: t('driver.earnings.day') },
+          { value: 'week', label: t('driver.earnings.week') },
+        ]}
+        value={period}
+        onChange={setPeriod}
+      />
+      <Stack gap="none">
+        <Text variant="caption" color="secondary" centered>
+          {dayName ?? t('driver.earnings.thisWeek')}
+        </Text>
+        <Text variant="figure" numeric centered>
+          {format.money(total.net, currency)}
+        </Text>
+      </Stack>
+      <Row gap="sm">
+        {tile('gross')}
+        {tile('commission')}
+        {tile('net')}
+      </Row>
+      <WeekBars
+        days={days.map(({ date, totals }) => ({ date, net: totalIn(currency, totals).net }))}
+        currency={currency}
+        chosenDate={day?.date ?? null}
+        onChoose={(date) => {
+          setPeriod('day');
+          setPickedDate(date);
+        }}
+      />
+      <BalanceCard {...(balance ?? { currency, amount: 0, held: 0 })} />
+      <EarnedRides
+        rides={earnings.rides.filter(
+          (ride) => ride.currency === currency && (!day || ride.date === day.date),
+        )}
+      />
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import type { Route } from '@ride-hailing/domain/api/areas';
+import type { Ride } from '@ride-hailing/domain/api/rides';
+import { SECOND_MS } from '@ride-hailing/domain/timings';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServerNow } from '../../hooks/use-server-time';
+import { useFormat } from '../../i18n/format';
+import { openDirections } from '../../services/driver/directions';
+import { devicePosition, useDeviceLocation } from '../../store/device-location';
+import { Card } from '../kit/Card';
+import { IconButton } from '../kit/IconButton';
+import { Row, Stack } from '../kit/Stack';
+import { Text } from '../kit/Text';
+import { showToast } from '../kit/Toast';
+import { useEtaS } from '../ride/use-eta';
+import { legOf } from './leg';
+
+const PHASES = {
+  ACCEPTED: { title: 'toPickup', color: 'green' },
+  ARRIVED: { title: 'waiting', color: 'amber' },
+  IN_PROGRESS: { title: 'toDestination', color: 'blue' },
+} as const;
+
+/** What a driver reads at a glance: where to go and how far it is, or how long they have waited. */
+export function LegCard({ ride }: { ride: Ride }): ReactElement {
+  const { t } = useTranslation();
+  const { to, route } = legOf(ride);
+  const { title, color } = PHASES[ride.status as keyof typeof PHASES];
+  const waitingSince = ride.status === 'ARRIVED' ? ride.arrivedAt : null;
+  const openMaps = (): void => {
+    openDirections(to).catch(() => showToast(t('driver.trip.noMapsApp'), 'error'));
+  };
+
+  return (
+    <Card floats>
+      <Row>
+        <Stack gap="none" grow>
+          <Text role="heading" variant="captionStrong" color={color}>
+            {t(`driver.trip.${title}`)}
+          </Text>
+          {waitingSince ? <Waited since={Date.parse(waitingSince)} /> : route && <WayLeft route={route} />}
+          <Text variant="caption" color="secondary" numberOfLines={2}>
+            {waitingSince ? ride.pickup.label : to.label}
+          </Text>
+        </Stack>
+        {!waitingSince && (
+          <IconButton icon="navigate" label={t('driver.trip.directions')} size={52} onPress={openMaps} />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+function WayLeft({ route }: { route: Route }): ReactElement {
+  const format = useFormat();
+  const { durationS, distanceM } = route;
+  const etaS = useEtaS(route, useDeviceLocation(devicePosition)) ?? durationS;
+  const leftM = durationS === 0 ? 0 : (distanceM * etaS) / durationS;
+  return (
+    <Text variant="title" numeric>
+      {format.duration(etaS)} · {format.distance(leftM)}
+    </Text>
+  );
+}
+
+function Waited({ since }: { since: number }): ReactElement {
+  const format = useFormat();
+  return (
+    <Text role="timer" variant="title" numeric>
+      {format.timer((useServerNow() - since) / SECOND_MS)}
+    </Text>
+  );
+}

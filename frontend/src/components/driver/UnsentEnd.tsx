@@ -1,0 +1,63 @@
+import type { Ride } from '@ride-hailing/domain/api/rides';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { errorText } from '../../i18n/error-text';
+import { useFormat } from '../../i18n/format';
+import { billProvisionally } from '../../services/driver/provisional-receipt';
+import { logEnd, useTripLog } from '../../store/trip-log';
+import { Button } from '../kit/Button';
+import { Notice } from '../kit/Notice';
+import { Screen } from '../kit/Screen';
+import { ReceiptLines } from '../ride/ReceiptLines';
+import { AmountCard } from './AmountCard';
+
+interface UnsentEndProps {
+  ride: Ride;
+  endedAt: number;
+  /** Why the last retry failed. */
+  error: unknown;
+  busy: boolean;
+  onRetry: () => void;
+}
+
+/** End did not reach the server, and the rider is waiting to pay. */
+export function UnsentEnd({ ride, endedAt, error, busy, onRetry }: UnsentEndProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const fixes = useTripLog((log) => log.fixes);
+  const billed = useMemo(() => billProvisionally(ride, fixes, endedAt), [ride, fixes, endedAt]);
+
+  const footer = (
+    <>
+      {error ? <Notice tone="red" message={errorText(error)} /> : null}
+      <Button label={t('common.retry')} busy={busy} onPress={onRetry} />
+      <Button
+        label={t('driver.provisional.resume')}
+        variant="muted"
+        compact
+        disabled={busy}
+        onPress={() => logEnd(ride.id, null)}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('driver.provisional.title')} footer={footer}>
+      {ride.paymentType === 'CASH' ? (
+        <AmountCard
+          tone="amber"
+          label={t('driver.provisional.due')}
+          amount={billed.receipt.total}
+          currency={ride.currency}
+        />
+      ) : (
+        <Notice tone="blue" title={t('driver.ended.nothing')} message={t('driver.ended.card')} />
+      )}
+      <Notice
+        tone="neutral"
+        icon="time-outline"
+        message={t('driver.provisional.explanation', { time: format.time(endedAt) })}
+      />
+      {ride.paymentType === 'CASH' && <ReceiptLines ride={billed} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import type { Ride } from '@ride-hailing/domain/api/rides';
+import { isActive } from '@ride-hailing/domain/ride-rules';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { CashPrompt } from '../../components/driver/CashPrompt';
+import { RideOutcome } from '../../components/driver/RideOutcome';
+import { TripUnderWay } from '../../components/driver/TripUnderWay';
+import { UnsentEnd } from '../../components/driver/UnsentEnd';
+import { useHasPassed } from '../../hooks/use-server-time';
+import { cashToCollect, lateCashDeadline } from '../../services/driver/cash-to-collect';
+import { end } from '../../services/driver/trip-steps';
+import { useOpenOffer } from '../../store/driver';
+import { useCurrentRide } from '../../store/ride';
+import { logOf, useTripLog } from '../../store/trip-log';
+import { DriverHomeScreen } from './DriverHomeScreen';
+
+export function DriverTripScreen(): ReactElement | null {
+  const ride = useCurrentRide();
+  if (!ride) return null;
+  return isActive(ride.status) ? <Driving key={ride.id} ride={ride} /> : <Finished ride={ride} />;
+}
+
+function Driving({ ride }: { ride: Ride }): ReactElement {
+  const endTappedAt = useTripLog((log) => logOf(ride.id, log).endTappedAt);
+  const first = useMutation({ mutationFn: () => end(ride.id) });
+  const retry = useMutation({ mutationFn: () => end(ride.id) });
+
+  if (endTappedAt === null || first.isPending) {
+    return <TripUnderWay ride={ride} isEnding={first.isPending} onEnd={first.mutate} />;
+  }
+  return (
+    <UnsentEnd
+      ride={ride}
+      endedAt={endTappedAt}
+      error={retry.error}
+      busy={retry.isPending}
+      onRetry={retry.mutate}
+    />
+  );
+}
+
+function Finished({ ride }: { ride: Ride }): ReactElement {
+  const offer = useOpenOffer();
+  const isTooLate = useHasPassed(lateCashDeadline(ride));
+  const due = isTooLate ? null : cashToCollect(ride);
+  // The driver is free again, and must not miss a request behind the last ride's screen.
+  if (offer) return <DriverHomeScreen />;
+  return due === null ? <RideOutcome ride={ride} /> : <CashPrompt key={due} ride={ride} due={due} />;
+}
