@@ -38,7 +38,7 @@ export const TARGETS = [
     name: 'web',
     title: 'the web app (about a minute the first time)',
     root: ROOT,
-    inputs: [...COMMON_INPUTS, 'frontend/*', 'frontend/{src,assets,public}/**'],
+    inputs: [...COMMON_INPUTS, 'frontend/*', 'frontend/{src,assets,plugins,public}/**'],
     output: 'frontend/dist/web',
     buildInto: buildWebApp,
   },

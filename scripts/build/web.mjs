@@ -18,7 +18,13 @@ export async function buildWebApp(folder) {
   const expo = resolve('expo/bin/cli');
   await promisify(execFile)(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', folder], {
     cwd: app,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' },
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      NODE_ENV: 'production',
+      WEB_BASE_URL: '/app',
+    },
     maxBuffer: 64 * 1024 * 1024,
   });
   // Metro cannot bundle a web worker, so MapLibre's is served as a file of its own.
