@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { MAX_FIRST_NAME_LENGTH, MAX_TYPED_CODE_LENGTH } from '../text-limits';
 import { LANGUAGES, ROLES, VERIFICATION_STATUSES } from '../vocabulary';
 import { CountryCode, Id, Instant, Money, text } from './common';
 
 export const TypedPhone = z.string().max(64);
-export const FirstName = text(40).min(1);
+export const FirstName = text(MAX_FIRST_NAME_LENGTH).min(1);
 
 export const CodeRequest = z.object({
   countryCode: CountryCode,
@@ -21,7 +22,7 @@ export const CodeSent = z.object({
 });
 export type CodeSent = z.infer<typeof CodeSent>;
 
-export const CodeCheck = z.object({ phone: TypedPhone, code: text(20) });
+export const CodeCheck = z.object({ phone: TypedPhone, code: text(MAX_TYPED_CODE_LENGTH) });
 
 export const User = z.object({
   id: Id,
@@ -51,7 +52,7 @@ export const RefreshRequest = z.object({ refreshToken: text(500) });
 export const AccountChange = z.object({
   firstName: FirstName.optional(),
   /** The referrer's code. */
-  referralCode: text(20).optional(),
+  referralCode: text(MAX_TYPED_CODE_LENGTH).optional(),
   lastMode: z.string().max(10).toUpperCase().pipe(z.enum(ROLES)).optional(),
 });
 export type AccountChange = z.infer<typeof AccountChange>;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_LABEL_LENGTH } from '../text-limits';
 import { CURRENCIES, SERVICE_KINDS } from '../vocabulary';
 
 // Control characters and halves of surrogate pairs cannot be stored; tabs and line breaks can.
@@ -14,7 +15,6 @@ export function text(maxLength: number): z.ZodString {
 }
 
 export const MAX_AMOUNT = 100_000_000;
-export const MAX_LABEL_LENGTH = 200;
 
 export const Id = z.guid();
 /** Any short text: an id of the wrong shape names nothing, so it is a 404 like any other unknown id. */

@@ -1,8 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CodeSent } from '@ride-hailing/domain/api/accounts';
-
-type TripEnd = 'pickup' | 'destination';
+import type { FoundPlace } from '@ride-hailing/domain/api/areas';
+import type { TripEnd } from '../store/booking-draft';
 
 export type TabRoutes = {
   Home: undefined;
@@ -19,7 +19,8 @@ export type Routes = {
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   PlaceSearch: { end?: TripEnd } | undefined;
-  PickOnMap: { end: TripEnd };
+  /** `place` is a search result whose pin the rider should confirm. */
+  PickOnMap: { end: TripEnd; place?: FoundPlace };
   FareOptions: undefined;
   /** While booking, `cityId` is the pickup's city and a choice leads straight back. */
   PaymentMethods: { cityId?: string } | undefined;

@@ -9,7 +9,7 @@ import { Overlay } from './Overlay';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
-interface DialogProps {
+export interface DialogProps {
   title: string;
   message?: string;
   children?: ReactNode;

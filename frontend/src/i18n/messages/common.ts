@@ -16,6 +16,7 @@ export const en = {
   card: 'Card',
   kinds: { VTC: 'VTC', LVC: 'LVC', TAXI: 'Taxi' },
   tabs: { ride: 'Ride', trips: 'Trips', account: 'Account', drive: 'Drive', earnings: 'Earnings' },
+  discard: { question: 'Discard what you typed?', confirm: 'Discard', keep: 'Keep editing' },
   crash: {
     title: 'Something went wrong',
     message: 'Your account and any ride under way are safe.',
@@ -40,6 +41,7 @@ export const fr: typeof en = {
   card: 'Carte',
   kinds: { VTC: 'VTC', LVC: 'LVC', TAXI: 'Taxi' },
   tabs: { ride: 'Course', trips: 'Trajets', account: 'Compte', drive: 'Conduire', earnings: 'Revenus' },
+  discard: { question: 'Abandonner votre saisie\u00a0?', confirm: 'Abandonner', keep: 'Continuer la saisie' },
   crash: {
     title: 'Un problème est survenu',
     message: 'Votre compte et votre course en cours sont intacts.',

@@ -1,3 +1,61 @@
-export const en = {};
+export const en = {
+  title: 'Payment methods',
+  chooseFavorite: 'Your favorite is selected for each new ride.',
+  favorite: 'Favorite',
+  cashHint: 'Pay your driver at the end',
+  expires: 'Expires {{date}}',
+  expired: 'Expired',
+  notHere: 'Not accepted here',
+  cashOnly: 'Rides here are paid in cash.',
+  cashInstead:
+    "Cards aren't accepted here, so Cash is selected. Your favorite card is kept for other cities.",
+  addCard: 'Add card',
+  deleteCard: 'Delete {{card}}',
+  deleteQuestion: 'Delete {{card}}?',
+  deleteFavorite: 'Cash will become your favorite.',
+  deleted: 'Card deleted',
+  form: {
+    number: 'Card number',
+    numberInvalid: 'Check the card number.',
+    expiry: 'Expiry date',
+    expiryPattern: 'MM/YY',
+    expiryInvalid: 'Check the date.',
+    cvc: 'Security code',
+    cvcInvalid: 'Enter {{digits}} digits.',
+    accepted: 'Credit, debit and prepaid cards are accepted.',
+    demo: 'Demo: use 4242 4242 4242 4242, or 4000 0000 0000 0341 to see a payment fail.',
+    save: 'Save card',
+    saved: 'Card saved',
+  },
+};
 
-export const fr: typeof en = {};
+export const fr: typeof en = {
+  title: 'Moyens de paiement',
+  chooseFavorite: 'Votre favori est proposé à chaque nouvelle course.',
+  favorite: 'Favori',
+  cashHint: 'À remettre au chauffeur',
+  expires: 'Expire fin {{date}}',
+  expired: 'Expirée',
+  notHere: 'Non acceptée ici',
+  cashOnly: 'Ici, les courses se paient en espèces.',
+  cashInstead:
+    'La carte n’est pas acceptée ici\u00a0: vous paierez en espèces. Votre carte favorite est conservée pour les autres villes.',
+  addCard: 'Ajouter une carte',
+  deleteCard: 'Supprimer {{card}}',
+  deleteQuestion: 'Supprimer {{card}}\u00a0?',
+  deleteFavorite: 'Les espèces deviendront votre favori.',
+  deleted: 'Carte supprimée',
+  form: {
+    number: 'Numéro de carte',
+    numberInvalid: 'Vérifiez le numéro de la carte.',
+    expiry: 'Expiration',
+    expiryPattern: 'MM/AA',
+    expiryInvalid: 'Vérifiez la date.',
+    cvc: 'Cryptogramme',
+    cvcInvalid: 'Saisissez {{digits}} chiffres.',
+    accepted: 'Cartes de crédit, de débit et prépayées acceptées.',
+    demo: 'Démo\u00a0: utilisez 4242 4242 4242 4242, ou 4000 0000 0000 0341 pour voir un paiement échouer.',
+    save: 'Enregistrer la carte',
+    saved: 'Carte enregistrée',
+  },
+};

@@ -1,3 +1,39 @@
-export const en = {};
+export const en = {
+  title: 'Refer friends',
+  headline: 'Earn for every friend who rides',
+  explanation:
+    'Your friend enters your code when they sign up. After their first ride you get ride credit, and there is no limit to what you can earn.',
+  yourCode: 'Your code',
+  copy: 'Copy code',
+  share: 'Share code',
+  invitation:
+    'Ride with me on {{app}}: you see the price before you book. Sign up with my code {{code}}. {{url}}',
+  friends_one: '{{count}} friend',
+  friends_other: '{{count}} friends',
+  friendsWhoRode: 'Friends who rode',
+  rewardsEarned: 'Rewards earned',
+  enterCode: "Enter a friend's code",
+  friendsCode: "Friend's code",
+  codeMissing: 'Enter the code that your friend sent you.',
+  codeSaved: 'Referral code saved',
+};
 
-export const fr: typeof en = {};
+export const fr: typeof en = {
+  title: 'Parrainage',
+  headline: 'Une récompense pour chaque ami parrainé',
+  explanation:
+    'Votre ami saisit votre code à l’inscription. Après sa première course, vous recevez un avoir, sans aucun plafond.',
+  yourCode: 'Votre code',
+  copy: 'Copier le code',
+  share: 'Partager le code',
+  invitation:
+    'Rejoins-moi sur {{app}}\u00a0: tu connais le prix avant de commander. Inscris-toi avec mon code {{code}}. {{url}}',
+  friends_one: '{{count}} ami',
+  friends_other: '{{count}} amis',
+  friendsWhoRode: 'Avec une course terminée',
+  rewardsEarned: 'Récompenses gagnées',
+  enterCode: 'Saisir le code d’un ami',
+  friendsCode: 'Code de votre ami',
+  codeMissing: 'Saisissez le code que votre ami vous a envoyé.',
+  codeSaved: 'Code de parrainage enregistré',
+};

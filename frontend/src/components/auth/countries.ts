@@ -1,0 +1,33 @@
+import { HOME_COUNTRIES } from '@ride-hailing/domain/vocabulary';
+import { getLocales } from 'expo-localization';
+import { getCountryCallingCode, isSupportedCountry, type CountryCode } from 'libphonenumber-js/mobile';
+import { useCities } from '../../hooks/server-data';
+import { i18n } from '../../i18n/i18n';
+
+const REGIONAL_INDICATOR_A = 0x1f1e6;
+
+/** The countries whose numbers can sign up. It works offline, and grows when operations adds a city. */
+export function useCountries(): CountryCode[] {
+  const ofCities = useCities().data?.map((city) => city.countryCode) ?? [];
+  return [...new Set([...HOME_COUNTRIES, ...ofCities])].filter(isSupportedCountry);
+}
+
+export function deviceCountry(countries: CountryCode[]): CountryCode {
+  const regions = getLocales().map((locale) => locale.regionCode);
+  return countries.find((country) => regions.includes(country)) ?? HOME_COUNTRIES[0];
+}
+
+/** Hermes cannot name countries, so one that was added after this release shows as its code. */
+export function countryName(countryCode: string): string {
+  const known = HOME_COUNTRIES.find((country) => country === countryCode);
+  return known ? i18n.t(`auth.countries.${known}`) : countryCode;
+}
+
+export function flagOf(country: CountryCode): string {
+  const letters = [...country].map((letter) => letter.charCodeAt(0) - 'A'.charCodeAt(0));
+  return String.fromCodePoint(...letters.map((letter) => REGIONAL_INDICATOR_A + letter));
+}
+
+export function diallingCode(country: CountryCode): string {
+  return `+${getCountryCallingCode(country)}`;
+}

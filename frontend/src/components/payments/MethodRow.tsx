@@ -1,0 +1,62 @@
+import type { PaymentMethod } from '@ride-hailing/domain/api/payments';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ChoiceCard } from '../kit/ChoiceCard';
+import { IconDisc } from '../kit/Icon';
+import { IconButton } from '../kit/IconButton';
+import { Row, Stack } from '../kit/Stack';
+import { Text } from '../kit/Text';
+import { isExpiredCard, methodName } from './method-text';
+
+interface MethodRowProps {
+  method: PaymentMethod;
+  selected: boolean;
+  acceptsCards: boolean;
+  onChoose: () => void;
+  onDelete: () => void;
+}
+
+export function MethodRow({
+  method,
+  selected,
+  acceptsCards,
+  onChoose,
+  onDelete,
+}: MethodRowProps): ReactElement {
+  const { t } = useTranslation();
+  const isCard = method.type === 'CARD';
+  const name = methodName(method);
+  const obstacle = isExpiredCard(method) ? 'payments.expired' : isCard && !acceptsCards && 'payments.notHere';
+  const date = `${String(method.expMonth).padStart(2, '0')}/${String(method.expYear).slice(-2)}`;
+  const detail = isCard ? t('payments.expires', { date }) : t('payments.cashHint');
+  return (
+    <Row gap="xs">
+      <ChoiceCard selected={selected} disabled={Boolean(obstacle)} onPress={onChoose} style={styles.choice}>
+        <IconDisc name={isCard ? 'card' : 'cash'} tone={isCard ? 'blue' : 'green'} />
+        <Stack gap="none" grow>
+          <Text variant="strong">{name}</Text>
+          <Text variant="caption" color={obstacle ? 'amber' : 'secondary'}>
+            {obstacle ? t(obstacle) : detail}
+          </Text>
+          {method.isFavorite && (
+            <Text variant="label" color="green">
+              {t('payments.favorite')}
+            </Text>
+          )}
+        </Stack>
+      </ChoiceCard>
+      {isCard && (
+        <IconButton
+          icon="trash-outline"
+          variant="plain"
+          color="secondary"
+          label={t('payments.deleteCard', { card: name })}
+          onPress={onDelete}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ choice: { flex: 1, minHeight: 80 } });

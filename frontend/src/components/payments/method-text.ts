@@ -1,0 +1,18 @@
+import type { PaymentMethod } from '@ride-hailing/domain/api/payments';
+import { hasExpired } from '@ride-hailing/domain/card-expiry';
+import { i18n } from '../../i18n/i18n';
+import { serverNow } from '../../services/server-clock';
+
+/** `Visa •••• 4242`. */
+export function cardName({ brand, last4 }: Pick<PaymentMethod, 'brand' | 'last4'>): string {
+  const name = brand ?? i18n.t('common.card');
+  return `${name.charAt(0).toUpperCase()}${name.slice(1)} ••••\u00a0${last4}`;
+}
+
+export function methodName(method: Pick<PaymentMethod, 'type' | 'brand' | 'last4'>): string {
+  return method.type === 'CASH' ? i18n.t('common.cash') : cardName(method);
+}
+
+export function isExpiredCard({ expMonth, expYear }: PaymentMethod): boolean {
+  return expMonth !== null && expYear !== null && hasExpired({ expMonth, expYear }, serverNow());
+}

@@ -1,0 +1,34 @@
+import type { Ride } from '@ride-hailing/domain/api/rides';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/format';
+import { Row, Stack } from '../kit/Stack';
+import { Text } from '../kit/Text';
+import { RouteSummary } from '../ride/RouteSummary';
+import { TripStatus } from './TripStatus';
+
+/** A past trip's date, fare, route and status. `lines` is the most that each address may take. */
+export function TripOutline({ ride, lines }: { ride: Ride; lines: number }): ReactElement {
+  const { t } = useTranslation();
+  const { dateTime, money } = useFormat();
+  const amount = ride.finalFare ?? ride.cancellationFee;
+  return (
+    <>
+      <Row>
+        <Stack grow>
+          <Text variant="captionStrong">{dateTime(ride.createdAt)}</Text>
+        </Stack>
+        <Text variant={amount ? 'strong' : 'caption'} color={amount ? 'ink' : 'secondary'} numeric>
+          {amount ? money(amount, ride.currency) : t('trips.noCharge')}
+        </Text>
+      </Row>
+      <RouteSummary pickup={ride.pickup} destination={ride.destination} lines={lines} />
+      <Row spread>
+        <TripStatus ride={ride} />
+        <Text variant="caption" color="secondary">
+          {t(`common.kinds.${ride.kind}`)} · {t(ride.paymentType === 'CASH' ? 'common.cash' : 'common.card')}
+        </Text>
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/kit/Button';
+import { Card } from '../../components/kit/Card';
+import { LoadFailure } from '../../components/kit/EmptyState';
+import { ListRow } from '../../components/kit/ListRow';
+import { Screen } from '../../components/kit/Screen';
+import { Skeleton } from '../../components/kit/Skeleton';
+import { RideMap } from '../../components/map/RideMap';
+import { PaymentCard } from '../../components/ride/PaymentCard';
+import { PaymentDispute } from '../../components/ride/PaymentDispute';
+import { ReceiptLines } from '../../components/ride/ReceiptLines';
+import { ShareReceiptButton } from '../../components/ride/ShareReceiptButton';
+import { TripActions } from '../../components/trips/TripActions';
+import { TripOutline } from '../../components/trips/TripOutline';
+import { useRide } from '../../hooks/server-data';
+import { useFormat } from '../../i18n/format';
+import type { ScreenProps } from '../../navigation/routes';
+import { radius } from '../../theme/theme';
+
+const MAP_HEIGHT = 200;
+
+export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const { data: ride, error, refetch } = useRide(route.params.rideId);
+  const header = { title: t('trips.detail.title'), onBack: navigation.goBack };
+
+  if (!ride) {
+    return (
+      <Screen {...header}>
+        {error ? (
+          <LoadFailure error={error} onRetry={() => void refetch()} />
+        ) : (
+          <Skeleton rows={2} height={MAP_HEIGHT} />
+        )}
+      </Screen>
+    );
+  }
+
+  const { pickup, destination } = ride;
+  return (
+    <Screen
+      {...header}
+      footer={
+        ride.paymentStatus === 'UNPAID' ? (
+          <Button
+            label={t('trips.detail.pay', { amount: money(ride.outstanding, ride.currency) })}
+            onPress={() => navigation.navigate('UnpaidRide', { rideId: ride.id })}
+          />
+        ) : (
+          ride.receipt && <ShareReceiptButton ride={ride} />
+        )
+      }
+    >
+      <View style={styles.map}>
+        <RideMap
+          {...{ pickup, destination }}
+          focus={[pickup, destination]}
+          route={ride.polyline}
+          interactive={false}
+        />
+      </View>
+      <TripOutline ride={ride} lines={4} />
+      <PaymentCard ride={ride} />
+      {ride.receipt && (
+        <Card>
+          <ReceiptLines ride={ride} />
+        </Card>
+      )}
+      {ride.rating && (
+        <ListRow
+          icon="star"
+          tone="amber"
+          title={t('trips.detail.rating', { count: ride.rating.stars })}
+          subtitle={ride.rating.comment}
+        />
+      )}
+      <TripActions ride={ride} />
+      <PaymentDispute ride={ride} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: MAP_HEIGHT, borderRadius: radius.card, overflow: 'hidden' },
+});
