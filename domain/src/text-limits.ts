@@ -7,3 +7,4 @@ export const MAX_FIRST_NAME_LENGTH = 40;
 export const MAX_TYPED_CODE_LENGTH = 20;
 export const SIGN_IN_CODE_LENGTH = 6;
 export const MAX_LABEL_LENGTH = 200;
+export const MAX_PLACE_QUERY_LENGTH = 200;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_TILE_ZOOM } from '../map-style';
+import { MAX_PLACE_QUERY_LENGTH } from '../text-limits';
 import { LANGUAGES, PLACE_KINDS } from '../vocabulary';
 import {
   CityId,
@@ -33,7 +34,7 @@ export const City = z.object({
 export type City = z.infer<typeof City>;
 
 export const PlaceQuery = z.object({
-  q: text(200),
+  q: text(MAX_PLACE_QUERY_LENGTH),
   lat: queryNumber(Latitude).optional(),
   lng: queryNumber(Longitude).optional(),
   cityId: CityId.optional(),

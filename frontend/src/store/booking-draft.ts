@@ -37,9 +37,10 @@ export function choosePlace(end: TripEnd, { lat, lng, label }: PlaceInput): void
   );
 }
 
-/** Holds the device's position as the pickup, unless there is a pickup already. */
+/** Holds the device's position as the pickup, unless the rider chose one. */
 export function holdDevicePickup(place: PlaceInput): void {
-  useBookingDraft.setState(({ pickup }) => (pickup ? {} : { pickup: place, pickupIsDevice: true }));
+  const { pickup, pickupIsDevice } = useBookingDraft.getState();
+  if (!pickup || pickupIsDevice) useBookingDraft.setState({ pickup: place, pickupIsDevice: true });
 }
 
 export function followDevice(): void {
@@ -52,11 +53,10 @@ export function swapEnds(pickup: PlaceInput | null): void {
     pickup: destination,
     pickupIsDevice: false,
     destination: pickup,
-    pickupNote: '',
   }));
 }
 
-/** Back on Home: the destination goes, and only a pickup that the rider chose stays. */
+/** A new search from Home: the last destination goes, and only a pickup that the rider chose stays. */
 export function abandonTrip(): void {
   if (useBookingDraft.getState().pickupIsDevice) followDevice();
   useBookingDraft.setState({ destination: null });

@@ -78,9 +78,7 @@ export function openBrowserMap(
 
   browserMap.fit(settings().firstFrame, 0);
   map.once('style.load', () => onLoad(browserMap));
-  // The first move of a wheel zoom carries no event of its own.
-  map.on('wheel', () => settings().interactive && settings().onGesture());
-  map.on('movestart', ({ originalEvent }) => originalEvent && settings().onGesture());
+  map.on('move', ({ originalEvent }) => originalEvent && settings().onGesture());
   map.on('moveend', () => settings().onSettle(map.getCenter().wrap()));
   // A tile that fails leaves a blank square, and the Offline bar says why. Unheard, each would be logged.
   map.on('error', (event) => {

@@ -1,0 +1,87 @@
+import type { Estimate, FareOption } from '@ride-hailing/domain/api/pricing';
+import { SECOND_MS } from '@ride-hailing/domain/timings';
+import type { ServiceKind } from '@ride-hailing/domain/vocabulary';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, type ImageRequireSource } from 'react-native';
+import { useFormat } from '../../i18n/format';
+import { space } from '../../theme/theme';
+import { ChoiceCard } from '../kit/ChoiceCard';
+import { Icon } from '../kit/Icon';
+import { Row, Stack } from '../kit/Stack';
+import { Text } from '../kit/Text';
+
+const PICTURES: Record<ServiceKind, ImageRequireSource> = {
+  VTC: require('./vehicles/private-hire.png'),
+  LVC: require('./vehicles/private-hire.png'),
+  TAXI: require('./vehicles/taxi.png'),
+};
+
+/** Unknown while no driver is near. */
+export function arrivalOf({ pickupEtaS }: FareOption, { durationS }: Estimate, now: number): number | null {
+  return pickupEtaS === null ? null : now + (pickupEtaS + durationS) * SECOND_MS;
+}
+
+interface FareCardProps {
+  option: FareOption;
+  estimate: Estimate;
+  now: number;
+  selected: boolean;
+  onPress: () => void;
+}
+
+export function FareCard({ option, estimate, now, selected, onPress }: FareCardProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { kind, capacity, estimateLow, estimateHigh, pickupEtaS, rates } = option;
+  const arrival = arrivalOf(option, estimate, now);
+  const name = t(`common.kinds.${kind}`);
+  const range = format.moneyRange(estimateLow, estimateHigh, estimate.currency);
+  const timing =
+    pickupEtaS === null || arrival === null
+      ? t('booking.fares.noDriver')
+      : `${t('booking.fares.pickupIn', { duration: format.duration(pickupEtaS) })} · ${t('booking.fares.arrival', { time: format.time(arrival) })}`;
+  const minimum =
+    estimateLow < rates.minimumFare &&
+    t('booking.fares.minimum', { amount: format.money(rates.minimumFare, estimate.currency) });
+  const spoken = [name, range, minimum, timing, t('booking.fares.seats', { count: capacity })];
+
+  return (
+    <ChoiceCard
+      selected={selected}
+      onPress={onPress}
+      accessibilityLabel={spoken.filter(Boolean).join(', ')}
+      style={styles.card}
+    >
+      <Image aria-hidden source={PICTURES[kind]} style={styles.picture} />
+      <Stack gap="none" grow>
+        <Row spread gap="none" style={styles.wraps}>
+          <Row gap="xs">
+            <Text variant="strong">{name}</Text>
+            <Icon name="person" size={12} color="secondary" />
+            <Text variant="label" color="secondary">
+              {capacity}
+            </Text>
+          </Row>
+          <Text variant="strong" numeric>
+            {range}
+          </Text>
+        </Row>
+        <Text variant="label" color="secondary">
+          {timing}
+        </Text>
+        {minimum && (
+          <Text variant="label" color="secondary">
+            {minimum}
+          </Text>
+        )}
+      </Stack>
+    </ChoiceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, paddingHorizontal: space.sm },
+  picture: { width: 56, height: 32 },
+  wraps: { flexWrap: 'wrap' },
+});

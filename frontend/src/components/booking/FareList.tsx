@@ -1,0 +1,83 @@
+import type { Estimate, FareOption } from '@ride-hailing/domain/api/pricing';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+import { useFormat } from '../../i18n/format';
+import { haptic } from '../../services/haptics';
+import { useBookingDraft } from '../../store/booking-draft';
+import { sizes } from '../../theme/theme';
+import { Icon } from '../kit/Icon';
+import { Row, Stack } from '../kit/Stack';
+import { Text } from '../kit/Text';
+import { FareCard } from './FareCard';
+import { PickupNote } from './PickupNote';
+import { PriceSheet } from './PriceSheet';
+
+interface FareListProps {
+  estimate: Estimate;
+  chosen: FareOption;
+  now: number;
+}
+
+/** A card for each kind, and under them what is promised for the chosen one. */
+export function FareList({ estimate, chosen, now }: FareListProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [explaining, setExplaining] = useState(false);
+  const trip = `${format.distance(estimate.distanceM)} · ${format.duration(estimate.durationS)}`;
+  return (
+    <Stack gap="sm">
+      <Stack role="radiogroup" aria-label={t('booking.fares.kinds')} gap="sm">
+        {estimate.options.map((option) => (
+          <FareCard
+            key={option.kind}
+            {...{ option, estimate, now }}
+            selected={option === chosen}
+            onPress={() => {
+              haptic('tick');
+              useBookingDraft.setState({ kind: option.kind });
+            }}
+          />
+        ))}
+      </Stack>
+      <Pressable
+        role="button"
+        onPress={() => setExplaining(true)}
+        style={({ pressed }) => pressed && styles.pressed}
+      >
+        <Row gap="sm" style={styles.promise}>
+          <Icon name="shield-checkmark" color="green" />
+          <Stack gap="none" grow>
+            <Text variant="label">
+              {t('booking.fares.promise', { amount: format.money(chosen.estimateHigh, estimate.currency) })}
+            </Text>
+            <Text variant="label" color="green" style={styles.link}>
+              {t('booking.price.title')}
+            </Text>
+          </Stack>
+        </Row>
+      </Pressable>
+      <Row spread gap="sm">
+        <PickupNote />
+        <Stack gap="none">
+          <Text variant="label" numeric style={styles.right}>
+            {trip}
+          </Text>
+          {estimate.approximate && (
+            <Text variant="label" color="secondary" style={styles.right}>
+              {t('booking.fares.approximate')}
+            </Text>
+          )}
+        </Stack>
+      </Row>
+      {explaining && <PriceSheet option={chosen} estimate={estimate} onClose={() => setExplaining(false)} />}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  promise: { minHeight: sizes.touch },
+  pressed: { opacity: 0.6 },
+  link: { textDecorationLine: 'underline' },
+  right: { textAlign: 'right' },
+});

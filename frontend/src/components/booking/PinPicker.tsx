@@ -1,0 +1,127 @@
+import type { City } from '@ride-hailing/domain/api/areas';
+import type { PlaceInput } from '@ride-hailing/domain/api/common';
+import { metresBetween, type Point } from '@ride-hailing/domain/geo';
+import { cityAt, cityHolds } from '@ride-hailing/domain/service-area';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../i18n/format';
+import type { TripEnd } from '../../store/booking-draft';
+import { colors, radius, space } from '../../theme/theme';
+import { Button } from '../kit/Button';
+import { IconButton } from '../kit/IconButton';
+import { MapOverlay } from '../kit/MapOverlay';
+import { Sheet } from '../kit/Sheet';
+import { Stack } from '../kit/Stack';
+import { Text } from '../kit/Text';
+import { EndDot } from '../map/EndPin';
+import { RideMap } from '../map/RideMap';
+import { usePointLabel } from './use-point-label';
+import { useServedCities } from './use-whereabouts';
+
+const PIN_SPAN_M = 300;
+/** An approximate place keeps its name while its pin is corrected by up to this much; any other place, by a doorway. */
+const NAME_REACH_M = { approximate: 400, exact: 15 };
+
+interface PinPickerProps {
+  end: TripEnd;
+  /** Where the pin starts. With `approximate`, the rider is asked to check it. */
+  start: PlaceInput & { approximate?: boolean };
+  /** The city in which the point should lie. */
+  city?: City;
+  onConfirm: (place: PlaceInput) => void;
+  onBack: () => void;
+}
+
+/** A whole screen: the map moves under a fixed pin. */
+export function PinPicker({ end, city, onConfirm, onBack, ...props }: PinPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const cities = useServedCities();
+  // Held, so that a new GPS reading does not pull the map from under the pin.
+  const [start] = useState(props.start);
+  const [moved, setMoved] = useState<{ to: Point; moving: boolean } | null>(null);
+  const [sheetHeight, setSheetHeight] = useState(0);
+
+  const point = moved?.to ?? start;
+  const reachM = NAME_REACH_M[start.approximate ? 'approximate' : 'exact'];
+  const ownName = metresBetween(start, point) <= reachM ? start.label : undefined;
+  const described = usePointLabel(ownName ? null : point);
+  const label = ownName ?? described;
+  const isOutside = city ? !cityHolds(city, point) : !cityAt(cities, point);
+  const outside = city
+    ? t('booking.pin.outside', { city: format.cityName(city) })
+    : t('booking.area.outside');
+  const hint = t(start.approximate ? 'booking.pin.check' : 'booking.pin.move');
+
+  return (
+    <View style={styles.screen}>
+      {/* The map reaches as far above the screen as the sheet covers below, so its centre is the opening's. */}
+      <View style={[styles.centred, { top: -sheetHeight }]}>
+        <RideMap
+          focus={[start]}
+          spanM={PIN_SPAN_M}
+          inset={{ top: sheetHeight, bottom: sheetHeight }}
+          boundary={city ?? cityAt(cities, start)}
+          showDevice
+          onGesture={() =>
+            setMoved((last) => (last?.moving ? last : { to: last?.to ?? start, moving: true }))
+          }
+          onSettle={(centre) => setMoved((last) => last && { to: centre, moving: false })}
+        />
+        <CentrePin end={end} lifted={moved?.moving ?? false} />
+      </View>
+      <MapOverlay>
+        <IconButton icon="arrow-back" variant="floating" label={t('common.back')} onPress={onBack} />
+      </MapOverlay>
+      <Sheet
+        onHeightChange={setSheetHeight}
+        footer={
+          <Button
+            label={t(`booking.pin.${end}`)}
+            disabled={moved?.moving}
+            onPress={() => onConfirm({ lat: point.lat, lng: point.lng, label })}
+          />
+        }
+      >
+        <Stack gap="xs" aria-live="polite">
+          <Text role="heading" variant="title" numberOfLines={2}>
+            {label ?? t('booking.pinnedPoint')}
+          </Text>
+          <Text variant="caption" color={isOutside ? 'amber' : 'secondary'}>
+            {isOutside ? outside : hint}
+          </Text>
+        </Stack>
+      </Sheet>
+    </View>
+  );
+}
+
+function CentrePin({ end, lifted }: { end: TripEnd; lifted: boolean }): ReactElement {
+  return (
+    <View style={styles.spot}>
+      <View style={[styles.pin, lifted && styles.lifted]}>
+        <EndDot end={end} size={32} />
+        <View style={styles.needle} />
+      </View>
+    </View>
+  );
+}
+
+const SPOT = 8;
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  centred: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
+  spot: {
+    width: SPOT,
+    height: SPOT,
+    alignItems: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.scrim,
+    pointerEvents: 'none',
+  },
+  pin: { position: 'absolute', bottom: SPOT / 2, alignItems: 'center' },
+  lifted: { transform: [{ translateY: -space.md }] },
+  needle: { width: 3, height: 20, backgroundColor: colors.ink },
+});

@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Currency } from '@ride-hailing/domain/vocabulary';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { errorText } from '../../i18n/error-text';
+import { useFormat } from '../../i18n/format';
+import { Button } from '../kit/Button';
+import { Notice } from '../kit/Notice';
+import { AmountRows } from '../ride/ReceiptLines';
+import { PaymentAndSplit } from './PaymentAndSplit';
+import type { Booking } from './use-booking';
+
+/** What is pinned under the fares: all that the rider must have seen before a request, and the button. */
+export function RequestFooter({ booking }: { booking: Booking }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { estimate, option, payment, request } = booking;
+  return (
+    <>
+      {estimate && <Caveat booking={booking} currency={estimate.currency} />}
+      {estimate && <Balance booking={booking} currency={estimate.currency} />}
+      {estimate && option && payment && (
+        <PaymentAndSplit
+          method={payment.method}
+          option={option}
+          currency={estimate.currency}
+          onChangeMethod={() => navigation.navigate('PaymentMethods', { cityId: estimate.cityId })}
+        />
+      )}
+      <Button
+        label={t('booking.fares.request')}
+        disabled={!request}
+        busy={booking.isRequesting}
+        onPress={() => request?.()}
+      />
+    </>
+  );
+}
+
+interface PartProps {
+  booking: Booking;
+  currency: Currency;
+}
+
+function Caveat({ booking, currency }: PartProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { city, standing, payment, earlierPrice, loadError, requestError } = booking;
+  const rideId = standing?.unpaidRideId;
+  if (rideId) {
+    const settle = {
+      label: t('booking.payment.settle'),
+      onPress: () => navigation.navigate('UnpaidRide', { rideId }),
+    };
+    return <Notice tone="red" message={t('booking.payment.unpaid')} action={settle} />;
+  }
+  if (loadError) {
+    return (
+      <Notice
+        tone="red"
+        message={errorText(loadError)}
+        action={{ label: t('common.retry'), onPress: booking.reload }}
+      />
+    );
+  }
+  const earlier =
+    earlierPrice && format.moneyRange(earlierPrice.estimateLow, earlierPrice.estimateHigh, currency);
+  return (
+    <>
+      {earlier && <Notice message={t('booking.fares.changed', { range: earlier })} />}
+      {requestError ? (
+        <Notice tone="red" message={errorText(requestError)} />
+      ) : (
+        payment?.cashInstead && (
+          <Notice
+            message={t(`booking.payment.cashInstead.${payment.cashInstead}`, {
+              city: city && format.cityName(city),
+            })}
+          />
+        )
+      )}
+    </>
+  );
+}
+
+function Balance({ booking: { standing }, currency }: PartProps): ReactElement | null {
+  const { t } = useTranslation();
+  const rows = [
+    { label: t('booking.payment.debt'), amount: standing?.carriedDebt ?? 0 },
+    { label: t('booking.payment.credit'), amount: -(standing?.credit ?? 0) },
+  ].filter(({ amount }) => amount !== 0);
+  return rows.length > 0 ? <AmountRows rows={rows} currency={currency} /> : null;
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+import { useBookingDraft } from '../../store/booking-draft';
+import { colors, floating, radius, sizes, space } from '../../theme/theme';
+import { Icon } from '../kit/Icon';
+import { Text } from '../kit/Text';
+
+/** "Start → end" over the map; it reopens the search. */
+export function RoutePill({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const draft = useBookingDraft();
+  const pickup = draft.pickup?.label ?? t(draft.pickupIsDevice ? 'booking.myLocation' : 'booking.pickup');
+  const destination = draft.destination?.label ?? t('booking.destination');
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('booking.fares.editRoute', { pickup, destination })}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.pill, pressed && styles.pressed]}
+    >
+      <Text variant="captionStrong" color="green" numberOfLines={1} style={styles.end}>
+        {pickup}
+      </Text>
+      <Icon name="arrow-forward" size={16} color="secondary" />
+      <Text variant="captionStrong" numberOfLines={1} style={styles.end}>
+        {destination}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    ...floating,
+    flex: 1,
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.round,
+    backgroundColor: colors.surface,
+  },
+  pressed: { backgroundColor: colors.muted },
+  end: { flexShrink: 1 },
+});

@@ -1,0 +1,78 @@
+import { MINUTE_MS } from '@ride-hailing/domain/timings';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { arrivalOf } from '../../components/booking/FareCard';
+import { FareList } from '../../components/booking/FareList';
+import { NoFare } from '../../components/booking/NoFare';
+import { RequestFooter } from '../../components/booking/RequestFooter';
+import { RoutePill } from '../../components/booking/RoutePill';
+import { useBooking } from '../../components/booking/use-booking';
+import { IconButton } from '../../components/kit/IconButton';
+import { MapOverlay } from '../../components/kit/MapOverlay';
+import { Sheet } from '../../components/kit/Sheet';
+import { Skeleton } from '../../components/kit/Skeleton';
+import { Row } from '../../components/kit/Stack';
+import { outlineOf } from '../../components/map/frame';
+import { RideMap } from '../../components/map/RideMap';
+import { useMapInset } from '../../components/map/use-map-inset';
+import { useServerNow } from '../../hooks/use-server-time';
+import { useFormat } from '../../i18n/format';
+import type { ScreenProps } from '../../navigation/routes';
+import { failedWith } from '../../services/api-error';
+import { useBookingDraft, type TripEnd } from '../../store/booking-draft';
+
+export function FareOptionsScreen({ navigation }: ScreenProps<'FareOptions'>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { pickup, destination } = useBookingDraft();
+  const booking = useBooking();
+  const now = useServerNow(MINUTE_MS / 4);
+  const { inset, onTopLayout, onSheetHeight } = useMapInset();
+
+  const { estimate, option, loadError } = booking;
+  const boundary = failedWith(loadError, 'DESTINATION_OUTSIDE_AREA') ? booking.city : undefined;
+  const etaS = option?.pickupEtaS ?? null;
+  const arrival = option && estimate ? arrivalOf(option, estimate, now) : null;
+  const change = (end: TripEnd): void => navigation.navigate('PlaceSearch', { end });
+
+  return (
+    <View style={styles.screen}>
+      <RideMap
+        focus={boundary ? outlineOf(boundary) : [pickup, destination].filter((end) => end !== null)}
+        inset={inset}
+        route={estimate?.polyline}
+        pickup={pickup && { ...pickup, bubble: etaS === null ? null : format.duration(etaS) }}
+        destination={
+          destination && {
+            ...destination,
+            bubble: arrival === null ? null : t('booking.fares.arrival', { time: format.time(arrival) }),
+          }
+        }
+        boundary={boundary}
+      />
+      <MapOverlay onLayout={onTopLayout}>
+        <Row gap="sm">
+          <IconButton
+            icon="arrow-back"
+            variant="floating"
+            label={t('common.back')}
+            onPress={navigation.goBack}
+          />
+          <RoutePill onPress={() => change('destination')} />
+        </Row>
+      </MapOverlay>
+      <Sheet restingShare={0.64} onHeightChange={onSheetHeight} footer={<RequestFooter booking={booking} />}>
+        {estimate && option ? (
+          <FareList estimate={estimate} chosen={option} now={now} />
+        ) : loadError ? (
+          <NoFare booking={booking} onChange={change} />
+        ) : (
+          <Skeleton rows={3} />
+        )}
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { nearestCity } from '@ride-hailing/domain/service-area';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { completeDraft, takePlace } from '../../components/booking/booking-steps';
+import { LocationStrip } from '../../components/booking/LocationStrip';
+import { OutsideArea, ServedAreas } from '../../components/booking/OutsideArea';
+import { PickupChip } from '../../components/booking/PickupChip';
+import { PlaceRow } from '../../components/booking/PlaceRow';
+import { StandInChip, StandInPicker } from '../../components/booking/StandInPicker';
+import { usePickup } from '../../components/booking/use-pickup';
+import { useRecentNearby } from '../../components/booking/use-recent-nearby';
+import { useLikelyCity, useServedCities } from '../../components/booking/use-whereabouts';
+import { WhereTo } from '../../components/booking/WhereTo';
+import { MapOverlay } from '../../components/kit/MapOverlay';
+import { Sheet } from '../../components/kit/Sheet';
+import { Row, Stack } from '../../components/kit/Stack';
+import { Text } from '../../components/kit/Text';
+import { RideMap } from '../../components/map/RideMap';
+import { useMapInset } from '../../components/map/use-map-inset';
+import { abandonTrip, type TripEnd } from '../../store/booking-draft';
+import type { RecentPlace } from '../../store/recent-places';
+import { useSession } from '../../store/session';
+
+const RECENT_SHOWN = 3;
+const CITY_SPAN_M = 12_000;
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const firstName = useSession(({ user }) => user?.firstName);
+  const cities = useServedCities();
+  const likelyCity = useLikelyCity();
+  const pickup = usePickup();
+  const recent = useRecentNearby(pickup.city, pickup.place, RECENT_SHOWN);
+  const { inset, onTopLayout, onSheetHeight } = useMapInset();
+
+  const { access, position } = pickup.device;
+  const here = pickup.place ?? position;
+  const outsideAt = cities.length > 0 && !pickup.city ? here : null;
+  const nearest = outsideAt && nearestCity(cities, outsideAt);
+
+  const open = (missing: TripEnd | null): void =>
+    missing ? navigation.navigate('PlaceSearch', { end: missing }) : navigation.navigate('FareOptions');
+  const search = (end: TripEnd): void => {
+    abandonTrip();
+    open(end);
+  };
+  const goTo = (place: RecentPlace): void => {
+    abandonTrip();
+    takePlace('destination', place);
+    open(completeDraft(pickup.devicePlace));
+  };
+
+  return (
+    <View style={styles.screen}>
+      <RideMap
+        focus={[here, here ? nearest?.centre : likelyCity?.centre].filter((point) => !!point)}
+        spanM={pickup.city ? undefined : CITY_SPAN_M}
+        inset={inset}
+        pickup={pickup.isChosen ? pickup.place : null}
+        boundary={nearest}
+        showDevice
+      />
+      <MapOverlay onLayout={onTopLayout}>
+        <PickupChip pickup={pickup} onPress={() => search('pickup')} />
+      </MapOverlay>
+      <Sheet restingShare={0.58} onHeightChange={onSheetHeight}>
+        {outsideAt ? (
+          <OutsideArea at={outsideAt} />
+        ) : (
+          <Row spread>
+            <Text role="heading" variant="strong" numberOfLines={1} style={styles.greeting}>
+              {t('booking.home.greeting', { name: firstName })}
+            </Text>
+            <StandInChip />
+          </Row>
+        )}
+        {!pickup.city && <StandInPicker />}
+        <WhereTo
+          disabled={outsideAt !== null}
+          onPress={() => search(pickup.place ? 'destination' : 'pickup')}
+        />
+        {!here && (access === 'refused' || access === 'no-signal') && <LocationStrip access={access} />}
+        {outsideAt ? (
+          <ServedAreas />
+        ) : (
+          <Stack gap="none">
+            {recent.map((place) => (
+              <PlaceRow
+                key={`${place.lat},${place.lng}`}
+                place={place}
+                from={here}
+                onPress={() => goTo(place)}
+              />
+            ))}
+            {recent.length === 0 && pickup.city && (
+              <Text variant="caption" color="secondary">
+                {t('booking.home.firstRide')}
+              </Text>
+            )}
+          </Stack>
+        )}
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  greeting: { flex: 1 },
+});
