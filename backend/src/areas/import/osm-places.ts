@@ -1,4 +1,4 @@
-import { MAX_LABEL_LENGTH } from '@ride-hailing/domain/api/common';
+import { MAX_LABEL_LENGTH } from '@ride-hailing/domain/text-limits';
 import { metresBetween, type Point } from '@ride-hailing/domain/geo';
 import type { PlaceKind } from '@ride-hailing/domain/vocabulary';
 import { IMPORTANCE_OF_KIND, tidyName, type KnownPlace } from '../places/place';

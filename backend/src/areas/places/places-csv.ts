@@ -1,5 +1,5 @@
 import { isUtf8 } from 'node:buffer';
-import { MAX_LABEL_LENGTH } from '@ride-hailing/domain/api/common';
+import { MAX_LABEL_LENGTH } from '@ride-hailing/domain/text-limits';
 import { cityHolds, type Circle } from '@ride-hailing/domain/service-area';
 import { PLACE_KINDS, type PlaceKind } from '@ride-hailing/domain/vocabulary';
 import { CsvError, parse } from 'csv-parse/sync';
