@@ -19,6 +19,7 @@ export interface CityImport {
 
 export const PLACES_FILE = 'places.bin';
 export const TILES_FOLDER = 'tiles';
+export const SEA_FOLDER = 'sea';
 export const ROADS_FOLDER = 'roads';
 const CIRCLES_FILE = 'cities.json';
 const IMPORT_NAME = /^([a-z0-9-]+)\.(osm|csv)\.(\d+)\.\w+$/;

@@ -21,14 +21,13 @@ export interface Road {
   slots: number[];
 }
 
-/** The longest unbroken stretch of a way that lies inside. */
-function longestRun(slots: readonly (number | undefined)[]): number[] {
-  let [longest, run]: [number[], number[]] = [[], []];
-  for (const slot of slots) {
-    if (slot === undefined) run = [];
-    else if (run.push(slot) > longest.length) longest = run;
-  }
-  return longest.slice();
+/** The unbroken stretches of a way that lie inside, longest first. */
+function stretchesOf(slots: readonly (number | undefined)[]): number[][] {
+  const breaks = [-1, ...slots.flatMap((slot, at) => (slot === undefined ? [at] : []))];
+  return breaks
+    .map((gap, at) => slots.slice(gap + 1, breaks[at + 1]) as number[])
+    .filter((stretch) => stretch.length > 1)
+    .sort((a, b) => b.length - a.length);
 }
 
 /** The part of an extract that lies in and just around a city, gathered in one pass. */
@@ -36,7 +35,8 @@ export class ClippedExtract {
   readonly nodes = new NodeStore();
   readonly places = new OsmPlaces();
   readonly roads: Road[] = [];
-  readonly lines: { layer: TileLayer; points: Point[] }[] = [];
+  readonly coasts: number[][] = [];
+  readonly lines: { layer: TileLayer; slots: number[] }[] = [];
   readonly areas: { layer: TileLayer; outers: Point[][]; inners: Point[][] }[] = [];
   /** A sample of where the file is, inside the city or not. */
   firstNode: Point | undefined;
@@ -104,11 +104,14 @@ export class ClippedExtract {
     const points = (): Point[] => inside.map(this.nodes.pointAt);
     const [roadClass, line, area] = [roadClassOf(tags), lineLayerOf(tags), areaLayerOf(tags)];
     if (roadClass) {
-      const slots = longestRun(found);
-      if (slots.length > 1) this.roads.push({ id, tags, roadClass, slots });
+      // The router needs one id a way, and the shorter stretches are out in the margin.
+      const [slots] = stretchesOf(found);
+      if (slots) this.roads.push({ id, tags, roadClass, slots });
+    } else if (tags.natural === 'coastline') {
+      this.coasts.push(...stretchesOf(found));
     } else if (line) {
       if (!isUnderground(tags))
-        this.lines.push({ layer: line, points: longestRun(found).map(this.nodes.pointAt) });
+        this.lines.push(...stretchesOf(found).map((slots) => ({ layer: line, slots })));
     } else if (area && refs[0] === refs.at(-1)) {
       this.areas.push({ layer: area, outers: joinRings([points()]), inners: [] });
     }

@@ -7,7 +7,7 @@ import inPolygon from 'point-in-polygon-hao';
 import type { Feature, Geometry, Position } from 'geojson';
 import GeoJSONVT from 'geojson-vt';
 import { encodeLayer } from '../map/encode-tile';
-import { tileAt, tileName, type Box, type TileId } from '../map/tile-grid';
+import { tileName, tilesOver, type Box } from '../map/tile-grid';
 import type { ClippedExtract } from './clip-extract';
 import { labelFrom } from './osm-places';
 
@@ -39,7 +39,10 @@ function featuresOf({ roads, lines, areas, nodes }: ClippedExtract): Feature<Geo
     properties,
     geometry,
   });
-  const line = (points: Point[]): Geometry => ({ type: 'LineString', coordinates: positions(points) });
+  const line = (slots: number[]): Geometry => ({
+    type: 'LineString',
+    coordinates: positions(slots.map(nodes.pointAt)),
+  });
   return [
     ...areas.map(({ layer, outers, inners }) => {
       const holes = inners.map(positions);
@@ -48,7 +51,7 @@ function featuresOf({ roads, lines, areas, nodes }: ClippedExtract): Feature<Geo
         .map((outer) => [outer, ...holes.filter((hole) => inPolygon(hole[0]!, [outer]) !== false)]);
       return feature({ layer, firstZoom: FIRST_ZOOM_OF_LAND }, { type: 'MultiPolygon', coordinates });
     }),
-    ...lines.map(({ layer, points }) => feature({ layer, firstZoom: FIRST_ZOOM_OF_LAND + 1 }, line(points))),
+    ...lines.map(({ layer, slots }) => feature({ layer, firstZoom: FIRST_ZOOM_OF_LAND + 1 }, line(slots))),
     ...roads.map(({ roadClass, tags, slots }) =>
       feature(
         {
@@ -57,7 +60,7 @@ function featuresOf({ roads, lines, areas, nodes }: ClippedExtract): Feature<Geo
           class: roadClass,
           name: tags.name && labelFrom(tags.name),
         },
-        line(slots.map(nodes.pointAt)),
+        line(slots),
       ),
     ),
   ];
@@ -79,16 +82,6 @@ function encodeTile(features: readonly TileFeature[], z: number): Buffer {
   return Buffer.concat([...layers].map(([layer, merged]) => encodeLayer(layer, [...merged.values()])));
 }
 
-function* tilesOver(box: Box): Generator<TileId> {
-  for (let z = FIRST_ZOOM; z <= MAX_TILE_ZOOM; z++) {
-    const [first, last] = [
-      tileAt({ lat: box.north, lng: box.west }, z),
-      tileAt({ lat: box.south, lng: box.east }, z),
-    ];
-    for (let x = first.x; x <= last.x; x++) for (let y = first.y; y <= last.y; y++) yield { z, x, y };
-  }
-}
-
 /** Writes a file for each tile that shows something. */
 export async function cutTiles(extract: ClippedExtract, box: Box, folder: string): Promise<void> {
   const cutter = new GeoJSONVT(
@@ -96,7 +89,7 @@ export async function cutTiles(extract: ClippedExtract, box: Box, folder: string
     { maxZoom: MAX_TILE_ZOOM },
   );
   await mkdir(folder);
-  for (const id of tilesOver(box)) {
+  for (const id of tilesOver(box, FIRST_ZOOM)) {
     const bytes = encodeTile((cutter.getTile(id.z, id.x, id.y)?.features ?? []) as TileFeature[], id.z);
     if (bytes.length > 0) await writeFile(join(folder, tileName(id)), bytes);
   }

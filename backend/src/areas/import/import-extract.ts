@@ -1,10 +1,11 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { cityAt, cityHolds, type Circle } from '@ride-hailing/domain/service-area';
-import { ROADS_FOLDER, TILES_FOLDER } from '../city-data-folder';
+import { ROADS_FOLDER, SEA_FOLDER, TILES_FOLDER } from '../city-data-folder';
 import { boxAround } from '../map/tile-grid';
 import { buildRoadGraph, hasRouter } from '../roads/valhalla';
 import { ClippedExtract, MARGIN_KM } from './clip-extract';
+import { cutSea } from './cut-sea';
 import { cutTiles } from './cut-tiles';
 import type { ImportJob } from './import-city';
 import { ImportError } from './import-error';
@@ -68,7 +69,9 @@ export async function importExtract(job: ImportJob, folder: string): Promise<voi
   await savePlaces(folder, places.splice(0));
 
   report('Drawing the map');
-  await cutTiles(extract, boxAround(city, MARGIN_KM * 1000), join(folder, TILES_FOLDER));
+  const box = boxAround(city, MARGIN_KM * 1000);
+  await cutTiles(extract, box, join(folder, TILES_FOLDER));
+  await cutSea(extract, box, join(folder, SEA_FOLDER));
 
   if (hasRouter()) {
     report(`Building the road graph from ${extract.roads.length} ways`);

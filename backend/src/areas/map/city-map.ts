@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import type { MapSources } from '@ride-hailing/domain/api/areas';
 import { LRUCache } from 'lru-cache';
-import { circleKey, TILES_FOLDER } from '../city-data-folder';
+import { circleKey, SEA_FOLDER, TILES_FOLDER } from '../city-data-folder';
 import type { CityDirectory } from '../city-directory';
 import type { CityShelf } from '../city-shelf';
 import { keepLatest } from '../latest';
@@ -59,12 +59,23 @@ export function openCityMap(cities: CityDirectory, shelf: CityShelf): CityMap {
       .slice(0, 12);
   }
 
+  function importedTiles(subfolder: string, id: TileId): Promise<Buffer[]> {
+    const files = extracts().map(({ folder }) => join(folder, subfolder, tileName(id)));
+    return Promise.all(files.filter(existsSync).map((file) => readFile(file)));
+  }
+
+  async function seaOf(id: TileId): Promise<Uint8Array> {
+    const [imported] = await importedTiles(SEA_FOLDER, id);
+    if (imported) return imported;
+    const bundled = await latestSea('sea', circlesVersion(), () => openSea(cities.all()));
+    return encodeLayer('sea', bundled(id));
+  }
+
   async function draw(id: TileId): Promise<Buffer> {
     const shown = cities.all().filter((city) => boxesMeet(boxAround(city, 0), boxOfTile(id)));
-    const streetFiles = extracts().map(({ folder }) => join(folder, TILES_FOLDER, tileName(id)));
     const [sea, streets, indexes] = await Promise.all([
-      latestSea('sea', circlesVersion(), () => openSea(cities.all())),
-      Promise.all(streetFiles.filter(existsSync).map((file) => readFile(file))),
+      seaOf(id),
+      importedTiles(TILES_FOLDER, id),
       Promise.all(
         shown.map(async (city) =>
           id.z < FIRST_LANDMARK_ZOOM ? shelf.bundledPlacesOf(city) : (await shelf.placesOf(city)).indexes,
@@ -72,7 +83,7 @@ export function openCityMap(cities: CityDirectory, shelf: CityShelf): CityMap {
       ),
     ]);
     const labels = placeLabels(indexes.flat(), id);
-    const layers = [encodeLayer('sea', sea(id)), mergeTiles(streets), encodeLayer('place', labels)];
+    const layers = [sea, mergeTiles(streets), encodeLayer('place', labels)];
     if (id.z >= FIRST_LANDMARK_ZOOM && !shown.some(shelf.extractOf)) layers.push(GRID);
     return promisify(gzip)(Buffer.concat(layers));
   }

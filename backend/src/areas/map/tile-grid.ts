@@ -1,4 +1,5 @@
 import { movedBy, type Point } from '@ride-hailing/domain/geo';
+import { MAX_TILE_ZOOM } from '@ride-hailing/domain/map-style';
 import type { Circle } from '@ride-hailing/domain/service-area';
 
 export interface TileId {
@@ -51,4 +52,15 @@ export function boxHolds(box: Box, lat: number, lng: number): boolean {
 
 export function boxesMeet(a: Box, b: Box): boolean {
   return a.west < b.east && b.west < a.east && a.south < b.north && b.south < a.north;
+}
+
+/** A zoom at a time, from the furthest out. */
+export function* tilesOver(box: Box, firstZoom: number): Generator<TileId> {
+  for (let z = firstZoom; z <= MAX_TILE_ZOOM; z++) {
+    const [first, last] = [
+      tileAt({ lat: box.north, lng: box.west }, z),
+      tileAt({ lat: box.south, lng: box.east }, z),
+    ];
+    for (let x = first.x; x <= last.x; x++) for (let y = first.y; y <= last.y; y++) yield { z, x, y };
+  }
 }
