@@ -39,7 +39,7 @@ export function onSocketConnect(listener: () => void): () => void {
 
 /** Nothing is queued: without a connection the fix is dropped, and the answer is false. */
 export function sendFix(fix: Fix): boolean {
-  if (socket.connected) socket.emit('driver:location', fix);
+  if (socket.connected) socket.volatile.emit('driver:location', fix);
   return socket.connected;
 }
 

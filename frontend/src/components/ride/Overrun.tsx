@@ -25,7 +25,7 @@ export function Overrun({ ride }: { ride: Ride }): ReactElement | null {
         <ActionDialog
           title={t('ride.overrun.question')}
           message={t('ride.overrun.message')}
-          confirmLabel={t('ride.overrun.end')}
+          confirmLabel={t('ride.overrun.confirm')}
           action={() => endTrip(ride.id)}
           cancelLabel={t('ride.overrun.keep')}
           onClose={() => setIsAsking(false)}

@@ -54,6 +54,7 @@ export const en = {
     end: 'End trip',
     question: 'End this trip?',
     message: 'The fare is worked out now. Only do this if you have left the car.',
+    confirm: 'Yes, end it',
     keep: 'Keep riding',
   },
   over: {
@@ -150,6 +151,7 @@ export const fr: typeof en = {
     end: 'Terminer la course',
     question: 'Terminer cette course\u00a0?',
     message: 'Le prix sera calculé maintenant. Ne le faites que si vous avez quitté la voiture.',
+    confirm: 'Oui, terminer',
     keep: 'Continuer la course',
   },
   over: {

@@ -1,0 +1,286 @@
+import { movedBy } from '@ride-hailing/domain/geo';
+import { Refusal } from '@ride-hailing/domain/refusal';
+import { MINUTE_MS } from '@ride-hailing/domain/timings';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+import * as Linking from 'expo-linking';
+import * as Notifications from 'expo-notifications';
+import { Share } from 'react-native';
+import { App } from '../../App';
+import * as sheet from '../../components/ride/UnderWaySheet';
+import { localSocket } from '../../testing/local-socket';
+import {
+  acceptedAt,
+  BY_CARD,
+  completedAt,
+  estimateOf,
+  PICKUP,
+  requestedAt,
+  startedAt,
+} from '../../testing/samples';
+import {
+  freshPhone,
+  kill,
+  launch,
+  passMs,
+  setNetwork,
+  tap,
+  type RiderServer,
+} from '../../testing/scripted-phone';
+import { UNREACHABLE } from '../../testing/scripted-server';
+
+jest.mock('socket.io-client', () => jest.requireActual('../../testing/local-socket'));
+
+let server: RiderServer;
+
+beforeEach(async () => {
+  server = await freshPhone();
+});
+
+async function openOn(ride: ReturnType<typeof requestedAt>) {
+  server.store(ride);
+  await launch(<App />);
+  return ride;
+}
+
+async function pingFromSouth(distanceM: number) {
+  const position = { ...movedBy(PICKUP, distanceM, 180), heading: 0, ts: server.now() };
+  await act(async () => localSocket.serverSends('driver:location', position));
+}
+
+/** Moves both clocks without running every frame in between. */
+async function skipMs(durationMs: number) {
+  jest.setSystemTime(Date.now() + durationMs - 1000);
+  await passMs(1000);
+}
+
+test('a search that finds nobody says so, and is tried again only at a price that was seen', async () => {
+  const ride = await openOn(requestedAt(server.now()));
+  await skipMs(42_000);
+  expect(screen.getByText('0:42')).toBeVisible();
+
+  await server.publish({ ...ride, version: 2, status: 'NO_DRIVER' });
+  expect(screen.getByText('No driver available, try again')).toBeVisible();
+
+  server.on('POST /estimates', () => estimateOf(10, 13));
+  server.on('POST /rides', () => ({ ...requestedAt(server.now()), id: 'second' }));
+  await tap('Try again');
+  expect(screen.getByText('The price has changed. It is now €10.00–€13.00.')).toBeVisible();
+  expect(server.callsTo('POST /rides')).toEqual([]);
+
+  await tap('Try again');
+  expect(server.callsTo('POST /rides')[0]?.body.quoteId).toBe('quote-13');
+  expect(screen.getByText('Finding your driver')).toBeVisible();
+});
+
+test('en route shows who is coming and calls them', async () => {
+  await openOn(acceptedAt(server.now()));
+  for (const text of ['Karim', 'Verified driver', 'Toyota Corolla', 'Grey', 'AB-123-CD', '8 min']) {
+    expect(screen.getByText(text)).toBeVisible();
+  }
+  expect(screen.getByLabelText('Photo of Karim')).toBeVisible();
+  await tap('Call driver');
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+33698765432');
+});
+
+test('pings lower the ETA, noise does not raise it, and the sheet is not rendered again', async () => {
+  const renders = jest.spyOn(sheet, 'UnderWaySheet');
+  await openOn(acceptedAt(server.now()));
+  expect(renders).toHaveBeenCalled();
+  renders.mockClear();
+
+  for (const [distanceM, eta] of [
+    [1500, '6 min'],
+    [1110, '4 min'],
+    [1150, '4 min'],
+    [500, '2 min'],
+  ] as const) {
+    await skipMs(4000);
+    await pingFromSouth(distanceM);
+    expect(screen.getByText(eta)).toBeVisible();
+  }
+  expect(renders).not.toHaveBeenCalled();
+  renders.mockRestore();
+});
+
+test.each([-10, 10])(
+  'with the phone %i minutes off, staleness and the free time follow the server',
+  async (minutes) => {
+    server.aheadMs = minutes * MINUTE_MS;
+    await openOn(acceptedAt(server.now() - 400));
+    await pingFromSouth(1500);
+
+    await skipMs(29_000);
+    expect(screen.getByText('Free to cancel for 1:30')).toBeVisible();
+    expect(screen.queryByText('Updating location…')).toBeNull();
+    await skipMs(2000);
+    expect(screen.getByText('Updating location…')).toBeVisible();
+
+    await pingFromSouth(1400);
+    await passMs(1000);
+    expect(screen.queryByText('Updating location…')).toBeNull();
+  },
+);
+
+test.each([true, false])('an arrival is shown and felt once; notified: %s', async (granted) => {
+  jest.mocked(Notifications.requestPermissionsAsync).mockResolvedValueOnce({ granted } as never);
+  const ride = await openOn(acceptedAt(server.now()));
+  const arrived = { ...ride, version: 3, status: 'ARRIVED', arrivedAt: ride.acceptedAt } as const;
+  await server.publish(arrived);
+  await server.publish(arrived);
+
+  expect(screen.getByText('Your driver is here')).toBeVisible();
+  expect(jest.mocked(Haptics.notificationAsync).mock.calls).toEqual([['warning']]);
+  const titles = jest
+    .mocked(Notifications.scheduleNotificationAsync)
+    .mock.calls.map(([sent]) => sent.content.title);
+  expect(titles).toEqual(granted ? ['Your driver is here'] : []);
+});
+
+test('a free cancellation leads home', async () => {
+  const ride = await openOn(acceptedAt(server.now() - MINUTE_MS));
+  server.on('POST /rides/ride/cancel', () => ({
+    ...ride,
+    version: 3,
+    status: 'CANCELLED',
+    cancelledBy: 'RIDER',
+  }));
+  await tap('Cancel ride');
+  await tap('Yes, cancel');
+  expect(screen.getByText('Ride cancelled. No fee was charged.')).toBeVisible();
+  expect(screen.getByText('Where to?')).toBeVisible();
+});
+
+test('a fee that starts while the question is open is never agreed to unseen', async () => {
+  const ride = await openOn({ ...acceptedAt(server.now() - 118_000), ...BY_CARD });
+  const { receipt } = completedAt(0, {
+    base: 0,
+    distance: 0,
+    time: 0,
+    fare: 0,
+    cancellationFee: 7,
+    total: 7,
+  });
+  const charged = {
+    ...ride,
+    version: 3,
+    status: 'CANCELLED',
+    cancelledBy: 'RIDER',
+    cancellationFee: 7,
+    receipt,
+  };
+  server.on('POST /rides/ride/cancel', ({ body }) =>
+    body.acceptFee
+      ? { ...charged, paymentStatus: 'PAID' }
+      : new Refusal('CANCELLATION_FEE_APPLIES', { fee: 7 }),
+  );
+
+  await tap('Cancel ride');
+  await skipMs(5000);
+  await tap('Yes, cancel');
+  await tap('Cancel and pay €7.00');
+
+  expect(server.callsTo('POST /rides/ride/cancel').map(({ body }) => body.acceptFee)).toEqual([false, true]);
+  expect(screen.getByText('€7.00')).toBeVisible();
+});
+
+test('after a breakdown one tap books the same trip', async () => {
+  const ride = await openOn({ ...acceptedAt(server.now()), splitCount: 3, pickupNote: 'Blue gate' });
+  await server.publish({
+    ...ride,
+    version: 3,
+    status: 'CANCELLED',
+    cancelledBy: 'SYSTEM',
+    cancelCause: 'BREAKDOWN',
+  });
+  expect(screen.getByText("Your driver's car broke down. No fee was charged.")).toBeVisible();
+
+  server.on('POST /estimates', () => estimateOf(9, 11.5));
+  server.on('POST /rides', () => ({ ...requestedAt(server.now()), id: 'second' }));
+  await tap('Book again');
+
+  expect(server.callsTo('POST /rides')[0]?.body).toMatchObject({ splitCount: 3, pickupNote: 'Blue gate' });
+  expect(screen.getByText('Finding your driver')).toBeVisible();
+});
+
+test('a trip is shared through the system sheet, and sharing can be stopped', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  server.on('POST /share-links', () => ({ id: 'link', url: 'https://rides.test/t/abc' }));
+  server.on('DELETE /share-links/link', () => ({ ok: true }));
+  await openOn(startedAt(server.now()));
+
+  await tap('Share trip');
+  expect(share).toHaveBeenCalledWith({ message: 'Follow my trip live: https://rides.test/t/abc' });
+  await tap('Stop sharing');
+  expect(server.callsTo('DELETE /share-links/link')).toHaveLength(1);
+  expect(screen.queryByText('Stop sharing')).toBeNull();
+});
+
+test('five silent minutes leave the trip on screen, and an overrun lets the rider end it', async () => {
+  await openOn(startedAt(server.now()));
+  await skipMs(5 * MINUTE_MS);
+  expect(screen.getByText('Updating location…')).toBeVisible();
+  expect(screen.queryByText('End trip')).toBeNull();
+
+  await skipMs(30 * MINUTE_MS);
+  server.on('POST /rides/ride/end', () => completedAt(server.now()));
+  await tap('End trip');
+  await tap('Yes, end it');
+  expect(screen.getByText('Amount to hand over')).toBeVisible();
+});
+
+test('a destination previewed before Start is previewed again after it, with the warning', async () => {
+  const place = { ...movedBy(PICKUP, 7000, 90), label: 'Vincennes' };
+  const preview = { distanceM: 7000, durationS: 900, estimateLow: 12, estimateHigh: 15.5 };
+  server.on('GET /places', () => [
+    { ...place, kind: 'town', cityId: 'paris', district: null, approximate: false },
+  ]);
+  server.on('POST /rides/ride/destination/preview', () => ({ ...preview, quoteId: 'quote' }));
+  await openOn(acceptedAt(server.now()));
+
+  await tap('Change destination');
+  fireEvent.changeText(screen.getByPlaceholderText('Where to?'), 'Vinc');
+  await passMs(1000);
+  await tap(/Vincennes/);
+  expect(screen.getByText('Your new limit is €15.50, in place of €11.50.')).toBeVisible();
+
+  server.on('POST /rides/ride/destination/preview', () => ({ ...preview, quoteId: null }));
+  const started = startedAt(server.now());
+  await server.publish(started);
+  expect(screen.getByText(/The limit of €11.50 will no longer apply/)).toBeVisible();
+
+  server.on('POST /rides/ride/destination', () => ({
+    ...started,
+    version: 5,
+    destination: place,
+    destinationChanged: true,
+  }));
+  await tap('Confirm new destination');
+  expect(server.callsTo('POST /rides/ride/destination')[0]?.body).toEqual({ destination: place });
+  expect(screen.getByText('Destination changed: you pay for the actual distance and time')).toBeVisible();
+});
+
+test('offline, the bar shows over the last known state and cancelling is disabled', async () => {
+  await openOn(acceptedAt(server.now()));
+  await setNetwork(false);
+  expect(screen.getByText('Offline')).toBeVisible();
+  expect(screen.getByText('Karim')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Cancel ride' })).toBeDisabled();
+});
+
+test.each([
+  ['Finding your driver', requestedAt],
+  ['Your driver is on the way', acceptedAt],
+  ['On trip', startedAt],
+  ['Amount to hand over', completedAt],
+])('an app killed at "%s" reopens there, even with no server', async (text, rideAt) => {
+  await openOn(requestedAt(server.now()));
+  await server.publish(rideAt(server.now()));
+  await kill();
+
+  server.outage = UNREACHABLE;
+  localSocket.refusalOf = () => 'websocket error';
+  await launch(<App />);
+  expect(screen.getByText(text)).toBeVisible();
+  expect(screen.getByText('Offline')).toBeVisible();
+});

@@ -1,0 +1,188 @@
+import type { Ride } from '@ride-hailing/domain/api/rides';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import * as Sharing from 'expo-sharing';
+import { Share } from 'react-native';
+import { App } from '../../App';
+import { BY_CARD, cardEnding, CASH, completedAt, startedAt } from '../../testing/samples';
+import { freshPhone, launch, tap, type RiderServer } from '../../testing/scripted-phone';
+import { UNREACHABLE } from '../../testing/scripted-server';
+
+jest.mock('socket.io-client', () => jest.requireActual('../../testing/local-socket'));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: class {
+    uri: string;
+    constructor(folder: string, name: string) {
+      this.uri = `${folder}/${name}`;
+    }
+    write() {}
+  },
+}));
+
+let server: RiderServer;
+
+beforeEach(async () => {
+  server = await freshPhone();
+  server.on('GET /payment-methods', () => [CASH, cardEnding('0341'), cardEnding('4242')]);
+  server.store(startedAt(server.now()));
+});
+
+async function arriveWith(ride: Ride) {
+  await launch(<App />);
+  await server.publish(ride);
+  return ride;
+}
+
+function inFrancs(): Ride {
+  const lines = {
+    base: 400,
+    distance: 1518,
+    time: 600,
+    capSaving: 100,
+    fare: 2418,
+    rounding: 18,
+    total: 2400,
+  };
+  return {
+    ...completedAt(0, lines),
+    currency: 'XOF',
+    splitCount: 3,
+    sharePerPerson: 806,
+    cashParts: [800, 800, 800],
+  };
+}
+
+test('a cash ride of 13 for two shows 6.50 each', async () => {
+  await arriveWith({
+    ...completedAt(0, { time: 6, fare: 13, total: 13 }),
+    splitCount: 2,
+    sharePerPerson: 6.5,
+  });
+  expect(screen.getByText('€6.50 each')).toBeVisible();
+});
+
+test('francs show the amount to hand over, parts in coins, and what the driver recorded', async () => {
+  const ride = await arriveWith(inFrancs());
+  expect(screen.getAllByText('2,400 F CFA')).toHaveLength(2);
+  expect(screen.getByText('806 F CFA each')).toBeVisible();
+  expect(screen.getAllByText('800 F CFA')).toHaveLength(3);
+
+  await server.publish({ ...ride, version: 6, paymentStatus: 'PAID', cashReceived: 2500, outstanding: 0 });
+  expect(
+    screen.getByText('Your driver recorded 2,500 F CFA. 100 F CFA is kept as credit for your next ride.'),
+  ).toBeVisible();
+});
+
+test('the receipt is shared as a file whose lines add up', async () => {
+  const write = jest.spyOn(File.prototype, 'write');
+  await arriveWith(inFrancs());
+  await tap('Share receipt');
+
+  const text = String(write.mock.lastCall?.[0]).replaceAll('\u00a0', ' ');
+  expect(text).toContain(
+    [
+      'Base fare: 400 F CFA',
+      'Distance (5.0 km): 1,518 F CFA',
+      'Time (10 min): 600 F CFA',
+      'Saved by the price limit: −100 F CFA',
+      'Final fare: 2,418 F CFA',
+      'Rounded down for cash: −18 F CFA',
+      'Total: 2,400 F CFA',
+    ].join('\n'),
+  );
+  expect(Sharing.shareAsync).toHaveBeenCalledWith(
+    expect.stringMatching(/receipt-.*\.txt$/),
+    expect.anything(),
+  );
+});
+
+test("a card receipt sends each friend's share", async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await arriveWith({
+    ...completedAt(0),
+    ...BY_CARD,
+    paymentStatus: 'PAID',
+    splitCount: 3,
+    sharePerPerson: 3.34,
+  });
+  expect(screen.getByText('Visa •••• 0341 · Paid')).toBeVisible();
+
+  await tap('Send to friends');
+  expect(share).toHaveBeenCalledWith({
+    message: 'Our ride to Porte de la Chapelle cost €10.00. That is €3.34 each.',
+  });
+});
+
+test('a rating is never lost: not without stars, and not when sending fails', async () => {
+  await arriveWith(completedAt(0));
+  fireEvent.changeText(screen.getByLabelText('Comment (optional)'), 'Smooth ride');
+  await tap('Done');
+  expect(screen.getByText('Choose a number of stars to send your comment.')).toBeVisible();
+
+  await tap('4 stars', 'radio');
+  server.on('POST /rides/ride/rating', () => UNREACHABLE);
+  await tap('Done');
+  expect(screen.getByDisplayValue('Smooth ride')).toBeVisible();
+
+  server.on('POST /rides/ride/rating', () => ({ ok: true }));
+  await tap('Done');
+  expect(server.callsTo('POST /rides/ride/rating').at(-1)?.body).toEqual({
+    stars: 4,
+    comment: 'Smooth ride',
+  });
+  expect(screen.getByText('Where to?')).toBeVisible();
+});
+
+test('a short payment that the driver recorded can be disputed', async () => {
+  const ride = await arriveWith({
+    ...completedAt(0),
+    paymentStatus: 'UNPAID',
+    cashReceived: 6,
+    outstanding: 4,
+  });
+  expect(screen.getByText('Your driver recorded €6.00. €4.00 is still to pay.')).toBeVisible();
+
+  server.on('POST /rides/ride/dispute', () => ({ ...ride, version: 6, disputeStatus: 'OPEN' }));
+  await tap('Dispute this payment');
+  fireEvent.changeText(screen.getByLabelText('What went wrong?'), 'I paid in full');
+  await tap('Send dispute');
+  expect(screen.getByText('Your dispute is with our team.')).toBeVisible();
+  expect(screen.queryByText('Settle €4.00')).toBeNull();
+});
+
+describe('a failed card', () => {
+  const failed: Ride = { ...completedAt(0), ...BY_CARD, paymentStatus: 'UNPAID' };
+  const OUTCOMES: Record<string, Partial<Ride>> = {
+    '4242': { version: 7, paymentStatus: 'PAID', card: { brand: 'visa', last4: '4242' } },
+    cash: { version: 7, paymentStatus: 'CARRIED' },
+  };
+
+  beforeEach(() => {
+    server.on('POST /rides/ride/pay', ({ body }) =>
+      server.store({ ...failed, ...OUTCOMES[String(body.paymentMethodId)] }),
+    );
+  });
+
+  test('can be retried, then replaced by another', async () => {
+    await arriveWith(failed);
+    await tap('Retry payment');
+    expect(screen.getByText('The payment failed again. Try another card or switch to cash.')).toBeVisible();
+
+    await tap(/4242/, 'radio');
+    await tap('Pay €10.00');
+    expect(screen.getByText('Visa •••• 4242 · Paid')).toBeVisible();
+  });
+
+  test('can be switched to cash', async () => {
+    await arriveWith(failed);
+    await tap('Switch to cash');
+    expect(screen.getByText(/Hand €10.00 to your driver now/)).toBeVisible();
+  });
+
+  test('cannot be switched when its debt was carried before', async () => {
+    await arriveWith({ ...failed, canSwitchToCash: false });
+    expect(screen.getByText('Your card payment failed')).toBeVisible();
+    expect(screen.queryByText('Switch to cash')).toBeNull();
+  });
+});

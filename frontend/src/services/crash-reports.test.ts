@@ -1,0 +1,47 @@
+import { once } from 'node:events';
+import { createServer, request } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
+import { useSession } from '../store/session';
+import { RIDER } from '../testing/samples';
+import { reportCrash, startCrashReports } from './crash-reports';
+
+// With no native half, the SDK sends from JavaScript, through fetch.
+jest.mock('react-native/Libraries/Core/Devtools/symbolicateStackTrace', () => ({
+  default: async () => undefined,
+}));
+
+/** jest-expo's fetch is a stub, so this one posts through Node. */
+async function postThroughNode(url: unknown, options?: RequestInit): Promise<Response> {
+  const [reply] = await once(
+    request(String(url), { method: 'POST', agent: false }).end(options?.body),
+    'response',
+  );
+  reply.resume();
+  return { status: reply.statusCode, headers: { get: () => null } } as unknown as Response;
+}
+
+test('with a DSN, a crash reaches Sentry with the user id and no phone number; without one, nothing does', async () => {
+  const receiver = createServer().listen(0, '127.0.0.1');
+  await once(receiver, 'listening');
+  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(postThroughNode);
+  useSession.setState({ user: RIDER });
+
+  reportCrash(new Error('before any DSN'));
+  startCrashReports(`http://key@127.0.0.1:${(receiver.address() as AddressInfo).port}/1`);
+  reportCrash(new Error(`Could not call ${RIDER.phone} or 06 98 76 54 32`));
+
+  const [incoming, response] = await once(receiver, 'request');
+  const envelope = await text(incoming);
+  response.end();
+  receiver.close();
+  await (await import('@sentry/react-native')).close();
+
+  const event = JSON.parse(envelope.split('\n')[2]!);
+  expect(event.user).toEqual({ id: RIDER.id });
+  expect(event.exception.values[0].value).toBe('Could not call [number] or [number]');
+  expect(event.breadcrumbs).toBeUndefined();
+  expect(event.sdk.settings.infer_ip).toBe('never');
+  expect(envelope).not.toMatch(/612345678|Awa/);
+  expect(fetchSpy).toHaveBeenCalledTimes(1);
+});

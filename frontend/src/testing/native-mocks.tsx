@@ -1,0 +1,77 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- a mock's factory runs before any import */
+import type { Component as ReactComponent, PropsWithChildren, ReactElement } from 'react';
+
+// What only a phone has. Everything else runs as it ships.
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+jest.mock('expo-image', () => ({ Image: 'Image' }));
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en', regionCode: 'FR' }] }));
+jest.mock('expo-linking', () => ({
+  createURL: (path: string) => `ridehailing://${path}`,
+  openURL: jest.fn(async () => true),
+}));
+
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map<string, string>();
+  return {
+    AFTER_FIRST_UNLOCK: 'after-first-unlock',
+    getItemAsync: jest.fn(async (key: string) => keychain.get(key) ?? null),
+    setItemAsync: jest.fn(async (key: string, value: string) => void keychain.set(key, value)),
+    deleteItemAsync: jest.fn(async (key: string) => void keychain.delete(key)),
+  };
+});
+
+jest.mock('expo-haptics', () => ({
+  NotificationFeedbackType: { Success: 'success', Warning: 'warning' },
+  selectionAsync: jest.fn(async () => undefined),
+  notificationAsync: jest.fn(async () => undefined),
+}));
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(async () => null),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  scheduleNotificationAsync: jest.fn(async () => 'notification'),
+}));
+
+// The phone stands at the Hôtel de Ville in Paris.
+jest.mock('expo-location', () => ({
+  Accuracy: { High: 4 },
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  watchPositionAsync: jest.fn(async (_options: object, report: (location: object) => void) => {
+    const coords = { latitude: 48.8566, longitude: 2.3522, accuracy: 5, heading: 0, speed: 0 };
+    report({ coords, timestamp: Date.now() });
+    return { remove: jest.fn() };
+  }),
+}));
+
+jest.mock('react-native-maps', () => {
+  const { Component, createElement } = require('react');
+  const viewNamed = (name: string): typeof ReactComponent =>
+    class extends (Component as typeof ReactComponent<PropsWithChildren>) {
+      fitToCoordinates = jest.fn();
+      redraw = jest.fn();
+      override render(): ReactElement {
+        return createElement(name, this.props);
+      }
+    } as typeof ReactComponent;
+  return {
+    __esModule: true,
+    default: viewNamed('MapView'),
+    Marker: viewNamed('Marker'),
+    Polyline: viewNamed('Polyline'),
+  };
+});
