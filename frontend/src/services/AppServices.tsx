@@ -1,5 +1,4 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useConfig } from '../hooks/server-data';
 import { useSession } from '../store/session';
@@ -7,7 +6,7 @@ import { restoreSavedStores } from '../store/session-stores';
 import { watchConnectivity } from './connectivity';
 import { startCrashReports } from './crash-reports';
 import { runLiveSession } from './live-session';
-import { queryClient, SAVED_QUERIES } from './query-client';
+import { keepQueriesSaved, queryClient } from './query-client';
 
 /** Reads back what the phone saved, then shows its children and keeps them in step with the server. */
 export function AppServices({ children }: PropsWithChildren): ReactElement | null {
@@ -17,7 +16,7 @@ export function AppServices({ children }: PropsWithChildren): ReactElement | nul
   useEffect(watchConnectivity, []);
 
   useEffect(() => {
-    const [stopSaving, queriesRestored] = persistQueryClient(SAVED_QUERIES);
+    const [stopSaving, queriesRestored] = keepQueriesSaved();
     void Promise.allSettled([restoreSavedStores(), queriesRestored]).then(() => setIsRestored(true));
     return stopSaving;
   }, []);

@@ -1,3 +1,4 @@
+import { REQUEST_TIMEOUT_MS } from '@ride-hailing/domain/timings';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { isOffline, useConnection } from '../store/connection';
@@ -5,21 +6,30 @@ import { checkHealth } from './api/service';
 import { retryDelayMs } from './backoff';
 import { watchNetwork } from './network';
 
+const CALM_MS = 2 * REQUEST_TIMEOUT_MS;
+
 /** Keeps the connection store true, and asks `/health` until a silent server answers again. */
 export function watchConnectivity(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
+  let failures = 0;
+  let probedAt = 0;
 
-  function probeLater(failures: number): void {
+  function probeLater(): void {
     clearTimeout(timer);
     const { hasNetwork, serverAnswers } = useConnection.getState();
     if (isStopped || serverAnswers || !hasNetwork) return;
-    timer = setTimeout(() => checkHealth().catch(() => probeLater(failures + 1)), retryDelayMs(failures));
+    // The count outlives a brief recovery, or a server that answers only /health would be asked several times a second.
+    if (Date.now() - probedAt > CALM_MS) failures = 0;
+    timer = setTimeout(() => {
+      probedAt = Date.now();
+      checkHealth().catch(probeLater);
+    }, retryDelayMs(failures++));
   }
 
   const stopStore = useConnection.subscribe((now, before) => {
     onlineManager.setOnline(!isOffline(now));
-    if (now.hasNetwork !== before.hasNetwork || now.serverAnswers !== before.serverAnswers) probeLater(0);
+    if (now.hasNetwork !== before.hasNetwork || now.serverAnswers !== before.serverAnswers) probeLater();
   });
   const stopNetwork = watchNetwork((hasNetwork) => useConnection.setState({ hasNetwork }));
   const focus = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));

@@ -6,12 +6,12 @@ import { useSession } from '../store/session';
 import { RIDER } from '../testing/samples';
 import { reportCrash, startCrashReports } from './crash-reports';
 
-// With no native half, the SDK sends from JavaScript, through fetch.
+// It would ask Metro for the stack's source lines.
 jest.mock('react-native/Libraries/Core/Devtools/symbolicateStackTrace', () => ({
   default: async () => undefined,
 }));
 
-/** jest-expo's fetch is a stub, so this one posts through Node. */
+/** With no native half the SDK sends through fetch, which jest-expo stubs. */
 async function postThroughNode(url: unknown, options?: RequestInit): Promise<Response> {
   const [reply] = await once(
     request(String(url), { method: 'POST', agent: false }).end(options?.body),
@@ -22,6 +22,8 @@ async function postThroughNode(url: unknown, options?: RequestInit): Promise<Res
 }
 
 test('with a DSN, a crash reaches Sentry with the user id and no phone number; without one, nothing does', async () => {
+  // The SDK starts timers that would outlive the test.
+  jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
   const receiver = createServer().listen(0, '127.0.0.1');
   await once(receiver, 'listening');
   const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(postThroughNode);

@@ -1,8 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
 import type { Ride } from '@ride-hailing/domain/api/rides';
 import { Refusal } from '@ride-hailing/domain/refusal';
-import { REQUEST_TIMEOUT_MS } from '@ride-hailing/domain/timings';
-import { act } from '@testing-library/react-native';
+import { DAY_MS, REQUEST_TIMEOUT_MS } from '@ride-hailing/domain/timings';
+import { act, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+import { useCities, useHistory } from '../hooks/server-data';
 import { isOffline } from '../store/connection';
 import { useLivePosition } from '../store/live-position';
 import { dismissRide, useRideStore } from '../store/ride';
@@ -71,6 +73,17 @@ describe('the socket', () => {
     server.outage = null;
     await passMs(LONGEST_RETRY_MS);
     expect([localSocket.connected, isOffline()]).toEqual([true, false]);
+  });
+
+  test('a resync that fails is tried again', async () => {
+    const ride = acceptedAt(server.now());
+    server.on('GET /rides/active', () => new Refusal('INTERNAL_ERROR'));
+    localSocket.disconnect();
+    await passMs(LONGEST_RETRY_MS);
+
+    server.on('GET /rides/active', () => ({ ride: server.store(ride) }));
+    await passMs(LONGEST_RETRY_MS);
+    expect(shownRide()).toEqual(ride);
   });
 
   test('retries are spread out', () => {
@@ -154,6 +167,32 @@ describe('offline', () => {
     server.outage = null;
     await passMs(LONGEST_RETRY_MS);
     expect(isOffline()).toBe(false);
+  });
+
+  test('a server that answers only some routes is not hammered', async () => {
+    await server.publish(acceptedAt(server.now()));
+    server.on('GET /rides/ride', () => UNREACHABLE);
+    localSocket.disconnect();
+    await passMs(120_000);
+    expect(server.callsTo('GET /rides/ride').length).toBeLessThan(80);
+  });
+
+  test('history and cities are read from the cache, launch after launch', async () => {
+    function Counts() {
+      return <Text>{`${useHistory().data?.length} trip, ${useCities().data?.length} city`}</Text>;
+    }
+    server.store(completedAt(server.now()));
+    for (const outage of [null, UNREACHABLE, UNREACHABLE] as const) {
+      await kill();
+      jest.setSystemTime(Date.now() + DAY_MS);
+      server.outage = outage;
+      await launch(
+        <AppServices>
+          <Counts />
+        </AppServices>,
+      );
+      expect(screen.getByText('1 trip, 1 city')).toBeVisible();
+    }
   });
 
   test('NetInfo probes only our server', () => {

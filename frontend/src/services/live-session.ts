@@ -5,27 +5,29 @@ import { fetchAccount } from './api/accounts';
 import { applyRide } from './apply-ride';
 import { createLocalPushGateway } from './push-gateway';
 import { refreshQueries } from './query-client';
-import { resyncRide } from './resync';
+import { createResyncer } from './resync';
 import { runRideAlerts } from './ride-alerts';
 import { onServerEvent, onSocketConnect } from './socket';
 import { keepSocketConnected } from './socket-connection';
 
 /** What runs for as long as someone is signed in. Returns the function that stops it. */
 export function runLiveSession(): () => void {
+  const resync = createResyncer();
   const foreground = AppState.addEventListener('change', (state) => {
-    if (state === 'active') void resyncRide();
+    if (state === 'active') resync.request();
   });
   const stops = [
     onServerEvent('ride:status', applyRide),
     onServerEvent('driver:location', takePosition),
     onServerEvent('share:ended', () => void refreshQueries('shareLink')),
-    onSocketConnect(resyncRide),
+    onSocketConnect(resync.request),
     // HTTP can time out and recover under a socket that never noticed.
     useConnection.subscribe((now, before) => {
-      if (isOffline(before) && !isOffline(now) && before.socketConnected) void resyncRide();
+      if (isOffline(before) && !isOffline(now) && before.socketConnected) resync.request();
     }),
     keepSocketConnected(),
     runRideAlerts(createLocalPushGateway()),
+    resync.stop,
     (): void => foreground.remove(),
   ];
   fetchAccount().catch(() => undefined);

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DAY_MS, SECOND_MS } from '@ride-hailing/domain/timings';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type Query } from '@tanstack/react-query';
-import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { SESSION_KEY_PREFIX } from '../store/session-stores';
 
 export const QUERY_KEYS = {
@@ -42,13 +42,28 @@ function isSaved(query: Query): boolean {
   return query.state.data !== undefined && SAVED_KEYS.some(([name]) => name === query.queryKey[0]);
 }
 
-export const SAVED_QUERIES: PersistQueryClientOptions = {
-  queryClient,
-  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: `${SESSION_KEY_PREFIX}queries` }),
-  maxAge: 90 * DAY_MS,
-  dehydrateOptions: { shouldDehydrateQuery: isSaved, shouldDehydrateMutation: () => false },
-  hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
-};
+/** Android cannot read back a value of over 2 MB, which a long history would reach. */
+const SAVED_PAGES = 5;
+
+function withFirstPages(data: Partial<InfiniteData<unknown>>): unknown {
+  if (!data.pages) return data;
+  return { pages: data.pages.slice(0, SAVED_PAGES), pageParams: data.pageParams?.slice(0, SAVED_PAGES) };
+}
+
+/** Reads the saved queries back, and saves them from then on. */
+export function keepQueriesSaved(): [stop: () => void, restored: Promise<void>] {
+  return persistQueryClient({
+    queryClient,
+    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: `${SESSION_KEY_PREFIX}queries` }),
+    maxAge: 90 * DAY_MS,
+    dehydrateOptions: {
+      shouldDehydrateQuery: isSaved,
+      shouldDehydrateMutation: () => false,
+      serializeData: withFirstPages,
+    },
+    hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+  });
+}
 
 /** Marks data as out of date, and reloads what is on screen. Resolves once that is done or has failed. */
 export async function refreshQueries(...names: (keyof typeof QUERY_KEYS)[]): Promise<void> {

@@ -1,11 +1,43 @@
+import { isOffline } from '../store/connection';
 import { roleIn, seenVersion, showRide, useRideStore } from '../store/ride';
 import { failedWith } from './api-error';
 import { fetchActiveRide, fetchRide } from './api/rides';
 import { applyRide } from './apply-ride';
+import { retryDelayMs } from './backoff';
 
-/** Catches up on whatever the socket missed. It never rejects: the next reconnect tries again. */
-export async function resyncRide(): Promise<void> {
-  await Promise.allSettled([refreshShownRide(), adoptServersRide()]);
+/** Catches up on whatever the socket missed, and resolves to whether that worked. */
+export async function resyncRide(): Promise<boolean> {
+  const outcomes = await Promise.allSettled([refreshShownRide(), adoptServersRide()]);
+  return outcomes.every(({ status }) => status === 'fulfilled');
+}
+
+/** Resyncs on request, one at a time, and again with backoff until one works. */
+export function createResyncer(): { request: () => void; stop: () => void } {
+  let state: 'idle' | 'busy' | 'stopped' = 'idle';
+  let isRequested = false;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  async function run(failures: number): Promise<void> {
+    isRequested = false;
+    const hasWorked = await resyncRide();
+    if (state === 'stopped') return;
+    // Offline there is no point: coming back asks again.
+    if (isOffline() || (hasWorked && !isRequested)) state = 'idle';
+    else timer = setTimeout(() => void run(failures + 1), retryDelayMs(failures));
+  }
+
+  return {
+    request(): void {
+      isRequested = true;
+      if (state !== 'idle') return;
+      state = 'busy';
+      void run(0);
+    },
+    stop(): void {
+      state = 'stopped';
+      clearTimeout(timer);
+    },
+  };
 }
 
 async function refreshShownRide(): Promise<void> {
@@ -14,8 +46,8 @@ async function refreshShownRide(): Promise<void> {
   try {
     await fetchRide(rideId);
   } catch (error) {
-    const isGone = failedWith(error, 'NOT_FOUND') && useRideStore.getState().ride?.id === rideId;
-    if (isGone) useRideStore.setState({ ride: null });
+    if (!failedWith(error, 'NOT_FOUND')) throw error;
+    if (useRideStore.getState().ride?.id === rideId) useRideStore.setState({ ride: null });
   }
 }
 

@@ -8,7 +8,7 @@ export async function shareText(text: string): Promise<ShareOutcome> {
   } catch (error) {
     if (error instanceof DOMException && error.name === 'AbortError') return 'dismissed';
     // Most desktop browsers have no share sheet.
-    await Clipboard.setStringAsync(text);
+    if (!(await Clipboard.setStringAsync(text))) throw error;
     return 'copied';
   }
 }

@@ -1,3 +1,4 @@
+import { REQUEST_TIMEOUT_MS } from '@ride-hailing/domain/timings';
 import { isOffline, useConnection } from '../store/connection';
 import { checkHealth } from './api/service';
 import { retryDelayMs } from './backoff';
@@ -20,11 +21,14 @@ export function keepSocketConnected(): () => void {
     } catch {
       return retryLater();
     }
-    if (isStopped) return;
+    if (isStopped || socket.connected) return;
     isTokenRefused = false;
     socket.auth = { token };
+    // The library times out only the transport, not a handshake whose answer is lost.
+    clearTimeout(timer);
+    timer = setTimeout(connect, 2 * REQUEST_TIMEOUT_MS);
     // Closing first abandons an attempt that is still under way, so that there is one handshake at a time.
-    if (!socket.connected) socket.disconnect().connect();
+    socket.disconnect().connect();
   }
 
   function retryLater(): void {

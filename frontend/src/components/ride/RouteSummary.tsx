@@ -51,6 +51,6 @@ const MARK = 12;
 const styles = StyleSheet.create({
   end: { alignItems: 'stretch' },
   rail: { alignItems: 'center', paddingTop: (typography.body.lineHeight - MARK) / 2 },
-  line: { flex: 1, width: 2, marginTop: space.xs, marginBottom: -3, backgroundColor: colors.border },
+  line: { flex: 1, width: 2, marginTop: space.xs, marginBottom: -3, backgroundColor: colors.idle },
   spaced: { paddingBottom: space.sm },
 });

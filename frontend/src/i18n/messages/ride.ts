@@ -105,7 +105,7 @@ export const fr: typeof en = {
     cancel: 'Annuler la demande',
   },
   status: {
-    ACCEPTED: 'Votre chauffeur est en route',
+    ACCEPTED: 'Chauffeur en route',
     ARRIVED: 'Votre chauffeur est là',
     IN_PROGRESS: 'Course en cours',
     COMPLETED: 'Vous êtes à destination',

@@ -73,6 +73,14 @@ test('a search that finds nobody says so, and is tried again only at a price tha
   expect(screen.getByText('Finding your driver')).toBeVisible();
 });
 
+test('a search cannot outlast its deadline on a socket that died unnoticed', async () => {
+  const ride = await openOn(requestedAt(server.now()));
+  server.store({ ...ride, version: 2, status: 'NO_DRIVER' });
+  await skipMs(93_000);
+  await passMs(1);
+  expect(screen.getByText('No driver available, try again')).toBeVisible();
+});
+
 test('en route shows who is coming and calls them', async () => {
   await openOn(acceptedAt(server.now()));
   for (const text of ['Karim', 'Verified driver', 'Toyota Corolla', 'Grey', 'AB-123-CD', '8 min']) {

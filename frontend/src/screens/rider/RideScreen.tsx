@@ -11,6 +11,7 @@ import { SearchingSheet } from '../../components/ride/SearchingSheet';
 import { StatusCard } from '../../components/ride/StatusCard';
 import { UnderWaySheet } from '../../components/ride/UnderWaySheet';
 import { useIsCarStale } from '../../components/ride/use-car-staleness';
+import { useCheckWhenSilent } from '../../components/ride/use-check-when-silent';
 import { useCurrentRide } from '../../store/ride';
 
 /** One screen from the request to the end of the trip, whose face follows the ride's status. */
@@ -23,6 +24,7 @@ export function RideScreen(): ReactElement | null {
 function RideFace({ ride }: { ride: Ride }): ReactElement {
   const { inset, onTopLayout, onSheetHeight } = useMapInset();
   const isStale = useIsCarStale(ride);
+  useCheckWhenSilent(ride, isStale);
   const hasDriver = isUnderWay(ride.status);
   const RideSheet = hasDriver ? UnderWaySheet : isActive(ride.status) ? SearchingSheet : RideOverSheet;
   return (
