@@ -19,10 +19,9 @@ interface SensedLocation {
     accuracy: number | null;
     speed: number | null;
   };
-  timestamp: number;
 }
 
-export function readingOf({ coords, timestamp }: SensedLocation): SensorReading {
+export function readingOf({ coords }: SensedLocation): SensorReading {
   return {
     lat: coords.latitude,
     lng: coords.longitude,
@@ -30,6 +29,7 @@ export function readingOf({ coords, timestamp }: SensedLocation): SensorReading 
     heading: coords.heading !== null && coords.heading >= 0 ? coords.heading : null,
     accuracy: coords.accuracy,
     speedMps: coords.speed,
-    ts: timestamp,
+    // Android may stamp a reading with satellite time, which a wrong phone clock cannot be compared with.
+    ts: Date.now(),
   };
 }

@@ -29,6 +29,11 @@ export function logEnd(rideId: string, endTappedAt: number | null): void {
   useTripLog.setState({ ...logOf(rideId), endTappedAt });
 }
 
+/** The server never ends a trip before its last live fix, so one sent after the tap on End would bill dead time. */
+export function isEndPending(): boolean {
+  return useTripLog.getState().endTappedAt !== null;
+}
+
 export function clearTripLog(): void {
   useTripLog.setState(EMPTY);
 }

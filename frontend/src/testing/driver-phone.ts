@@ -2,12 +2,12 @@ import type { Fix } from '@ride-hailing/domain/api/common';
 import type { Earnings, Offer } from '@ride-hailing/domain/api/drivers';
 import type { Ride } from '@ride-hailing/domain/api/rides';
 import type { Point } from '@ride-hailing/domain/geo';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { useDeviceLocation } from '../store/device-location';
 import { useSession } from '../store/session';
 import { localSocket } from './local-socket';
 import { DESTINATION, PICKUP, RIDER } from './samples';
-import { freshPhone, passMs, type RiderServer } from './scripted-phone';
+import { freshPhone, type RiderServer } from './scripted-phone';
 
 export const DRIVER = {
   ...RIDER,
@@ -57,7 +57,7 @@ export async function driverPhone(): Promise<RiderServer> {
 /** A reading from the phone's location sensor. */
 export function sense({ lat, lng }: Point, speedMps = 0): void {
   const fix = { lat, lng, accuracy: 4, speedMps, ts: Date.now() };
-  act(() => useDeviceLocation.setState({ access: 'granted', fix }));
+  act(() => void useDeviceLocation.setState({ access: 'granted', fix }));
 }
 
 export function received<Payload>(event: string): Payload[] {
@@ -66,9 +66,4 @@ export function received<Payload>(event: string): Payload[] {
 
 export function pings(): Fix[] {
   return received('driver:location');
-}
-
-export async function tap(label: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByText(label));
-  await passMs(1);
 }

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@ride-hailing/domain/timings';
 import { rideBeingDriven, useDriver, useOffer, type StopCause } from '../../store/driver';
 import { useRideStore } from '../../store/ride';
 import { useSession } from '../../store/session';
+import { isEndPending } from '../../store/trip-log';
 import { ApiError, isUnanswered } from '../api-error';
 import { switchMode } from '../api/accounts';
 import { refreshQueries } from '../query-client';
@@ -34,7 +35,7 @@ export function goOffline(): void {
 
 async function announce(resume: boolean): Promise<void> {
   try {
-    await sendOnline({ online: true, location: ownFix(), resume });
+    await sendOnline({ online: true, location: isEndPending() ? null : ownFix(), resume });
   } catch (error) {
     const code = error instanceof ApiError && error.code;
     if (code === 'ONLINE_ELSEWHERE' || code === 'DRIVER_NOT_VERIFIED') stop(code);

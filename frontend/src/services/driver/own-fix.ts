@@ -31,5 +31,5 @@ export function ownFix(): Fix | null {
 /** A parked iPhone reports nothing, so its last reading stands. That of a car that drove into a tunnel does not. */
 function stillHolds(reading: SensorReading, now: number): boolean {
   if (now - reading.ts <= RECENT_MS) return true;
-  return (reading.speedMps ?? 0) < DRIVING_MPS && now - wokeAt >= WARM_UP_MS;
+  return (reading.speedMps ?? 0) < DRIVING_MPS && Math.abs(now - wokeAt) >= WARM_UP_MS;
 }

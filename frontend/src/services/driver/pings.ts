@@ -1,7 +1,7 @@
 import { PING_INTERVAL_MS } from '@ride-hailing/domain/timings';
 import { isOffline } from '../../store/connection';
 import { rideBeingDriven, useSilence, type SilenceCause } from '../../store/driver';
-import { logFix, logOf } from '../../store/trip-log';
+import { isEndPending, logFix } from '../../store/trip-log';
 import { sendFix } from '../socket';
 import { isOnDuty } from './availability';
 import { ownFix } from './own-fix';
@@ -22,8 +22,7 @@ export function publishPositions(): () => void {
 function ping(): SilenceCause | null {
   const fix = ownFix();
   const ride = rideBeingDriven();
-  // The server never ends a trip before its last live fix, so a ping after the tap on End would bill dead time.
-  if (!isOnDuty() || (ride && logOf(ride.id).endTappedAt !== null)) return null;
+  if (!isOnDuty() || isEndPending()) return null;
   if (!fix) return 'location';
   if (ride?.status === 'IN_PROGRESS') logFix(ride.id, fix);
   return sendFix(fix) && !isOffline() ? null : 'connection';

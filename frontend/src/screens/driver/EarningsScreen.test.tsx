@@ -1,0 +1,66 @@
+import type { Earnings, EarningsTotal } from '@ride-hailing/domain/api/drivers';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { App } from '../../App';
+import { driverPhone } from '../../testing/driver-phone';
+import { launch, passMs, tap } from '../../testing/scripted-phone';
+
+jest.mock('socket.io-client', () => jest.requireActual('../../testing/local-socket'));
+
+const euros = (gross: number): EarningsTotal => ({
+  currency: 'EUR',
+  gross,
+  commission: gross / 10,
+  net: gross - gross / 10,
+});
+const FRANCS: EarningsTotal = { currency: 'XOF', gross: 2418, commission: 363, net: 2055 };
+const MONDAY = '2027-01-04';
+
+const EARNINGS: Earnings = {
+  today: [euros(20)],
+  week: [euros(70), FRANCS],
+  days: [
+    { date: MONDAY, isToday: false, totals: [euros(50), FRANCS] },
+    { date: '2027-01-05', isToday: true, totals: [euros(20)] },
+  ],
+  rides: [
+    {
+      ...euros(50),
+      id: 'a',
+      date: MONDAY,
+      endedAt: `${MONDAY}T10:00:00Z`,
+      destinationLabel: 'Orly',
+      paymentType: 'CASH',
+    },
+  ],
+  balances: [{ currency: 'EUR', amount: -7, held: 3 }],
+};
+
+function expectTexts(...texts: (string | RegExp)[]) {
+  texts.forEach((text) => expect(screen.getAllByText(text)[0]).toBeVisible());
+}
+
+test('earnings are shown by day and by week, one currency at a time', async () => {
+  (await driverPhone()).on('GET /driver/earnings', () => EARNINGS);
+  await launch(<App />);
+  await tap('Earnings', 'tab');
+  await passMs(1);
+  expectTexts(
+    'Today',
+    '€20.00',
+    '€2.00',
+    '€18.00',
+    '−€7.00',
+    '€3.00 is held until riders pay.',
+    'No rides yet',
+  );
+
+  await tap('Week', 'radio');
+  expectTexts('€70.00', '€7.00', '€63.00', 'Orly');
+
+  fireEvent.press(screen.getByLabelText('Mon, €45.00'));
+  expectTexts('4 Jan 2027', '€50.00', 'Orly');
+
+  await tap('XOF', 'radio');
+  expectTexts('2,418 F CFA', '363 F CFA', '2,055 F CFA');
+  expect(screen.queryByText(/€/)).toBeNull();
+});
