@@ -1,0 +1,93 @@
+import type { Position } from '@ride-hailing/domain/api/common';
+import { metresBetween, metresPerDegreeEast } from '@ride-hailing/domain/geo';
+import { MATCH_RADIUS_M } from '@ride-hailing/domain/ride-rules';
+import { FIX_STALE_MS, MINUTE_MS } from '@ride-hailing/domain/timings';
+import type { ServiceKind } from '@ride-hailing/domain/vocabulary';
+import type { PlatformContext } from '../platform/context';
+import { POSITION_LIFE_MS, type NearbyDriver, type NearbyQuery, type PositionIndex } from './position-index';
+
+const CELL_DEGREES = 0.005;
+const CELLS_PER_ROW = 360 / CELL_DEGREES;
+/** Enough to cover the match radius up to the polar circles. */
+const MAX_RINGS = 30;
+
+interface Entry {
+  driverId: string;
+  position: Position;
+  kinds: readonly ServiceKind[];
+  cell: number;
+}
+
+function cellAt(lat: number, lng: number): number {
+  return Math.floor(lat / CELL_DEGREES) * CELLS_PER_ROW + Math.floor(lng / CELL_DEGREES);
+}
+
+/** A grid of about 500 m, searched in rings outward from the pickup. */
+export function createMemoryIndex({ clock, jobs }: Pick<PlatformContext, 'clock' | 'jobs'>): PositionIndex {
+  const entries = new Map<string, Entry>();
+  const cells = new Map<number, Set<Entry>>();
+
+  function leaveCell(entry: Entry): void {
+    const cell = cells.get(entry.cell);
+    if (cell?.delete(entry) && cell.size === 0) cells.delete(entry.cell);
+  }
+
+  function put(driverId: string, position: Position, kinds: readonly ServiceKind[]): void {
+    let entry = entries.get(driverId);
+    if (!entry) entries.set(driverId, (entry = { driverId, position, kinds, cell: Infinity }));
+    entry.position = position;
+    entry.kinds = kinds;
+    const cell = cellAt(position.lat, position.lng);
+    if (cell === entry.cell) return;
+    leaveCell(entry);
+    entry.cell = cell;
+    cells.set(cell, (cells.get(cell) ?? new Set<Entry>()).add(entry));
+  }
+
+  function forget(driverId: string): void {
+    const entry = entries.get(driverId);
+    if (entry) leaveCell(entry);
+    entries.delete(driverId);
+  }
+
+  function nearest({ point, kind, limit, except }: NearbyQuery): NearbyDriver[] {
+    const staleAt = clock.now() - FIX_STALE_MS;
+    const centre = cellAt(point.lat, point.lng);
+    // Cells are narrowest from east to west, and narrower still on the side nearer the pole.
+    const cellWidthM = metresPerDegreeEast(Math.abs(point.lat) + CELL_DEGREES * MAX_RINGS) * CELL_DEGREES;
+    const found: NearbyDriver[] = [];
+
+    function collect(cell: number): void {
+      for (const { driverId, position, kinds } of cells.get(cell) ?? []) {
+        if (position.ts <= staleAt || !kinds.includes(kind) || except?.has(driverId)) continue;
+        const distanceM = metresBetween(point, position);
+        if (distanceM <= MATCH_RADIUS_M) found.push({ driverId, distanceM });
+      }
+    }
+
+    for (let ring = 0; ring <= MAX_RINGS; ring++) {
+      for (let row = -ring; row <= ring; row++) {
+        const stride = Math.abs(row) === ring ? 1 : 2 * ring;
+        for (let column = -ring; column <= ring; column += stride)
+          collect(centre + row * CELLS_PER_ROW + column);
+      }
+      const searchedM = ring * cellWidthM;
+      if (searchedM >= MATCH_RADIUS_M) break;
+      if (found.length >= limit && found.filter((driver) => driver.distanceM <= searchedM).length >= limit)
+        break;
+    }
+    return found.sort((a, b) => a.distanceM - b.distanceM).slice(0, limit);
+  }
+
+  jobs.every('forget old positions', MINUTE_MS, () => {
+    const oldAt = clock.now() - POSITION_LIFE_MS;
+    for (const { driverId, position } of entries.values()) if (position.ts < oldAt) forget(driverId);
+  });
+
+  return {
+    put,
+    forget,
+    get: async (driverId) => entries.get(driverId)?.position ?? null,
+    nearest: async (query) => nearest(query),
+  };
+}

@@ -1,0 +1,29 @@
+import type { Position } from '@ride-hailing/domain/api/common';
+import type { Point } from '@ride-hailing/domain/geo';
+import { DRIVER_VANISHED_MS, MINUTE_MS } from '@ride-hailing/domain/timings';
+import type { ServiceKind } from '@ride-hailing/domain/vocabulary';
+
+export interface NearbyDriver {
+  driverId: string;
+  distanceM: number;
+}
+
+export interface NearbyQuery {
+  point: Point;
+  kind: ServiceKind;
+  limit: number;
+  except?: ReadonlySet<string>;
+}
+
+/** How long a position is remembered: past the longest silence that any rule asks about. */
+export const POSITION_LIFE_MS = DRIVER_VANISHED_MS + 5 * MINUTE_MS;
+
+/** Where drivers are. It proposes who is near; the database decides who is free. */
+export interface PositionIndex {
+  /** `kinds` is what the driver can be offered now: none when offline or on a ride. */
+  put(driverId: string, position: Position, kinds: readonly ServiceKind[]): void;
+  get(driverId: string): Promise<Position | null>;
+  /** Drivers within the match radius who have a fresh fix and offer the kind, nearest first. */
+  nearest(query: NearbyQuery): Promise<NearbyDriver[]>;
+  forget(driverId: string): void;
+}

@@ -1,0 +1,38 @@
+import { invalidField } from '@ride-hailing/domain/refusal';
+import { eq } from 'drizzle-orm';
+import type { Transaction } from '../platform/database/database';
+import type { FleetContext } from './context';
+import { dutyOf } from './drivers';
+import { drivers, type DriverRow } from './tables';
+
+export type DriverRecord = Pick<DriverRow, 'userId' | 'verificationStatus' | 'vehicle' | 'kinds' | 'cityId'> &
+  Partial<Pick<DriverRow, 'trainingCompletedAt' | 'lastCheckAt'>>;
+
+/** A date that is left out keeps its stored value. A driver who is not VERIFIED goes offline. */
+export async function saveDriver(
+  ctx: FleetContext,
+  tx: Transaction,
+  record: DriverRecord,
+): Promise<DriverRow> {
+  const [stored] = await tx.orm.select().from(drivers).where(eq(drivers.userId, record.userId)).for('update');
+  const city = ctx.cities.all().find(({ id }) => id === record.cityId);
+  if (!city) throw invalidField('cityId', 'is not a known city');
+  const foreignKind = record.kinds.find(
+    (kind) => !city.serviceKinds.includes(kind) && !stored?.kinds.includes(kind),
+  );
+  if (foreignKind) throw invalidField('kinds', `${foreignKind} is not offered in ${city.name}`);
+
+  const verified = record.verificationStatus === 'VERIFIED';
+  for (const field of ['trainingCompletedAt', 'lastCheckAt'] as const) {
+    const date = record[field] === undefined ? stored?.[field] : record[field];
+    if (verified && typeof date !== 'number') throw invalidField(field, 'is needed to verify a driver');
+  }
+
+  const [saved] = await tx.orm
+    .insert(drivers)
+    .values(record)
+    .onConflictDoUpdate({ target: drivers.userId, set: { ...record, online: verified ? undefined : false } })
+    .returning();
+  tx.afterCommit(() => ctx.bus.publish('duty-changed', { ...dutyOf(saved!), driverId: record.userId }));
+  return saved!;
+}

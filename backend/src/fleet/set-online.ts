@@ -1,0 +1,55 @@
+import type { OnlineRequest } from '@ride-hailing/domain/api/events';
+import { Refusal } from '@ride-hailing/domain/refusal';
+import { and, eq, sql } from 'drizzle-orm';
+import { statement, value } from '../platform/database/statement';
+import type { Identity } from '../platform/identity';
+import type { FleetContext } from './context';
+import { dutyOf, findDriver } from './drivers';
+import { drivers } from './tables';
+
+const duty = { online: drivers.online, verificationStatus: drivers.verificationStatus, kinds: drivers.kinds };
+const thisDriver = eq(drivers.userId, value('userId'));
+
+const goOnline = statement((orm) =>
+  orm
+    .update(drivers)
+    .set({ online: true, phoneSessionId: value('sessionId') })
+    .where(
+      and(
+        thisDriver,
+        eq(drivers.verificationStatus, 'VERIFIED'),
+        sql`(not ${value('resume')}::boolean or ${drivers.phoneSessionId} = ${value('sessionId')})`,
+      ),
+    )
+    .returning(duty),
+);
+
+const goOffline = statement((orm) =>
+  orm
+    .update(drivers)
+    .set({ online: false })
+    .where(and(thisDriver, eq(drivers.phoneSessionId, value('sessionId'))))
+    .returning(duty),
+);
+
+/** Going online makes this socket the driver's phone. Going offline on any other phone changes nothing. */
+export async function setOnline(
+  ctx: FleetContext,
+  { userId, sessionId }: Identity,
+  socketId: string,
+  { online, resume = false }: OnlineRequest,
+): Promise<void> {
+  const [changed] = await (online ? goOnline : goOffline)(ctx.db, { userId, sessionId, resume });
+  if (changed) {
+    ctx.bus.publish('duty-changed', {
+      ...dutyOf(changed),
+      driverId: userId,
+      socketId: online ? socketId : undefined,
+    });
+    return;
+  }
+  const driver = await findDriver(ctx.db, userId);
+  if (!driver || (online && driver.verificationStatus !== 'VERIFIED'))
+    throw new Refusal('DRIVER_NOT_VERIFIED');
+  if (online) throw new Refusal('ONLINE_ELSEWHERE');
+}

@@ -1,0 +1,90 @@
+import type { Currency, Role } from '@ride-hailing/domain/vocabulary';
+import { sql } from 'drizzle-orm';
+import type { Transaction } from '../platform/database/database';
+import { statement, value } from '../platform/database/statement';
+import { balances, ledgerEntries, type EntryReason, type PlatformAccount } from './tables';
+
+export type Account = { holder: Role; userId: string } | { holder: PlatformAccount; userId?: undefined };
+
+export const riderAccount = (userId: string): Account => ({ holder: 'RIDER', userId });
+export const driverAccount = (userId: string): Account => ({ holder: 'DRIVER', userId });
+export const platformAccount = (holder: PlatformAccount): Account => ({ holder });
+
+/** Lowers one balance and raises another, so entries sum to zero by construction. A negative amount runs backwards. */
+export interface Transfer {
+  from: Account;
+  to: Account;
+  amountMinor: number;
+  reason: EntryReason;
+}
+
+export interface Posting {
+  at: number;
+  currency: Currency;
+  rideId: string | null;
+  transfers: Transfer[];
+  /** A change to the held part of a driver's balance. */
+  hold?: { driverId: string; changeMinor: number };
+}
+
+interface Line {
+  holder: string;
+  user_id?: string;
+  reason?: EntryReason;
+  amount: number;
+  held: number;
+}
+
+const LINE_COLUMNS = sql.raw('line(holder text, user_id uuid, reason text, amount bigint, held bigint)');
+const lines = sql`jsonb_to_recordset(${value('lines')}::text::jsonb) as ${LINE_COLUMNS}`;
+const currency = sql`${value('currency')}::text`;
+
+// One statement writes entries and balances. Balances are locked in one order, so two postings cannot deadlock.
+const writeLines = statement((orm) =>
+  orm
+    .with(
+      orm.$with('entered', {}).as(
+        sql`insert into ${ledgerEntries} (at, holder, user_id, currency, amount_minor, reason, ride_id)
+            select ${value('at', ledgerEntries.at)}::timestamptz, holder, user_id, ${currency}, amount, reason,
+              ${value('rideId')}::uuid
+            from ${lines} where amount <> 0`,
+      ),
+    )
+    .insert(balances)
+    .select(
+      sql`select user_id, holder, ${currency}, sum(amount), sum(held) from ${lines}
+          where user_id is not null group by user_id, holder order by user_id, holder`,
+    )
+    .onConflictDoUpdate({
+      target: [balances.userId, balances.role, balances.currency],
+      set: {
+        amountMinor: sql`${balances.amountMinor} + excluded.amount_minor`,
+        heldMinor: sql`${balances.heldMinor} + excluded.held_minor`,
+      },
+    }),
+);
+
+/** The only way that money moves. */
+export function post(tx: Transaction, { at, currency, rideId, transfers, hold }: Posting): void {
+  const merged = new Map<string, Line>();
+  function enter({ holder, userId }: Account, reason: EntryReason, amountMinor: number): void {
+    const key = `${holder} ${userId} ${reason}`;
+    merged.set(key, {
+      holder,
+      user_id: userId,
+      reason,
+      amount: (merged.get(key)?.amount ?? 0) + amountMinor,
+      held: 0,
+    });
+  }
+  for (const { from, to, amountMinor, reason } of transfers) {
+    if (amountMinor === 0) continue;
+    enter(from, reason, -amountMinor);
+    enter(to, reason, amountMinor);
+  }
+  if (hold?.changeMinor) {
+    merged.set('hold', { holder: 'DRIVER', user_id: hold.driverId, amount: 0, held: hold.changeMinor });
+  }
+  if (merged.size > 0)
+    tx.queue(writeLines(tx, { at, currency, rideId, lines: JSON.stringify([...merged.values()]) }));
+}

@@ -1,0 +1,41 @@
+import type { NewCard, PaymentMethod } from '@ride-hailing/domain/api/payments';
+import { readCard } from '@ride-hailing/domain/card';
+import { invalidField, Refusal } from '@ride-hailing/domain/refusal';
+import { CARD_COUNTRIES } from '@ride-hailing/domain/vocabulary';
+import { livingUser } from '../accounts/find-user';
+import { newId } from '../platform/ids';
+import { askVault } from './ask-vault';
+import type { PaymentsContext } from './context';
+import { cardsOf, cardView } from './methods';
+import { lockPayer } from './payer-lock';
+import { cards } from './tables';
+
+const MAX_CARDS = 20;
+
+export async function addCard(ctx: PaymentsContext, userId: string, typed: NewCard): Promise<PaymentMethod> {
+  const { vault, clock } = ctx;
+  const [user, savedCards] = await Promise.all([livingUser(ctx.db, userId), cardsOf(ctx.db, userId)]);
+  const allowed = typed.cityId
+    ? ctx.cities.get(typed.cityId).cardsAllowed
+    : CARD_COUNTRIES.includes(user.countryCode);
+  if (!vault || !allowed) throw new Refusal('CARDS_NOT_ALLOWED');
+  if (savedCards.length >= MAX_CARDS)
+    throw invalidField('number', `an account holds at most ${MAX_CARDS} cards`);
+
+  const details = readCard(typed, clock.now());
+  const { providerRef, brand, last4, expMonth, expYear } = await askVault(clock, () =>
+    vault.addCard(details),
+  ).catch((error: unknown) => {
+    // A vault's own error may quote the number, so it goes no further.
+    throw error instanceof Refusal ? error : new Refusal('CARD_REFUSED');
+  });
+
+  const card = { id: newId(), userId, providerRef, brand, last4, expMonth, expYear, isFavorite: false };
+  await ctx.db.transaction(async (tx) => {
+    // The account may have been deleted while the vault was answering.
+    lockPayer(tx, userId);
+    await livingUser(tx, userId);
+    await tx.orm.insert(cards).values(card);
+  });
+  return cardView(card);
+}

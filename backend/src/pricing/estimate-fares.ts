@@ -1,0 +1,86 @@
+import type { Place, PlaceInput } from '@ride-hailing/domain/api/common';
+import type { Estimate, EstimateRequest, FareBreakdown, FareOption } from '@ride-hailing/domain/api/pricing';
+import { estimateRange, fareLines, type FareLines } from '@ride-hailing/domain/fare';
+import type { Point } from '@ride-hailing/domain/geo';
+import { toMajor } from '@ride-hailing/domain/money';
+import { cityOfTrip } from '@ride-hailing/domain/service-area';
+import { QUOTE_LIFE_MS } from '@ride-hailing/domain/timings';
+import type { Currency, ServiceKind } from '@ride-hailing/domain/vocabulary';
+import type { CityRow } from '../areas/tables';
+import { isoTime } from '../platform/clock';
+import type { PricingContext } from './context';
+import { planRoute } from './plan-route';
+import { sealQuote } from './quote';
+import type { FareRuleRow } from './tables';
+import { ratesView, tariffOf } from './tariff-book';
+
+export async function labelled(
+  ctx: PricingContext,
+  city: CityRow,
+  { lat, lng, label }: PlaceInput,
+): Promise<Place> {
+  return { lat, lng, label: label || (await ctx.atlas.describe(city, { lat, lng }, 'fr')) };
+}
+
+export function breakdownView(lines: FareLines, currency: Currency): FareBreakdown {
+  return {
+    base: toMajor(lines.baseMinor, currency),
+    distance: toMajor(lines.distanceMinor, currency),
+    time: toMajor(lines.timeMinor, currency),
+    minimumTopUp: toMajor(lines.minimumTopUpMinor, currency),
+    capSaving: toMajor(lines.capSavingMinor, currency),
+    fare: toMajor(lines.fareMinor, currency),
+  };
+}
+
+async function pickupEtaS(
+  ctx: PricingContext,
+  city: CityRow,
+  riderId: string,
+  point: Point,
+  kind: ServiceKind,
+): Promise<number | null> {
+  const [driver] = await ctx.positions.nearest({ point, kind, limit: 1, except: new Set([riderId]) });
+  return driver ? ctx.pace.durationS(city, Math.round(driver.distanceM * ctx.pace.detourFactor(city))) : null;
+}
+
+export async function estimateFares(
+  ctx: PricingContext,
+  riderId: string,
+  trip: EstimateRequest,
+): Promise<Estimate> {
+  const city = cityOfTrip(ctx.cities.active(), trip.pickup, trip.destination);
+  const [route, pickup, destination] = await Promise.all([
+    planRoute(ctx, city, trip.pickup, trip.destination),
+    labelled(ctx, city, trip.pickup),
+    labelled(ctx, city, trip.destination),
+  ]);
+  const expiresAt = ctx.clock.now() + QUOTE_LIFE_MS;
+
+  async function optionFor(rule: FareRuleRow): Promise<FareOption> {
+    const { kind, capacity } = rule;
+    const tariff = tariffOf(city, rule);
+    const { lowMinor, highMinor } = estimateRange(tariff, route);
+    return {
+      quoteId: sealQuote(ctx, riderId, {
+        cityId: city.id,
+        kind,
+        pickup,
+        destination,
+        route,
+        tariff,
+        expiresAt,
+      }),
+      kind,
+      estimateLow: toMajor(lowMinor, city.currency),
+      estimateHigh: toMajor(highMinor, city.currency),
+      pickupEtaS: await pickupEtaS(ctx, city, riderId, pickup, kind),
+      capacity,
+      rates: ratesView(tariff),
+      lines: breakdownView(fareLines(tariff, route, highMinor), city.currency),
+    };
+  }
+
+  const options = await Promise.all(ctx.tariffs.offeredIn(city).map(optionFor));
+  return { ...route, cityId: city.id, currency: city.currency, expiresAt: isoTime(expiresAt), options };
+}

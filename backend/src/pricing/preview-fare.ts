@@ -1,0 +1,27 @@
+import type { FarePreview, FarePreviewRequest } from '@ride-hailing/domain/api/pricing';
+import { sharePerPerson } from '@ride-hailing/domain/cash';
+import { driverNet, estimateRange, fareLines } from '@ride-hailing/domain/fare';
+import { roundDownTo, toMajor } from '@ride-hailing/domain/money';
+import { found } from '@ride-hailing/domain/refusal';
+import type { z } from 'zod';
+import type { PricingContext } from './context';
+import { tariffOf } from './tariff-book';
+
+/** The money of a trip that goes as quoted. */
+export function previewFare(ctx: PricingContext, trip: z.output<typeof FarePreviewRequest>): FarePreview {
+  const city = ctx.cities.get(trip.cityId);
+  const tariff = tariffOf(city, found(ctx.tariffs.rulesOf(city.id).find((rule) => rule.kind === trip.kind)));
+  const { lowMinor, highMinor } = estimateRange(tariff, trip);
+  const { fareMinor } = fareLines(tariff, trip, highMinor);
+  const netMinor = driverNet(tariff, fareMinor);
+  const major = (amountMinor: number): number => toMajor(amountMinor, city.currency);
+  return {
+    estimateLow: major(lowMinor),
+    estimateHigh: major(highMinor),
+    fare: major(fareMinor),
+    driverNet: major(netMinor),
+    commission: major(fareMinor - netMinor),
+    sharePerPerson: major(sharePerPerson(fareMinor, trip.splitCount, city.currency)),
+    cashDue: major(roundDownTo(fareMinor, city.cashStepMinor)),
+  };
+}

@@ -1,0 +1,39 @@
+import type { Role, RideStatus } from '@ride-hailing/domain/vocabulary';
+import type { PaymentsContext } from '../payments/context';
+import type { Actor } from './tables';
+import type { TripMeasure } from './trace/measure-trip';
+import type { TraceBuffer } from './trace/trace-buffer';
+
+export interface RidesContext extends PaymentsContext {
+  traces: TraceBuffer;
+  measureTrip: TripMeasure;
+}
+
+/** Who changed a ride, and why. */
+export interface RideEvent {
+  actor: Actor;
+  type: string;
+  note?: string | null;
+}
+
+export interface RideNews {
+  rideId: string;
+  version: number;
+  status: RideStatus;
+  riderId: string | null;
+  driverId: string | null;
+  /** The driver has yet to state the cash received. */
+  collecting: boolean;
+}
+
+/** A person acting on a ride, in the role that the action needs. Without a role, either will do. */
+export interface Party {
+  userId: string;
+  role?: Role;
+}
+
+declare module '../platform/bus' {
+  interface BusEvents {
+    'ride-changed': RideNews;
+  }
+}

@@ -1,0 +1,63 @@
+import type { ActiveRide, Rating, RidePage } from '@ride-hailing/domain/api/rides';
+import { Refusal } from '@ride-hailing/domain/refusal';
+import { isActive } from '@ride-hailing/domain/ride-rules';
+import { and, desc, eq, lt, not } from 'drizzle-orm';
+import { MAX } from 'uuid';
+import type { Executor } from '../platform/database/database';
+import { statement, value } from '../platform/database/statement';
+import type { RidesContext } from './context';
+import { blocksRequests, unsettledRides } from './money/standing';
+import { rideView } from './ride-view';
+import { lockRide, rideOf } from './store/find-ride';
+import { noteOnRide, saveRide } from './store/save-ride';
+import { seatedRide } from './store/seats';
+import { rides } from './tables';
+
+const PAGE_SIZE = 20;
+
+const selectPage = statement((orm) =>
+  orm
+    .select()
+    .from(rides)
+    .where(and(eq(rides.riderId, value('riderId')), lt(rides.id, value('cursor')), not(rides.hiddenForRider)))
+    .orderBy(desc(rides.id))
+    .limit(PAGE_SIZE + 1),
+);
+
+export async function historyOf(
+  executor: Executor,
+  riderId: string,
+  cursor: string = MAX,
+): Promise<RidePage> {
+  const rows = await selectPage(executor, { riderId, cursor });
+  const items = rows.slice(0, PAGE_SIZE).map((ride) => rideView(ride, 'RIDER'));
+  return { items, nextCursor: rows.length > PAGE_SIZE ? items.at(-1)!.id : null };
+}
+
+export async function activeRideOf(executor: Executor, userId: string): Promise<ActiveRide> {
+  const seated = await seatedRide(executor, userId);
+  if (seated?.seatRole === 'COLLECTING') return { ride: null, awaitingPayment: rideView(seated, 'DRIVER') };
+  if (seated && seated.seatRole !== 'OFFERED') return { ride: rideView(seated, seated.seatRole) };
+  const unpaid = (await unsettledRides(executor, userId)).find(blocksRequests);
+  return { ride: null, awaitingPayment: unpaid && rideView(unpaid, 'RIDER') };
+}
+
+/** Takes a finished ride out of the rider's history. The driver and operations still see it. */
+export function hideRide(ctx: RidesContext, riderId: string, rideId: string): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
+    const ride = rideOf({ userId: riderId, role: 'RIDER' }, await lockRide(tx, rideId));
+    if (isActive(ride.status)) throw new Refusal('WRONG_RIDE_STATUS');
+    noteOnRide(tx, ride, { hiddenForRider: true });
+  });
+}
+
+/** A later rating replaces an earlier one. */
+export function rateRide(ctx: RidesContext, riderId: string, rideId: string, given: Rating): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
+    const ride = rideOf({ userId: riderId, role: 'RIDER' }, await lockRide(tx, rideId));
+    if (ride.status !== 'COMPLETED') throw new Refusal('WRONG_RIDE_STATUS');
+    const rating = { stars: given.stars, comment: given.comment || null };
+    if (rating.stars === ride.rating?.stars && rating.comment === ride.rating.comment) return;
+    saveRide(ctx, tx, ride, { rating }, { actor: 'RIDER', type: 'RATED' });
+  });
+}

@@ -1,0 +1,77 @@
+import { readAmount } from '@ride-hailing/domain/money';
+import { found, Refusal } from '@ride-hailing/domain/refusal';
+import { driverAccount, platformAccount, riderAccount } from '../../ledger/post';
+import type { Transaction } from '../../platform/database/database';
+import type { RideEvent, RidesContext } from '../context';
+import { lockRide } from '../store/find-ride';
+import { saveRide } from '../store/save-ride';
+import type { RideRow } from '../tables';
+import { moveMoney, type MoneyChange } from './move-money';
+
+export type PaymentDecision = { note?: string } & (
+  | { action: 'WAIVE' | 'UPHOLD' }
+  /** `received` is all the cash that the driver really took, in major units. */
+  | { action: 'CORRECT'; received: number }
+);
+
+type Ruling = Pick<MoneyChange, 'changes' | 'transfers'>;
+
+function refuse(message: string): Refusal {
+  return new Refusal('WRONG_RIDE_STATUS', { message });
+}
+
+/** The platform pays: it forgives what is owed or, on a paid ride, gives the fare back as credit. */
+function waive(ride: RideRow): Ruling {
+  const amountMinor = ride.outstandingMinor || (ride.lines?.fareMinor ?? ride.feeMinor);
+  return {
+    changes: { paymentStatus: 'WAIVED', outstandingMinor: 0 },
+    transfers: [
+      { from: platformAccount('WAIVERS'), to: riderAccount(ride.payerId!), amountMinor, reason: 'WAIVER' },
+    ],
+  };
+}
+
+function correct(ride: RideRow, received: number): Ruling {
+  if (ride.status !== 'COMPLETED' || !ride.driverId)
+    throw refuse('Only a completed trip has cash to correct.');
+  const receivedMinor = readAmount('received', received, ride.tariff.currency);
+  const statedMinor = ride.cashReceivedMinor ?? 0;
+  const differenceMinor = receivedMinor - statedMinor;
+  // What was stated above the bill became credit, so taking it back leaves no debt on this ride.
+  const creditedMinor = Math.max(0, statedMinor - ride.bill!.totalMinor);
+  const outstandingMinor = Math.max(0, ride.outstandingMinor - differenceMinor - creditedMinor);
+  const [from, to] = [driverAccount(ride.driverId), riderAccount(ride.payerId!)];
+  return {
+    changes: {
+      cashReceivedMinor: receivedMinor,
+      outstandingMinor,
+      paymentStatus: outstandingMinor ? 'UNPAID' : 'PAID',
+    },
+    transfers: [{ from, to, amountMinor: differenceMinor, reason: 'CORRECTION' }],
+  };
+}
+
+/** Operations' word on a ride's payment, which also closes its dispute. */
+export async function decidePayment(
+  ctx: RidesContext,
+  tx: Transaction,
+  rideId: string,
+  decision: PaymentDecision,
+): Promise<RideRow> {
+  const ride = found(await lockRide(tx, rideId));
+  const event: RideEvent = { actor: 'OPERATIONS', type: `PAYMENT_${decision.action}`, note: decision.note };
+  const closed = { disputeStatus: ride.disputeStatus === 'OPEN' ? 'DECIDED' : ride.disputeStatus } as const;
+  if (decision.action === 'UPHOLD' || (decision.action === 'WAIVE' && ride.paymentStatus === 'WAIVED')) {
+    return ride.disputeStatus === 'OPEN' ? saveRide(ctx, tx, ride, closed, event) : ride;
+  }
+
+  if (ride.paymentStatus === 'NONE' || ride.paymentStatus === 'WAIVED')
+    throw refuse('This ride has nothing to pay.');
+  if (ride.paymentStatus === 'PENDING')
+    throw refuse("Wait for the card's outcome or the driver's statement.");
+  if (ride.carriedToRideId) throw refuse(`This debt is on the bill of ride ${ride.carriedToRideId}.`);
+  if (!ride.payerId) throw refuse('The rider has deleted their account.');
+  const { changes, transfers } =
+    decision.action === 'CORRECT' ? correct(ride, decision.received) : waive(ride);
+  return moveMoney(ctx, tx, ride, { changes: { ...changes, ...closed }, transfers, event });
+}

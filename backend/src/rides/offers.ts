@@ -1,0 +1,38 @@
+import type { OfferOutcome } from '@ride-hailing/domain/vocabulary';
+import { driverPhoneRoom } from '../fleet/drivers';
+import type { Transaction } from '../platform/database/database';
+import type { RidesContext } from './context';
+import { freeSeat } from './store/seats';
+import type { RideOffer, RideRow } from './tables';
+
+/** An offer is named by its ride and its place in that ride's list. */
+export function offerIdOf(rideId: string, index: number): string {
+  return `${rideId}.${index}`;
+}
+
+export function readOfferId(offerId: string): { rideId: string; index: number } {
+  const [rideId = '', index] = offerId.split('.');
+  return { rideId, index: Number(index) };
+}
+
+export function openOfferOf({ offers }: Pick<RideRow, 'offers'>): RideOffer | undefined {
+  const last = offers.at(-1);
+  return last?.outcome === null ? last : undefined;
+}
+
+/** Gives the open offer its outcome, if there is one, and returns the list for the caller to save. */
+export function closeOffer(
+  ctx: RidesContext,
+  tx: Transaction,
+  ride: RideRow,
+  outcome: OfferOutcome,
+): RideOffer[] {
+  const offer = openOfferOf(ride);
+  if (!offer) return ride.offers;
+  if (outcome !== 'ACCEPTED') freeSeat(tx, offer.driverId, ride.id);
+  if (outcome === 'TIMED_OUT' || outcome === 'WITHDRAWN') {
+    const offerId = offerIdOf(ride.id, ride.offers.length - 1);
+    tx.afterCommit(() => ctx.io.to(driverPhoneRoom(offer.driverId)).emit('request:withdrawn', { offerId }));
+  }
+  return ride.offers.with(-1, { ...offer, outcome });
+}

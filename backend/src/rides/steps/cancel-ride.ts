@@ -1,0 +1,86 @@
+import type { Fix } from '@ride-hailing/domain/api/common';
+import type { CancelRequest } from '@ride-hailing/domain/api/rides';
+import { driverNet } from '@ride-hailing/domain/fare';
+import { toMajor } from '@ride-hailing/domain/money';
+import { Refusal } from '@ride-hailing/domain/refusal';
+import { driverSharesFee, isBeforePickup, riderCancelCause } from '@ride-hailing/domain/ride-rules';
+import { NO_SHOW_WAIT_MS } from '@ride-hailing/domain/timings';
+import type { CancelCause } from '@ride-hailing/domain/vocabulary';
+import type { Transaction } from '../../platform/database/database';
+import type { RideEvent, RidesContext } from '../context';
+import { billRide, type Billed } from '../money/bill-ride';
+import { collectCharge } from '../money/collect-charge';
+import { closeOffer } from '../offers';
+import { findRide, lockRide, rideOf } from '../store/find-ride';
+import { saveRide, type RideChanges } from '../store/save-ride';
+import { freeAllSeats } from '../store/seats';
+import type { RideRow } from '../tables';
+import { approachOf, lastFixOn } from './approach-of';
+
+type Canceller = Omit<RideEvent, 'type'>;
+
+function release(ctx: RidesContext, tx: Transaction, ride: RideRow, cancelCause: CancelCause): RideChanges {
+  const offers = closeOffer(ctx, tx, ride, 'WITHDRAWN');
+  freeAllSeats(tx, ride.id);
+  return { status: 'CANCELLED', cancelCause, offers, approach: null, endedAt: ctx.clock.now(), dueAt: null };
+}
+
+/** Cancels a locked ride with no fee. Cancelling it again changes nothing. */
+export function cancelFreely(
+  ctx: RidesContext,
+  tx: Transaction,
+  ride: RideRow,
+  cause: CancelCause,
+  by: Canceller,
+): RideRow {
+  if (ride.status === 'CANCELLED') return ride;
+  return saveRide(ctx, tx, ride, release(ctx, tx, ride, cause), { ...by, type: `CANCELLED_${cause}` });
+}
+
+function driverCause(ride: RideRow, reason: string | undefined, now: number): CancelCause {
+  if (reason === 'BREAKDOWN') return 'BREAKDOWN';
+  if (ride.arrivedAt === null || now - ride.arrivedAt < NO_SHOW_WAIT_MS)
+    throw new Refusal('TOO_EARLY_TO_CANCEL');
+  return 'NO_SHOW';
+}
+
+async function cancelAsRider(
+  ctx: RidesContext,
+  tx: Transaction,
+  ride: RideRow,
+  { reason, acceptFee }: CancelRequest,
+  lastFix: Fix | undefined,
+): Promise<Billed> {
+  const by: Canceller = { actor: 'RIDER', note: reason };
+  if (!isBeforePickup(ride.status)) return { ride: cancelFreely(ctx, tx, ride, 'RIDER_CHOICE', by) };
+  const approach = approachOf(ride, lastFix);
+  const cause = riderCancelCause(approach, ctx.clock.now());
+  const feeMinor = cause === 'RIDER_LATE' && ride.paymentType === 'CARD' ? ride.tariff.minimumMinor : 0;
+  if (feeMinor === 0) return { ride: cancelFreely(ctx, tx, ride, cause, by) };
+  if (!acceptFee)
+    throw new Refusal('CANCELLATION_FEE_APPLIES', { fee: toMajor(feeMinor, ride.tariff.currency) });
+
+  const driverNetMinor = driverSharesFee(approach) ? driverNet(ride.tariff, feeMinor) : 0;
+  const fee = { reason: 'CANCELLATION_FEE', amountMinor: feeMinor, driverNetMinor } as const;
+  const changes = { ...release(ctx, tx, ride, cause), feeMinor };
+  return billRide(ctx, tx, ride, fee, changes, { ...by, type: `CANCELLED_${cause}` });
+}
+
+/** A cancellation by the rider or the driver. */
+export async function cancelRide(
+  ctx: RidesContext,
+  userId: string,
+  rideId: string,
+  request: CancelRequest,
+): Promise<RideRow> {
+  const lastFix = await lastFixOn(ctx, rideOf({ userId }, await findRide(ctx.db, rideId)));
+  const billed = await ctx.db.transaction(async (tx) => {
+    const ride = rideOf({ userId }, await lockRide(tx, rideId));
+    if (userId === ride.riderId) return cancelAsRider(ctx, tx, ride, request, lastFix);
+    if (ride.status === 'CANCELLED') return { ride };
+    if (!isBeforePickup(ride.status)) throw new Refusal('WRONG_RIDE_STATUS');
+    const cause = driverCause(ride, request.reason, ctx.clock.now());
+    return { ride: cancelFreely(ctx, tx, ride, cause, { actor: 'DRIVER', note: request.reason }) };
+  });
+  return collectCharge(ctx, billed);
+}

@@ -1,0 +1,100 @@
+import type { RideRequest } from '@ride-hailing/domain/api/rides';
+import { estimateRange } from '@ride-hailing/domain/fare';
+import { Refusal } from '@ride-hailing/domain/refusal';
+import { livingUser } from '../../accounts/find-user';
+import { cardNamed, checkCardUsable } from '../../payments/methods';
+import { lockPayer } from '../../payments/payer-lock';
+import type { Transaction } from '../../platform/database/database';
+import { newId } from '../../platform/ids';
+import { openQuote, type Quote } from '../../pricing/quote';
+import type { RidesContext } from '../context';
+import { paidWith } from '../money/pay-ride';
+import { creditAndDebt, standingOf } from '../money/standing';
+import { takeSeat } from '../store/seats';
+import type { RideRow } from '../tables';
+
+const NOT_BEGUN = {
+  version: 1,
+  status: 'REQUESTED',
+  dueAt: null,
+  driverId: null,
+  driverContact: null,
+  destinationChanged: false,
+  approach: null,
+  startPoint: null,
+  actualDistanceM: null,
+  actualDurationS: null,
+  lines: null,
+  feeMinor: 0,
+  driverNetMinor: null,
+  bill: null,
+  paymentStatus: 'NONE',
+  cashDueMinor: null,
+  cashReceivedMinor: null,
+  outstandingMinor: 0,
+  heldMinor: 0,
+  carriedToRideId: null,
+  disputeStatus: 'NONE',
+  rewardPending: false,
+  acceptedAt: null,
+  arrivedAt: null,
+  startedAt: null,
+  endedAt: null,
+  cancelCause: null,
+  rating: null,
+  hiddenForRider: false,
+} satisfies Partial<RideRow>;
+
+type QuotedTerms = Quote['route'] &
+  Pick<RideRow, 'destination' | 'tariff' | 'estimateLowMinor' | 'estimateHighMinor'>;
+
+/** What a ride keeps from its quote. */
+export function termsOf({ destination, route, tariff }: Quote): QuotedTerms {
+  const { lowMinor, highMinor } = estimateRange(tariff, route);
+  return { ...route, destination, tariff, estimateLowMinor: lowMinor, estimateHighMinor: highMinor };
+}
+
+/** Checks a request and seats its rider. The ride that it returns is not stored yet. */
+export async function draftRide(
+  ctx: RidesContext,
+  tx: Transaction,
+  riderId: string,
+  request: RideRequest & { idempotencyKey: string | null },
+): Promise<RideRow> {
+  const quote = openQuote(ctx, riderId, request.quoteId);
+  const city = ctx.cities.get(quote.cityId);
+  const id = newId();
+
+  lockPayer(tx, riderId);
+  const [seated, rider, card, standing] = await Promise.all([
+    takeSeat(tx, riderId, id, 'RIDER'),
+    livingUser(tx, riderId),
+    cardNamed(tx, riderId, request.paymentMethodId),
+    standingOf(tx, riderId, city.currency),
+  ]);
+  if (!seated) throw new Refusal('RIDE_ALREADY_ACTIVE');
+  if (standing.blockingRide) throw new Refusal('UNPAID_RIDE', { rideId: standing.blockingRide.id });
+  if (card) checkCardUsable(ctx, card, city);
+  if (card && standing.cashOnly) throw new Refusal('CASH_REQUIRED');
+
+  return {
+    ...NOT_BEGUN,
+    ...termsOf(quote),
+    ...paidWith(riderId, card),
+    id,
+    riderId,
+    payerId: riderId,
+    idempotencyKey: request.idempotencyKey,
+    riderContact: { firstName: rider.firstName, phone: rider.phone },
+    offers: [],
+    flags: [],
+    cityId: city.id,
+    kind: quote.kind,
+    pickup: quote.pickup,
+    pickupNote: request.pickupNote || null,
+    cashStepMinor: city.cashStepMinor,
+    standing: creditAndDebt(standing.freeMinor, standing.carried),
+    splitCount: request.splitCount,
+    createdAt: ctx.clock.now(),
+  };
+}

@@ -1,0 +1,84 @@
+import { Refusal } from '@ride-hailing/domain/refusal';
+import { canBecome, isActive } from '@ride-hailing/domain/ride-rules';
+import { eq, getTableColumns } from 'drizzle-orm';
+import type { Orm, Transaction } from '../../platform/database/database';
+import { statement, value, valuesFor } from '../../platform/database/statement';
+import { userRoom } from '../../platform/realtime';
+import type { RideEvent, RideNews, RidesContext } from '../context';
+import { awaitsCash, rideView } from '../ride-view';
+import { rideEvents, rides, type RideRow } from '../tables';
+
+export type RideChanges = Partial<Omit<RideRow, 'id' | 'version'>>;
+
+const COLUMNS = getTableColumns(rides);
+
+/** The event is written by the same statement as the change. */
+function withEvent(orm: Orm): ReturnType<Orm['with']> {
+  const event = { ...valuesFor(getTableColumns(rideEvents)), rideId: value('id') };
+  return orm.with(orm.$with('logged').as(orm.insert(rideEvents).values(event)));
+}
+
+const insertRow = statement((orm) => withEvent(orm).insert(rides).values(valuesFor(COLUMNS)));
+
+/** One statement for each set of columns that some step changes: a few dozen in all. */
+const updates = new Map<string, typeof insertRow>();
+
+function updateOf(keys: string[]): typeof insertRow {
+  const shape = keys.join();
+  let update = updates.get(shape);
+  if (!update) {
+    update = statement((orm) =>
+      (keys.includes('version') ? withEvent(orm) : orm)
+        .update(rides)
+        .set(valuesFor(COLUMNS, keys))
+        .where(eq(rides.id, value('id'))),
+    );
+    updates.set(shape, update);
+  }
+  return update;
+}
+
+export function newsOf(ride: RideRow): RideNews {
+  const { id, version, status, riderId, driverId } = ride;
+  return { rideId: id, version, status, riderId, driverId, collecting: awaitsCash(ride) };
+}
+
+function announce(ctx: RidesContext, ride: RideRow): void {
+  ctx.bus.publish('ride-changed', newsOf(ride));
+  if (ride.riderId) ctx.io.to(userRoom(ride.riderId)).emit('ride:status', rideView(ride, 'RIDER'));
+  if (ride.driverId) ctx.io.to(userRoom(ride.driverId)).emit('ride:status', rideView(ride, 'DRIVER'));
+}
+
+function eventValues(ctx: RidesContext, { actor, type, note }: RideEvent): Record<string, unknown> {
+  return { at: ctx.clock.now(), actor, type, note: note ?? null };
+}
+
+export function insertRide(ctx: RidesContext, tx: Transaction, ride: RideRow): void {
+  tx.queue(insertRow(tx, { ...ride, ...eventValues(ctx, { actor: 'RIDER', type: 'REQUESTED' }) }));
+  tx.afterCommit(() => announce(ctx, ride));
+}
+
+/** Changes a locked ride: raises its version, logs the event, and tells both phones after the commit. */
+export function saveRide(
+  ctx: RidesContext,
+  tx: Transaction,
+  ride: RideRow,
+  changes: RideChanges,
+  event: RideEvent,
+): RideRow {
+  if (changes.status && !canBecome(ride.status, changes.status)) throw new Refusal('WRONG_RIDE_STATUS');
+  // The two know each other's name and number only while the ride is active.
+  const parting =
+    changes.status && !isActive(changes.status) ? { riderContact: null, driverContact: null } : {};
+  const written = { ...changes, ...parting, version: ride.version + 1 };
+  tx.queue(updateOf(Object.keys(written))(tx, { ...written, id: ride.id, ...eventValues(ctx, event) }));
+  const saved = { ...ride, ...written };
+  tx.afterCommit(() => announce(ctx, saved));
+  return saved;
+}
+
+/** Changes what neither phone sees, such as a deadline, on a locked ride. */
+export function noteOnRide(tx: Transaction, ride: RideRow, changes: RideChanges): RideRow {
+  tx.queue(updateOf(Object.keys(changes))(tx, { ...changes, id: ride.id }));
+  return { ...ride, ...changes };
+}

@@ -1,0 +1,59 @@
+import { and, eq, getTableColumns } from 'drizzle-orm';
+import type { Executor, Transaction } from '../../platform/database/database';
+import { statement, value, valuesFor } from '../../platform/database/statement';
+import { rides, seats, type RideRow, type SeatRole } from '../tables';
+
+const onRide = eq(seats.rideId, value('rideId'));
+const thisSeat = and(onRide, eq(seats.userId, value('userId')));
+
+const insertSeat = statement((orm) =>
+  orm
+    .insert(seats)
+    .values(valuesFor(getTableColumns(seats)))
+    .onConflictDoNothing()
+    .returning({ userId: seats.userId }),
+);
+const updateSeat = statement((orm) =>
+  orm
+    .update(seats)
+    .set({ role: value('role') })
+    .where(thisSeat),
+);
+const deleteSeat = statement((orm) => orm.delete(seats).where(thisSeat));
+const deleteSeats = statement((orm) => orm.delete(seats).where(onRide));
+const selectSeatedRide = statement((orm) =>
+  orm
+    .select({ ...getTableColumns(rides), seatRole: seats.role })
+    .from(seats)
+    .innerJoin(rides, eq(rides.id, seats.rideId))
+    .where(eq(seats.userId, value('userId'))),
+);
+
+/** False if the person is busy. */
+export async function takeSeat(
+  tx: Transaction,
+  userId: string,
+  rideId: string,
+  role: SeatRole,
+): Promise<boolean> {
+  return (await insertSeat(tx, { userId, rideId, role })).length > 0;
+}
+
+export function changeSeat(tx: Transaction, userId: string, rideId: string, role: SeatRole): void {
+  tx.queue(updateSeat(tx, { userId, rideId, role }));
+}
+
+export function freeSeat(tx: Transaction, userId: string, rideId: string): void {
+  tx.queue(deleteSeat(tx, { userId, rideId }));
+}
+
+export function freeAllSeats(tx: Transaction, rideId: string): void {
+  tx.queue(deleteSeats(tx, { rideId }));
+}
+
+export type SeatedRide = RideRow & { seatRole: SeatRole };
+
+/** The ride that a person is busy with, if any. */
+export async function seatedRide(executor: Executor, userId: string): Promise<SeatedRide | undefined> {
+  return (await selectSeatedRide(executor, { userId }))[0];
+}

@@ -1,0 +1,35 @@
+import type { StoredFix } from '../tables';
+
+/** Fixes on their way to the database, which takes them in batches. */
+export interface TraceBuffer {
+  add(rideId: string, fix: StoredFix): void;
+  /** A ride's fixes that may not be stored yet. */
+  peek(rideId: string): Promise<StoredFix[]>;
+  /** Hands every waiting fix to `store`, and drops them only once it has succeeded. */
+  flush(store: (batches: Map<string, StoredFix[]>) => Promise<void>): Promise<void>;
+}
+
+/** Ten minutes at one fix a second: room for the database to be away for a while. */
+export const MAX_BUFFERED_FIXES = 600;
+
+export function createMemoryTraceBuffer(): TraceBuffer {
+  const waiting = new Map<string, StoredFix[]>();
+  return {
+    add(rideId, fix) {
+      const fixes = waiting.get(rideId);
+      if (!fixes) waiting.set(rideId, [fix]);
+      else if (fixes.length < MAX_BUFFERED_FIXES) fixes.push(fix);
+    },
+    peek: async (rideId) => [...(waiting.get(rideId) ?? [])],
+    async flush(store) {
+      const batches = new Map([...waiting].map(([rideId, fixes]) => [rideId, [...fixes]]));
+      if (batches.size === 0) return;
+      await store(batches);
+      for (const [rideId, stored] of batches) {
+        const later = waiting.get(rideId)?.slice(stored.length) ?? [];
+        if (later.length > 0) waiting.set(rideId, later);
+        else waiting.delete(rideId);
+      }
+    },
+  };
+}

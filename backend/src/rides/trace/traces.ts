@@ -1,0 +1,50 @@
+import type { Fix } from '@ride-hailing/domain/api/common';
+import { eq, sql } from 'drizzle-orm';
+import type { Executor } from '../../platform/database/database';
+import { statement, value } from '../../platform/database/statement';
+import type { RidesContext } from '../context';
+import { rides, rideTraces, type StoredFix } from '../tables';
+
+const FLUSH_PAUSE_MS = 10_000;
+
+// Fixes still waiting when their ride's rider or driver deletes their account are not stored.
+const insertBatches = statement((orm) =>
+  orm.insert(rideTraces).select(
+    sql`select ${rides.id}, batch.value from jsonb_each(${value('batches')}::text::jsonb) as batch
+        join ${rides} on ${rides.id} = batch.key::uuid
+        where ${rides.riderId} is not null and ${rides.driverId} is not null`,
+  ),
+);
+const selectBatches = statement((orm) =>
+  orm
+    .select({ fixes: rideTraces.fixes })
+    .from(rideTraces)
+    .where(eq(rideTraces.rideId, value('rideId'))),
+);
+
+export function packFix({ ts, lat, lng, accuracy }: Fix): StoredFix {
+  return [ts, lat, lng, accuracy ?? null];
+}
+
+export async function storeFixes(executor: Executor, batches: Map<string, StoredFix[]>): Promise<void> {
+  await insertBatches(executor, { batches: JSON.stringify(Object.fromEntries(batches)) });
+}
+
+/** A ride's fixes in time order, from acceptance on, stored or not. */
+export async function traceOf(ctx: RidesContext, rideId: string): Promise<Fix[]> {
+  // The buffer is read first: a fix leaves it only after it is stored, so none falls between the two reads.
+  const buffered = await ctx.traces.peek(rideId);
+  const batches = await selectBatches(ctx.db, { rideId });
+  const byTime = new Map([...batches.flatMap(({ fixes }) => fixes), ...buffered].map((fix) => [fix[0], fix]));
+  return [...byTime.values()]
+    .sort(([a], [b]) => a - b)
+    .map(([ts, lat, lng, accuracy]) => ({ ts, lat, lng, accuracy }));
+}
+
+export function flushTraces(ctx: RidesContext): Promise<void> {
+  return ctx.traces.flush((batches) => storeFixes(ctx.db, batches));
+}
+
+export function keepStoringTraces(ctx: RidesContext): void {
+  ctx.jobs.every('store traces', FLUSH_PAUSE_MS, () => flushTraces(ctx));
+}
