@@ -9,7 +9,7 @@ const REGIONAL_INDICATOR_A = 0x1f1e6;
 /** The countries whose numbers can sign up. It works offline, and grows when operations adds a city. */
 export function useCountries(): CountryCode[] {
   const ofCities = useCities().data?.map((city) => city.countryCode) ?? [];
-  return [...new Set([...HOME_COUNTRIES, ...ofCities])].filter(isSupportedCountry);
+  return [...new Set([...HOME_COUNTRIES, ...ofCities])].filter((code) => isSupportedCountry(code));
 }
 
 export function deviceCountry(countries: CountryCode[]): CountryCode {
