@@ -2,6 +2,7 @@ import type { Earnings, EarningsTotal } from '@ride-hailing/domain/api/drivers';
 import type { Currency } from '@ride-hailing/domain/vocabulary';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/format';
 import { Segmented } from '../kit/Segmented';
 import { Row, Stack } from '../kit/Stack';
@@ -10,6 +11,8 @@ import { Tile } from '../kit/Tile';
 import { BalanceCard } from './BalanceCard';
 import { EarnedRides } from './EarnedRides';
 import { noonOf, WeekBars } from './WeekBars';
+
+const PARTS = ['gross', 'commission', 'net'] as const;
 
 function totalIn(currency: Currency, totals: EarningsTotal[]): EarningsTotal {
   return totals.find((total) => total.currency === currency) ?? { currency, gross: 0, commission: 0, net: 0 };
@@ -33,15 +36,6 @@ export function EarningsReport({
   const total = totalIn(currency, day?.totals ?? earnings.week);
   const balance = earnings.balances.find((entry) => entry.currency === currency);
   const dayName = day && (day.isToday ? t('driver.earnings.today') : format.date(noonOf(day.date)));
-  const tile = (name: 'gross' | 'commission' | 'net'): ReactElement => (
-    <Tile
-      label={t(`driver.earnings.${name}`)}
-      // A long symbol may go under its figure, which three tiles on a small phone need.
-      value={format.money(total[name], currency).replace(/\u00a0(?=[A-Z])/, ' ')}
-      variant="strong"
-      tone={name === 'net' ? 'green' : 'neutral'}
-    />
-  );
 
   return (
     <>
@@ -62,10 +56,18 @@ export function EarningsReport({
           {format.money(total.net, currency)}
         </Text>
       </Stack>
-      <Row gap="sm">
-        {tile('gross')}
-        {tile('commission')}
-        {tile('net')}
+      <Row gap="sm" style={styles.tiles}>
+        {PARTS.map((part) => (
+          <Row key={part} style={styles.tile}>
+            <Tile
+              label={t(`driver.earnings.${part}`)}
+              // A long symbol may go under its figure.
+              value={format.money(total[part], currency).replace(/\u00a0(?=[A-Z])/, ' ')}
+              variant="strong"
+              tone={part === 'net' ? 'green' : 'neutral'}
+            />
+          </Row>
+        ))}
       </Row>
       <WeekBars
         days={days.map(({ date, totals }) => ({ date, net: totalIn(currency, totals).net }))}
@@ -85,3 +87,9 @@ export function EarningsReport({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: { flexWrap: 'wrap', alignItems: 'stretch' },
+  // Three fit on most phones. On a narrower one the third takes a line of its own, so that no word breaks.
+  tile: { flexGrow: 1, flexBasis: 108 },
+});

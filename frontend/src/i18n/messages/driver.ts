@@ -220,7 +220,7 @@ export const fr: typeof en = {
     invalidWhole: 'Saisissez un montant entier comme 2500',
     change: 'Monnaie à rendre',
     changeGiven: 'Monnaie rendue',
-    noChange: 'Pas de monnaie : créditer {{amount}} au client',
+    noChange: 'Pas de monnaie : créditer {{amount}}',
     short: 'Reste impayé : {{amount}}. Cette part de votre solde est retenue jusqu’au paiement.',
     confirmShort: 'Enregistrer {{amount}}',
     recorded: 'Montant enregistré : {{amount}}',

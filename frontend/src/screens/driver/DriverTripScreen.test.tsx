@@ -145,6 +145,7 @@ test('with no signal at End, the amount is provisional and Retry sends the first
   await setNetwork(false);
 
   expect(screen.getByText('Provisional amount to collect')).toBeVisible();
+  expect(screen.getByText('Distance (700 m)')).toBeVisible();
   // €2, then 700 m at €5 and 62 s at €3 a minute.
   expect(screen.getAllByText('€8.60')).not.toEqual([]);
 

@@ -49,6 +49,7 @@ export function billProvisionally(
 
   return {
     ...ride,
+    status: 'COMPLETED',
     actualDistanceM: distanceM,
     actualDurationS: durationS,
     receipt: {
