@@ -40,7 +40,7 @@ export function CashActions({ ride, due, handed }: CashActionsProps): ReactEleme
   const difference = format.money(toMajor(Math.abs(overMinor), currency), currency);
   const allowanceMinor = creditAllowance(
     toMinor(ride.rates.minimumFare, currency),
-    toMinor(balance, currency),
+    toMinor(balance - due, currency),
   );
   const confirmLabel =
     overMinor < 0

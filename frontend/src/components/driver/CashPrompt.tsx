@@ -32,7 +32,7 @@ export function CashPrompt({ ride, due }: { ride: Ride; due: number }): ReactEle
       {lateUntil !== null && <Notice message={t('driver.cash.late', { time: format.time(lateUntil) })} />}
       <AmountCard label={t('driver.cash.due')} amount={due} currency={ride.currency} />
       <HandoverPicker due={due} currency={ride.currency} handed={handed} onChange={setHanded} />
-      {handed === due && (
+      {handed === due && due === ride.receipt?.total && (
         <>
           <Divider />
           <ReceiptLines ride={ride} />

@@ -219,7 +219,7 @@ describe('cash', () => {
     expect(screen.getByText('Nothing to collect')).toBeVisible();
     await tap('Done');
 
-    await show({ ...ride, version: 7, paymentStatus: 'CARRIED' });
+    await show({ ...ride, version: 7, paymentStatus: 'CARRIED', cashDue: 10 });
     expect(screen.getByText('Cash to collect')).toBeVisible();
     await passMs(MINUTE_MS);
     expect(screen.getByText('Nothing to collect')).toBeVisible();
