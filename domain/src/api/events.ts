@@ -37,5 +37,3 @@ export interface ServerEvents {
   'driver:offline': (cause: { code: 'ONLINE_ELSEWHERE' | 'DRIVER_NOT_VERIFIED' }) => void;
   'share:ended': (link: { id?: string; rideId?: string }) => void;
 }
-
-export { SERVER_TIME_HEADER } from './headers';

@@ -1,5 +1,5 @@
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
-import { SERVER_TIME_HEADER } from '@ride-hailing/domain/api/events';
+import { SERVER_TIME_HEADER } from '@ride-hailing/domain/api/headers';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';

@@ -38,7 +38,7 @@ export function PaymentCard({ ride }: { ride: Ride }): ReactElement | null {
           {t(isCash ? 'summary.cash.due' : 'summary.card.receipt')}
         </Text>
         <Text variant="figure" numeric centered adjustsFontSizeToFit numberOfLines={1}>
-          {money(receipt.total)}
+          {money(isCash ? (ride.cashDue ?? receipt.total) : receipt.total)}
         </Text>
         <Text variant="captionStrong" centered>
           {paymentName(ride)}
@@ -64,12 +64,13 @@ function paymentAccount(ride: Ride, t: TFunction, money: (amount: number) => str
       ride.paymentType === 'CASH' && cashReceived === null ? 'summary.cash.awaited' : 'summary.card.pending',
     );
   }
-  const overpaid = ride.paymentType === 'CASH' ? (cashReceived ?? 0) - (cashDue ?? 0) : 0;
+  // Not from `cashDue`, which a switch to cash lowers to what is left.
+  const overpaid = receipt ? (cashReceived ?? 0) - receipt.total : 0;
   return [
     cashReceived !== null && t('summary.cash.recorded', { amount: money(cashReceived) }),
     overpaid > 0 && t('summary.cash.credited', { amount: money(overpaid) }),
     paymentStatus === 'UNPAID' && t('summary.payment.left', { amount: money(outstanding) }),
-    paymentStatus === 'CARRIED' && t('summary.payment.carried', { amount: money(outstanding) }),
+    paymentStatus === 'CARRIED' && t('summary.payment.carried', { amount: money(cashDue ?? outstanding) }),
   ]
     .filter(Boolean)
     .join(' ');

@@ -18,7 +18,7 @@ export function UnderWaySheet({ ride, onHeightChange }: RideSheetProps): ReactEl
   const isOnTrip = ride.status === 'IN_PROGRESS';
   return (
     <Sheet
-      restingShare={0.55}
+      restingShare={0.59}
       onHeightChange={onHeightChange}
       footer={isOnTrip ? <ShareTrip rideId={ride.id} isMain /> : <CancelRide ride={ride} />}
     >

@@ -151,6 +151,18 @@ test('a short payment that the driver recorded can be disputed', async () => {
   expect(screen.queryByText('Settle €4.00')).toBeNull();
 });
 
+test('after a short payment is switched to cash, only what is left is to hand over', async () => {
+  await arriveWith({
+    ...completedAt(0),
+    paymentStatus: 'CARRIED',
+    cashReceived: 6,
+    cashDue: 4,
+    outstanding: 4,
+  });
+  expect(screen.getByText('€4.00')).toBeVisible();
+  expect(screen.getByText(/^Your driver recorded €6.00. Hand €4.00 to your driver/)).toBeVisible();
+});
+
 describe('a failed card', () => {
   const failed: Ride = { ...completedAt(0), ...BY_CARD, paymentStatus: 'UNPAID' };
   const OUTCOMES: Record<string, Partial<Ride>> = {
