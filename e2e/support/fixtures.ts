@@ -1,0 +1,47 @@
+import { test as base, expect, type BrowserContext } from '@playwright/test';
+import { newPhoneContext, Phone, type PhoneOptions } from './phone';
+import { startService, type Service } from './service';
+import { Watchdog } from './watchdog';
+
+interface Fixtures {
+  /** A fresh backend for this test alone. */
+  service: Service;
+  watchdog: Watchdog;
+  /** Opens the app on a new phone. */
+  openPhone: (options: PhoneOptions) => Promise<Phone>;
+}
+
+export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+  service: async ({}, provide) => {
+    const service = await startService();
+    await provide(service);
+    await service.close();
+  },
+
+  // It needs the service so that it gives its verdict before the service closes under open pages.
+  watchdog: [
+    async ({ service: _service, context }, provide): Promise<void> => {
+      const watchdog = new Watchdog();
+      watchdog.watch(context);
+      await provide(watchdog);
+      expect(watchdog.complaints()).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  openPhone: async ({ browser, service, watchdog }, provide) => {
+    const contexts: BrowserContext[] = [];
+    await provide(async (options) => {
+      const context = await newPhoneContext(browser, options);
+      contexts.push(context);
+      watchdog.watch(context);
+      const page = await context.newPage();
+      await page.goto(`${service.url}/app`);
+      return new Phone(page, (phoneNumber) => service.codeSentTo(phoneNumber));
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
+
+export { expect };
