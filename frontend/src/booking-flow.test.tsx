@@ -46,6 +46,7 @@ test('a new rider signs up, books, rides, pays cash and finds the trip in their 
   await tap('Where to?');
   fireEvent.changeText(await screen.findByPlaceholderText('Where to?'), 'gare du nord');
   await tap(/^Gare du Nord/);
+  await tap('Confirm destination');
   await see(/Never more than €/);
   await tap('2 people', 'radio');
   await tap('Request');
