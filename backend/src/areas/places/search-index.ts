@@ -19,8 +19,8 @@ interface Term {
 const WEIGHT = { words: 1, wholeName: 0.4, lastSmallWord: 0.2, importance: 0.35, nearness: 0.2 };
 const HALF_NEAR_M = 3000;
 // A search for "rue" matches most of a city. Past these limits only the most important and the nearest are added.
-const MOST_TRIED = 150_000;
-const MOST_SCORED = 4000;
+const MOST_TRIED = 40_000;
+const MOST_SCORED = 3000;
 const MOST_IMPORTANT = 2000;
 const NEAREST = { count: 100, withinM: 2000 };
 
