@@ -18,9 +18,12 @@ interface Term {
 
 const WEIGHT = { words: 1, wholeName: 0.4, lastSmallWord: 0.2, importance: 0.35, nearness: 0.2 };
 const HALF_NEAR_M = 3000;
+/** One look-up takes about as long as reading this many entries of a list. */
+const LOOK_UP_COST = 30;
+const MOST_SIEVES = 3;
 // A search for "rue" matches most of a city. Past these limits only the most important and the nearest are added.
-const MOST_TRIED = 40_000;
-const MOST_SCORED = 3000;
+const MOST_TRIED = 20_000;
+const MOST_SCORED = 2000;
 const MOST_IMPORTANT = 2000;
 const NEAREST = { count: 100, withinM: 2000 };
 
@@ -57,13 +60,35 @@ function qualityOfAll(index: PlaceIndex, spelling: number, terms: readonly Term[
   return sum / terms.length;
 }
 
-/** Offers the spellings that hold the term, and says whether it got through all of them. */
-function offerSpellings(index: PlaceIndex, term: Term, offer: (spelling: number) => boolean): boolean {
+/** One bit a spelling, set where it holds the term. */
+function sieveFor(index: PlaceIndex, term: Term): Uint8Array {
   const { content, starts } = index.spellingsOfWord;
-  let [tried, scored] = [0, 0];
+  const bits = new Uint8Array((index.placeOfSpelling.length >> 3) + 1);
   for (const { first, end } of term.matches) {
-    for (let at = starts[first]!; at < starts[end]!; at++) {
-      if (offer(content[at]!)) scored++;
+    for (let at = starts[first]!, stop = starts[end]!; at < stop; at++)
+      bits[content[at]! >> 3]! |= 1 << (content[at]! & 7);
+  }
+  return bits;
+}
+
+/** Offers the spellings that hold the first and rarest term, and says whether it got through all of them. */
+function offerSpellings(
+  index: PlaceIndex,
+  [rarest, ...others]: Term[],
+  offer: (spelling: number) => boolean,
+): boolean {
+  const { content, starts } = index.spellingsOfWord;
+  // Reading another term's list in order costs far less than looking up the words of scattered spellings.
+  const sieves = others
+    .filter((term) => term.spellingCount < rarest!.spellingCount * LOOK_UP_COST)
+    .slice(0, MOST_SIEVES)
+    .map((term) => sieveFor(index, term));
+  let [tried, scored] = [0, 0];
+  for (const { first, end } of rarest!.matches) {
+    spellings: for (let at = starts[first]!; at < starts[end]!; at++) {
+      const spelling = content[at]!;
+      for (const bits of sieves) if ((bits[spelling >> 3]! & (1 << (spelling & 7))) === 0) continue spellings;
+      if (offer(spelling)) scored++;
       if (++tried > MOST_TRIED || scored > MOST_SCORED) return false;
     }
   }
@@ -99,7 +124,7 @@ export function searchIndex(index: PlaceIndex, typed: string[], near: Point, cou
     return true;
   };
 
-  if (!offerSpellings(index, terms[0]!, offer)) {
+  if (!offerSpellings(index, terms, offer)) {
     for (let id = 0; id < Math.min(MOST_IMPORTANT, countOf(index.names)); id++) offer(id);
     for (const group of PLACE_GROUPS)
       for (const { id } of placesAround(index, group, near, NEAREST)) offer(id);
