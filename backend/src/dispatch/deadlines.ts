@@ -1,0 +1,89 @@
+import { isBeforePickup, offerDeadline } from '@ride-hailing/domain/ride-rules';
+import { DRIVER_VANISHED_MS, SECOND_MS } from '@ride-hailing/domain/timings';
+import { and, lte, sql } from 'drizzle-orm';
+import pMap from 'p-map';
+import { statement, value } from '../platform/database/statement';
+import type { RidesContext } from '../rides/context';
+import { enterCash } from '../rides/money/record-cash';
+import { openOfferOf } from '../rides/offers';
+import { awaitsCash } from '../rides/ride-view';
+import { approachOf, lastFixOn } from '../rides/steps/approach-of';
+import { cancelFreely } from '../rides/steps/cancel-ride';
+import { endOpenTrip } from '../rides/steps/end-trip';
+import { lockRide } from '../rides/store/find-ride';
+import { noteOnRide } from '../rides/store/save-ride';
+import { rides, type RideRow } from '../rides/tables';
+import { continueSearch } from './continue-search';
+import { eligibleDrivers } from './offer-next';
+
+const SEARCH_PAUSE_MS = 200;
+const OVERDUE_PAUSE_MS = SECOND_MS / 4;
+const BATCH = 1000;
+const PARALLEL_RIDES = 4;
+
+const { id, riderId, pickup, kind, offers, createdAt, dueAt } = rides;
+const selectSearches = statement((orm) =>
+  orm
+    .select({ id, riderId, pickup, kind, offers, createdAt, dueAt })
+    .from(rides)
+    .where(sql`${rides.status} = 'REQUESTED'`)
+    .orderBy(dueAt)
+    .limit(BATCH),
+);
+const selectOverdue = statement((orm) =>
+  orm
+    .select()
+    .from(rides)
+    .where(and(lte(dueAt, value('now', dueAt)), sql`${rides.status} <> 'REQUESTED'`))
+    .limit(BATCH),
+);
+
+type Search = Awaited<ReturnType<typeof selectSearches>>[number];
+
+async function tendSearch(ctx: RidesContext, seen: Search): Promise<void> {
+  const now = ctx.clock.now();
+  if (seen.dueAt! > now) {
+    const canOffer = !openOfferOf(seen) && offerDeadline(seen.createdAt, now) !== null;
+    if (!canOffer || (await eligibleDrivers(ctx, ctx.db, seen).next()).done) return;
+  }
+  await ctx.db.transaction(async (tx) => {
+    const ride = await lockRide(tx, seen.id);
+    if (ride?.status !== 'REQUESTED' || (openOfferOf(ride)?.expiresAt ?? 0) > ctx.clock.now()) return;
+    await continueSearch(ctx, tx, ride, 'TIMED_OUT');
+  });
+}
+
+async function tendOverdue(ctx: RidesContext, seen: RideRow): Promise<unknown> {
+  if (seen.status === 'IN_PROGRESS') return endOpenTrip(ctx, seen, { actor: 'SYSTEM' });
+  const lastFix = isBeforePickup(seen.status) ? await lastFixOn(ctx, seen) : undefined;
+  return ctx.db.transaction(async (tx) => {
+    const ride = await lockRide(tx, seen.id);
+    if (ride?.version !== seen.version) return undefined;
+    if (awaitsCash(ride))
+      return enterCash(ctx, tx, ride, ride.cashDueMinor!, { actor: 'SYSTEM', type: 'CASH_ASSUMED' });
+    if (!isBeforePickup(ride.status)) return noteOnRide(tx, ride, { dueAt: null });
+    const vanishedAt = approachOf(ride, lastFix).lastHeardAt + DRIVER_VANISHED_MS;
+    if (vanishedAt > ctx.clock.now()) return noteOnRide(tx, ride, { dueAt: vanishedAt });
+    return cancelFreely(ctx, tx, ride, 'DRIVER_SILENT', { actor: 'SYSTEM' });
+  });
+}
+
+/** Deadlines are rows, so they outlive the process. Searches have their own loop, which nothing slow can hold up. */
+export function keepDeadlines(ctx: RidesContext): void {
+  function sweep<Row>(
+    name: string,
+    pauseMs: number,
+    select: () => Promise<Row[]>,
+    tend: (ctx: RidesContext, row: Row) => unknown,
+  ): void {
+    const tendOne = (row: Row): Promise<void> => ctx.jobs.start(name, () => tend(ctx, row));
+    ctx.jobs.every(name, pauseMs, async () => pMap(await select(), tendOne, { concurrency: PARALLEL_RIDES }));
+  }
+  sweep('tend searches', SEARCH_PAUSE_MS, () => selectSearches(ctx.db), tendSearch);
+  sweep(
+    'tend overdue rides',
+    OVERDUE_PAUSE_MS,
+    () => selectOverdue(ctx.db, { now: ctx.clock.now() }),
+    tendOverdue,
+  );
+}

@@ -1,0 +1,55 @@
+import type { RideRequest } from '@ride-hailing/domain/api/rides';
+import { Refusal } from '@ride-hailing/domain/refusal';
+import { and, eq } from 'drizzle-orm';
+import { brokenUniqueness } from '../platform/database/database';
+import type { RidesContext } from '../rides/context';
+import { draftRide } from '../rides/steps/draft-ride';
+import { insertRide } from '../rides/store/save-ride';
+import { seatedRide } from '../rides/store/seats';
+import { rides, type RideRow } from '../rides/tables';
+import { withdrawOffer } from './continue-search';
+import { offerNext } from './offer-next';
+
+type KeyedRequest = RideRequest & { idempotencyKey: string | null };
+
+/** The ride and its first offer are one transaction, so the offer leaves with the commit. */
+function book(ctx: RidesContext, riderId: string, request: KeyedRequest): Promise<RideRow> {
+  return ctx.db.transaction(async (tx) => {
+    const draft = await draftRide(ctx, tx, riderId, request);
+    const ride = { ...draft, ...(await offerNext(ctx, tx, draft)) };
+    insertRide(ctx, tx, ride);
+    return ride;
+  });
+}
+
+async function rideWithKey(
+  ctx: RidesContext,
+  riderId: string,
+  key: string | null,
+): Promise<RideRow | undefined> {
+  if (key === null) return undefined;
+  const sameKey = and(eq(rides.riderId, riderId), eq(rides.idempotencyKey, key));
+  return (await ctx.db.orm.select().from(rides).where(sameKey))[0];
+}
+
+/** A repeat always fails to book, so the key is looked up only then. */
+export async function requestRide(
+  ctx: RidesContext,
+  riderId: string,
+  request: KeyedRequest,
+): Promise<RideRow> {
+  try {
+    return await book(ctx, riderId, request);
+  } catch (error) {
+    if (!(error instanceof Refusal) && brokenUniqueness(error) !== 'one_ride_per_key') throw error;
+    const earlier = await rideWithKey(ctx, riderId, request.idempotencyKey);
+    if (earlier) return earlier;
+    if (!(error instanceof Refusal) || error.code !== 'RIDE_ALREADY_ACTIVE') throw error;
+    const seated = await seatedRide(ctx.db, riderId);
+    if (seated && seated.seatRole !== 'OFFERED')
+      throw new Refusal('RIDE_ALREADY_ACTIVE', { rideId: seated.id });
+    // An online driver who books a ride gives up the offer on their screen.
+    await ctx.db.transaction((tx) => withdrawOffer(ctx, tx, riderId));
+    return book(ctx, riderId, request);
+  }
+}

@@ -1,0 +1,57 @@
+import { AccountChange, User } from '@ride-hailing/domain/api/accounts';
+import { Refusal } from '@ride-hailing/domain/refusal';
+import { and, eq } from 'drizzle-orm';
+import { livingUser } from '../accounts/find-user';
+import { users } from '../accounts/tables';
+import { findDriver } from '../fleet/drivers';
+import { lockPayer } from '../payments/payer-lock';
+import type { Transaction } from '../platform/database/database';
+import type { Http } from '../platform/http/create-http';
+import { acceptReferralCode } from '../referrals/accept-code';
+import type { RidesContext } from '../rides/context';
+import { rides } from '../rides/tables';
+import { describeUser } from './describe-user';
+
+async function changeAccount(
+  ctx: RidesContext,
+  tx: Transaction,
+  userId: string,
+  change: AccountChange,
+): Promise<User> {
+  const { firstName, lastMode, referralCode } = change;
+  lockPayer(tx, userId);
+  const user = await livingUser(tx, userId);
+  if (lastMode === 'DRIVER' && !(await findDriver(tx, userId))) throw new Refusal('DRIVER_NOT_VERIFIED');
+  if (referralCode) {
+    const completed = await tx.orm
+      .select({ id: rides.id })
+      .from(rides)
+      .where(and(eq(rides.riderId, userId), eq(rides.status, 'COMPLETED')))
+      .limit(1);
+    await acceptReferralCode(ctx, tx, { ...user, hasRidden: completed.length > 0 }, referralCode);
+  }
+  if (firstName || lastMode)
+    await tx.orm.update(users).set({ firstName, lastMode }).where(eq(users.id, userId));
+  return describeUser(tx, userId);
+}
+
+export function registerProfileRoutes(app: Http, ctx: RidesContext): void {
+  const tags = ['account'];
+  app.get(
+    '/account',
+    { schema: { summary: "The caller's account", tags, response: { 200: User } } },
+    ({ identity }) => describeUser(ctx.db, identity.userId),
+  );
+  app.patch(
+    '/account',
+    {
+      schema: {
+        summary: "Set the name, the mode or a referrer's code",
+        tags,
+        body: AccountChange,
+        response: { 200: User },
+      },
+    },
+    ({ identity, body }) => ctx.db.transaction((tx) => changeAccount(ctx, tx, identity.userId, body)),
+  );
+}

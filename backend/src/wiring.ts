@@ -1,0 +1,145 @@
+import { ServiceConfig } from '@ride-hailing/domain/api/service';
+import { registerAccountRoutes } from './accounts/routes';
+import { openSessions } from './accounts/sessions';
+import type { SendSms } from './accounts/sms';
+import { openCityDirectory } from './areas/city-directory';
+import { openAtlas } from './areas/open-atlas';
+import { registerAreaRoutes } from './areas/routes';
+import { keepDeadlines } from './dispatch/deadlines';
+import { registerDispatch } from './dispatch/routes';
+import { registerEarningsRoutes } from './earnings/routes';
+import { inheritDebts } from './erasure/inherit-debts';
+import { registerErasureRoutes } from './erasure/routes';
+import { createMemoryIndex } from './fleet/memory-index';
+import { registerFleetRoutes } from './fleet/routes';
+import type { CardVault } from './payments/card-vault';
+import { registerPaymentRoutes } from './payments/routes';
+import { createLocalBus } from './platform/bus';
+import type { Clock } from './platform/clock';
+import { createDatabase } from './platform/database/database';
+import type { Driver } from './platform/database/driver';
+import { migrateDatabase } from './platform/database/migrate';
+import { PUBLIC } from './platform/http/access';
+import { createHttp, type Http } from './platform/http/create-http';
+import { registerPages } from './platform/http/pages';
+import { createJobs } from './platform/jobs';
+import type { Log } from './platform/log';
+import { createRealtime } from './platform/realtime';
+import type { Settings } from './platform/settings';
+import { openPace } from './pricing/pace';
+import { registerPricingRoutes } from './pricing/routes';
+import { openTariffBook } from './pricing/tariff-book';
+import { describeUser } from './profile/describe-user';
+import { registerProfileRoutes } from './profile/routes';
+import { registerReferralRoutes } from './referrals/routes';
+import type { RidesContext } from './rides/context';
+import { keepLearningPaces } from './rides/learning/learn-paces';
+import { registerLearningRoutes } from './rides/learning/routes';
+import { keepRetryingCharges } from './rides/money/collect-charge';
+import { registerStandingRoutes } from './rides/money/routes';
+import { registerRideRoutes } from './rides/routes';
+import { measureByMeter, type TripMeasure } from './rides/trace/measure-trip';
+import { createMemoryTraceBuffer } from './rides/trace/trace-buffer';
+import { flushTraces, keepStoringTraces } from './rides/trace/traces';
+import { trackDrivers } from './tracking/track-drivers';
+
+export interface ServerParts {
+  settings: Settings;
+  clock: Clock;
+  log: Log;
+  driver: Driver;
+  sendSms: SendSms;
+  vault?: CardVault;
+  /** Whether to read the city data imported into the data folder. */
+  imports: boolean;
+  demo?: { measureTrip: TripMeasure; config: ServiceConfig['demo'] };
+}
+
+export type ServerContext = RidesContext & { publicUrl(): string };
+
+export interface RideServer {
+  ctx: ServerContext;
+  app: Http;
+  /** Resolves with the address that it listens on. */
+  listen(): Promise<string>;
+  close(): Promise<void>;
+}
+
+async function registerRoutes(app: Http, ctx: ServerContext, demo: ServerParts['demo']): Promise<void> {
+  await registerPages(app, ctx);
+  app.get(
+    '/config',
+    {
+      config: PUBLIC,
+      schema: { summary: 'What the app needs to know of this server', response: { 200: ServiceConfig } },
+    },
+    () => ({
+      cardsEnabled: ctx.vault !== undefined,
+      sentryDsn: ctx.settings.sentryDsn ?? null,
+      demo: demo?.config,
+    }),
+  );
+  registerAccountRoutes(app, ctx, {
+    describeUser: (userId) => describeUser(ctx.db, userId),
+    welcome: (tx, user) => inheritDebts(ctx, tx, user),
+    revealsCodes: demo !== undefined,
+  });
+  registerAreaRoutes(app, ctx);
+  registerFleetRoutes(app, ctx);
+  registerPricingRoutes(app, ctx);
+  registerPaymentRoutes(app, ctx);
+  registerReferralRoutes(app, ctx);
+  registerRideRoutes(app, ctx);
+  registerStandingRoutes(app, ctx);
+  registerLearningRoutes(app, ctx);
+  registerDispatch(app, ctx);
+  registerEarningsRoutes(app, ctx);
+  registerProfileRoutes(app, ctx);
+  registerErasureRoutes(app, ctx);
+}
+
+export async function buildServer(parts: ServerParts): Promise<RideServer> {
+  const { settings, clock, log, driver, sendSms, vault, imports, demo } = parts;
+  const db = createDatabase(driver);
+  await migrateDatabase(db);
+  const base = { settings, clock, log, db, bus: createLocalBus(), jobs: createJobs(clock, log) };
+  const sessions = await openSessions(base);
+  const app = createHttp({ ...base, authenticate: sessions.authenticate });
+  const platform = { ...base, io: createRealtime(app.server, sessions.authenticate, log) };
+  const cities = await openCityDirectory(platform);
+
+  const ctx: ServerContext = {
+    ...platform,
+    cities,
+    sessions,
+    sendSms,
+    vault,
+    atlas: await openAtlas({ ...platform, cities }, { imports }),
+    tariffs: await openTariffBook(platform),
+    pace: await openPace(platform),
+    positions: createMemoryIndex(platform),
+    traces: createMemoryTraceBuffer(),
+    measureTrip: demo?.measureTrip ?? measureByMeter,
+    publicUrl: () => settings.publicUrl ?? app.listeningOrigin,
+  };
+  await registerRoutes(app, ctx, demo);
+  trackDrivers(ctx);
+  keepDeadlines(ctx);
+  keepStoringTraces(ctx);
+  keepRetryingCharges(ctx);
+  if (!demo) keepLearningPaces(ctx);
+
+  // Fastify waits for open sockets. Closing the transport, unlike a disconnect, makes phones try again.
+  app.addHook('preClose', async () => void ctx.io.engine.close());
+  return {
+    ctx,
+    app,
+    listen: () => app.listen({ host: settings.host, port: settings.port }),
+    async close() {
+      await app.close();
+      await ctx.jobs.stop();
+      await ctx.jobs.start('store traces', () => flushTraces(ctx));
+      await driver.close();
+    },
+  };
+}
