@@ -12,5 +12,5 @@ export interface Service {
 }
 
 export function startService(): Promise<Service> {
-  return startServer({ clockRuns: true });
+  return startServer();
 }
