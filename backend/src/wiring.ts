@@ -41,6 +41,7 @@ import { registerRideRoutes } from './rides/routes';
 import { measureByMeter, type TripMeasure } from './rides/trace/measure-trip';
 import { createMemoryTraceBuffer } from './rides/trace/trace-buffer';
 import { flushTraces, keepStoringTraces } from './rides/trace/traces';
+import { registerSharing } from './sharing/routes';
 import { trackDrivers } from './tracking/track-drivers';
 
 export interface ServerParts {
@@ -93,6 +94,7 @@ async function registerRoutes(app: Http, ctx: ServerContext, demo: ServerParts['
   registerStandingRoutes(app, ctx);
   registerLearningRoutes(app, ctx);
   registerDispatch(app, ctx);
+  await registerSharing(app, ctx);
   registerEarningsRoutes(app, ctx);
   registerProfileRoutes(app, ctx);
   registerErasureRoutes(app, ctx);

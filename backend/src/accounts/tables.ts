@@ -1,6 +1,6 @@
 import type { Role } from '@ride-hailing/domain/vocabulary';
 import { sql } from 'drizzle-orm';
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../platform/database/columns';
 
 /** A deleted account keeps its row, emptied, because ledger entries name its id. */
@@ -25,3 +25,30 @@ export const users = pgTable(
   ],
 );
 export type UserRow = typeof users.$inferSelect;
+
+/** One sign-in on one phone. A refresh token names its session and its generation, and is signed rather than stored. */
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    generation: integer().notNull(),
+    rotatedAt: instant().notNull(),
+    endedAt: instant(),
+  },
+  (session) => [index('sessions_by_user').on(session.userId)],
+);
+
+export const signInCodes = pgTable('sign_in_codes', {
+  phoneHash: text().primaryKey(),
+  /** Null once used. */
+  codeHash: text(),
+  sentAt: instant().notNull(),
+  /** The times of the last day's wrong tries. */
+  failures: jsonb().$type<number[]>().notNull(),
+});
+
+/** Keys that belong with the data, so that they still fit it when AUTH_SECRET changes. */
+export const dataKeys = pgTable('data_keys', { name: text().primaryKey(), secret: text().notNull() });

@@ -16,6 +16,7 @@ import type { RidesContext } from '../rides/context';
 import { isUnsettled, unsettledRides } from '../rides/money/standing';
 import { seatedRide } from '../rides/store/seats';
 import { rideEvents, rides, rideTraces } from '../rides/tables';
+import { deleteLinks } from '../sharing/links';
 
 /** A place with no label, to about a kilometre. */
 function blurred(place: PgColumn): SQL {
@@ -66,6 +67,7 @@ export async function deleteAccount(ctx: RidesContext, tx: Transaction, userId: 
   const held = await tx.orm.select().from(balances).where(eq(balances.userId, userId));
   const owes =
     held.some(({ amountMinor }) => amountMinor < 0) || (await unsettledRides(tx, userId)).length > 0;
+  await deleteLinks(tx, userId);
   await anonymiseRides(tx, userId);
   await tx.orm.delete(cards).where(eq(cards.userId, userId));
   await tx.orm.delete(drivers).where(eq(drivers.userId, userId));

@@ -1,0 +1,19 @@
+import fastifyStatic from '@fastify/static';
+import { packagePath } from '../paths';
+import { PUBLIC } from './access';
+import type { Http } from './create-http';
+
+const HASHED_NAME = /[.-][0-9a-f]{32}\b/;
+
+/** Serves a built folder to anyone, from its brotli and gzip copies. */
+export async function serveFolder(app: Http, prefix: string, folder: string): Promise<void> {
+  await app.register(async (scope) => {
+    scope.addHook('onRoute', (route) => void (route.config = { ...route.config, ...PUBLIC }));
+    scope.addHook('onSend', async (request, reply) => {
+      const isLasting = reply.statusCode < 400 && HASHED_NAME.test(request.url);
+      void reply.header('cache-control', isLasting ? 'public, max-age=31536000, immutable' : 'no-cache');
+    });
+    await scope.register(fastifyStatic, { root: packagePath(folder), prefix: `${prefix}/`, preCompressed: true });
+    scope.get(prefix, { schema: { hide: true } }, (_request, reply) => reply.sendFile('index.html'));
+  });
+}

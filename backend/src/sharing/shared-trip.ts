@@ -1,0 +1,28 @@
+import type { SharedTrip } from '@ride-hailing/domain/api/rides';
+import { decodePolyline, pathThrough } from '@ride-hailing/domain/path';
+import { progressOn } from '@ride-hailing/domain/progress';
+import { isUnderWay } from '@ride-hailing/domain/ride-rules';
+import { and, eq, gt } from 'drizzle-orm';
+import type { RidesContext } from '../rides/context';
+import { rides } from '../rides/tables';
+import { shareLinks } from './tables';
+
+const TOKEN = /^[\w-]{22}$/;
+
+/** All that a link's holder may know. Ended, stopped, expired and unknown links look the same. */
+export async function sharedTrip(ctx: RidesContext, token: string): Promise<SharedTrip> {
+  if (!TOKEN.test(token)) return { ended: true };
+  const [row] = await ctx.db.orm
+    .select({ ride: rides })
+    .from(shareLinks)
+    .innerJoin(rides, eq(rides.id, shareLinks.rideId))
+    .where(and(eq(shareLinks.token, token), gt(shareLinks.expiresAt, ctx.clock.now())));
+  if (!row || !isUnderWay(row.ride.status)) return { ended: true };
+
+  const { ride } = row;
+  const position = await ctx.positions.get(ride.driverId!);
+  const leg = ride.status === 'ACCEPTED' ? ride.approach : ride;
+  const progress = position && leg && progressOn(pathThrough(decodePolyline(leg.polyline)), leg.durationS, position);
+  const toDestinationS = progress && progress.etaS + (leg === ride ? 0 : ride.durationS);
+  return { ended: false, polyline: ride.polyline, position, plate: ride.driverContact?.vehicle.plate ?? null, etaS: toDestinationS };
+}
