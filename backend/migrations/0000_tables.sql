@@ -89,6 +89,15 @@ CREATE TABLE "ledger_entries" (
 	"ride_id" uuid
 );
 --> statement-breakpoint
+CREATE TABLE "operations_log" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"action" text NOT NULL,
+	"details" jsonb NOT NULL,
+	"idempotency_key" text,
+	CONSTRAINT "operations_log_idempotencyKey_unique" UNIQUE("idempotency_key")
+);
+--> statement-breakpoint
 CREATE TABLE "cards" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
