@@ -12,6 +12,8 @@ import { inheritDebts } from './erasure/inherit-debts';
 import { registerErasureRoutes } from './erasure/routes';
 import { createMemoryIndex } from './fleet/memory-index';
 import { registerFleetRoutes } from './fleet/routes';
+import { registerLedgerRoutes, registerRideOversight } from './operations/ride-routes';
+import { registerSetupRoutes } from './operations/setup-routes';
 import type { CardVault } from './payments/card-vault';
 import { registerPaymentRoutes } from './payments/routes';
 import { createLocalBus } from './platform/bus';
@@ -98,6 +100,9 @@ async function registerRoutes(app: Http, ctx: ServerContext, demo: ServerParts['
   registerEarningsRoutes(app, ctx);
   registerProfileRoutes(app, ctx);
   registerErasureRoutes(app, ctx);
+  registerSetupRoutes(app, ctx);
+  registerRideOversight(app, ctx);
+  registerLedgerRoutes(app, ctx);
 }
 
 export async function buildServer(parts: ServerParts): Promise<RideServer> {

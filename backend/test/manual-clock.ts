@@ -5,25 +5,23 @@ export interface TestClock extends Clock {
   advance(ms: number): Promise<void>;
 }
 
-/** A clock that tests can move. Between jumps it stands still, or follows real time if `runs` (for browsers). */
-export function testClock(runs: boolean): TestClock {
+/** A clock that tests can move. Between jumps it stands still. */
+export function testClock(): TestClock {
   const startedAt = Date.now();
   const timers = new Set<{ at: number; fire(): unknown }>();
   let skippedMs = 0;
-  const now = () => (runs ? Date.now() : startedAt) + skippedMs;
+  const now = () => startedAt + skippedMs;
   return {
     now,
     after(delayMs, task) {
       const cancel = () => {
         timers.delete(timer);
-        clearTimeout(real);
       };
       const fire = () => {
         cancel();
         return task();
       };
       const timer = { at: now() + delayMs, fire };
-      const real = runs ? setTimeout(fire, delayMs) : undefined;
       timers.add(timer);
       return cancel;
     },

@@ -26,8 +26,8 @@ async function freshDriver() {
   return connectPostgres(url.href, log);
 }
 
-export async function startServer(options: { vault?: CardVault | null; clockRuns?: boolean } = {}) {
-  const clock = testClock(options.clockRuns ?? false);
+export async function startServer(options: { vault?: CardVault | null } = {}) {
+  const clock = testClock();
   const dataDir = await mkdtemp(path.join(tmpdir(), 'ride-hailing-'));
   const texts = new Map<string, string>();
   const opsToken = randomUUID();

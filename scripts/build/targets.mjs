@@ -32,7 +32,6 @@ export const TARGETS = [
     output: 'backend/dist/server',
     buildInto: buildServer,
   },
-  pageTarget('back-office', 'the back office', 'main.tsx'),
   pageTarget('share-page', 'the shared-trip page', 'main.ts'),
   {
     name: 'web',

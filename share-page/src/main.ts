@@ -5,12 +5,21 @@ import type { TripMap } from './trip-map';
 
 const TEXTS = {
   en: { title: 'Shared trip', ended: 'Trip ended', stale: 'Updating location…', eta: 'Arriving in' },
-  fr: { title: 'Trajet partagé', ended: 'Trajet terminé', stale: 'Mise à jour de la position…', eta: 'Arrivée dans' },
+  fr: {
+    title: 'Trajet partagé',
+    ended: 'Trajet terminé',
+    stale: 'Mise à jour de la position…',
+    eta: 'Arrivée dans',
+  },
 };
 const language = navigator.language.startsWith('fr') ? 'fr' : 'en';
 const texts = TEXTS[language];
 const token = location.pathname.split('/').at(-1);
-const [status, plate, mapBox] = ['status', 'plate', 'map'].map((id) => document.getElementById(id)!) as [HTMLElement, HTMLElement, HTMLElement];
+const [status, plate, mapBox] = ['status', 'plate', 'map'].map((id) => document.getElementById(id)!) as [
+  HTMLElement,
+  HTMLElement,
+  HTMLElement,
+];
 let map: Promise<TripMap | undefined> | undefined;
 
 function show(trip: SharedTrip, serverNow: number): void {
@@ -21,7 +30,10 @@ function show(trip: SharedTrip, serverNow: number): void {
   }
   const isStale = !trip.position || serverNow - trip.position.ts > FIX_STALE_MS;
   document.body.classList.toggle('stale', isStale);
-  status.textContent = isStale || trip.etaS === null ? texts.stale : `${texts.eta} ${Math.max(1, Math.round(trip.etaS / 60))} min`;
+  status.textContent =
+    isStale || trip.etaS === null
+      ? texts.stale
+      : `${texts.eta} ${Math.max(1, Math.round(trip.etaS / 60))} min`;
   plate.textContent = trip.plate;
   // The plate and the minutes are still of use where the map cannot be drawn.
   map ??= import('./trip-map').then(({ openTripMap }) => openTripMap(mapBox)).catch(() => undefined);

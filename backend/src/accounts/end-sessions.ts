@@ -4,11 +4,23 @@ import type { AccountsContext } from './context';
 import { sessions } from './tables';
 
 /** Ends one of a person's sessions, or all of them. */
-export async function endSessionsOf(ctx: AccountsContext, tx: Transaction, userId: string, sessionId?: string): Promise<void> {
+export async function endSessionsOf(
+  ctx: AccountsContext,
+  tx: Transaction,
+  userId: string,
+  sessionId?: string,
+): Promise<void> {
   const ended = await tx.orm
     .update(sessions)
     .set({ endedAt: ctx.clock.now() })
-    .where(and(eq(sessions.userId, userId), isNull(sessions.endedAt), sessionId ? eq(sessions.id, sessionId) : undefined))
+    .where(
+      and(
+        eq(sessions.userId, userId),
+        isNull(sessions.endedAt),
+        sessionId ? eq(sessions.id, sessionId) : undefined,
+      ),
+    )
     .returning({ id: sessions.id });
-  for (const { id } of ended) tx.afterCommit(() => ctx.bus.publish('session-ended', { userId, sessionId: id }));
+  for (const { id } of ended)
+    tx.afterCommit(() => ctx.bus.publish('session-ended', { userId, sessionId: id }));
 }

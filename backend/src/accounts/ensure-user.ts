@@ -18,12 +18,18 @@ export function servedNumber(ctx: AccountsContext, typed: string, countryCode?: 
   return number;
 }
 
-export async function ensureUser(ctx: AccountsContext, tx: Transaction, typed: string): Promise<{ user: UserRow; created: boolean }> {
+export async function ensureUser(
+  ctx: AccountsContext,
+  tx: Transaction,
+  typed: string,
+): Promise<{ user: UserRow; created: boolean }> {
   const { e164: phone, countryCode } = servedNumber(ctx, typed);
   for (let draw = 0; draw < MAX_DRAWS; draw++) {
     const [existing] = await tx.orm.select().from(users).where(eq(users.phone, phone));
     if (existing) return { user: existing, created: false };
-    const referralCode = Array.from({ length: 6 }, () => CODE_LETTERS[randomInt(CODE_LETTERS.length)]).join('');
+    const referralCode = Array.from({ length: 6 }, () => CODE_LETTERS[randomInt(CODE_LETTERS.length)]).join(
+      '',
+    );
     const row = { id: newId(), phone, countryCode, referralCode, createdAt: ctx.clock.now() };
     const [user] = await tx.orm.insert(users).values(row).onConflictDoNothing().returning();
     if (user) return { user, created: true };

@@ -15,7 +15,8 @@ export function createSendLimits({ clock, jobs }: PlatformContext): CountSend {
     const counted = limits.map(([key, perHour]) => {
       const known = windows.get(key);
       const { endsAt, count } = known && known.endsAt > now ? known : { endsAt: now + HOUR_MS, count: 0 };
-      if (count >= perHour) throw new Refusal('TOO_MANY_REQUESTS', { retryInS: Math.ceil((endsAt - now) / SECOND_MS) });
+      if (count >= perHour)
+        throw new Refusal('TOO_MANY_REQUESTS', { retryInS: Math.ceil((endsAt - now) / SECOND_MS) });
       return [key, { endsAt, count: count + 1 }] as const;
     });
     for (const [key, window] of counted) windows.set(key, window);

@@ -12,7 +12,10 @@ import { sessions } from './tables';
 
 const LOST_REPLY_GRACE_MS = 30 * SECOND_MS;
 
-async function tokensOf(ctx: AccountsContext, { id, userId, generation }: typeof sessions.$inferInsert): Promise<Tokens> {
+async function tokensOf(
+  ctx: AccountsContext,
+  { id, userId, generation }: typeof sessions.$inferInsert,
+): Promise<Tokens> {
   return {
     accessToken: await ctx.sessions.signAccessToken({ userId, sessionId: id }),
     refreshToken: sign(ctx.settings, 'refresh', `${id}_${generation}`),
@@ -32,7 +35,8 @@ export async function refreshSession(ctx: AccountsContext, refreshToken: string)
   const renewed = await ctx.db.transaction(async (tx) => {
     const [session] = await tx.orm.select().from(sessions).where(eq(sessions.id, id)).for('update');
     const now = ctx.clock.now();
-    if (!session || session.endedAt !== null || now - session.rotatedAt > IDLE_SESSION_LIFE_MS) return undefined;
+    if (!session || session.endedAt !== null || now - session.rotatedAt > IDLE_SESSION_LIFE_MS)
+      return undefined;
     const behind = session.generation - Number(generation);
     if (behind === 1 && now - session.rotatedAt <= LOST_REPLY_GRACE_MS) return session;
     if (behind !== 0) return void (await endSessionsOf(ctx, tx, session.userId, id));

@@ -3,7 +3,6 @@ export interface Settings {
   port: number;
   dataDir: string;
   databaseUrl?: string;
-  redisUrl?: string;
   authSecret: string;
   opsToken: string;
   /** Without it, the address that the server listens on. */

@@ -7,7 +7,8 @@ const FEED_PAUSE_MS = 2000;
 /** Pages are fed on a timer, once per link however many watch it, so sharing adds nothing to the cost of a ping. */
 export function feedSharePages(ctx: RidesContext): void {
   const pages = ctx.io.of('/share') as unknown as Namespace;
-  const tokenOf = (auth: Record<string, unknown>): string => (typeof auth.token === 'string' ? auth.token : '');
+  const tokenOf = (auth: Record<string, unknown>): string =>
+    typeof auth.token === 'string' ? auth.token : '';
 
   ctx.jobs.every('feed share pages', FEED_PAUSE_MS, async () => {
     const trips = new Map<string, ReturnType<typeof sharedTrip>>();

@@ -16,7 +16,11 @@ async function liveLink(executor: Executor, rideId: string, now: number): Promis
   return (await executor.orm.select().from(shareLinks).where(isLive))[0];
 }
 
-export async function currentLink(ctx: RidesContext, riderId: string, rideId: string): Promise<ShareLinkRow | undefined> {
+export async function currentLink(
+  ctx: RidesContext,
+  riderId: string,
+  rideId: string,
+): Promise<ShareLinkRow | undefined> {
   const ride = rideOf({ userId: riderId, role: 'RIDER' }, await findRide(ctx.db, rideId));
   return isUnderWay(ride.status) ? liveLink(ctx.db, ride.id, ctx.clock.now()) : undefined;
 }
@@ -37,7 +41,11 @@ export function shareRide(ctx: RidesContext, riderId: string, rideId: string): P
 }
 
 /** Deletes one of a rider's links, or all of them. */
-export async function deleteLinks(executor: Executor, riderId: string, linkId?: string): Promise<ShareLinkRow[]> {
+export async function deleteLinks(
+  executor: Executor,
+  riderId: string,
+  linkId?: string,
+): Promise<ShareLinkRow[]> {
   const ownRides = executor.orm.select({ id: rides.id }).from(rides).where(eq(rides.riderId, riderId));
   const chosen = and(inArray(shareLinks.rideId, ownRides), linkId ? eq(shareLinks.id, linkId) : undefined);
   return executor.orm.delete(shareLinks).where(chosen).returning();

@@ -18,7 +18,12 @@ const tags = ['sharing'];
 
 export async function registerSharing(app: Http, ctx: RidesContext & { publicUrl(): string }): Promise<void> {
   function linkView(link: ShareLinkRow): ShareLink {
-    return { ...link, active: true, expiresAt: isoTime(link.expiresAt), url: `${ctx.publicUrl()}/t/${link.token}` };
+    return {
+      ...link,
+      active: true,
+      expiresAt: isoTime(link.expiresAt),
+      url: `${ctx.publicUrl()}/t/${link.token}`,
+    };
   }
 
   app.post(
@@ -28,7 +33,14 @@ export async function registerSharing(app: Http, ctx: RidesContext & { publicUrl
   );
   app.get(
     '/share-links',
-    { schema: { summary: "A ride's link", tags, querystring: ShareRequest, response: { 200: z.object({ link: ShareLink.nullable() }) } } },
+    {
+      schema: {
+        summary: "A ride's link",
+        tags,
+        querystring: ShareRequest,
+        response: { 200: z.object({ link: ShareLink.nullable() }) },
+      },
+    },
     async ({ identity, query }) => {
       const link = await currentLink(ctx, identity.userId, query.rideId);
       return { link: link ? linkView(link) : null };
@@ -41,7 +53,15 @@ export async function registerSharing(app: Http, ctx: RidesContext & { publicUrl
   );
   app.get(
     '/share/:token',
-    { config: PUBLIC, schema: { summary: 'A shared trip', tags, params: z.object({ token: z.string() }), response: { 200: SharedTrip } } },
+    {
+      config: PUBLIC,
+      schema: {
+        summary: 'A shared trip',
+        tags,
+        params: z.object({ token: z.string() }),
+        response: { 200: SharedTrip },
+      },
+    },
     ({ params }) => sharedTrip(ctx, params.token),
   );
   app.get('/t/:token', { config: PUBLIC, schema: { hide: true } }, async (_request, reply) =>
@@ -51,6 +71,7 @@ export async function registerSharing(app: Http, ctx: RidesContext & { publicUrl
 
   feedSharePages(ctx);
   ctx.bus.subscribe('ride-changed', ({ rideId, riderId, driverId, status }) => {
-    if (riderId && driverId && !isActive(status)) void ctx.jobs.start('end sharing', () => endSharing(ctx, rideId, riderId));
+    if (riderId && driverId && !isActive(status))
+      void ctx.jobs.start('end sharing', () => endSharing(ctx, rideId, riderId));
   });
 }

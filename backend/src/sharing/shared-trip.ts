@@ -22,7 +22,14 @@ export async function sharedTrip(ctx: RidesContext, token: string): Promise<Shar
   const { ride } = row;
   const position = await ctx.positions.get(ride.driverId!);
   const leg = ride.status === 'ACCEPTED' ? ride.approach : ride;
-  const progress = position && leg && progressOn(pathThrough(decodePolyline(leg.polyline)), leg.durationS, position);
+  const progress =
+    position && leg && progressOn(pathThrough(decodePolyline(leg.polyline)), leg.durationS, position);
   const toDestinationS = progress && progress.etaS + (leg === ride ? 0 : ride.durationS);
-  return { ended: false, polyline: ride.polyline, position, plate: ride.driverContact?.vehicle.plate ?? null, etaS: toDestinationS };
+  return {
+    ended: false,
+    polyline: ride.polyline,
+    position,
+    plate: ride.driverContact?.vehicle.plate ?? null,
+    etaS: toDestinationS,
+  };
 }

@@ -1,5 +1,7 @@
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { migrate } from 'drizzle-orm/pg-proxy/migrator';
 import { packagePath } from '../paths';
+import { StartError } from '../start-error';
 import type { Database } from './database';
 
 const MIGRATION_LOCK = 1;
@@ -10,6 +12,11 @@ export function migrateDatabase(db: Database): Promise<void> {
     const apply = async (queries: string[]): Promise<void> => {
       for (const text of queries) await tx.query({ text });
     };
-    await migrate(tx.orm, apply, { migrationsFolder: packagePath('backend/migrations') });
+    const config = { migrationsFolder: packagePath('backend/migrations') };
+    await migrate(tx.orm, apply, config);
+    const applied = await tx.query({ text: 'select id from drizzle.__drizzle_migrations' });
+    if (applied.length > readMigrationFiles(config).length) {
+      throw new StartError('This data was written by a newer release. Upgrade ride-hailing to open it.');
+    }
   });
 }

@@ -1,7 +1,7 @@
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import { SERVER_TIME_HEADER } from '@ride-hailing/domain/api/headers';
 import { Refusal } from '@ride-hailing/domain/refusal';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Clock } from '../clock';
 import type { Authenticate } from '../identity';
@@ -32,7 +32,7 @@ export function createHttp({ settings, clock, log, authenticate }: HttpParts): H
   const app = Fastify({
     loggerInstance: log,
     // Fastify's own request log holds the URL, and with it share tokens and positions.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     // Only the nearest proxy is believed: a client can write anything to the left of its entry.
     trustProxy: settings.trustProxy && ((_address, hop) => hop === 0),
     bodyLimit: BODY_LIMIT_BYTES,

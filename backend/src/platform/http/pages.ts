@@ -34,8 +34,10 @@ export async function registerPages(app: Http, { settings, db }: PlatformContext
   const page = { config: PUBLIC, schema: { hide: true } };
   app.get('/', page, (_request, reply) => reply.redirect('/app'));
   app.get('/openapi.json', page, () => app.swagger());
-  app.get('/health', { config: PUBLIC, schema: { summary: '200 while the database answers', response: { 200: Done } } }, () =>
-    db.query({ text: 'select 1' }).then(() => DONE),
+  app.get(
+    '/health',
+    { config: PUBLIC, schema: { summary: '200 while the database answers', response: { 200: Done } } },
+    () => db.query({ text: 'select 1' }).then(() => DONE),
   );
   await serveFolder(app, '/app', 'frontend/dist/web');
 }

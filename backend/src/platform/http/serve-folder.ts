@@ -13,7 +13,11 @@ export async function serveFolder(app: Http, prefix: string, folder: string): Pr
       const isLasting = reply.statusCode < 400 && HASHED_NAME.test(request.url);
       void reply.header('cache-control', isLasting ? 'public, max-age=31536000, immutable' : 'no-cache');
     });
-    await scope.register(fastifyStatic, { root: packagePath(folder), prefix: `${prefix}/`, preCompressed: true });
+    await scope.register(fastifyStatic, {
+      root: packagePath(folder),
+      prefix: `${prefix}/`,
+      preCompressed: true,
+    });
     scope.get(prefix, { schema: { hide: true } }, (_request, reply) => reply.sendFile('index.html'));
   });
 }

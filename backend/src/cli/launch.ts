@@ -1,0 +1,30 @@
+import path from 'node:path';
+import { Refusal } from '@ride-hailing/domain/refusal';
+import { rootCause } from '../platform/log';
+import type { Settings } from '../platform/settings';
+import { StartError } from '../platform/start-error';
+import { buildServer, type RideServer, type ServerParts } from '../wiring';
+
+export async function launch(parts: ServerParts): Promise<{ server: RideServer; url: string }> {
+  const server = await buildServer(parts).catch((error: unknown) => {
+    const cause = rootCause(error);
+    throw cause instanceof Refusal
+      ? new StartError(`DATABASE_URL: cannot use the database (${String(cause.cause)})`)
+      : error;
+  });
+  const url = await server.listen().catch((error: Error) => {
+    throw new StartError(`HOST or PORT: ${error.message}`);
+  });
+  return { server, url };
+}
+
+export function opsTokenLine({ dataDir }: Settings): string {
+  return `Operations token: ${process.env.OPS_TOKEN ? 'OPS_TOKEN' : `in ${path.join(dataDir, 'ops-token')}`}`;
+}
+
+/** Lets requests in flight finish before the process ends. */
+export function stopOnSignal(stop: () => Promise<void>): void {
+  let stopping: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.on(signal, () => void (stopping ??= stop().then(() => process.exit())));
+}

@@ -1,0 +1,33 @@
+import { smsWebhook } from '../accounts/sms';
+import { loadVault } from '../payments/load-vault';
+import { systemClock as clock } from '../platform/clock';
+import { connectPostgres } from '../platform/database/postgres';
+import { createLog } from '../platform/log';
+import { StartError } from '../platform/start-error';
+import { launch, opsTokenLine, stopOnSignal } from './launch';
+import { readSettings } from './read-settings';
+
+export async function serveCommand(): Promise<void> {
+  const settings = readSettings(false);
+  if (!settings.smsWebhookUrl) throw new StartError('SMS_WEBHOOK_URL: is needed to send sign-in codes');
+  const vault = await loadVault(settings.cardVault).catch((error: Error) => {
+    throw new StartError(`CARD_VAULT: ${error.message}`);
+  });
+  const log = createLog('info');
+  const driver = settings.databaseUrl
+    ? connectPostgres(settings.databaseUrl, log)
+    : await (
+        await import('../platform/database/embedded-folder')
+      ).openEmbeddedFolder(settings.dataDir, clock, log);
+  const sendSms = smsWebhook(settings.smsWebhookUrl);
+  const { server, url } = await launch({ settings, clock, log, driver, sendSms, vault, imports: true });
+  stopOnSignal(server.close);
+
+  console.log(`App: ${url}/app\n${opsTokenLine(settings)}`);
+  const roadless = server.ctx.cities.active().filter((city) => !server.ctx.atlas.hasRoads(city));
+  if (roadless.length > 0) {
+    console.log(
+      `No roads imported, so prices use approximate routes in: ${roadless.map(({ id }) => id).join(', ')}`,
+    );
+  }
+}

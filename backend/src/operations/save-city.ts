@@ -1,0 +1,46 @@
+import { tzOffset } from '@date-fns/tz';
+import type { CityInput } from '@ride-hailing/domain/api/operations';
+import { readAmount } from '@ride-hailing/domain/money';
+import { invalidField } from '@ride-hailing/domain/refusal';
+import { CARD_COUNTRIES, LVC_COUNTRY } from '@ride-hailing/domain/vocabulary';
+import { eq } from 'drizzle-orm';
+import { isSupportedCountry } from 'libphonenumber-js/mobile';
+import { cities, type CityRow } from '../areas/tables';
+import type { Transaction } from '../platform/database/database';
+import { fareRules } from '../pricing/tables';
+
+export async function saveCity(
+  tx: Transaction,
+  id: string,
+  { cashStep, referralReward, ...given }: CityInput,
+): Promise<CityRow> {
+  const { countryCode, currency, serviceKinds } = given;
+  if (!isSupportedCountry(countryCode)) throw invalidField('countryCode', 'is not a country');
+  if (!given.timeZone || Number.isNaN(tzOffset(given.timeZone, new Date(0))))
+    throw invalidField('timeZone', 'is not a time zone');
+  if (serviceKinds.includes('LVC') && countryCode !== LVC_COUNTRY)
+    throw invalidField('serviceKinds', 'LVC exists only in Belgium');
+  if (given.cardsAllowed && !CARD_COUNTRIES.includes(countryCode))
+    throw invalidField('cardsAllowed', 'can be true only in France, Belgium and Malta');
+
+  const [stored] = await tx.orm.select().from(cities).where(eq(cities.id, id)).for('update');
+  const rules = await tx.orm.select().from(fareRules).where(eq(fareRules.cityId, id));
+  if (rules.length > 0 && stored?.currency !== currency)
+    throw invalidField('currency', 'cannot change once the city has fare rules');
+  const unpriced = serviceKinds.find((kind) => !rules.some((rule) => rule.kind === kind));
+  if (given.active && unpriced) throw invalidField('active', `needs a fare rule for ${unpriced}`);
+
+  const cashStepMinor = readAmount('cashStep', cashStep, currency);
+  if (cashStepMinor === 0) throw invalidField('cashStep', 'must be above zero');
+  const referralRewardMinor =
+    referralReward === undefined
+      ? (stored?.referralRewardMinor ?? 0)
+      : readAmount('referralReward', referralReward, currency);
+  const city = { ...given, id, cashStepMinor, referralRewardMinor };
+  const [saved] = await tx.orm
+    .insert(cities)
+    .values(city)
+    .onConflictDoUpdate({ target: cities.id, set: city })
+    .returning();
+  return saved!;
+}

@@ -1,0 +1,56 @@
+import fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { afterAll, expect, test, vi } from 'vitest';
+import { testClock } from '../../../test/manual-clock';
+import { createLog } from '../log';
+import { createDatabase } from './database';
+import { openEmbeddedFolder, UPKEEP_PAUSE_MS } from './embedded-folder';
+import { migrateDatabase } from './migrate';
+
+const [clock, log] = [testClock(), createLog('error')];
+const dataDir = fs.mkdtempSync(path.join(tmpdir(), 'ride-hailing-'));
+const driver = await openEmbeddedFolder(dataDir, clock, log);
+const db = createDatabase(driver);
+const run = (text: string) => db.query({ text });
+await run('create table notes (id int)');
+afterAll(() => driver.close().then(() => fs.rmSync(dataDir, { recursive: true })));
+
+test('a commit is synced to disk', async () => {
+  const sync = vi.spyOn(fs, 'fsyncSync');
+  await run('insert into notes values (1)');
+  expect(sync).toHaveBeenCalled();
+  sync.mockRestore();
+});
+
+test('the folder cannot be opened twice', async () => {
+  await expect(openEmbeddedFolder(dataDir, clock, log)).rejects.toThrow('in use');
+});
+
+test('upkeep gives back the space of deleted rows', async () => {
+  await run('insert into notes select generate_series(1, 20000)');
+  await run('delete from notes');
+  await clock.advance(UPKEEP_PAUSE_MS);
+  expect(await run("select pg_relation_size('notes')::int as bytes")).toEqual([{ bytes: 0 }]);
+});
+
+test('the event loop turns between transactions', async () => {
+  let turned = false;
+  setImmediate(() => (turned = true));
+  await run('select 1');
+  expect(turned).toBe(true);
+});
+
+test("an outside query does not join another's transaction", async () => {
+  const failing = db.transaction((tx) =>
+    tx.query({ text: 'insert into notes values (7)' }).then(() => tx.query({ text: 'select 1/0' })),
+  );
+  await Promise.allSettled([failing, run('insert into notes values (8)')]);
+  expect(await run('select id from notes where id in (7, 8)')).toEqual([{ id: 8 }]);
+});
+
+test('data from a newer release is refused', async () => {
+  await migrateDatabase(db);
+  await run("insert into drizzle.__drizzle_migrations (hash, created_at) values ('later', 9999999999999)");
+  await expect(migrateDatabase(db)).rejects.toThrow('newer release');
+});

@@ -1,0 +1,2 @@
+#!/usr/bin/env node
+await import('../backend/dist/server/main.js');

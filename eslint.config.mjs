@@ -1,0 +1,44 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+/** The backend's areas from the ground up. Each may import only those before it. */
+const AREAS =
+  'platform areas ledger accounts fleet pricing payments referrals rides dispatch tracking sharing earnings profile erasure operations demo cli'.split(
+    ' ',
+  );
+
+const importOrder = AREAS.slice(0, -1).map((area, index) => ({
+  files: [`backend/src/${area}/**/*.ts`],
+  ignores: ['**/*.test.ts'],
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          {
+            regex: `^(\\.\\./)+(${[...AREAS.slice(index + 1), 'wiring'].join('|')})(/|$)`,
+            message: 'An area imports only earlier areas.',
+          },
+        ],
+      },
+    ],
+  },
+}));
+
+export default defineConfig(
+  { ignores: ['**/dist/', '**/.expo/', '**/.cache/', 'frontend/{android,ios}/', 'test-results/'] },
+  {
+    files: ['frontend/**'],
+    extends: [expo],
+    settings: { 'import/resolver': { typescript: { project: 'frontend' } } },
+  },
+  {
+    ignores: ['frontend/**'],
+    extends: [typescript.configs.recommended],
+    rules: {
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  importOrder,
+);
