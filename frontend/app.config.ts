@@ -18,6 +18,7 @@ const UNUSED_PERMISSIONS = [
 ];
 
 export default function appConfig(): ExpoConfig {
+  // eslint-disable-next-line expo/no-env-var-destructuring -- this file runs in Node, where nothing is inlined
   const { APP_ID = 'com.example.ridehailing', GOOGLE_MAPS_API_KEY, WEB_BASE_URL } = process.env;
   return {
     name: 'Ride Hailing',

@@ -39,7 +39,6 @@ export type Routes = {
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- the library's own way to type useNavigation()
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- as above
     interface RootParamList extends Routes {}

@@ -34,6 +34,7 @@ export function useSheetDrag(lowest: number, resting: number, highest: number): 
         easing: Easing.out(Easing.cubic),
         useNativeDriver: false,
       }).start();
+    // eslint-disable-next-line react-hooks/refs -- PanResponder only keeps these handlers, and calls them on touches
     const { panHandlers } = PanResponder.create({
       onMoveShouldSetPanResponder: (_, { dy }) => Math.abs(dy) > DRAG_THRESHOLD,
       onPanResponderTerminationRequest: () => false,
