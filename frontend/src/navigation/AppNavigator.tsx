@@ -6,22 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { CodeScreen } from '../screens/auth/CodeScreen';
 import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
-import { DriverApplicationScreen } from '../screens/driver/DriverApplicationScreen';
-import { DriverTripScreen } from '../screens/driver/DriverTripScreen';
-import { ChangeDestinationScreen } from '../screens/rider/ChangeDestinationScreen';
-import { FareOptionsScreen } from '../screens/rider/FareOptionsScreen';
-import { PaymentMethodsScreen } from '../screens/rider/PaymentMethodsScreen';
-import { PickOnMapScreen } from '../screens/rider/PickOnMapScreen';
 import { PlaceSearchScreen } from '../screens/rider/PlaceSearchScreen';
-import { ReferralScreen } from '../screens/rider/ReferralScreen';
-import { RideScreen } from '../screens/rider/RideScreen';
-import { TripDetailScreen } from '../screens/rider/TripDetailScreen';
-import { TripSummaryScreen } from '../screens/rider/TripSummaryScreen';
-import { UnpaidRideScreen } from '../screens/rider/UnpaidRideScreen';
 import { colors } from '../theme/theme';
 import { navigationRef, takeNextStep } from './leave-ride';
 import { linkingOptions } from './linking';
 import type { Routes } from './routes';
+import { laterScreen, loadLaterScreens } from './screen-loader';
 import { useStage, type Stage } from './stage';
 import { Tabs } from './Tabs';
 
@@ -31,8 +21,8 @@ const THEME: Theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, backgr
 
 const PAYMENT_SCREENS = (
   <>
-    <Stack.Screen name="UnpaidRide" component={UnpaidRideScreen} />
-    <Stack.Screen name="PaymentMethods" component={PaymentMethodsScreen} />
+    <Stack.Screen name="UnpaidRide" component={laterScreen('UnpaidRide')} />
+    <Stack.Screen name="PaymentMethods" component={laterScreen('PaymentMethods')} />
   </>
 );
 
@@ -49,27 +39,27 @@ const SCREENS: Record<Stage, ReactElement> = {
     <>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
-      <Stack.Screen name="PickOnMap" component={PickOnMapScreen} />
-      <Stack.Screen name="FareOptions" component={FareOptionsScreen} />
-      <Stack.Screen name="TripDetail" component={TripDetailScreen} />
-      <Stack.Screen name="Referral" component={ReferralScreen} />
-      <Stack.Screen name="DriverApplication" component={DriverApplicationScreen} />
+      <Stack.Screen name="PickOnMap" component={laterScreen('PickOnMap')} />
+      <Stack.Screen name="FareOptions" component={laterScreen('FareOptions')} />
+      <Stack.Screen name="TripDetail" component={laterScreen('TripDetail')} />
+      <Stack.Screen name="Referral" component={laterScreen('Referral')} />
+      <Stack.Screen name="DriverApplication" component={laterScreen('DriverApplication')} />
       {PAYMENT_SCREENS}
     </>
   ),
   riding: (
     <>
-      <Stack.Screen name="Ride" component={RideScreen} />
-      <Stack.Screen name="ChangeDestination" component={ChangeDestinationScreen} />
+      <Stack.Screen name="Ride" component={laterScreen('Ride')} />
+      <Stack.Screen name="ChangeDestination" component={laterScreen('ChangeDestination')} />
     </>
   ),
   summary: (
     <>
-      <Stack.Screen name="TripSummary" component={TripSummaryScreen} />
+      <Stack.Screen name="TripSummary" component={laterScreen('TripSummary')} />
       {PAYMENT_SCREENS}
     </>
   ),
-  driving: <Stack.Screen name="DriverTrip" component={DriverTripScreen} />,
+  driving: <Stack.Screen name="DriverTrip" component={laterScreen('DriverTrip')} />,
 };
 
 export function AppNavigator(): ReactElement {
@@ -78,6 +68,7 @@ export function AppNavigator(): ReactElement {
   const [linking] = useState(linkingOptions);
 
   useEffect(() => {
+    if (stage !== 'signedOut') loadLaterScreens();
     if (stage === 'tabs') takeNextStep();
   }, [stage]);
 

@@ -2,16 +2,18 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { TabBarShown } from '../components/kit/use-edge-insets';
 import { AccountScreen } from '../screens/AccountScreen';
-import { DriverHomeScreen } from '../screens/driver/DriverHomeScreen';
-import { EarningsScreen } from '../screens/driver/EarningsScreen';
 import { HomeScreen } from '../screens/rider/HomeScreen';
-import { TripsScreen } from '../screens/rider/TripsScreen';
 import { useDriver } from '../store/driver';
 import { useSession } from '../store/session';
 import type { TabRoutes } from './routes';
+import { laterScreen } from './screen-loader';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
+
+const DriverHomeScreen = laterScreen('DriverHome');
+const EarningsScreen = laterScreen('Earnings');
+const TripsScreen = laterScreen('Trips');
 
 export function Tabs(): ReactElement {
   const mode = useSession((state) => state.mode);
