@@ -1,11 +1,10 @@
 import { spawn, spawnSync, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { io } from 'socket.io-client';
 import { afterAll, expect, test } from 'vitest';
@@ -21,18 +20,26 @@ const gateway = createServer(async (request, reply) => {
 await once(gateway, 'listening');
 const env = {
   PORT: '0',
+  CARD_VAULT: 'test',
   DATA_DIR: mkdtempSync(path.join(tmpdir(), 'ride-hailing-')),
   SMS_WEBHOOK_URL: `http://127.0.0.1:${(gateway.address() as AddressInfo).port}`,
 };
 let child: ChildProcess;
 
-async function serve() {
-  child = spawn(process.execPath, SERVE, { env, stdio: ['ignore', 'pipe', 'inherit'] });
-  for await (const line of createInterface(child.stdout!)) {
-    const url = /^App: (.*)\/app$/.exec(line)?.[1];
-    if (url) return { url };
-  }
-  throw new Error('The server did not start.');
+let printed = '';
+
+function serve() {
+  child = spawn(process.execPath, SERVE, { env });
+  return new Promise<{ url: string }>((resolve, reject) => {
+    child.once('exit', () => reject(new Error(printed)));
+    for (const stream of [child.stdout!, child.stderr!]) {
+      stream.on('data', (chunk) => {
+        printed += chunk;
+        const url = /App: (.*)\/app/.exec(String(chunk))?.[1];
+        if (url) resolve({ url });
+      });
+    }
+  });
 }
 
 async function kill() {
@@ -59,7 +66,7 @@ test.each([{ PORT: 'eighty' }, { SMS_WEBHOOK_URL: '' }])('%o stops the start and
   expect([status, stderr]).toEqual([1, expect.stringContaining(Object.keys(setting)[0]!)]);
 });
 
-test('a second process is refused, and a paid ride survives kill -9', async () => {
+test('a second process is refused, a paid ride survives kill -9, and no card number is kept', async () => {
   let server = await serve();
   expect(spawnSync(process.execPath, SERVE, { env, encoding: 'utf8' }).stderr).toContain('in use by another');
 
@@ -86,7 +93,25 @@ test('a second process is refused, and a paid ride survives kill -9', async () =
     await call(server, driver.accessToken, 'POST', `/rides/${ride.id}/${step}`, { received: 11 });
   }
 
+  const card = {
+    number: '5555555555554444',
+    expMonth: 12,
+    expYear: new Date().getFullYear() + 1,
+    cvc: '123',
+  };
+  const { providerRef } = (await call(server, rider.accessToken, 'POST', '/payment-methods', card)).body;
+
   await kill();
+  const files = readdirSync(env.DATA_DIR, { recursive: true, withFileTypes: true }).filter((entry) =>
+    entry.isFile(),
+  );
+  const isStored = (secret: string) =>
+    files.some((file) => readFileSync(path.join(file.parentPath, file.name)).includes(secret));
+  expect([isStored(providerRef), isStored(card.number), printed.includes(card.number)]).toEqual([
+    true,
+    false,
+    false,
+  ]);
   server = await serve();
   const { body } = await call(server, rider.accessToken, 'GET', `/rides/${ride.id}`);
   expect(body).toMatchObject({ status: 'COMPLETED', paymentStatus: 'PAID', finalFare: 11 });
