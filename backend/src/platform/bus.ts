@@ -2,11 +2,10 @@ import { EventEmitter } from 'node:events';
 
 /** Each area adds its events to this interface. Payloads must survive JSON. */
 export interface BusEvents {
-  /** This node may have missed events, so whatever it remembers must be read again. */
-  'bus-restored': Record<string, never>;
+  'table-edited': { table: string };
 }
 
-/** Tells every node, this one first and at once, of something that is already committed. */
+/** Tells the other areas, at once, of something that is already committed. */
 export interface Bus {
   publish<Name extends keyof BusEvents>(name: Name, payload: BusEvents[Name]): void;
   subscribe<Name extends keyof BusEvents>(name: Name, listener: (payload: BusEvents[Name]) => void): void;

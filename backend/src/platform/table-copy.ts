@@ -3,17 +3,11 @@ import type { PlatformContext } from './context';
 
 const SAFETY_RELOAD_MS = 60_000;
 
-/** A small, rarely edited table that each node keeps in memory. */
+/** A small, rarely edited table kept in memory. */
 export interface TableCopy<Contents> {
   current(): Contents;
-  /** Call after committing an edit. This node is up to date when it resolves, and the others follow. */
+  /** Call after committing an edit. The copy is up to date when it resolves. */
   announceEdit(): Promise<void>;
-}
-
-declare module './bus' {
-  interface BusEvents {
-    'table-edited': { table: string };
-  }
 }
 
 export async function keepTableCopy<Contents>(
@@ -30,7 +24,6 @@ export async function keepTableCopy<Contents>(
   bus.subscribe('table-edited', (edit) => {
     if (edit.table === table) void jobs.start(job, reload);
   });
-  bus.subscribe('bus-restored', () => void jobs.start(job, reload));
   jobs.every(job, SAFETY_RELOAD_MS, reload);
 
   return {
