@@ -1,0 +1,50 @@
+import { expect, test } from 'vitest';
+import { sharedServer } from '../../../test/each-test';
+import { newDriver, newRider, ops } from '../../../test/people';
+import { finish, request, started } from '../../../test/rides';
+
+const server = sharedServer({ vault: null });
+
+async function endedRide() {
+  const [rider, driver] = [await newRider(server), await newDriver(server)];
+  return { rider, driver, ride: await finish(server, driver, await started(rider, driver), 400) };
+}
+
+test('without a vault, no city offers or takes a card', async () => {
+  const rider = await newRider(server);
+  const card = {
+    number: '4242424242424242',
+    expMonth: 12,
+    expYear: new Date().getFullYear() + 1,
+    cvc: '123',
+  };
+  expect(await rider.get('/cities')).toEqual(
+    Array(20).fill(expect.objectContaining({ cardsAllowed: false })),
+  );
+  expect((await rider.post('/payment-methods', card)).body.code).toBe('CARDS_NOT_ALLOWED');
+});
+
+test('unstated cash keeps the driver at the prompt, and counts as paid after 30 minutes', async () => {
+  const { rider, driver, ride } = await endedRide();
+  expect(await driver.get('/rides/active')).toMatchObject({ ride: null, awaitingPayment: { id: ride.id } });
+  expect((await request(rider)).status).toBe(200);
+  expect(await driver.heard('ride:request')).toHaveLength(1);
+  await server.advance(30 * 60_000);
+  expect((await rider.get(`/rides/${ride.id}`)).paymentStatus).toBe('PAID');
+});
+
+test('a dispute lifts the block until operations decides, once', async () => {
+  const { rider, driver, ride } = await endedRide();
+  await driver.post(`/rides/${ride.id}/cash`, { received: 5 });
+  await rider.post(`/rides/${ride.id}/dispute`, { note: 'I paid in full' });
+  expect((await rider.get('/standing?currency=EUR')).unpaidRideId).toBeNull();
+  await ops(server, 'POST', `/ops/rides/${ride.id}/payment`, { action: 'UPHOLD' });
+  expect((await request(rider)).body.code).toBe('UNPAID_RIDE');
+  expect((await rider.post(`/rides/${ride.id}/dispute`, { note: 'Again' })).body.code).toBe(
+    'DISPUTE_NOT_ALLOWED',
+  );
+});
+
+test('the database refuses to change the ledger', async () => {
+  await expect(server.ctx.db.query({ text: 'delete from ledger_entries' })).rejects.toThrow('append-only');
+});
