@@ -162,7 +162,8 @@ CREATE TABLE "ride_events" (
 --> statement-breakpoint
 CREATE TABLE "ride_traces" (
 	"ride_id" uuid NOT NULL,
-	"fixes" jsonb NOT NULL
+	"fixes" jsonb NOT NULL,
+	"kept_from" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "rides" (
@@ -248,9 +249,13 @@ ALTER TABLE "fare_rules" ADD CONSTRAINT "fare_rules_city_id_cities_id_fk" FOREIG
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referrer_id_users_id_fk" FOREIGN KEY ("referrer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referee_id_users_id_fk" FOREIGN KEY ("referee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_by_last_use" ON "sessions" USING btree ("rotated_at");--> statement-breakpoint
+CREATE INDEX "sessions_ended" ON "sessions" USING btree ("ended_at") WHERE ended_at is not null;--> statement-breakpoint
+CREATE INDEX "codes_by_age" ON "sign_in_codes" USING btree ("sent_at");--> statement-breakpoint
 CREATE INDEX "users_by_debtor_hash" ON "users" USING btree ("debtor_hash") WHERE debtor_hash is not null;--> statement-breakpoint
 CREATE INDEX "ledger_by_ride" ON "ledger_entries" USING btree ("ride_id");--> statement-breakpoint
 CREATE INDEX "ledger_by_user" ON "ledger_entries" USING btree ("user_id","id") WHERE user_id is not null;--> statement-breakpoint
+CREATE INDEX "operations_keys_by_age" ON "operations_log" USING btree ("at") WHERE idempotency_key is not null;--> statement-breakpoint
 CREATE INDEX "cards_by_user" ON "cards" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_favorite_card" ON "cards" USING btree ("user_id") WHERE is_favorite;--> statement-breakpoint
 CREATE INDEX "charges_by_ride" ON "charges" USING btree ("ride_id");--> statement-breakpoint
@@ -258,6 +263,7 @@ CREATE UNIQUE INDEX "one_pending_charge" ON "charges" USING btree ("ride_id") WH
 CREATE INDEX "referrals_by_referrer" ON "referrals" USING btree ("referrer_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "referrals_by_awaited_ride" ON "referrals" USING btree ("awaited_ride_id") WHERE awaited_ride_id is not null;--> statement-breakpoint
 CREATE INDEX "traces_by_ride" ON "ride_traces" USING btree ("ride_id");--> statement-breakpoint
+CREATE INDEX "traces_by_age" ON "ride_traces" USING btree ("kept_from");--> statement-breakpoint
 CREATE INDEX "rides_by_rider" ON "rides" USING btree ("rider_id","id");--> statement-breakpoint
 CREATE INDEX "rides_by_status" ON "rides" USING btree ("status","id");--> statement-breakpoint
 CREATE INDEX "rides_by_driver" ON "rides" USING btree ("driver_id","ended_at") WHERE ended_at is not null;--> statement-breakpoint
@@ -266,5 +272,7 @@ CREATE INDEX "rides_due" ON "rides" USING btree ("due_at") WHERE due_at is not n
 CREATE INDEX "rides_unsettled" ON "rides" USING btree ("payer_id") WHERE payment_status in ('PENDING', 'UNPAID', 'CARRIED');--> statement-breakpoint
 CREATE INDEX "rides_flagged" ON "rides" USING btree ("id") WHERE flags <> '[]'::jsonb;--> statement-breakpoint
 CREATE UNIQUE INDEX "one_ride_per_key" ON "rides" USING btree ("rider_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
+CREATE INDEX "ride_keys_by_age" ON "rides" USING btree ("created_at") WHERE idempotency_key is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "one_open_dispute" ON "rides" USING btree ("payer_id") WHERE dispute_status = 'OPEN';--> statement-breakpoint
-CREATE UNIQUE INDEX "one_seat_per_side" ON "seats" USING btree ("ride_id",(role = 'RIDER'));
+CREATE UNIQUE INDEX "one_seat_per_side" ON "seats" USING btree ("ride_id",(role = 'RIDER'));--> statement-breakpoint
+CREATE INDEX "links_by_expiry" ON "share_links" USING btree ("expires_at");
