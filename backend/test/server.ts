@@ -4,11 +4,13 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
+import type { SendSms } from '../src/accounts/sms';
 import type { CardVault } from '../src/payments/card-vault';
 import { testVault } from '../src/payments/test-vault';
 import { embeddedDriver } from '../src/platform/database/embedded';
 import { connectPostgres } from '../src/platform/database/postgres';
-import { createLog } from '../src/platform/log';
+import { createLog, type Log } from '../src/platform/log';
+import type { Settings } from '../src/platform/settings';
 import { buildServer } from '../src/wiring';
 import { testClock } from './manual-clock';
 
@@ -26,28 +28,44 @@ async function freshDriver() {
   return connectPostgres(url.href, log);
 }
 
-export async function startServer(options: { vault?: CardVault | null } = {}) {
+interface ServerOptions {
+  vault?: CardVault | null;
+  log?: Log;
+  settings?: Partial<Settings>;
+  /** Stands between the server and the phone: a text arrives once this resolves. */
+  sendSms?: SendSms;
+}
+
+export async function startServer(options: ServerOptions = {}) {
   const clock = testClock();
   const dataDir = await mkdtemp(path.join(tmpdir(), 'ride-hailing-'));
   const texts = new Map<string, string>();
-  const opsToken = randomUUID();
-  const server = await buildServer({
-    settings: {
-      host: '127.0.0.1',
-      port: 0,
-      dataDir,
-      authSecret: randomUUID(),
-      opsToken,
-      smsHourlyLimit: 2000,
-      trustProxy: false,
-    },
-    clock,
-    log,
-    driver: await freshDriver(),
-    sendSms: async ({ to, text }) => void texts.set(to, text),
-    vault: options.vault === null ? undefined : (options.vault ?? testVault),
-    imports: false,
-  });
+  const [opsToken, authSecret] = [randomUUID(), randomUUID()];
+  const driver = await freshDriver();
+  const build = () =>
+    buildServer({
+      settings: {
+        host: '127.0.0.1',
+        port: 0,
+        dataDir,
+        authSecret,
+        opsToken,
+        smsHourlyLimit: 2000,
+        trustProxy: false,
+        ...options.settings,
+      },
+      clock,
+      log: options.log ?? log,
+      // The database outlives a restart.
+      driver: { ...driver, close: async () => undefined },
+      async sendSms(message) {
+        await options.sendSms?.(message);
+        texts.set(message.to, message.text);
+      },
+      vault: options.vault === null ? undefined : (options.vault ?? testVault),
+      imports: false,
+    });
+  let server = await build();
   return {
     url: await server.listen(),
     ctx: server.ctx,
@@ -56,7 +74,17 @@ export async function startServer(options: { vault?: CardVault | null } = {}) {
     clock,
     advance: clock.advance,
     codeSentTo: (phone: string) => /\d{6}/.exec(texts.get(phone) ?? '')?.[0] ?? '',
-    close: () => server.close().then(() => rm(dataDir, { recursive: true })),
+    /** A new server on the same data and clock, at a new `url`. Open sockets are dropped. */
+    async restart() {
+      await server.close();
+      server = await build();
+      Object.assign(this, { url: await server.listen(), ctx: server.ctx, app: server.app });
+    },
+    async close() {
+      await server.close();
+      await driver.close();
+      await rm(dataDir, { recursive: true });
+    },
   };
 }
 
