@@ -38,17 +38,27 @@ export const sessions = pgTable(
     rotatedAt: instant().notNull(),
     endedAt: instant(),
   },
-  (session) => [index('sessions_by_user').on(session.userId)],
+  (session) => [
+    index('sessions_by_user').on(session.userId),
+    index('sessions_by_last_use').on(session.rotatedAt),
+    index('sessions_ended')
+      .on(session.endedAt)
+      .where(sql`ended_at is not null`),
+  ],
 );
 
-export const signInCodes = pgTable('sign_in_codes', {
-  phoneHash: text().primaryKey(),
-  /** Null once used. */
-  codeHash: text(),
-  sentAt: instant().notNull(),
-  /** The times of the last day's wrong tries. */
-  failures: jsonb().$type<number[]>().notNull(),
-});
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    phoneHash: text().primaryKey(),
+    /** Null once used. */
+    codeHash: text(),
+    sentAt: instant().notNull(),
+    /** The times of the last day's wrong tries. */
+    failures: jsonb().$type<number[]>().notNull(),
+  },
+  (code) => [index('codes_by_age').on(code.sentAt)],
+);
 
 /** Keys that belong with the data, so that they still fit it when AUTH_SECRET changes. */
 export const dataKeys = pgTable('data_keys', { name: text().primaryKey(), secret: text().notNull() });

@@ -129,6 +129,9 @@ export const rides = pgTable(
     uniqueIndex('one_ride_per_key')
       .on(ride.riderId, ride.idempotencyKey)
       .where(sql`idempotency_key is not null`),
+    index('ride_keys_by_age')
+      .on(ride.createdAt)
+      .where(sql`idempotency_key is not null`),
     uniqueIndex('one_open_dispute')
       .on(ride.payerId)
       .where(sql`dispute_status = 'OPEN'`),
@@ -178,6 +181,8 @@ export const rideTraces = pgTable(
   {
     rideId: uuid().notNull(),
     fixes: jsonb().$type<StoredFix[]>().notNull(),
+    /** When the ride was requested. Expiry moves it on while a dispute or a flag needs the trace. */
+    keptFrom: instant().notNull(),
   },
-  (trace) => [index('traces_by_ride').on(trace.rideId)],
+  (trace) => [index('traces_by_ride').on(trace.rideId), index('traces_by_age').on(trace.keptFrom)],
 );

@@ -10,7 +10,8 @@ const FLUSH_PAUSE_MS = 10_000;
 // Fixes still waiting when their ride's rider or driver deletes their account are not stored.
 const insertBatches = statement((orm) =>
   orm.insert(rideTraces).select(
-    sql`select ${rides.id}, batch.value from jsonb_each(${value('batches')}::text::jsonb) as batch
+    sql`select ${rides.id}, batch.value, ${rides.createdAt}
+        from jsonb_each(${value('batches')}::text::jsonb) as batch
         join ${rides} on ${rides.id} = batch.key::uuid
         where ${rides.riderId} is not null and ${rides.driverId} is not null`,
   ),
