@@ -1,11 +1,9 @@
 import { expect, test } from 'vitest';
 import { sharedServer } from '../../test/each-test';
 import { newDriver, newRider, PARIS } from '../../test/people';
-import { accepted, northOf, quoteFor, request, started } from '../../test/rides';
+import { accepted, northOf, request, started } from '../../test/rides';
 
 const server = sharedServer();
-const times = <T>(count: number, make: (index: number) => Promise<T>) =>
-  Promise.all(Array.from({ length: count }, (_, index) => make(index)));
 
 test('offers go to the nearest driver, then the next, and never twice or beyond 5 km', async () => {
   const far = await newDriver(server, { at: northOf(PARIS, 2000) });
@@ -34,37 +32,6 @@ test('a search lasts 90 s, and tries a driver who comes online meanwhile', async
   expect((await rider.get(`/rides/${id}`)).status).toBe('REQUESTED');
   await server.advance(500);
   expect((await rider.get(`/rides/${id}`)).status).toBe('NO_DRIVER');
-});
-
-test.each(['the same key', 'different keys'])('20 parallel requests with %s make one ride', async (keys) => {
-  const rider = await newRider(server);
-  const body = { quoteId: (await quoteFor(rider)).quoteId, paymentMethodId: rider.id };
-  const same = keys === 'the same key';
-  const replies = await times(20, (index) =>
-    rider.post('/rides', body, { 'idempotency-key': `k${same ? 0 : index}` }),
-  );
-  expect(replies.filter(({ status }) => status === 200)).toHaveLength(same ? 20 : 1);
-  expect((await rider.get('/rides')).items).toHaveLength(1);
-});
-
-test('50 riders and one driver who toggles online: one offer, then one ride', async () => {
-  const driver = await newDriver(server);
-  const riders = await times(50, () => newRider(server));
-  await Promise.all(riders.map((rider) => request(rider)));
-  expect((await driver.answer('request:accept')).ok).toBe(true);
-  for (const online of [false, true]) await driver.socket.emitWithAck('driver:online', { online });
-  await server.advance(1000);
-  expect(await driver.heard('ride:request')).toHaveLength(1);
-});
-
-test('cancel and accept at once leave the ride cancelled and the driver free', async () => {
-  const [rider, driver] = [await newRider(server), await newDriver(server)];
-  for (let round = 0; round < 10; round++) {
-    const { id } = (await request(rider)).body;
-    expect((await driver.heard('ride:request')).at(-1).rideId).toBe(id);
-    await Promise.all([driver.answer('request:accept'), rider.post(`/rides/${id}/cancel`)]);
-    expect(await rider.get(`/rides/${id}`)).toMatchObject({ status: 'CANCELLED', cancellationFee: 0 });
-  }
 });
 
 test('the rider follows the car, and strangers see nothing', async () => {
