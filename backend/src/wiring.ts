@@ -11,21 +11,23 @@ import { registerEarningsRoutes } from './earnings/routes';
 import { inheritDebts } from './erasure/inherit-debts';
 import { registerErasureRoutes } from './erasure/routes';
 import { createMemoryIndex } from './fleet/memory-index';
+import { createRedisIndex } from './fleet/redis-index';
 import { registerFleetRoutes } from './fleet/routes';
 import { registerLedgerRoutes, registerRideOversight } from './operations/ride-routes';
 import { registerSetupRoutes } from './operations/setup-routes';
 import type { CardVault } from './payments/card-vault';
 import { registerPaymentRoutes } from './payments/routes';
-import { createLocalBus } from './platform/bus';
 import type { Clock } from './platform/clock';
 import { createDatabase } from './platform/database/database';
 import type { Driver } from './platform/database/driver';
 import { migrateDatabase } from './platform/database/migrate';
 import { PUBLIC } from './platform/http/access';
 import { createHttp, type Http } from './platform/http/create-http';
+import { observeRequests } from './platform/http/observe';
 import { registerPages } from './platform/http/pages';
-import { createJobs } from './platform/jobs';
+import { registerProbes } from './platform/http/probes';
 import type { Log } from './platform/log';
+import { openNode } from './platform/open-node';
 import { createRealtime } from './platform/realtime';
 import type { Settings } from './platform/settings';
 import { openPace } from './pricing/pace';
@@ -39,8 +41,10 @@ import { keepLearningPaces } from './rides/learning/learn-paces';
 import { registerLearningRoutes } from './rides/learning/routes';
 import { keepRetryingCharges } from './rides/money/collect-charge';
 import { registerStandingRoutes } from './rides/money/routes';
+import { createRideMetrics } from './rides/ride-metrics';
 import { registerRideRoutes } from './rides/routes';
 import { measureByMeter, type TripMeasure } from './rides/trace/measure-trip';
+import { createRedisTraceBuffer } from './rides/trace/redis-trace-buffer';
 import { createMemoryTraceBuffer } from './rides/trace/trace-buffer';
 import { flushTraces, keepStoringTraces } from './rides/trace/traces';
 import { registerSharing } from './sharing/routes';
@@ -70,6 +74,8 @@ export interface RideServer {
 
 async function registerRoutes(app: Http, ctx: ServerContext, demo: ServerParts['demo']): Promise<void> {
   await registerPages(app, ctx);
+  observeRequests(app, ctx);
+  registerProbes(app, ctx);
   app.get(
     '/config',
     {
@@ -109,10 +115,11 @@ export async function buildServer(parts: ServerParts): Promise<RideServer> {
   const { settings, clock, log, driver, sendSms, vault, imports, demo } = parts;
   const db = createDatabase(driver);
   await migrateDatabase(db);
-  const base = { settings, clock, log, db, bus: createLocalBus(), jobs: createJobs(clock, log) };
-  const sessions = await openSessions(base);
-  const app = createHttp({ ...base, authenticate: sessions.authenticate });
-  const platform = { ...base, io: createRealtime(app.server, sessions.authenticate, log) };
+  const node = await openNode({ settings, clock, log, db });
+  const { redis } = node;
+  const sessions = await openSessions(node);
+  const app = createHttp(node, sessions.authenticate);
+  const platform = { ...node, io: createRealtime(node, app.server, sessions.authenticate) };
   const cities = await openCityDirectory(platform);
 
   const ctx: ServerContext = {
@@ -124,8 +131,9 @@ export async function buildServer(parts: ServerParts): Promise<RideServer> {
     atlas: await openAtlas({ ...platform, cities }, { imports }),
     tariffs: await openTariffBook(platform),
     pace: await openPace(platform),
-    positions: createMemoryIndex(platform),
-    traces: createMemoryTraceBuffer(),
+    positions: redis ? createRedisIndex(redis, clock) : createMemoryIndex(node),
+    traces: redis ? createRedisTraceBuffer(redis) : createMemoryTraceBuffer(),
+    countRide: createRideMetrics(node.metrics),
     measureTrip: demo?.measureTrip ?? measureByMeter,
     publicUrl: () => settings.publicUrl ?? app.listeningOrigin,
   };
@@ -146,6 +154,7 @@ export async function buildServer(parts: ServerParts): Promise<RideServer> {
       await app.close();
       await ctx.jobs.stop();
       await ctx.jobs.start('store traces', () => flushTraces(ctx));
+      await redis?.close();
       await driver.close();
     },
   };

@@ -6,14 +6,14 @@ import { openAtlas } from '../src/areas/open-atlas';
 import { registerAreaRoutes } from '../src/areas/routes';
 import { SEED_CITIES } from '../src/areas/seed-cities';
 import { cities } from '../src/areas/tables';
-import { createLocalBus } from '../src/platform/bus';
 import { systemClock as clock } from '../src/platform/clock';
 import { createDatabase } from '../src/platform/database/database';
 import { embeddedDriver } from '../src/platform/database/embedded';
 import { migrateDatabase } from '../src/platform/database/migrate';
 import { createHttp } from '../src/platform/http/create-http';
-import { createJobs } from '../src/platform/jobs';
 import { createLog } from '../src/platform/log';
+import { openNode } from '../src/platform/open-node';
+import type { Settings } from '../src/platform/settings';
 
 export interface AreasServer {
   ctx: AreasContext;
@@ -27,21 +27,11 @@ export async function startAreasServer(dataDir: string, { imports = true } = {})
   const driver = embeddedDriver(await PGlite.create());
   const [db, log] = [createDatabase(driver), createLog('error')];
   await migrateDatabase(db);
-  const settings = { dataDir, opsToken: 'unused' };
-  const ctx = {
-    settings,
-    clock,
-    log,
-    db,
-    bus: createLocalBus(),
-    jobs: createJobs(clock, log),
-  } as AreasContext;
+  const settings = { dataDir, opsToken: 'unused' } as Settings;
+  const ctx = (await openNode({ settings, clock, log, db })) as AreasContext;
   ctx.cities = await openCityDirectory(ctx);
   ctx.atlas = await openAtlas(ctx, { imports });
-  const app = createHttp({
-    ...ctx,
-    authenticate: (userId) => Promise.resolve({ userId, sessionId: userId }),
-  });
+  const app = createHttp(ctx, (userId) => ({ userId, sessionId: userId }));
   registerAreaRoutes(app, ctx);
   return {
     ctx,

@@ -12,12 +12,9 @@ import { sessions } from './tables';
 
 const LOST_REPLY_GRACE_MS = 30 * SECOND_MS;
 
-async function tokensOf(
-  ctx: AccountsContext,
-  { id, userId, generation }: typeof sessions.$inferInsert,
-): Promise<Tokens> {
+function tokensOf(ctx: AccountsContext, { id, userId, generation }: typeof sessions.$inferInsert): Tokens {
   return {
-    accessToken: await ctx.sessions.signAccessToken({ userId, sessionId: id }),
+    accessToken: ctx.sessions.signAccessToken({ userId, sessionId: id }),
     refreshToken: sign(ctx.settings, 'refresh', `${id}_${generation}`),
   };
 }

@@ -18,7 +18,10 @@ const Environment = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
-  REDIS_URL: z.never({ error: 'several nodes are not supported; unset it and run one' }).optional(),
+  REDIS_URL: z
+    .string()
+    .regex(/^rediss?:\/\//, 'must start with redis://')
+    .optional(),
   AUTH_SECRET: Secret.optional(),
   OPS_TOKEN: Secret.optional(),
   PUBLIC_URL: WebAddress.optional(),
@@ -29,6 +32,8 @@ const Environment = z.object({
   SENTRY_DSN: WebAddress.optional(),
 });
 
+const NEEDED_WITH_REDIS = ['DATABASE_URL', 'AUTH_SECRET', 'OPS_TOKEN'] as const;
+
 function readEnvironment(given: NodeJS.ProcessEnv): z.output<typeof Environment> {
   const { data, error } = Environment.safeParse(
     Object.fromEntries(Object.entries(given).filter(([, value]) => value)),
@@ -37,6 +42,9 @@ function readEnvironment(given: NodeJS.ProcessEnv): z.output<typeof Environment>
     throw new StartError(
       error.issues.map(({ path: [name], message }) => `${String(name)}: ${message}`).join('\n'),
     );
+  const missing = NEEDED_WITH_REDIS.filter((name) => data[name] === undefined);
+  if (data.REDIS_URL && missing.length > 0)
+    throw new StartError(`REDIS_URL: also needs ${missing.join(', ')}, the same on every node`);
   return data;
 }
 
@@ -73,6 +81,7 @@ export function readSettings(isDemo: boolean): Settings {
     port: env.PORT,
     dataDir,
     databaseUrl: env.DATABASE_URL,
+    redisUrl: env.REDIS_URL,
     authSecret: env.AUTH_SECRET ?? keptSecret(path.join(dataDir, 'auth-secret')),
     opsToken: env.OPS_TOKEN ?? keptSecret(path.join(dataDir, 'ops-token')),
     publicUrl: env.PUBLIC_URL?.replace(/\/+$/, ''),

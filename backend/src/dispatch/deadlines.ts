@@ -77,7 +77,10 @@ export function keepDeadlines(ctx: RidesContext): void {
     tend: (ctx: RidesContext, row: Row) => unknown,
   ): void {
     const tendOne = (row: Row): Promise<void> => ctx.jobs.start(name, () => tend(ctx, row));
-    ctx.jobs.every(name, pauseMs, async () => pMap(await select(), tendOne, { concurrency: PARALLEL_RIDES }));
+    ctx.jobs.every(name, pauseMs, async () => {
+      // Without Redis this node could tell no phone, so it leaves the work to the others, or until Redis is back.
+      if (ctx.redis?.isUp() !== false) await pMap(await select(), tendOne, { concurrency: PARALLEL_RIDES });
+    });
   }
   sweep('tend searches', SEARCH_PAUSE_MS, () => selectSearches(ctx.db), tendSearch);
   sweep(

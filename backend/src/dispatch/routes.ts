@@ -29,10 +29,10 @@ export function registerDispatch(app: Http, ctx: RidesContext): void {
 
   ctx.io.on('connection', (socket) => {
     const { userId } = socket.data;
-    answerEvent(socket, ctx.log, 'request:accept', OfferAnswer, async ({ offerId }) => ({
+    answerEvent(ctx, socket, 'request:accept', OfferAnswer, async ({ offerId }) => ({
       ride: rideView(await acceptOffer(ctx, userId, offerId), 'DRIVER'),
     }));
-    answerEvent(socket, ctx.log, 'request:decline', OfferAnswer, ({ offerId }) =>
+    answerEvent(ctx, socket, 'request:decline', OfferAnswer, ({ offerId }) =>
       declineOffer(ctx, userId, offerId),
     );
   });

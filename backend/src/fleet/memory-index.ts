@@ -85,7 +85,8 @@ export function createMemoryIndex({ clock, jobs }: Pick<PlatformContext, 'clock'
   });
 
   return {
-    put,
+    place: put,
+    move: put,
     forget,
     get: async (driverId) => entries.get(driverId)?.position ?? null,
     nearest: async (query) => nearest(query),

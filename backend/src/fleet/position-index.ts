@@ -21,7 +21,9 @@ export const POSITION_LIFE_MS = DRIVER_VANISHED_MS + 5 * MINUTE_MS;
 /** Where drivers are. It proposes who is near; the database decides who is free. */
 export interface PositionIndex {
   /** `kinds` is what the driver can be offered now: none when offline or on a ride. */
-  put(driverId: string, position: Position, kinds: readonly ServiceKind[]): void;
+  place(driverId: string, position: Position, kinds: readonly ServiceKind[]): void;
+  /** As `place`, for a driver whose kinds are unchanged. Other nodes may see it a moment later. */
+  move(driverId: string, position: Position, kinds: readonly ServiceKind[]): void;
   get(driverId: string): Promise<Position | null>;
   /** Drivers within the match radius who have a fresh fix and offer the kind, nearest first. */
   nearest(query: NearbyQuery): Promise<NearbyDriver[]>;

@@ -1,9 +1,11 @@
 import type { NewCard, PaymentMethod } from '@ride-hailing/domain/api/payments';
 import { readCard } from '@ride-hailing/domain/card';
 import { invalidField, Refusal } from '@ride-hailing/domain/refusal';
+import { HOUR_MS } from '@ride-hailing/domain/timings';
 import { CARD_COUNTRIES } from '@ride-hailing/domain/vocabulary';
 import { livingUser } from '../accounts/find-user';
 import { newId } from '../platform/ids';
+import { spend } from '../platform/rate-limits';
 import { askVault } from './ask-vault';
 import type { PaymentsContext } from './context';
 import { cardsOf, cardView } from './methods';
@@ -11,6 +13,8 @@ import { lockPayer } from './payer-lock';
 import { cards } from './tables';
 
 const MAX_CARDS = 20;
+/** Keeps an account from being used to try out stolen numbers. */
+const TRIES_PER_HOUR = 30;
 
 export async function addCard(ctx: PaymentsContext, userId: string, typed: NewCard): Promise<PaymentMethod> {
   const { vault, clock } = ctx;
@@ -23,6 +27,7 @@ export async function addCard(ctx: PaymentsContext, userId: string, typed: NewCa
     throw invalidField('number', `an account holds at most ${MAX_CARDS} cards`);
 
   const details = readCard(typed, clock.now());
+  await spend(ctx.counters, [{ name: `cards:${userId}`, most: TRIES_PER_HOUR, windowMs: HOUR_MS }]);
   const { providerRef, brand, last4, expMonth, expYear } = await askVault(clock, () =>
     vault.addCard(details),
   ).catch((error: unknown) => {

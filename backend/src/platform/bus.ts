@@ -5,16 +5,24 @@ export interface BusEvents {
   'table-edited': { table: string };
 }
 
-/** Tells the other areas, at once, of something that is already committed. */
+type Publish = <Name extends keyof BusEvents>(name: Name, payload: BusEvents[Name]) => void;
+
+/** Tells the other areas, on every node, of something that is already committed. */
 export interface Bus {
-  publish<Name extends keyof BusEvents>(name: Name, payload: BusEvents[Name]): void;
-  subscribe<Name extends keyof BusEvents>(name: Name, listener: (payload: BusEvents[Name]) => void): void;
+  publish: Publish;
+  /** `isOwn` is true on the one node that published, for work that is to be done once. */
+  subscribe<Name extends keyof BusEvents>(
+    name: Name,
+    listener: (payload: BusEvents[Name], isOwn: boolean) => void,
+  ): void;
 }
 
-export function createLocalBus(): Bus {
+/** `relay` delivers another node's event. */
+export function createLocalBus(): Bus & { relay: Publish } {
   const emitter = new EventEmitter();
   return {
-    publish: (name, payload) => void emitter.emit(name, payload),
+    publish: (name, payload) => void emitter.emit(name, payload, true),
+    relay: (name, payload) => void emitter.emit(name, payload, false),
     subscribe: (name, listener) => void emitter.on(name, listener),
   };
 }

@@ -5,4 +5,4 @@ export interface Identity {
 }
 
 /** Reads an access token, or refuses with UNAUTHENTICATED. */
-export type Authenticate = (token: string) => Promise<Identity>;
+export type Authenticate = (token: string) => Identity;

@@ -1,5 +1,6 @@
 import type { Clock } from './clock';
-import type { Log } from './log';
+import { rootCause, type Log } from './log';
+import { isOutage } from './outage';
 
 /** Work outside a request. Failures are logged, and a shutdown waits for what is running. */
 export interface Jobs {
@@ -19,7 +20,11 @@ export function createJobs(clock: Clock, log: Log): Jobs {
 
   function start(name: string, task: () => unknown): Promise<void> {
     const run = (async () => void (await task()))()
-      .catch((error: unknown) => log.error({ err: error, job: name }, 'job failed'))
+      // An outage is logged once, where it is noticed.
+      .catch(
+        (error: unknown) =>
+          void (isOutage(rootCause(error)) || log.error({ err: error, job: name }, 'job failed')),
+      )
       .finally(() => running.delete(run));
     running.add(run);
     return run;

@@ -3,9 +3,11 @@ import type { ClientEvents, ServerEvents } from '@ride-hailing/domain/api/events
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 import type { z } from 'zod';
+import type { NodeContext } from './context';
 import { refusalFor } from './failure';
 import type { Authenticate, Identity } from './identity';
-import type { Log } from './log';
+import { callsByUser, spend } from './rate-limits';
+import { shareRooms } from './redis/rooms';
 
 /** What clients send is unchecked until a schema has read it. */
 type UncheckedEvents = Record<keyof ClientEvents, (...sent: unknown[]) => void>;
@@ -14,33 +16,55 @@ export type Realtime = Server<UncheckedEvents, ServerEvents, DefaultEventsMap, I
 export type UserSocket = Socket<UncheckedEvents, ServerEvents, DefaultEventsMap, Identity>;
 
 const MAX_MESSAGE_BYTES = 8192;
+const MAX_SOCKETS_PER_USER = 10;
 
 /** Every socket of one person. */
 export function userRoom(userId: string): string {
   return `user:${userId}`;
 }
 
-export function createRealtime(server: HttpServer, authenticate: Authenticate, log: Log): Realtime {
+/** One person's sockets on this node, oldest first. */
+export function socketsOf(io: Realtime, userId: string): UserSocket[] {
+  const socketIds = io.sockets.adapter.rooms.get(userRoom(userId)) ?? [];
+  return [...socketIds].flatMap((socketId) => io.sockets.sockets.get(socketId) ?? []);
+}
+
+export function createRealtime(
+  { log, counters, redis }: NodeContext,
+  server: HttpServer,
+  authenticate: Authenticate,
+): Realtime {
   const io: Realtime = new Server(server, { serveClient: false, maxHttpBufferSize: MAX_MESSAGE_BYTES });
+  if (redis) shareRooms(io, redis);
   io.use(async (socket, next) => {
     try {
       const { token } = socket.handshake.auth;
       if (typeof token !== 'string') throw new Refusal('UNAUTHENTICATED');
-      socket.data = await authenticate(token);
+      socket.data = authenticate(token);
+      await spend(counters, [callsByUser(socket.data.userId)]);
+      // The session may have ended meanwhile, too early for this socket to be closed with it.
+      authenticate(token);
       next();
     } catch (error) {
       const { code, body } = refusalFor(error, log);
       next(Object.assign(new Error(code), { data: body }));
     }
   });
-  io.on('connection', (socket) => void socket.join(userRoom(socket.data.userId)));
+  io.on('connection', (socket) => {
+    void socket.join(userRoom(socket.data.userId));
+    socketsOf(io, socket.data.userId)
+      .at(-1 - MAX_SOCKETS_PER_USER)
+      ?.disconnect(true);
+    // Socket.IO keeps each socket's HTTP request, headers and all, for as long as it is connected.
+    Object.assign(socket.conn, { request: null });
+  });
   return io;
 }
 
 /** Handles an acknowledged event, answering `{ok: true, ...}` or `{ok: false, code}`. */
 export function answerEvent<Schema extends z.ZodType>(
+  { log, counters }: NodeContext,
   socket: UserSocket,
-  log: Log,
   event: keyof ClientEvents,
   schema: Schema,
   handle: (payload: z.output<Schema>) => Promise<object | void>,
@@ -49,6 +73,7 @@ export function answerEvent<Schema extends z.ZodType>(
     const acknowledge = sent.at(-1);
     let reply: object;
     try {
+      await spend(counters, [callsByUser(socket.data.userId)]);
       reply = { ok: true, ...(await handle(schema.parse(sent[0]))) };
     } catch (error) {
       reply = { ok: false, code: refusalFor(error, log).code };

@@ -3,6 +3,7 @@ export interface Settings {
   port: number;
   dataDir: string;
   databaseUrl?: string;
+  redisUrl?: string;
   authSecret: string;
   opsToken: string;
   /** Without it, the address that the server listens on. */

@@ -11,7 +11,7 @@ export interface TableCopy<Contents> {
 }
 
 export async function keepTableCopy<Contents>(
-  { bus, jobs }: Pick<PlatformContext, 'bus' | 'jobs'>,
+  { bus, jobs, redis }: Pick<PlatformContext, 'bus' | 'jobs' | 'redis'>,
   table: string,
   load: () => Promise<Contents>,
 ): Promise<TableCopy<Contents>> {
@@ -24,6 +24,7 @@ export async function keepTableCopy<Contents>(
   bus.subscribe('table-edited', (edit) => {
     if (edit.table === table) void jobs.start(job, reload);
   });
+  redis?.onChange((isUp) => isUp && jobs.start(job, reload));
   jobs.every(job, SAFETY_RELOAD_MS, reload);
 
   return {

@@ -1,5 +1,6 @@
 import type { Role, RideStatus } from '@ride-hailing/domain/vocabulary';
 import type { PaymentsContext } from '../payments/context';
+import type { CountRide } from './ride-metrics';
 import type { Actor } from './tables';
 import type { TripMeasure } from './trace/measure-trip';
 import type { TraceBuffer } from './trace/trace-buffer';
@@ -7,6 +8,7 @@ import type { TraceBuffer } from './trace/trace-buffer';
 export interface RidesContext extends PaymentsContext {
   traces: TraceBuffer;
   measureTrip: TripMeasure;
+  countRide: CountRide;
 }
 
 /** Who changed a ride, and why. */

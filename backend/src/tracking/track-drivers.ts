@@ -1,5 +1,6 @@
 import { Fix } from '@ride-hailing/domain/api/common';
 import { OnlineRequest } from '@ride-hailing/domain/api/events';
+import { Histogram } from 'prom-client';
 import { withdrawOffer } from '../dispatch/continue-search';
 import { offerView } from '../dispatch/offer-next';
 import type { Duty } from '../fleet/context';
@@ -14,6 +15,12 @@ import { DriverPhone } from './driver-phone';
 /** Follows each driver's one phone: its duty, its pings, and what it missed while it was away. */
 export function trackDrivers(ctx: RidesContext): void {
   const phones = new Map<string, DriverPhone>();
+  const pingAges = new Histogram({
+    name: 'driver_ping_age_seconds',
+    help: "From a fix's reading on the phone to its arrival here",
+    buckets: [0.25, 1, 4, 10, 30],
+    registers: [ctx.metrics],
+  });
 
   function phoneOf(socket: UserSocket): DriverPhone | undefined {
     const phone = phones.get(socket.data.userId);
@@ -24,7 +31,7 @@ export function trackDrivers(ctx: RidesContext): void {
     const { userId } = socket.data;
     if (!socket.connected || phoneOf(socket)) return;
     void phones.get(userId)?.socket.leave(driverPhoneRoom(userId));
-    phones.set(userId, new DriverPhone(ctx, socket, duty));
+    phones.set(userId, new DriverPhone(ctx, pingAges, socket, duty));
     void socket.join(driverPhoneRoom(userId));
   }
 
@@ -74,7 +81,7 @@ export function trackDrivers(ctx: RidesContext): void {
       else void greeted.then(() => phoneOf(socket)?.ping(fix));
     });
 
-    answerEvent(socket, ctx.log, 'driver:online', OnlineRequest, async (request) => {
+    answerEvent(ctx, socket, 'driver:online', OnlineRequest, async (request) => {
       await greeted;
       const wasPhone = phoneOf(socket) !== undefined;
       await setOnline(ctx, socket.data, socket.id, request);

@@ -1,10 +1,13 @@
-import { Refusal } from '@ride-hailing/domain/refusal';
 import pg from 'pg';
 import type { Log } from '../log';
+import { outage } from '../outage';
 import type { Connection, Driver } from './driver';
+import { watchPostgres } from './postgres-watch';
 
 const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 3000;
+/** Frees the locks of a node that vanished inside a transaction. */
+const IDLE_TRANSACTION_MS = 15_000;
 /** Connection, resource and shutdown errors: the query was not at fault. */
 const OUTAGE_CODE = /^(08|53|57)/;
 
@@ -14,20 +17,31 @@ export function connectPostgres(url: string, log: Log): Driver {
     max: POOL_SIZE,
     idleTimeoutMillis: 0,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_MS,
     keepAlive: true,
     pipeline: true,
   });
   // A lost connection also fails its queries, which is where it is handled.
   pool.on('error', () => undefined);
-  pool.on('connect', (client) => client.on('error', () => undefined));
+  const clients = new Set<pg.PoolClient>();
+  pool.on('connect', (client) => clients.add(client.on('error', () => undefined)));
+  pool.on('remove', (client) => clients.delete(client));
+  const watch = watchPostgres(url, () => {
+    for (const client of clients) client.connection.stream.destroy();
+  });
+  let isAway = false;
 
-  function outage(error: unknown): never {
-    log.error({ err: error }, 'the database is unavailable');
-    throw Object.assign(new Refusal('SERVICE_UNAVAILABLE'), { cause: error });
+  function unavailable(error: unknown): never {
+    if (!isAway) log.error({ err: error }, 'the database is unavailable');
+    isAway = true;
+    outage(error);
   }
 
   async function acquire(): Promise<Connection> {
-    const client = await pool.connect().catch(outage);
+    if (watch.isSilent()) unavailable(new Error('The database does not answer.'));
+    const client = await pool.connect().catch(unavailable);
+    if (isAway) log.info('the database is back');
+    isAway = false;
     const { stream } = client.connection;
     let broken = false;
     return {
@@ -35,12 +49,17 @@ export function connectPostgres(url: string, log: Log): Driver {
         // Queries sent in one turn share a packet, which saves a wake-up on both sides for each.
         stream.cork();
         process.nextTick(() => stream.uncork());
+        const noteAnswer = watch.expectAnswer();
         return client.query(query as pg.QueryConfig).then(
-          (result) => result.rows,
+          (result) => {
+            noteAnswer();
+            return result.rows;
+          },
           (error: unknown) => {
+            noteAnswer();
             if (error instanceof pg.DatabaseError && !OUTAGE_CODE.test(error.code ?? '')) throw error;
             broken = true;
-            outage(error);
+            unavailable(error);
           },
         );
       },
@@ -48,5 +67,5 @@ export function connectPostgres(url: string, log: Log): Driver {
     };
   }
 
-  return { acquire, pipelined: true, close: () => pool.end() };
+  return { acquire, pipelined: true, close: () => pool.end().finally(watch.stop) };
 }

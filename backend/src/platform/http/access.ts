@@ -2,12 +2,15 @@ import { createHash, timingSafeEqual } from 'node:crypto';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import type { FastifyContextConfig, FastifyRequest } from 'fastify';
 import type { Authenticate, Identity } from '../identity';
+import { callsByAddress, callsByUser, spend, type Counters } from '../rate-limits';
 
 export type Access = 'public' | 'user' | 'ops';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
     access?: Access;
+    /** Asked often by machines, so neither counted nor logged. */
+    isProbe?: boolean;
   }
   interface FastifyRequest {
     /** Set on routes whose access is `user`. */
@@ -30,15 +33,20 @@ function digest(token: string): Buffer {
 export function accessGuard(
   authenticate: Authenticate,
   opsToken: string,
+  counters: Counters,
 ): (request: FastifyRequest) => Promise<void> {
   const opsDigest = digest(opsToken);
   return async (request) => {
     const { url, config } = request.routeOptions;
     const access = url === undefined ? 'public' : accessOf(url, config);
-    if (access === 'public') return;
+    if (config.isProbe) return;
+    if (access === 'public') return spend(counters, [callsByAddress(request.ip)]);
     const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (token === undefined) throw new Refusal('UNAUTHENTICATED');
-    if (access === 'user') request.identity = await authenticate(token);
-    else if (!timingSafeEqual(digest(token), opsDigest)) throw new Refusal('UNAUTHENTICATED');
+    if (access === 'user') {
+      request.identity = authenticate(token);
+      return spend(counters, [callsByUser(request.identity.userId)]);
+    }
+    if (!timingSafeEqual(digest(token), opsDigest)) throw new Refusal('UNAUTHENTICATED');
   };
 }

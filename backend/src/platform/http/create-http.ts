@@ -1,11 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import { SERVER_TIME_HEADER } from '@ride-hailing/domain/api/headers';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import type { Clock } from '../clock';
+import type { NodeContext } from '../context';
 import type { Authenticate } from '../identity';
-import type { Settings } from '../settings';
 import { accessGuard } from './access';
 import { replyWithError } from './errors';
 
@@ -21,16 +21,13 @@ const BODY_LIMIT_BYTES = 64 * 1024;
 /** The `bodyLimit` of a route that takes a whole GPS trace. */
 export const TRACE_BODY_LIMIT_BYTES = 4 * 1024 * 1024;
 
-interface HttpParts {
-  settings: Settings;
-  clock: Clock;
-  log: FastifyBaseLogger;
-  authenticate: Authenticate;
-}
-
-export function createHttp({ settings, clock, log, authenticate }: HttpParts): Http {
+export function createHttp(
+  { settings, clock, log, counters }: NodeContext,
+  authenticate: Authenticate,
+): Http {
   const app = Fastify({
-    loggerInstance: log,
+    loggerInstance: log as FastifyBaseLogger,
+    genReqId: () => randomUUID(),
     // Fastify's own request log holds the URL, and with it share tokens and positions.
     logController: new LogController({ disableRequestLogging: true }),
     // Only the nearest proxy is believed: a client can write anything to the left of its entry.
@@ -57,10 +54,13 @@ export function createHttp({ settings, clock, log, authenticate }: HttpParts): H
   });
 
   app.decorateRequest('identity');
-  app.addHook('onRequest', (_request, reply, done) => {
-    void reply.header(SERVER_TIME_HEADER, clock.now()).header('cache-control', 'no-store');
+  app.addHook('onRequest', (request, reply, done) => {
+    void reply
+      .header(SERVER_TIME_HEADER, clock.now())
+      .header('x-request-id', request.id)
+      .header('cache-control', 'no-store');
     done();
   });
-  app.addHook('onRequest', accessGuard(authenticate, settings.opsToken));
+  app.addHook('onRequest', accessGuard(authenticate, settings.opsToken, counters));
   return app;
 }

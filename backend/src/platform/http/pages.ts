@@ -1,6 +1,5 @@
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
-import { DONE, Done } from '@ride-hailing/domain/api/common';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { PlatformContext } from '../context';
 import { VERSION } from '../version';
@@ -9,7 +8,7 @@ import type { Http } from './create-http';
 import { serveFolder } from './serve-folder';
 
 /** Call before any other route, so that the headers and the OpenAPI document cover them all. */
-export async function registerPages(app: Http, { settings, db }: PlatformContext): Promise<void> {
+export async function registerPages(app: Http, { settings }: PlatformContext): Promise<void> {
   const crashReports = settings.sentryDsn ? [new URL(settings.sentryDsn).origin] : [];
   await app.register(helmet, {
     // Phones on the same network reach a trial server over plain HTTP, so requests are not upgraded.
@@ -34,10 +33,5 @@ export async function registerPages(app: Http, { settings, db }: PlatformContext
   const page = { config: PUBLIC, schema: { hide: true } };
   app.get('/', page, (_request, reply) => reply.redirect('/app'));
   app.get('/openapi.json', page, () => app.swagger());
-  app.get(
-    '/health',
-    { config: PUBLIC, schema: { summary: '200 while the database answers', response: { 200: Done } } },
-    () => db.query({ text: 'select 1' }).then(() => DONE),
-  );
   await serveFolder(app, '/app', 'frontend/dist/web');
 }

@@ -74,6 +74,7 @@ export function saveRide(
   tx.queue(updateOf(Object.keys(written))(tx, { ...written, id: ride.id, ...eventValues(ctx, event) }));
   const saved = { ...ride, ...written };
   tx.afterCommit(() => announce(ctx, saved));
+  if (changes.status) tx.afterCommit(() => ctx.countRide(saved));
   return saved;
 }
 

@@ -1,0 +1,99 @@
+import { createHmac } from 'node:crypto';
+import { SECOND_MS } from '@ride-hailing/domain/timings';
+import { Redis, type ChainableCommander } from 'ioredis';
+import type { Jobs } from '../jobs';
+import type { Log } from '../log';
+import { outage } from '../outage';
+import type { Settings } from '../settings';
+import { StartError } from '../start-error';
+
+const BATCH_PAUSE_MS = 50;
+const HEARTBEAT_PAUSE_MS = SECOND_MS;
+const SILENCE_MS = 3 * SECOND_MS;
+const RETRY_MS = 250;
+
+/** This node's two connections to the Redis that it shares with the others. */
+export interface RedisLink {
+  /** Fails at once while Redis is away, and queues nothing. */
+  commands: Redis;
+  subscriber: Redis;
+  /** Starts every key and channel of this service. */
+  prefix: string;
+  /** A message lost to an outage is not sent later: phones and nodes read the database again when Redis is back. */
+  publish(channel: string, message: string | Buffer): void;
+  isUp(): boolean;
+  onChange(listener: (isUp: boolean) => void): void;
+  /** Pings are written together, at a tenth of the cost of a round trip each. `fill` adds what is waiting. */
+  inEachBatch(fill: (batch: ChainableCommander) => void): void;
+  /** Sends the batch ahead of its time. It never fails: the next ping replaces a lost one. */
+  sendBatch(): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** The replies to a pipeline or a transaction, or the refusal for an outage. */
+export async function repliesTo<Replies extends unknown[]>(batch: ChainableCommander): Promise<Replies> {
+  const replies = (await batch.exec().catch(outage)) ?? [];
+  return replies.map(([error, reply]) => (error ? outage(error) : reply)) as Replies;
+}
+
+export async function connectRedis(
+  url: string,
+  { settings, log, jobs }: { settings: Settings; log: Log; jobs: Jobs },
+): Promise<RedisLink> {
+  // Services with different secrets can share one Redis without hearing each other.
+  const prefix = `ride:${createHmac('sha256', settings.authSecret).update('redis').digest('hex').slice(0, 8)}:`;
+  const options = {
+    lazyConnect: true,
+    connectTimeout: SILENCE_MS,
+    socketTimeout: SILENCE_MS,
+    retryStrategy: () => RETRY_MS,
+  };
+  const commands = new Redis(url, { ...options, enableOfflineQueue: false, maxRetriesPerRequest: 0 });
+  const subscriber = new Redis(url, { ...options, maxRetriesPerRequest: null });
+  const connections = [commands, subscriber];
+
+  let lastError: Error | undefined;
+  for (const connection of connections) connection.on('error', (error: Error) => (lastError = error));
+  await Promise.all(connections.map((connection) => connection.connect())).catch((error: Error) => {
+    for (const connection of connections) connection.disconnect();
+    throw new StartError(`REDIS_URL: cannot use Redis (${(lastError ?? error).message})`);
+  });
+
+  let isUp = true;
+  const listeners: ((isUp: boolean) => void)[] = [];
+  function noteStatus(): void {
+    if (isUp === connections.every(({ status }) => status === 'ready')) return;
+    isUp = !isUp;
+    if (isUp) log.info('Redis is back');
+    else log.error({ err: lastError }, 'Redis is unavailable');
+    for (const listener of listeners) listener(isUp);
+  }
+  for (const connection of connections) connection.on('ready', noteStatus).on('close', noteStatus);
+
+  const fills: ((batch: ChainableCommander) => void)[] = [];
+  async function sendBatch(): Promise<void> {
+    const batch = commands.pipeline();
+    for (const fill of fills) fill(batch);
+    if (batch.length > 0) await Promise.allSettled([batch.exec()]);
+  }
+  jobs.every('send a batch to Redis', BATCH_PAUSE_MS, sendBatch);
+  // A connection that only listens would never notice that Redis has gone silent.
+  jobs.every('ping Redis', HEARTBEAT_PAUSE_MS, () => {
+    if (isUp) void Promise.allSettled(connections.map((connection) => connection.ping()));
+  });
+
+  return {
+    commands,
+    subscriber,
+    prefix,
+    publish: (channel, message) => void commands.publish(channel, message).catch(() => undefined),
+    isUp: () => isUp,
+    onChange: (listener) => void listeners.push(listener),
+    inEachBatch: (fill) => void fills.push(fill),
+    sendBatch,
+    async close() {
+      await sendBatch();
+      for (const connection of connections) connection.off('close', noteStatus).disconnect();
+    },
+  };
+}
