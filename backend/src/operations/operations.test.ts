@@ -30,6 +30,7 @@ test('every route of the OpenAPI document is closed, but those meant to be publi
     '/cities',
     '/config',
     '/health',
+    '/live',
     '/share/{token}',
   ]);
 });
