@@ -43,7 +43,7 @@ export async function newRider(server: TestServer, phone = `+336120${String(++pe
     if (ctx.clock.now() - session.at > 600_000) {
       session = {
         at: ctx.clock.now(),
-        ...(await ctx.db.transaction((tx) => startSession(ctx, tx, user.id))),
+        ...(await server.ctx.db.transaction((tx) => startSession(server.ctx, tx, user.id))),
       };
     }
     return session.accessToken;
@@ -67,6 +67,7 @@ export async function newRider(server: TestServer, phone = `+336120${String(++pe
     id: user.id,
     phone,
     socket,
+    token,
     send,
     get: async (route: string) => (await send('GET', route)).body,
     post: (route: string, body: unknown = {}, headers = {}) => send('POST', route, body, headers),

@@ -12,6 +12,7 @@ import { connectPostgres } from '../src/platform/database/postgres';
 import { createLog, type Log } from '../src/platform/log';
 import type { Settings } from '../src/platform/settings';
 import { buildServer } from '../src/wiring';
+import { lifelineTo } from './lifeline';
 import { testClock } from './manual-clock';
 
 const log = createLog('error');
@@ -42,8 +43,12 @@ export async function startServer(options: ServerOptions = {}) {
   const texts = new Map<string, string>();
   const [opsToken, authSecret] = [randomUUID(), randomUUID()];
   const driver = await freshDriver();
-  const build = () =>
-    buildServer({
+  let lifeline!: ReturnType<typeof lifelineTo>;
+  const build = () => {
+    // A killed server logs nothing.
+    const ownLog = (options.log ?? log).child({});
+    lifeline = lifelineTo(driver, () => (ownLog.level = 'silent'));
+    return buildServer({
       settings: {
         host: '127.0.0.1',
         port: 0,
@@ -55,9 +60,9 @@ export async function startServer(options: ServerOptions = {}) {
         ...options.settings,
       },
       clock,
-      log: options.log ?? log,
+      log: ownLog,
       // The database outlives a restart.
-      driver: { ...driver, close: async () => undefined },
+      driver: lifeline.driver,
       async sendSms(message) {
         await options.sendSms?.(message);
         texts.set(message.to, message.text);
@@ -65,6 +70,7 @@ export async function startServer(options: ServerOptions = {}) {
       vault: options.vault === null ? undefined : (options.vault ?? testVault),
       imports: false,
     });
+  };
   let server = await build();
   return {
     url: await server.listen(),
@@ -75,10 +81,17 @@ export async function startServer(options: ServerOptions = {}) {
     advance: clock.advance,
     codeSentTo: (phone: string) => /\d{6}/.exec(texts.get(phone) ?? '')?.[0] ?? '',
     /** A new server on the same data and clock, at a new `url`. Open sockets are dropped. */
-    async restart() {
+    async restart(downMs = 0) {
       await server.close();
+      if (downMs > 0) await clock.advance(downMs);
       server = await build();
       Object.assign(this, { url: await server.listen(), ctx: server.ctx, app: server.app });
+    },
+    lifeline: () => lifeline,
+    /** A restart that saves nothing, as after `kill -9`. */
+    crash(downMs = 0) {
+      lifeline.cutAfter(0);
+      return this.restart(downMs);
     },
     async close() {
       await server.close();
