@@ -20,13 +20,25 @@ export interface Reading {
   lastMovedAt: number | null;
 }
 
+function movedBetween(from: Piece, to: Piece): boolean {
+  return apart(spotAt(from, from.last.t), spotAt(to, to.first.t)) >= SHORTEST_GAP_M;
+}
+
 function gapsBetween(pieces: readonly Piece[]): Reading['gaps'] {
   return pieces.slice(1).flatMap((to, index) => {
     const from = pieces[index]!;
-    if (!isGap(from.last, to.first)) return [];
-    const movedM = apart(spotAt(from, from.last.t), spotAt(to, to.first.t));
-    return movedM < SHORTEST_GAP_M ? [] : { from: from.last.lastFix, to: to.first.firstFix };
+    const isBridged = isGap(from.last, to.first) && movedBetween(from, to);
+    return isBridged ? { from: from.last.lastFix, to: to.first.firstFix } : [];
   });
+}
+
+/** A car that is heard again where it fell silent has stood there since. */
+function stoppedAt(pieces: readonly Piece[]): number {
+  const final = pieces.findLast((piece, index) => {
+    const before = pieces[index - 1];
+    return !before || piece.velocity || !isGap(before.last, piece.first) || movedBetween(before, piece);
+  })!;
+  return final.velocity ? final.last.lastFix.ts : final.first.firstFix.ts;
 }
 
 /** How far a car drove, from its fixes in the order that they were received. */
@@ -37,12 +49,10 @@ export function meterTrace(fixes: readonly Fix[]): Reading {
   const noise = noiseIn(samples);
   const pieces = cutIntoPieces(pinLongStops(withoutSpikes(samples, noise), noise), noise);
   const distanceM = Math.round(courseLengthM(pieces));
-  const final = pieces.at(-1)!;
-  const stoppedAt = final.velocity ? final.last.lastFix.ts : final.first.firstFix.ts;
   return {
     distanceM,
     gaps: gapsBetween(pieces),
     plausibleFixes: plausible.length,
-    lastMovedAt: distanceM === 0 ? null : stoppedAt,
+    lastMovedAt: distanceM === 0 ? null : stoppedAt(pieces),
   };
 }
