@@ -110,12 +110,21 @@ describe('with no import', () => {
     expect(await search('aibd', centreOf('paris'))).toEqual([]);
   });
 
+  test('every city suggests a few of its own landmarks', async () => {
+    for (const { id } of SEED_CITIES) {
+      const places = await (await get('/places/suggested', { cityId: id })).json();
+      expect(places, id).toHaveLength(6);
+      for (const { kind, cityId } of places) expect([kind === 'town', cityId]).toEqual([false, id]);
+    }
+    expect((await get('/places/suggested', { cityId: 'atlantis' })).status).toBe(404);
+  });
+
   test('a pin is described by a landmark, a district or the city', async () => {
     const [market] = await search('marche sandaga', { cityId: 'dakar' });
     const beside = movedBy(market, 40, 0);
     expect([await label(beside), await label(beside, 'fr')]).toEqual([
       'Near Marché Sandaga',
-      'À proximité : Marché Sandaga',
+      'Marché Sandaga (à proximité)',
     ]);
     expect(await label({ lat: 14.743, lng: -17.513 })).toBe('Almadies');
     expect(await label(movedBy(centreOf('algiers'), 20_000, 0), 'fr')).toBe('Alger');

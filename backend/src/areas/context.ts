@@ -13,6 +13,7 @@ export type Way = Omit<Route, 'durationS'>;
 export interface Atlas {
   map: CityMap;
   search(where: CityRow | CityRow[], text: string, near?: Point): Promise<FoundPlace[]>;
+  suggested(city: CityRow): Promise<FoundPlace[]>;
   /** A point in words. */
   describe(city: CityRow, point: Point, language: Language): Promise<string>;
   hasRoads(city: CityRow): boolean;

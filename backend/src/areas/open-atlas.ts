@@ -6,6 +6,7 @@ import type { AreasContext, Atlas } from './context';
 import { keepLatest } from './latest';
 import { openCityMap } from './map/city-map';
 import { describePoint } from './places/describe-point';
+import { suggestedPlaces } from './places/suggested-places';
 import { searchPlaces } from './places/search-places';
 import { routeByRoad } from './roads/road-router';
 import { hasRouter } from './roads/valhalla';
@@ -40,6 +41,7 @@ export async function openAtlas(
     async search(where, text, near) {
       return searchPlaces(text, await Promise.all([where].flat().map(shelf.placesOf)), near);
     },
+    suggested: async (city) => suggestedPlaces(await shelf.placesOf(city)),
     async describe(city, point, language) {
       const { indexes } = await shelf.placesOf(city);
       return describePoint(indexes, point, language) ?? (language === 'fr' ? city.nameFr : null) ?? city.name;

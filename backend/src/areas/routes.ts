@@ -6,6 +6,7 @@ import {
   ReverseQuery,
   TileParams,
 } from '@ride-hailing/domain/api/areas';
+import { CityId } from '@ride-hailing/domain/api/common';
 import { invalidField, Refusal } from '@ride-hailing/domain/refusal';
 import { cityAt, cityHolds } from '@ride-hailing/domain/service-area';
 import { z } from 'zod';
@@ -35,6 +36,19 @@ export function registerAreaRoutes(app: Http, { cities, atlas }: AreasContext): 
       const here = cities.active().filter((city) => near && cityHolds(city, near));
       return atlas.search(here.length > 0 ? here : cities.active(), q, near);
     },
+  );
+
+  app.get(
+    '/places/suggested',
+    {
+      schema: {
+        tags,
+        summary: "A city's best-known places, to suggest before anything is typed",
+        querystring: z.object({ cityId: CityId }),
+        response: { 200: z.array(FoundPlace) },
+      },
+    },
+    ({ query }) => atlas.suggested(cities.get(query.cityId)),
   );
 
   app.get(

@@ -1,14 +1,14 @@
 import type { Place, PlaceInput } from '@ride-hailing/domain/api/common';
 import type { Estimate, EstimateRequest, FareBreakdown, FareOption } from '@ride-hailing/domain/api/pricing';
 import { estimateRange, fareLines, type FareLines } from '@ride-hailing/domain/fare';
-import type { Point } from '@ride-hailing/domain/geo';
 import { toMajor } from '@ride-hailing/domain/money';
 import { cityOfTrip } from '@ride-hailing/domain/service-area';
 import { QUOTE_LIFE_MS } from '@ride-hailing/domain/timings';
-import type { Currency, ServiceKind } from '@ride-hailing/domain/vocabulary';
+import type { Currency } from '@ride-hailing/domain/vocabulary';
 import type { CityRow } from '../areas/tables';
 import { isoTime } from '../platform/clock';
 import type { PricingContext } from './context';
+import { pickupEtaS } from './pickup-etas';
 import { planRoute } from './plan-route';
 import { sealQuote } from './quote';
 import type { FareRuleRow } from './tables';
@@ -31,17 +31,6 @@ export function breakdownView(lines: FareLines, currency: Currency): FareBreakdo
     capSaving: toMajor(lines.capSavingMinor, currency),
     fare: toMajor(lines.fareMinor, currency),
   };
-}
-
-async function pickupEtaS(
-  ctx: PricingContext,
-  city: CityRow,
-  riderId: string,
-  point: Point,
-  kind: ServiceKind,
-): Promise<number | null> {
-  const [driver] = await ctx.positions.nearest({ point, kind, limit: 1, except: new Set([riderId]) });
-  return driver ? ctx.pace.durationS(city, Math.round(driver.distanceM * ctx.pace.detourFactor(city))) : null;
 }
 
 export async function estimateFares(

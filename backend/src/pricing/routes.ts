@@ -8,12 +8,15 @@ import {
   FareRule,
   MeterReading,
   MeterRequest,
+  PickupEta,
+  PickupEtaQuery,
 } from '@ride-hailing/domain/api/pricing';
 import { cityOfTrip } from '@ride-hailing/domain/service-area';
 import { z } from 'zod';
 import { TRACE_BODY_LIMIT_BYTES, type Http } from '../platform/http/create-http';
 import type { PricingContext } from './context';
 import { estimateFares } from './estimate-fares';
+import { pickupEtas } from './pickup-etas';
 import { planRoute } from './plan-route';
 import { previewFare } from './preview-fare';
 import { readMeter } from './read-meter';
@@ -68,6 +71,19 @@ export function registerPricingRoutes(app: Http, ctx: PricingContext): void {
       },
     },
     ({ identity, body }) => estimateFares(ctx, identity.userId, body),
+  );
+
+  app.get(
+    '/pickup-etas',
+    {
+      schema: {
+        summary: 'How far off the nearest free driver of each kind is',
+        tags,
+        querystring: PickupEtaQuery,
+        response: { 200: z.array(PickupEta) },
+      },
+    },
+    ({ identity, query }) => pickupEtas(ctx, identity.userId, query),
   );
 
   app.post(

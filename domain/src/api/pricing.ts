@@ -1,7 +1,18 @@
 import { z } from 'zod';
 import { MAX_SPLIT } from '../cash';
 import { Route } from './areas';
-import { Amount, CityId, Currency, Instant, PlaceInput, queryNumber, ServiceKind, Trace } from './common';
+import {
+  Amount,
+  CityId,
+  Currency,
+  Instant,
+  Latitude,
+  Longitude,
+  PlaceInput,
+  queryNumber,
+  ServiceKind,
+  Trace,
+} from './common';
 
 export const SplitCount = z.int().min(1).max(MAX_SPLIT);
 export const QuoteId = z.string().min(1).max(40_000);
@@ -60,6 +71,16 @@ export const Estimate = Route.extend({
   options: z.array(FareOption),
 });
 export type Estimate = z.infer<typeof Estimate>;
+
+export const PickupEtaQuery = z.object({
+  cityId: CityId,
+  lat: queryNumber(Latitude),
+  lng: queryNumber(Longitude),
+});
+export type PickupEtaQuery = z.infer<typeof PickupEtaQuery>;
+
+export const PickupEta = FareOption.pick({ kind: true, pickupEtaS: true });
+export type PickupEta = z.infer<typeof PickupEta>;
 
 export const FarePreviewRequest = z.object({
   cityId: CityId,

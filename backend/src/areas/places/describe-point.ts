@@ -29,9 +29,9 @@ export function nearestIn(
   return nearest;
 }
 
-/** "Près de Gare du Nord" is not French, and the right article cannot be told from a name. */
+/** "Près de Gare du Nord" is not French, and the right article cannot be told from a name. The name leads, to survive a cut. */
 function near(name: string, language: Language): string {
-  return language === 'fr' ? `À proximité : ${name}` : `Near ${name}`;
+  return language === 'fr' ? `${name} (à proximité)` : `Near ${name}`;
 }
 
 /** The address, the street, a landmark or the district, whichever is the closest description known. */

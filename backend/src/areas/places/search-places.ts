@@ -81,16 +81,19 @@ function withoutRepeats(hits: readonly CityHit[]): CityHit[] {
   return kept;
 }
 
-/** Best first, by match, importance and nearness. Without `near`, nearness is to each city's centre. */
-export function searchPlaces(query: string, sources: readonly CityPlaces[], near?: Point): FoundPlace[] {
-  return withoutRepeats(hitsFor(query, sources, near)).map(({ place, source }) => ({
+export function foundPlace(place: KnownPlace, { city, indexes }: CityPlaces): FoundPlace {
+  return {
     label: place.name,
     kind: place.kind,
     lat: place.lat,
     lng: place.lng,
-    cityId: source.city.id,
-    district:
-      groupOf(place.kind) === 'area' ? null : (nearestIn(source.indexes, 'area', place)?.name ?? null),
+    cityId: city.id,
+    district: groupOf(place.kind) === 'area' ? null : (nearestIn(indexes, 'area', place)?.name ?? null),
     approximate: place.approximate ?? false,
-  }));
+  };
+}
+
+/** Best first, by match, importance and nearness. Without `near`, nearness is to each city's centre. */
+export function searchPlaces(query: string, sources: readonly CityPlaces[], near?: Point): FoundPlace[] {
+  return withoutRepeats(hitsFor(query, sources, near)).map(({ place, source }) => foundPlace(place, source));
 }
