@@ -9,14 +9,14 @@ export const PARIS = { lat: 48.8584, lng: 2.3475, label: 'Châtelet' };
 export const DAKAR = { lat: 14.6937, lng: -17.4441, label: 'Fass' };
 
 export async function call(
-  server: { url: string },
+  server: { url: string; nextUrl?(): string; settle?(): Promise<void> },
   token: string | null,
   method: string,
   route: string,
   body?: unknown,
   headers = {},
 ) {
-  const reply = await fetch(server.url + route, {
+  const reply = await fetch((server.nextUrl?.() ?? server.url) + route, {
     method,
     headers: {
       'content-type': 'application/json',
@@ -25,6 +25,7 @@ export async function call(
     },
     body: body === undefined ? undefined : JSON.stringify(body),
   });
+  await server.settle?.();
   return { status: reply.status, body: JSON.parse(await reply.text()) };
 }
 
@@ -51,7 +52,7 @@ export async function newRider(server: TestServer, phone = `+336120${String(++pe
   const send = async (method: string, route: string, body?: unknown, headers = {}) =>
     call(server, await token(), method, route, body, headers);
 
-  const socket = io(server.url, {
+  const socket = io(server.nextUrl(), {
     auth: { token: await token() },
     transports: ['websocket'],
     reconnection: false,
@@ -73,7 +74,9 @@ export async function newRider(server: TestServer, phone = `+336120${String(++pe
     post: (route: string, body: unknown = {}, headers = {}) => send('POST', route, body, headers),
     /** Every payload of an event so far. The round trip first lets in whatever the server has already sent. */
     async heard(event: string) {
+      await server.settle();
       await socket.emitWithAck('request:decline', { offerId: 'none' });
+      await server.settle();
       return heard.filter(([name]) => name === event).map(([, payload]) => JSON.parse(payload));
     },
   };
@@ -98,6 +101,7 @@ export async function newDriver(server: TestServer, { at = PARIS as Point, cityI
   );
   const fixAt = ({ lat, lng }: Point) => ({ lat, lng, heading: 0, ts: ctx.clock.now() });
   await person.socket.emitWithAck('driver:online', { online: true, location: fixAt(at) });
+  await server.settle();
   return {
     ...person,
     async ping(point: Point) {

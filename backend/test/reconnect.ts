@@ -8,11 +8,12 @@ export async function reconnect(server: TestServer, { id, socket }: Person) {
   socket.disconnect();
   socket.auth = { token: server.ctx.sessions.signAccessToken({ userId: id, sessionId: sid }) };
   // A restarted server has a new address.
-  Object.assign(socket.io, { uri: server.url });
+  Object.assign(socket.io, { uri: server.nextUrl() });
   await new Promise((resolve, reject) => {
     socket.off('connect_error').once('connect_error', reject);
     socket.once('connect', () => resolve(null)).connect();
   });
   // The server greets a socket with what it missed.
+  await server.settle();
   await server.ctx.jobs.idle();
 }

@@ -11,9 +11,9 @@ import { embeddedDriver } from '../src/platform/database/embedded';
 import { connectPostgres } from '../src/platform/database/postgres';
 import { createLog, type Log } from '../src/platform/log';
 import type { Settings } from '../src/platform/settings';
-import { buildServer } from '../src/wiring';
 import { lifelineTo } from './lifeline';
 import { testClock } from './manual-clock';
+import { startNodes } from './nodes';
 
 const log = createLog('error');
 
@@ -48,7 +48,7 @@ export async function startServer(options: ServerOptions = {}) {
     // A killed server logs nothing.
     const ownLog = (options.log ?? log).child({});
     lifeline = lifelineTo(driver, () => (ownLog.level = 'silent'));
-    return buildServer({
+    return startNodes({
       settings: {
         host: '127.0.0.1',
         port: 0,
@@ -57,6 +57,7 @@ export async function startServer(options: ServerOptions = {}) {
         opsToken,
         smsHourlyLimit: 2000,
         trustProxy: false,
+        redisUrl: process.env.TEST_REDIS_URL,
         ...options.settings,
       },
       clock,
@@ -73,7 +74,10 @@ export async function startServer(options: ServerOptions = {}) {
   };
   let server = await build();
   return {
-    url: await server.listen(),
+    url: server.urls[0]!,
+    /** With TEST_REDIS_URL there are two nodes, which take turns. */
+    nextUrl: () => server.nextUrl(),
+    settle: () => server.settle(),
     ctx: server.ctx,
     app: server.app,
     opsToken,
@@ -85,7 +89,7 @@ export async function startServer(options: ServerOptions = {}) {
       await server.close();
       if (downMs > 0) await clock.advance(downMs);
       server = await build();
-      Object.assign(this, { url: await server.listen(), ctx: server.ctx, app: server.app });
+      Object.assign(this, { url: server.urls[0], ctx: server.ctx, app: server.app });
     },
     lifeline: () => lifeline,
     /** A restart that saves nothing, as after `kill -9`. */

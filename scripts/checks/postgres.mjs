@@ -1,11 +1,10 @@
 import { execFileSync } from 'node:child_process';
-import { once } from 'node:events';
-import { chmodSync, mkdtempSync, rmSync } from 'node:fs';
-import { createServer } from 'node:net';
+import { chmodSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { globSync } from 'tinyglobby';
 import which from 'which';
+import { freePort } from './free-port.mjs';
 
 /** Starts a throwaway PostgreSQL, or returns undefined where none is installed. */
 export async function startPostgres() {
@@ -13,10 +12,7 @@ export async function startPostgres() {
     globSync('*/bin/initdb', { cwd: '/usr/lib/postgresql', absolute: true }).at(-1) ??
     which.sync('initdb', { nothrow: true });
   if (!initdb) return undefined;
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
+  const port = await freePort();
 
   const folder = mkdtempSync(path.join(tmpdir(), 'ride-hailing-postgres-'));
   const data = path.join(folder, 'data');
@@ -31,6 +27,7 @@ export async function startPostgres() {
   run('pg_ctl', '-w', '-l', path.join(folder, 'log'), '-o', `-p ${port} -h 127.0.0.1 -k ${folder}`, 'start');
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    pid: Number.parseInt(readFileSync(path.join(data, 'postmaster.pid'), 'utf8')),
     stop() {
       run('pg_ctl', '-w', '-m', 'immediate', 'stop');
       rmSync(folder, { recursive: true });
