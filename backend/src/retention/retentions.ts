@@ -1,0 +1,58 @@
+import { DAY_MS } from '@ride-hailing/domain/timings';
+import { and, eq, exists, gt, isNotNull, lt, or, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { IDLE_SESSION_LIFE_MS } from '../accounts/sessions';
+import { sessions, signInCodes } from '../accounts/tables';
+import { operationsLog } from '../operations/tables';
+import type { Orm } from '../platform/database/database';
+import { rides, rideTraces } from '../rides/tables';
+import { shareLinks } from '../sharing/tables';
+
+/** How long some rows are kept. `since` has an index, and `only` is that index's condition. */
+export interface Retention {
+  since: PgColumn;
+  lifeMs: number;
+  only?: SQL;
+  /** What becomes of a batch that is due. Without it, the rows are deleted. */
+  expire?(orm: Orm, isInBatch: SQL, now: number): Promise<unknown>;
+}
+
+const TRACE_LIFE_MS = 90 * DAY_MS;
+const FLAGGED_TRACE_LIFE_MS = 365 * DAY_MS;
+const TRACE_RECHECK_MS = 7 * DAY_MS;
+
+/** A trace that is still needed is dated later, so that it does not stay at the head of every batch. */
+async function expireTraces(orm: Orm, isInBatch: SQL, now: number): Promise<void> {
+  const isFlagged = and(sql`${rides.flags} <> '[]'::jsonb`, gt(rides.createdAt, now - FLAGGED_TRACE_LIFE_MS));
+  const needingRide = orm
+    .select({ id: rides.id })
+    .from(rides)
+    .where(and(eq(rides.id, rideTraces.rideId), or(eq(rides.disputeStatus, 'OPEN'), isFlagged)));
+  const dueBefore = now - TRACE_LIFE_MS;
+  await orm
+    .update(rideTraces)
+    .set({ keptFrom: dueBefore + TRACE_RECHECK_MS })
+    .where(and(isInBatch, exists(needingRide)));
+  await orm.delete(rideTraces).where(and(isInBatch, lt(rideTraces.keptFrom, dueBefore)));
+}
+
+export const RETENTIONS: Record<string, Retention> = {
+  traces: { since: rideTraces.keptFrom, lifeMs: TRACE_LIFE_MS, expire: expireTraces },
+  // The row also holds the last day's wrong tries.
+  'sign-in codes': { since: signInCodes.sentAt, lifeMs: 2 * DAY_MS },
+  'idle sessions': { since: sessions.rotatedAt, lifeMs: IDLE_SESSION_LIFE_MS },
+  'ended sessions': { since: sessions.endedAt, lifeMs: DAY_MS },
+  'share links': { since: shareLinks.expiresAt, lifeMs: 0 },
+  'ride keys': {
+    since: rides.createdAt,
+    lifeMs: DAY_MS,
+    only: isNotNull(rides.idempotencyKey),
+    expire: (orm, isInBatch) => orm.update(rides).set({ idempotencyKey: null }).where(isInBatch),
+  },
+  'settlement keys': {
+    since: operationsLog.at,
+    lifeMs: 90 * DAY_MS,
+    only: isNotNull(operationsLog.idempotencyKey),
+    expire: (orm, isInBatch) => orm.update(operationsLog).set({ idempotencyKey: null }).where(isInBatch),
+  },
+};
