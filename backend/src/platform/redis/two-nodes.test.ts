@@ -1,0 +1,85 @@
+import { movedBy } from '@ride-hailing/domain/geo';
+import { describe, expect, test } from 'vitest';
+import { diceFrom } from '../../../../domain/test/dice';
+import { sharedServer } from '../../../test/each-test';
+import { call, newDriver, newRider, ops, PARIS } from '../../../test/people';
+import { accepted, northOf, request } from '../../../test/rides';
+import { createMemoryIndex } from '../../fleet/memory-index';
+
+describe.runIf(process.env.TEST_REDIS_URL)('two nodes', () => {
+  const server = sharedServer({ settings: { smsHourlyLimit: 6 } });
+  const onEachNode = async <T>(act: (node: { url: string }) => Promise<T>) => {
+    const nodes = [server.nextUrl(), server.nextUrl()].map((url) => ({ url }));
+    expect(nodes[0]).not.toEqual(nodes[1]);
+    return [await act(nodes[0]!), await act(nodes[1]!)];
+  };
+
+  test('a rider follows a driver who is on the other node', async () => {
+    const [rider, driver] = [await newRider(server), await newDriver(server)];
+    expect(rider.socket.io.opts.port).not.toBe(driver.socket.io.opts.port);
+    const { id } = await accepted(rider, driver);
+    await driver.ping(northOf(PARIS, 100));
+    expect((await rider.heard('driver:location')).at(-1).lat).toBe(northOf(PARIS, 100).lat);
+    await rider.post(`/rides/${id}/cancel`);
+    expect((await driver.heard('ride:status')).at(-1).status).toBe('CANCELLED');
+  });
+
+  test('both refuse a session that ended on one, and close its socket', async () => {
+    const rider = await newRider(server);
+    const token = await rider.token();
+    const closed = new Promise((resolve) => rider.socket.once('disconnect', resolve));
+    await rider.post('/auth/sign-out');
+    expect(await closed).toBe('io server disconnect');
+    expect(await onEachNode((node) => call(node, token, 'GET', '/account'))).toMatchObject([
+      { status: 401 },
+      { status: 401 },
+    ]);
+  });
+
+  test('both price by a tariff edited on one', async () => {
+    const rider = await newRider(server);
+    const [rule] = await rider.get('/fare-rules?cityId=lyon');
+    await ops(server, 'PUT', '/ops/fare-rules', { ...rule, perKm: 3 });
+    const token = await rider.token();
+    const replies = await onEachNode((node) => call(node, token, 'GET', '/fare-rules?cityId=lyon'));
+    expect(replies.map(({ body }) => body[0].perKm)).toEqual([3, 3]);
+  });
+
+  test('they count texts together', async () => {
+    const statuses = [];
+    for (const phone of ['0655000001', '0655000002', '0655000003', '0655000004'])
+      statuses.push(
+        (await call(server, null, 'POST', '/auth/otp/request', { countryCode: 'FR', phone })).status,
+      );
+    expect(statuses).toEqual([200, 200, 200, 429]);
+  });
+
+  test("a fix at the pole does not cost other drivers' positions", async () => {
+    const [lost, near] = [await newDriver(server), await newDriver(server, { at: northOf(PARIS, 9000) })];
+    const at = (lat: number) => ({ lat, lng: PARIS.lng, heading: 0, ts: server.clock.now() });
+    server.ctx.positions.move(lost.id, at(90), ['VTC']);
+    server.ctx.positions.move(near.id, at(PARIS.lat), ['VTC']);
+    await server.settle();
+    await request(await newRider(server));
+    expect(await near.heard('ride:request')).toHaveLength(1);
+  });
+
+  test('Redis names the same nearest drivers as memory, among stale, busy and excepted ones', async () => {
+    const [dice, indexes] = [diceFrom(5), [server.ctx.positions, createMemoryIndex(server.ctx)]];
+    const somewhere = (spanM: number) =>
+      movedBy(PARIS, dice.between(-spanM, spanM), dice.between(-spanM, spanM));
+    for (let step = 0; step < 300; step++) {
+      for (let count = 0; count < 5; count++) {
+        const driverId = `driver ${Math.floor(dice.between(0, 500))}`;
+        const ts = server.clock.now() - (dice.chance(0.5) ? 30_000 : 29_999);
+        const position = { ...somewhere(dice.chance(0.5) ? 500 : 8000), heading: 0, ts };
+        const kinds = (['VTC', 'TAXI'] as const).filter(() => dice.chance(0.6));
+        for (const index of indexes) index.place(driverId, position, kinds);
+      }
+      const except = new Set([`driver ${step}`, `driver ${step + 1}`]);
+      const query = { point: somewhere(step * 40), kind: 'VTC' as const, limit: 1 + (step % 16), except };
+      const [shared, local] = await Promise.all(indexes.map((index) => index.nearest(query)));
+      expect(shared).toEqual(local);
+    }
+  });
+});
