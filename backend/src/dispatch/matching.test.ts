@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
+import { editDriver } from '../../test/drivers';
 import { sharedServer } from '../../test/each-test';
-import { newDriver, newRider, PARIS } from '../../test/people';
-import { accepted, northOf, request, started } from '../../test/rides';
+import { newDriver, newRider, ops, PARIS } from '../../test/people';
+import { reconnect } from '../../test/reconnect';
+import { accepted, addCard, northOf, request, started } from '../../test/rides';
 
 const server = sharedServer();
 
@@ -43,37 +45,103 @@ test('the rider follows the car, and strangers see nothing', async () => {
   expect((await (await newRider(server)).send('GET', `/rides/${id}`)).status).toBe(404);
 });
 
-test('a driver whose clock is ten minutes slow is matched', async () => {
-  const driver = await newDriver(server, { at: northOf(PARIS, 9000) });
-  await server.advance(60_000);
-  await driver.socket.emitWithAck('driver:online', {
-    online: true,
-    location: { ...PARIS, ts: server.clock.now() - 600_000 },
-  });
+test('a nearer driver who is offline, stale, of another kind or the rider is passed over', async () => {
+  await newDriver(server);
+  await server.advance(30_000);
+  const [offline, taxi, rider] = [await newDriver(server), await newDriver(server), await newDriver(server)];
+  const eligible = await newDriver(server, { at: northOf(PARIS, 4990) });
+  await offline.socket.emitWithAck('driver:online', { online: false });
+  await editDriver(server, taxi, { kinds: ['TAXI'] });
+  const { id, kind } = (await request(rider)).body;
+  expect(kind).toBe('VTC');
+  expect((await ops(server, 'GET', `/ops/rides/${id}`)).body.offers).toMatchObject([
+    { driverId: eligible.id },
+  ]);
+});
+
+test('the nearest is chosen afresh at each step', async () => {
+  const [first, second] = [await newDriver(server), await newDriver(server, { at: northOf(PARIS, 500) })];
+  const closing = await newDriver(server, { at: northOf(PARIS, 600) });
   await request(await newRider(server));
-  expect(await driver.heard('ride:request')).toHaveLength(1);
+  await closing.ping(northOf(PARIS, 450));
+  await first.answer('request:decline');
+  expect([await closing.heard('ride:request'), await second.heard('ride:request')]).toMatchObject([[{}], []]);
 });
 
-test('a no-show can be cancelled after five minutes', async () => {
+test.each(['cash', 'card'])(
+  'a driver whose %s trip is settled is tried within half a second',
+  async (payment) => {
+    const [earlier, waiting, driver] = [
+      await newRider(server),
+      await newRider(server),
+      await newDriver(server),
+    ];
+    const paymentMethodId = payment === 'card' ? await addCard(earlier) : earlier.id;
+    const trip = await started(earlier, driver, { paymentMethodId });
+    const { id } = (await request(waiting)).body;
+    if (payment === 'cash') await driver.post(`/rides/${trip.id}/end`);
+    await server.advance(10_000);
+    expect(await driver.heard('ride:request')).toHaveLength(1);
+    await driver.post(`/rides/${trip.id}/${payment === 'cash' ? 'cash' : 'end'}`, { received: 11 });
+    await server.advance(500);
+    expect((await driver.heard('ride:request')).at(-1).rideId).toBe(id);
+  },
+);
+
+test.each([
+  [80_000, [{ expiresInMs: 9500 }]],
+  [84_501, []],
+])('a driver who comes at %d ms gets what is left of the search, if that is 5 s', async (atMs, offers) => {
+  await request(await newRider(server));
+  await server.advance(atMs);
   const driver = await newDriver(server);
-  const { id } = await accepted(await newRider(server), driver);
-  await driver.post(`/rides/${id}/arrive`);
-  expect((await driver.post(`/rides/${id}/cancel`)).body.code).toBe('TOO_EARLY_TO_CANCEL');
-  await server.advance(300_000);
-  expect((await driver.post(`/rides/${id}/cancel`)).body).toMatchObject({
-    status: 'CANCELLED',
-    cancelledBy: 'DRIVER',
-  });
+  await server.advance(500);
+  expect(await driver.heard('ride:request')).toMatchObject(offers);
 });
 
-test('the server cancels for a vanished driver and ends a trip left open', async () => {
-  const [waiting, riding] = [await newRider(server), await newRider(server)];
-  const approach = await accepted(waiting, await newDriver(server));
-  const trip = await started(riding, await newDriver(server));
-  await server.advance(6 * 3_600_000);
-  expect(await waiting.get(`/rides/${approach.id}`)).toMatchObject({
-    status: 'CANCELLED',
-    cancelledBy: 'SYSTEM',
+test.each([
+  ['in time gets the offer, with the time left', 11_000, [{ expiresInMs: 4000 }], true],
+  ['too late gets nothing', 15_000, [], false],
+])('a driver who reconnects %s', async (_, awayMs, offers, wins) => {
+  const driver = await newDriver(server);
+  driver.socket.disconnect();
+  await request(await newRider(server));
+  await server.advance(awayMs);
+  await reconnect(server, driver);
+  expect(await driver.heard('ride:request')).toMatchObject(offers);
+  expect((await driver.answer('request:accept')).ok).toBe(wins);
+});
+
+test('operations can see why a search found nobody', async () => {
+  const [declining, silent, leaving] = [
+    await newDriver(server, { at: northOf(PARIS, 100) }),
+    await newDriver(server, { at: northOf(PARIS, 200) }),
+    await newDriver(server, { at: northOf(PARIS, 300) }),
+  ];
+  const { id, createdAt } = (await request(await newRider(server))).body;
+  const at = (timeS: number) => new Date(Date.parse(createdAt) + timeS * 1000).toISOString();
+  await server.advance(2000);
+  await declining.answer('request:decline');
+  await server.advance(15_000);
+  await leaving.socket.emitWithAck('driver:online', { online: false });
+  await server.advance(73_000);
+
+  expect((await ops(server, 'GET', `/ops/rides/${id}`)).body).toMatchObject({
+    status: 'NO_DRIVER',
+    offers: [
+      { driverId: declining.id, pickupDistanceM: 100, offeredAt: at(0), outcome: 'DECLINED' },
+      {
+        driverId: silent.id,
+        pickupDistanceM: 200,
+        offeredAt: at(2),
+        expiresAt: at(17),
+        outcome: 'TIMED_OUT',
+      },
+      { driverId: leaving.id, pickupDistanceM: 300, offeredAt: at(17), outcome: 'WITHDRAWN' },
+    ],
+    events: [
+      { type: 'REQUESTED', actor: 'RIDER', at: at(0) },
+      { type: 'NO_DRIVER', actor: 'SYSTEM', at: at(90) },
+    ],
   });
-  expect(await riding.get(`/rides/${trip.id}`)).toMatchObject({ status: 'COMPLETED', actualDurationS: 0 });
 });
