@@ -146,6 +146,7 @@ CREATE TABLE "referrals" (
 	"reward_minor" bigint,
 	"currency" text,
 	"qualified_at" timestamp with time zone,
+	"qualifying_ride_id" uuid,
 	"awaited_ride_id" uuid,
 	CONSTRAINT "referrals_refereeId_unique" UNIQUE("referee_id")
 );
@@ -220,6 +221,7 @@ CREATE TABLE "rides" (
 	"ended_at" timestamp with time zone,
 	"cancel_cause" text,
 	"flags" jsonb NOT NULL,
+	"reviewed_flags" integer DEFAULT 0 NOT NULL,
 	"rating" jsonb,
 	"hidden_for_rider" boolean NOT NULL
 );
@@ -253,6 +255,8 @@ CREATE INDEX "sessions_by_last_use" ON "sessions" USING btree ("rotated_at");-->
 CREATE INDEX "sessions_ended" ON "sessions" USING btree ("ended_at") WHERE ended_at is not null;--> statement-breakpoint
 CREATE INDEX "codes_by_age" ON "sign_in_codes" USING btree ("sent_at");--> statement-breakpoint
 CREATE INDEX "users_by_debtor_hash" ON "users" USING btree ("debtor_hash") WHERE debtor_hash is not null;--> statement-breakpoint
+CREATE INDEX "drivers_by_status" ON "drivers" USING btree ("verification_status","user_id");--> statement-breakpoint
+CREATE INDEX "balances_of_drivers" ON "balances" USING btree ("user_id","currency") WHERE role = 'DRIVER';--> statement-breakpoint
 CREATE INDEX "ledger_by_ride" ON "ledger_entries" USING btree ("ride_id");--> statement-breakpoint
 CREATE INDEX "ledger_by_user" ON "ledger_entries" USING btree ("user_id","id") WHERE user_id is not null;--> statement-breakpoint
 CREATE INDEX "operations_keys_by_age" ON "operations_log" USING btree ("at") WHERE idempotency_key is not null;--> statement-breakpoint
@@ -261,6 +265,7 @@ CREATE UNIQUE INDEX "one_favorite_card" ON "cards" USING btree ("user_id") WHERE
 CREATE INDEX "charges_by_ride" ON "charges" USING btree ("ride_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_pending_charge" ON "charges" USING btree ("ride_id") WHERE state = 'PENDING';--> statement-breakpoint
 CREATE INDEX "referrals_by_referrer" ON "referrals" USING btree ("referrer_id");--> statement-breakpoint
+CREATE INDEX "referrals_by_qualifying_ride" ON "referrals" USING btree ("qualifying_ride_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "referrals_by_awaited_ride" ON "referrals" USING btree ("awaited_ride_id") WHERE awaited_ride_id is not null;--> statement-breakpoint
 CREATE INDEX "traces_by_ride" ON "ride_traces" USING btree ("ride_id");--> statement-breakpoint
 CREATE INDEX "traces_by_age" ON "ride_traces" USING btree ("kept_from");--> statement-breakpoint
@@ -270,7 +275,8 @@ CREATE INDEX "rides_by_driver" ON "rides" USING btree ("driver_id","ended_at") W
 CREATE INDEX "rides_completed" ON "rides" USING btree ("city_id","ended_at") WHERE status = 'COMPLETED';--> statement-breakpoint
 CREATE INDEX "rides_due" ON "rides" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
 CREATE INDEX "rides_unsettled" ON "rides" USING btree ("payer_id") WHERE payment_status in ('PENDING', 'UNPAID', 'CARRIED');--> statement-breakpoint
-CREATE INDEX "rides_flagged" ON "rides" USING btree ("id") WHERE flags <> '[]'::jsonb;--> statement-breakpoint
+CREATE INDEX "rides_flagged" ON "rides" USING btree ("id") WHERE jsonb_array_length(flags) > reviewed_flags;--> statement-breakpoint
+CREATE INDEX "rides_disputed" ON "rides" USING btree ("id") WHERE dispute_status = 'OPEN';--> statement-breakpoint
 CREATE UNIQUE INDEX "one_ride_per_key" ON "rides" USING btree ("rider_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
 CREATE INDEX "ride_keys_by_age" ON "rides" USING btree ("created_at") WHERE idempotency_key is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "one_open_dispute" ON "rides" USING btree ("payer_id") WHERE dispute_status = 'OPEN';--> statement-breakpoint
