@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { sharedServer } from '../../../test/each-test';
-import { newDriver, newRider, ops } from '../../../test/people';
+import { DAKAR, newDriver, newRider, ops } from '../../../test/people';
 import { finish, request, started } from '../../../test/rides';
 
 const server = sharedServer({ vault: null });
@@ -47,4 +47,39 @@ test('a dispute lifts the block until operations decides, once', async () => {
 
 test('the database refuses to change the ledger', async () => {
   await expect(server.ctx.db.query({ text: 'delete from ledger_entries' })).rejects.toThrow('append-only');
+});
+
+/** A ride of 700 XOF that was paid short. */
+async function switchedToCashAfter(received: number) {
+  const [rider, driver] = [await newRider(server), await newDriver(server, { at: DAKAR, cityId: 'dakar' })];
+  const { id } = await started(rider, driver, { pickup: DAKAR });
+  await driver.post(`/rides/${id}/end`);
+  await driver.post(`/rides/${id}/cash`, { received });
+  await rider.post(`/rides/${id}/pay`, { paymentMethodId: rider.id });
+  return { rider, driver, id };
+}
+
+test.each([
+  ['less', 100, 'UNPAID'],
+  ['more', 500, 'PAID'],
+])(
+  'late cash of %s than is left can be stated twice, and is entered once',
+  async (_how, received, paymentStatus) => {
+    const { driver, id } = await switchedToCashAfter(450);
+    const first = await driver.post(`/rides/${id}/cash`, { received });
+    expect(first.body).toMatchObject({ paymentStatus, cashReceived: 450 + received });
+    expect(await driver.post(`/rides/${id}/cash`, { received })).toEqual(first);
+    expect((await driver.post(`/rides/${id}/cash`, { received: 50 })).body.code).toBe('WRONG_RIDE_STATUS');
+  },
+);
+
+test('correcting late cash down to the amount asked takes back the credit and leaves no debt', async () => {
+  const { rider, driver, id } = await switchedToCashAfter(510);
+  expect((await driver.post(`/rides/${id}/cash`, { received: 500 })).body.cashDue).toBe(150);
+  const correction = { action: 'CORRECT', received: 510 + 150 };
+  expect((await ops(server, 'POST', `/ops/rides/${id}/payment`, correction)).body).toMatchObject({
+    paymentStatus: 'PAID',
+    outstanding: 0,
+  });
+  expect(await rider.get('/standing?currency=XOF')).toMatchObject({ credit: 0, unpaidRideId: null });
 });

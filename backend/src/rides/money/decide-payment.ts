@@ -1,6 +1,7 @@
 import { readAmount } from '@ride-hailing/domain/money';
 import { found, Refusal } from '@ride-hailing/domain/refusal';
 import { driverAccount, platformAccount, riderAccount } from '../../ledger/post';
+import { riderEntriesOn } from '../../ledger/rider-entries';
 import type { Transaction } from '../../platform/database/database';
 import type { RideEvent, RidesContext } from '../context';
 import { lockRide } from '../store/find-ride';
@@ -31,14 +32,23 @@ function waive(ride: RideRow): Ruling {
   };
 }
 
-function correct(ride: RideRow, received: number): Ruling {
+/** What was paid above the bill, by every means and rounding, and so became the rider's credit. */
+async function overpaidOn(tx: Transaction, ride: RideRow): Promise<number> {
+  const { creditMinor, carriedDebtMinor } = ride.bill!;
+  const enteredMinor = (await riderEntriesOn(tx, ride)).reduce(
+    (total, entry) => total + entry.amountMinor,
+    0,
+  );
+  return Math.max(0, enteredMinor + creditMinor - carriedDebtMinor);
+}
+
+async function correct(tx: Transaction, ride: RideRow, received: number): Promise<Ruling> {
   if (ride.status !== 'COMPLETED' || !ride.driverId)
     throw refuse('Only a completed trip has cash to correct.');
   const receivedMinor = readAmount('received', received, ride.tariff.currency);
-  const statedMinor = ride.cashReceivedMinor ?? 0;
-  const differenceMinor = receivedMinor - statedMinor;
-  // What was stated above the bill became credit, so taking it back leaves no debt on this ride.
-  const creditedMinor = Math.max(0, statedMinor - ride.bill!.totalMinor);
+  const differenceMinor = receivedMinor - (ride.cashReceivedMinor ?? 0);
+  // Taking back what became credit leaves no debt on this ride.
+  const creditedMinor = await overpaidOn(tx, ride);
   const outstandingMinor = Math.max(0, ride.outstandingMinor - differenceMinor - creditedMinor);
   const [from, to] = [driverAccount(ride.driverId), riderAccount(ride.payerId!)];
   return {
@@ -72,6 +82,6 @@ export async function decidePayment(
   if (ride.carriedToRideId) throw refuse(`This debt is on the bill of ride ${ride.carriedToRideId}.`);
   if (!ride.payerId) throw refuse('The rider has deleted their account.');
   const { changes, transfers } =
-    decision.action === 'CORRECT' ? correct(ride, decision.received) : waive(ride);
+    decision.action === 'CORRECT' ? await correct(tx, ride, decision.received) : waive(ride);
   return moveMoney(ctx, tx, ride, { changes: { ...changes, ...closed }, transfers, event });
 }

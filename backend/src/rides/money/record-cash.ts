@@ -4,6 +4,7 @@ import { Refusal } from '@ride-hailing/domain/refusal';
 import { LATE_CASH_MS } from '@ride-hailing/domain/timings';
 import { amountIn, balancesOf } from '../../ledger/balances';
 import { driverAccount, platformAccount, riderAccount } from '../../ledger/post';
+import { riderEntriesOn } from '../../ledger/rider-entries';
 import type { Transaction } from '../../platform/database/database';
 import type { RideEvent, RidesContext } from '../context';
 import { awaitsCash } from '../ride-view';
@@ -72,7 +73,12 @@ export function recordCash(
     const receivedMinor = readAmount('received', received, currency);
     const isOpen = awaitsCash(ride) || takesLateCash(ride, ctx.clock.now());
     if (repeatsStatement(ride, receivedMinor, isOpen)) return ride;
-    if (!isOpen) throw new Refusal('WRONG_RIDE_STATUS');
+    if (!isOpen) {
+      // The ride holds the sum of its statements, so a repeat of a second one is known only from the ledger.
+      const lastCash = (await riderEntriesOn(tx, ride)).findLast(({ reason }) => reason === 'CASH');
+      if (lastCash?.amountMinor === receivedMinor) return ride;
+      throw new Refusal('WRONG_RIDE_STATUS');
+    }
 
     const extraMinor = receivedMinor - ride.cashDueMinor!;
     if (extraMinor > 0) {
