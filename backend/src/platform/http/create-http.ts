@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import { SERVER_TIME_HEADER } from '@ride-hailing/domain/api/headers';
 import { Refusal } from '@ride-hailing/domain/refusal';
+import { MINUTE_MS } from '@ride-hailing/domain/timings';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { NodeContext } from '../context';
 import type { Authenticate } from '../identity';
 import { accessGuard } from './access';
-import { replyWithError } from './errors';
+import { replyToUnparsed, replyWithError } from './errors';
 
 export type Http = FastifyInstance<
   Server,
@@ -17,6 +18,8 @@ export type Http = FastifyInstance<
   ZodTypeProvider
 >;
 
+/** Without it, a body that never ends would hold its memory for good. */
+const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 const BODY_LIMIT_BYTES = 64 * 1024;
 /** The `bodyLimit` of a route that takes a whole GPS trace. */
 export const TRACE_BODY_LIMIT_BYTES = 4 * 1024 * 1024;
@@ -33,7 +36,9 @@ export function createHttp(
     // Only the nearest proxy is believed: a client can write anything to the left of its entry.
     trustProxy: settings.trustProxy && ((_address, hop) => hop === 0),
     bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: UPLOAD_TIMEOUT_MS,
     frameworkErrors: replyWithError,
+    clientErrorHandler: replyToUnparsed,
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
@@ -61,6 +66,7 @@ export function createHttp(
       .header('cache-control', 'no-store');
     done();
   });
-  app.addHook('onRequest', accessGuard(authenticate, settings.opsToken, counters));
+  // After every `onRequest` hook, so that a refusal has the security headers too, and before the body is read.
+  app.addHook('preParsing', accessGuard(authenticate, settings.opsToken, counters));
   return app;
 }
