@@ -1,6 +1,7 @@
 import { Refusal } from '@ride-hailing/domain/refusal';
-import { and, eq, inArray, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { NIL } from 'uuid';
 import { endSessionsOf } from '../accounts/end-sessions';
 import { livingUser } from '../accounts/find-user';
 import { phoneHash } from '../accounts/phone-hash';
@@ -25,12 +26,24 @@ function blurred(place: PgColumn): SQL {
 
 async function anonymiseRides(tx: Transaction, userId: string): Promise<void> {
   const asRider = eq(rides.riderId, userId);
-  const asEither = tx.orm
-    .select({ id: rides.id })
-    .from(rides)
-    .where(or(asRider, eq(rides.driverId, userId)));
-  await tx.orm.delete(rideTraces).where(inArray(rideTraces.rideId, asEither));
-  await tx.orm.update(rideEvents).set({ note: null }).where(inArray(rideEvents.rideId, asEither));
+  // No ride is active by now. Saying so lets the database use its index of a driver's ended rides.
+  const asDriver = and(eq(rides.driverId, userId), isNotNull(rides.endedAt));
+  const among = (rideId: PgColumn, chosen?: SQL): SQL =>
+    inArray(rideId, tx.orm.select({ id: rides.id }).from(rides).where(chosen));
+  const stripNotes = (chosen?: SQL): Promise<unknown> =>
+    tx.orm
+      .update(rideEvents)
+      .set({ note: null })
+      .where(and(isNotNull(rideEvents.note), chosen));
+
+  await tx.orm.delete(rideTraces).where(among(rideTraces.rideId, or(asRider, asDriver)));
+  await stripNotes(among(rideEvents.rideId, asRider));
+  // What a rider wrote, such as a dispute's note, is not the driver's to erase.
+  await stripNotes(and(among(rideEvents.rideId, asDriver), ne(rideEvents.actor, 'RIDER')));
+  await tx.orm
+    .update(rides)
+    .set({ offers: sql`replace(${rides.offers}::text, ${userId}, ${NIL})::jsonb` })
+    .where(asDriver);
   // A ride that is still owed keeps the emptied account's id, since its money can still move.
   await tx.orm
     .update(rides)
@@ -39,7 +52,7 @@ async function anonymiseRides(tx: Transaction, userId: string): Promise<void> {
   await tx.orm
     .update(rides)
     .set({ driverId: null })
-    .where(and(eq(rides.driverId, userId), not(isUnsettled)));
+    .where(and(asDriver, not(isUnsettled)));
   await tx.orm
     .update(rides)
     .set({
