@@ -170,6 +170,18 @@ describe('an incoming request', () => {
     expect(screen.queryByText('Accept')).toBeNull();
   });
 
+  test.each([
+    ['closes after a reconnect if it died meanwhile', false],
+    ['stays after a reconnect if the server sends it again', true],
+  ])('%s', async (_, isOpen) => {
+    await sendOffer();
+    await setNetwork(false);
+    await setNetwork(true);
+    if (isOpen) await sendOffer();
+    await passMs(3000);
+    expect(screen.queryByText('Accept') !== null).toBe(isOpen);
+  });
+
   test('an accept tapped offline is never sent', async () => {
     await sendOffer();
     await setNetwork(false);

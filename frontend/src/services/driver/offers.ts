@@ -2,16 +2,26 @@ import { rideBeingDriven, useOffer } from '../../store/driver';
 import { useRideStore } from '../../store/ride';
 import { isUnanswered } from '../api-error';
 import { resyncRide } from '../resync';
-import { acceptOffer, declineOffer, onServerEvent } from '../socket';
+import { acceptOffer, declineOffer, onServerEvent, onSocketConnect } from '../socket';
+
+/** The server greets a new connection with the open offer. One that has not come by then is dead. */
+const GREETING_MS = 3000;
 
 /** Keeps the open offer in its store for exactly as long as it can be won. Returns the function that stops it. */
 export function followOffers(): () => void {
   let expiry: ReturnType<typeof setTimeout> | undefined;
+  function closeAfter(delayMs: number): void {
+    clearTimeout(expiry);
+    expiry = setTimeout(() => useOffer.setState({ offer: null }), delayMs);
+  }
   const stops = [
     onServerEvent('ride:request', (offer) => {
       useOffer.setState({ offer: { ...offer, closesAt: performance.now() + offer.expiresInMs } });
-      clearTimeout(expiry);
-      expiry = setTimeout(() => closeOffer(offer.offerId), offer.expiresInMs);
+      closeAfter(offer.expiresInMs);
+    }),
+    onSocketConnect(() => {
+      const { offer } = useOffer.getState();
+      if (offer) closeAfter(Math.min(GREETING_MS, offer.closesAt - performance.now()));
     }),
     onServerEvent('request:withdrawn', ({ offerId }) => closeOffer(offerId)),
     useRideStore.subscribe((state) => {
