@@ -1,11 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './components/CrashBoundary';
 import { DriverDuty } from './components/driver/DriverDuty';
 import { ConnectionBar } from './components/kit/ConnectionBar';
+import { GestureRoot } from './components/kit/DraggedSurface';
 import { ToastHost } from './components/kit/Toast';
-import { restoreLanguage } from './i18n/language';
+import { restoreLanguage, useLanguage } from './i18n/language';
 import { AppNavigator } from './navigation/AppNavigator';
 import { AppServices } from './services/AppServices';
 import { useIsOffline } from './store/connection';
@@ -15,22 +17,29 @@ import { watchMotionSetting } from './theme/motion';
 export function App(): ReactElement {
   const isOffline = useIsOffline();
   const isDriver = useSession((state) => state.user?.isDriver);
+  const language = useLanguage();
 
   useEffect(() => watchMotionSetting(), []);
   useEffect(() => void restoreLanguage(), []);
+  // A browser's screen reader picks its voice by this.
+  useEffect(() => {
+    if (Platform.OS === 'web') document.documentElement.lang = language;
+  }, [language]);
 
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <StatusBar style="dark" />
-      <AppServices>
-        <ConnectionBar offline={isOffline}>
-          <CrashBoundary>
-            <AppNavigator />
-          </CrashBoundary>
-          <ToastHost />
-        </ConnectionBar>
-        {isDriver && <DriverDuty />}
-      </AppServices>
-    </SafeAreaProvider>
+    <GestureRoot>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="dark" />
+        <AppServices>
+          <ConnectionBar offline={isOffline}>
+            <CrashBoundary>
+              <AppNavigator />
+            </CrashBoundary>
+            <ToastHost />
+          </ConnectionBar>
+          {isDriver && <DriverDuty />}
+        </AppServices>
+      </SafeAreaProvider>
+    </GestureRoot>
   );
 }

@@ -13,6 +13,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// Reanimated is slow to load, so only the sheet's own test does.
+jest.mock('../components/kit/DraggedSurface', () => require('../components/kit/DraggedSurface.web'));
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.mock('expo-image', () => ({ Image: 'Image' }));
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));

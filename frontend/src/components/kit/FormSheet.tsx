@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from './Button';
-import { Dialog } from './Dialog';
 import { ModalSheet } from './ModalSheet';
+import { Text } from './Text';
 
 interface FormSheetProps {
   title: string;
@@ -16,23 +16,23 @@ interface FormSheetProps {
 export function FormSheet({ title, isDirty, submit, onClose, children }: FormSheetProps): ReactElement {
   const { t } = useTranslation();
   const [isAsking, setIsAsking] = useState(false);
+  // It takes the button's place, so that what would be lost stays in view.
+  const question = (
+    <>
+      <Text role="alert" variant="strong" centered>
+        {t('common.discard.question')}
+      </Text>
+      <Button label={t('common.discard.confirm')} variant="danger" onPress={onClose} />
+      <Button label={t('common.discard.keep')} variant="muted" onPress={() => setIsAsking(false)} />
+    </>
+  );
   return (
     <ModalSheet
       title={title}
       onClose={isDirty ? () => setIsAsking(true) : onClose}
-      footer={<Button {...submit} />}
+      footer={isAsking && isDirty ? question : <Button {...submit} />}
     >
       {children}
-      {isAsking && (
-        <Dialog
-          title={t('common.discard.question')}
-          confirmLabel={t('common.discard.confirm')}
-          cancelLabel={t('common.discard.keep')}
-          destructive
-          onConfirm={onClose}
-          onCancel={() => setIsAsking(false)}
-        />
-      )}
     </ModalSheet>
   );
 }

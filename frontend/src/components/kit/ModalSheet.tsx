@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../theme/theme';
 import { Appear } from './Appear';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
-import { sheetStyles } from './Sheet';
+import { SHEET_SURFACE, SheetBody } from './SheetBody';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -23,21 +23,16 @@ export function ModalSheet({ title, onClose, children, footer }: ModalSheetProps
   const { bottom } = useSafeAreaInsets();
   return (
     <Overlay label={title} onClose={onClose} placement="flex-end">
-      <Appear fromY={160} style={[sheetStyles.surface, { paddingBottom: bottom + space.lg }]}>
+      <Appear fromY={160} style={SHEET_SURFACE}>
         <Row style={styles.header}>
           <Text role="heading" variant="title" style={styles.title}>
             {title}
           </Text>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </Row>
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={sheetStyles.content}
-        >
+        <SheetBody footer={footer} bottom={bottom}>
           {children}
-        </ScrollView>
-        {footer ? <View style={sheetStyles.footer}>{footer}</View> : null}
+        </SheetBody>
       </Appear>
     </Overlay>
   );

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProp
 import { colors, column, space } from '../../theme/theme';
 import { Header, type HeaderProps } from './Header';
 import { useEdgeInsets } from './use-edge-insets';
+import { useFooterRule } from './use-footer-rule';
 
 interface ScreenProps extends HeaderProps {
   children: ReactNode;
@@ -22,12 +23,14 @@ export function Screen({
   ...header
 }: ScreenProps): ReactElement {
   const insets = useEdgeInsets();
+  const { measures, rule } = useFooterRule();
   const bottom = { paddingBottom: insets.bottom + space.lg };
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       {(header.title || header.onBack) && <Header {...header} />}
       {scrolls ? (
         <ScrollView
+          {...measures}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
@@ -38,7 +41,7 @@ export function Screen({
       ) : (
         <View style={styles.fixed}>{children}</View>
       )}
-      {footer ? <View style={[styles.footer, bottom]}>{footer}</View> : null}
+      {footer ? <View style={[styles.footer, rule, bottom]}>{footer}</View> : null}
     </KeyboardAvoidingView>
   );
 }

@@ -1,15 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-import { colors, column, floating, radius, space } from '../../theme/theme';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors, column, radius, space } from '../../theme/theme';
+import { DraggedSurface } from './DraggedSurface';
+import { SHEET_SURFACE, SheetBody } from './SheetBody';
 import { useEdgeInsets } from './use-edge-insets';
-import { useSheetDrag } from './use-sheet-drag';
 
 const LOWEST_SHARE = 0.24;
 const HIGHEST_SHARE = 0.92;
@@ -40,54 +34,33 @@ export function Sheet({
   const { height: windowHeight } = useWindowDimensions();
   const [footerHeight, setFooterHeight] = useState(0);
   const stopAt = (share: number): number => Math.max(share * windowHeight, footerHeight + LEAST_ABOVE_FOOTER);
-  const drag = useSheetDrag(stopAt(LOWEST_SHARE), stopAt(restingShare), stopAt(HIGHEST_SHARE));
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.layer, { paddingTop: insets.top }]}>
       {above ? <View style={styles.above}>{above}</View> : null}
-      <Animated.View
-        style={[sheetStyles.surface, { maxHeight: drag.limit }]}
-        onLayout={({ nativeEvent: { layout } }) => {
-          drag.recordHeight(layout.height);
-          onHeightChange?.(Math.round(layout.height));
-        }}
+      <DraggedSurface
+        lowest={stopAt(LOWEST_SHARE)}
+        resting={stopAt(restingShare)}
+        highest={stopAt(HIGHEST_SHARE)}
+        grip={
+          <View style={styles.grip}>
+            <View style={styles.handle} />
+          </View>
+        }
+        style={SHEET_SURFACE}
+        onHeight={(height) => onHeightChange?.(Math.round(height))}
       >
-        <View {...drag.handlers} hitSlop={space.md} style={styles.grip}>
-          <View style={styles.handle} />
-        </View>
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={sheetStyles.content}
+        <SheetBody
+          footer={footer}
+          bottom={insets.bottom}
+          onFooterLayout={({ nativeEvent: { layout } }) => setFooterHeight(layout.height)}
         >
           {children}
-        </ScrollView>
-        <View
-          style={[
-            Boolean(footer) && sheetStyles.footer,
-            { paddingBottom: insets.bottom + (footer ? space.lg : 0) },
-          ]}
-          onLayout={({ nativeEvent: { layout } }) => setFooterHeight(layout.height)}
-        >
-          {footer}
-        </View>
-      </Animated.View>
+        </SheetBody>
+      </DraggedSurface>
     </KeyboardAvoidingView>
   );
 }
-
-export const sheetStyles = StyleSheet.create({
-  surface: {
-    ...column,
-    ...floating,
-    flexShrink: 1,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.surface,
-  },
-  content: { gap: space.md, paddingHorizontal: space.xl, paddingBottom: space.md },
-  footer: { gap: space.sm, paddingHorizontal: space.xl, paddingTop: space.sm },
-});
 
 const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', pointerEvents: 'box-none' },
