@@ -7,6 +7,7 @@ import { CodeScreen } from '../screens/auth/CodeScreen';
 import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { PlaceSearchScreen } from '../screens/rider/PlaceSearchScreen';
+import { useSession } from '../store/session';
 import { colors } from '../theme/theme';
 import { navigationRef, takeNextStep } from './leave-ride';
 import { linkingOptions } from './linking';
@@ -65,6 +66,7 @@ const SCREENS: Record<Stage, ReactElement> = {
 export function AppNavigator(): ReactElement {
   const { t } = useTranslation();
   const stage = useStage();
+  const mode = useSession((state) => state.mode);
   const [linking] = useState(linkingOptions);
 
   useEffect(() => {
@@ -81,8 +83,8 @@ export function AppNavigator(): ReactElement {
       onReady={hideSplash}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {/* The key closes the screens that two stages share. */}
-        <Stack.Group navigationKey={stage}>{SCREENS[stage]}</Stack.Group>
+        {/* The key closes the screens that two stages share, and opens each mode on its own home. */}
+        <Stack.Group navigationKey={`${stage} ${mode}`}>{SCREENS[stage]}</Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

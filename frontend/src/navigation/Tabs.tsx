@@ -36,8 +36,7 @@ export function Tabs(): ReactElement {
             <Tab.Screen name="Earnings" component={EarningsScreen} />
           </>
         )}
-        {/* The key drops this route when the mode changes, so the switch lands on the new mode's home. */}
-        <Tab.Screen name="Account" component={AccountScreen} navigationKey={mode} />
+        <Tab.Screen name="Account" component={AccountScreen} />
       </Tab.Navigator>
     </TabBarShown>
   );

@@ -21,9 +21,7 @@ export function ProfileCard({ user }: { user: User }): ReactElement {
         </Text>
       </View>
       <Stack gap="none" grow>
-        <Text variant="title" numberOfLines={2}>
-          {user.firstName}
-        </Text>
+        <Text variant="title">{user.firstName}</Text>
         <Text variant="caption" color="secondary" numeric>
           {displayPhone(user.phone)}
         </Text>

@@ -3,6 +3,8 @@ import { getLocales } from 'expo-localization';
 import { getCountryCallingCode, isSupportedCountry, type CountryCode } from 'libphonenumber-js/mobile';
 import { useCities } from '../../hooks/server-data';
 import { i18n } from '../../i18n/i18n';
+import { currentLanguage } from '../../i18n/language';
+import { worldCountryName } from './world-countries';
 
 const REGIONAL_INDICATOR_A = 0x1f1e6;
 
@@ -17,10 +19,10 @@ export function deviceCountry(countries: CountryCode[]): CountryCode {
   return countries.find((country) => regions.includes(country)) ?? HOME_COUNTRIES[0];
 }
 
-/** Hermes cannot name countries, so one that was added after this release shows as its code. */
 export function countryName(countryCode: string): string {
   const known = HOME_COUNTRIES.find((country) => country === countryCode);
-  return known ? i18n.t(`auth.countries.${known}`) : countryCode;
+  if (known) return i18n.t(`auth.countries.${known}`);
+  return worldCountryName(countryCode, currentLanguage()) ?? countryCode;
 }
 
 export function flagOf(country: CountryCode): string {

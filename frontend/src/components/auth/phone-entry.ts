@@ -1,3 +1,4 @@
+import { readMobileNumber } from '@ride-hailing/domain/phone';
 import {
   formatIncompletePhoneNumber,
   getExampleNumber,
@@ -49,5 +50,5 @@ export function shapePhone({ country, phone }: PhoneEntry, countries: readonly C
 }
 
 export function isValidPhone({ country, phone }: PhoneEntry): boolean {
-  return parsePhoneNumberFromString(phone, country)?.isValid() ?? false;
+  return readMobileNumber(phone, country) !== undefined;
 }
