@@ -34,6 +34,11 @@ export function useOpenOffer(): OpenOffer | null {
   return useOffer(({ offer }) => (online ? offer : null));
 }
 
+/** Rides that ended unpaid, each until its rider can no longer switch to cash and hand it over. */
+export const useUnpaidRides = createSavedStore<{ rides: { id: string; until: number }[] }>('unpaid-rides', {
+  rides: [],
+});
+
 export type SilenceCause = 'connection' | 'location';
 
 /** Why several pings in a row have not left the phone. */

@@ -13,6 +13,7 @@ import { EarnedRides } from './EarnedRides';
 import { noonOf, WeekBars } from './WeekBars';
 
 const PARTS = ['gross', 'commission', 'net'] as const;
+const SHORT_AMOUNT_LENGTH = 9;
 
 function totalIn(currency: Currency, totals: EarningsTotal[]): EarningsTotal {
   return totals.find((total) => total.currency === currency) ?? { currency, gross: 0, commission: 0, net: 0 };
@@ -35,6 +36,7 @@ export function EarningsReport({
   const day = period === 'day' ? pickedDay : undefined;
   const total = totalIn(currency, day?.totals ?? earnings.week);
   const balance = earnings.balances.find((entry) => entry.currency === currency);
+  const isLong = format.money(total.gross, currency).length > SHORT_AMOUNT_LENGTH;
   const dayName = day && (day.isToday ? t('driver.earnings.today') : format.date(noonOf(day.date)));
 
   return (
@@ -58,11 +60,10 @@ export function EarningsReport({
       </Stack>
       <Row gap="sm" style={styles.tiles}>
         {PARTS.map((part) => (
-          <Row key={part} style={styles.tile}>
+          <Row key={part} style={[styles.tile, isLong && styles.wideTile]}>
             <Tile
               label={t(`driver.earnings.${part}`)}
-              // A long symbol may go under its figure.
-              value={format.money(total[part], currency).replace(/\u00a0(?=[A-Z])/, ' ')}
+              value={format.money(total[part], currency)}
               variant="strong"
               tone={part === 'net' ? 'green' : 'neutral'}
             />
@@ -90,6 +91,7 @@ export function EarningsReport({
 
 const styles = StyleSheet.create({
   tiles: { flexWrap: 'wrap', alignItems: 'stretch' },
-  // Three fit on most phones. On a narrower one the third takes a line of its own, so that no word breaks.
+  // Three fit on most phones. On a narrower one, or with long amounts, the third takes a line of its own.
   tile: { flexGrow: 1, flexBasis: 108 },
+  wideTile: { flexBasis: 150 },
 });

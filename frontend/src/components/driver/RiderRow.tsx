@@ -20,7 +20,7 @@ export function RiderRow({ ride }: { ride: Ride }): ReactElement {
   return (
     <Row>
       <Stack gap="xs" grow>
-        <Text variant="title" numberOfLines={1}>
+        <Text variant="title" numberOfLines={2}>
           {rider?.firstName ?? t('driver.trip.rider')}
         </Text>
         <Row gap="sm" style={styles.wrap}>

@@ -29,7 +29,7 @@ export function TripUnderWay({ ride, isEnding, onEnd }: TripUnderWayProps): Reac
   const { t } = useTranslation();
   const demo = useConfig().data?.demo;
   const { inset, onTopLayout, onSheetHeight } = useMapInset();
-  const { to, route } = legOf(ride);
+  const { route } = legOf(ride);
   const isOnTrip = ride.status === 'IN_PROGRESS';
   const isApproaching = ride.status === 'ACCEPTED';
   const isRerouted = useDestinationMoved(ride);
@@ -37,7 +37,7 @@ export function TripUnderWay({ ride, isEnding, onEnd }: TripUnderWayProps): Reac
   return (
     <View style={styles.screen}>
       <RideMap
-        focus={[to]}
+        focus={[isOnTrip ? ride.destination : ride.pickup]}
         inset={inset}
         route={route?.polyline}
         pickup={isOnTrip ? null : ride.pickup}
@@ -52,7 +52,7 @@ export function TripUnderWay({ ride, isEnding, onEnd }: TripUnderWayProps): Reac
         )}
       </MapOverlay>
       <Sheet
-        restingShare={0.55}
+        restingShare={0.6}
         onHeightChange={onSheetHeight}
         footer={<NextStepButton key={ride.status} ride={ride} isEnding={isEnding} onEnd={onEnd} />}
       >

@@ -15,12 +15,14 @@ import { RideMap } from '../../components/map/RideMap';
 import { useMapInset } from '../../components/map/use-map-inset';
 import { useCity, useDriverProfile } from '../../hooks/server-data';
 import { useFormat } from '../../i18n/format';
+import { useDeviceLocation } from '../../store/device-location';
 import { useDriver, useOpenOffer } from '../../store/driver';
 
 export function DriverHomeScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const online = useDriver((state) => state.online);
+  const hasStandIn = useDeviceLocation((state) => state.standIn !== null);
   const offer = useOpenOffer();
   const home = useCity(useDriverProfile().data?.cityId);
   const { position, city: detected } = useWhereabouts();
@@ -49,7 +51,7 @@ export function DriverHomeScreen(): ReactElement {
         <Sheet restingShare={0.7} onHeightChange={onSheetHeight}>
           <DutyPanel homeCurrency={(city ?? home)?.currency} />
           <StandInPicker />
-          {!online && (
+          {!online && hasStandIn && (
             <Row>
               <StandInChip />
             </Row>

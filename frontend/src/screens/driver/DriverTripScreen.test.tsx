@@ -224,4 +224,21 @@ describe('cash', () => {
     await passMs(MINUTE_MS);
     expect(screen.getByText('Nothing to collect')).toBeVisible();
   });
+
+  test('a switch to cash made while the app was closed is found when it opens, and only once', async () => {
+    const ride = await finish({ ...BY_CARD, cashDue: 0, paymentStatus: 'UNPAID' });
+    await tap('Done');
+    await kill();
+
+    server.store(forDriver({ ...ride, version: 7, paymentStatus: 'CARRIED', cashDue: 10 }));
+    await launch(<App />);
+    expect(screen.getByText('Cash to collect')).toBeVisible();
+
+    await tap('The rider has left');
+    await setNetwork(false);
+    await setNetwork(true);
+    await passMs(1000);
+    expect(server.callsTo('GET /rides/ride')).toHaveLength(2);
+    expect(screen.queryByText('Cash to collect')).toBeNull();
+  });
 });
