@@ -22,6 +22,7 @@ export async function buildPage(entry, folder) {
     format: 'esm',
     target: 'es2022',
     jsx: 'automatic',
+    loader: { '.png': 'dataurl' },
     logLevel: 'silent',
   });
   const publicFolder = path.join(ROOT, entry, '../../public');

@@ -16,7 +16,7 @@ function pageTarget(name, title, entry) {
     name,
     title,
     root: ROOT,
-    inputs: [...COMMON_INPUTS, `${name}/**`],
+    inputs: [...COMMON_INPUTS, `${name}/**`, 'frontend/src/components/map/cars/*'],
     output: `${name}/dist`,
     buildInto: (folder) => buildPage(`${name}/src/${entry}`, folder),
   };

@@ -1,51 +1,55 @@
+import { SERVER_TIME_HEADER } from '@ride-hailing/domain/api/headers';
 import type { SharedTrip } from '@ride-hailing/domain/api/rides';
+import { formatDuration } from '@ride-hailing/domain/duration-format';
 import { FIX_STALE_MS } from '@ride-hailing/domain/timings';
 import { io } from 'socket.io-client';
+import { language, texts } from './texts';
 import type { TripMap } from './trip-map';
 
-const TEXTS = {
-  en: { title: 'Shared trip', ended: 'Trip ended', stale: 'Updating location…', eta: 'Arriving in' },
-  fr: {
-    title: 'Trajet partagé',
-    ended: 'Trajet terminé',
-    stale: 'Mise à jour de la position…',
-    eta: 'Arrivée dans',
-  },
-};
-const language = navigator.language.startsWith('fr') ? 'fr' : 'en';
-const texts = TEXTS[language];
 const token = location.pathname.split('/').at(-1);
-const [status, plate, mapBox] = ['status', 'plate', 'map'].map((id) => document.getElementById(id)!) as [
-  HTMLElement,
-  HTMLElement,
-  HTMLElement,
-];
+const page = document.body.dataset;
 let map: Promise<TripMap | undefined> | undefined;
 
+function write(id: string, text: string): void {
+  const element = document.getElementById(id)!;
+  // A screen reader would announce even an unchanged status.
+  if (element.textContent !== text) element.textContent = text;
+}
+
+function enter(state: 'loading' | 'live' | 'stale' | 'ended', status: string): void {
+  page.state = state;
+  write('status', status);
+}
+
 function show(trip: SharedTrip, serverNow: number): void {
-  plate.hidden = mapBox.hidden = trip.ended;
-  if (trip.ended) {
-    status.textContent = texts.ended;
-    return;
-  }
-  const isStale = !trip.position || serverNow - trip.position.ts > FIX_STALE_MS;
-  document.body.classList.toggle('stale', isStale);
-  status.textContent =
-    isStale || trip.etaS === null
-      ? texts.stale
-      : `${texts.eta} ${Math.max(1, Math.round(trip.etaS / 60))} min`;
-  plate.textContent = trip.plate;
+  if (trip.ended) return enter('ended', texts.ended);
+  const { position, etaS } = trip;
+  if (!position || etaS === null || serverNow - position.ts > FIX_STALE_MS) enter('stale', texts.stale);
+  else enter('live', `${texts.eta} ${formatDuration(etaS)}`);
+  write('plate', trip.plate ?? '');
   // The plate and the minutes are still of use where the map cannot be drawn.
-  map ??= import('./trip-map').then(({ openTripMap }) => openTripMap(mapBox)).catch(() => undefined);
-  void map.then((opened) => opened?.(trip));
+  map ??= import('./trip-map')
+    .then(({ openTripMap }) => openTripMap(document.getElementById('map')!))
+    .catch(() => undefined);
+  void map.then((draw) => draw?.(trip));
+}
+
+/** Spares the wait for the socket's first message, which also covers for this call if it fails. */
+async function showAtOnce(): Promise<void> {
+  const reply = await fetch(`/share/${token}`);
+  const trip = (await reply.json()) as SharedTrip;
+  if (reply.ok && page.state === 'loading') show(trip, Number(reply.headers.get(SERVER_TIME_HEADER)));
 }
 
 document.documentElement.lang = language;
 document.title = texts.title;
-io('/share', { auth: { token }, transports: ['websocket'] })
+write('title', texts.title);
+write('plate-label', texts.plate);
+write('ended', texts.endedHint);
+enter('loading', texts.loading);
+
+showAtOnce().catch(() => undefined);
+io('/share', { auth: { token }, transports: ['websocket', 'polling'], tryAllTransports: true })
   .on('share:trip', show)
-  .on('share:ended', () => show({ ended: true }, 0))
-  .on('disconnect', () => plate.hidden || (status.textContent = texts.stale));
-void fetch(`/share/${token}`).then(async (reply) => {
-  if (reply.ok) show((await reply.json()) as SharedTrip, Number(reply.headers.get('x-server-time')));
-});
+  .on('share:ended', () => enter('ended', texts.ended))
+  .on('disconnect', () => page.state === 'live' && enter('stale', texts.stale));

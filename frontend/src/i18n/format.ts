@@ -1,4 +1,5 @@
 import type { City } from '@ride-hailing/domain/api/areas';
+import { formatDuration } from '@ride-hailing/domain/duration-format';
 import { formatMoney, formatMoneyRange } from '@ride-hailing/domain/money-format';
 import type { Currency, Language } from '@ride-hailing/domain/vocabulary';
 import { format } from 'date-fns/format';
@@ -37,12 +38,6 @@ function twoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
-function duration(durationS: number): string {
-  const minutes = Math.max(1, Math.round(durationS / 60));
-  if (minutes < 60) return `${minutes}${NO_BREAK}min`;
-  return `${Math.floor(minutes / 60)}${NO_BREAK}h${NO_BREAK}${twoDigits(minutes % 60)}`;
-}
-
 function timer(seconds: number): string {
   const whole = Math.max(0, Math.floor(seconds));
   return `${Math.floor(whole / 60)}:${twoDigits(whole % 60)}`;
@@ -51,7 +46,7 @@ function timer(seconds: number): string {
 function distance(distanceM: number, language: Language): string {
   const roundedM = Math.round(distanceM / 10) * 10;
   if (roundedM < 1000) return `${roundedM}${NO_BREAK}m`;
-  const km = (distanceM / 1000).toFixed(1);
+  const km = (distanceM / 1000).toFixed(distanceM < 100_000 ? 1 : 0);
   return `${language === 'fr' ? km.replace('.', ',') : km}${NO_BREAK}km`;
 }
 
@@ -60,7 +55,7 @@ function createFormatters(language: Language, locale: Locale): Formatters {
     money: (amount, currency) => formatMoney(amount, currency, language),
     moneyRange: (low, high, currency) => formatMoneyRange(low, high, currency, language),
     distance: (distanceM) => distance(distanceM, language),
-    duration,
+    duration: formatDuration,
     timer,
     time: (moment) => format(moment, 'HH:mm'),
     date: (moment) => format(moment, 'd MMM y', { locale }),
