@@ -1,3 +1,4 @@
+import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import { packagePath } from '../paths';
 import { PUBLIC } from './access';
@@ -12,6 +13,10 @@ export async function serveFolder(app: Http, prefix: string, folder: string): Pr
     scope.addHook('onSend', async (request, reply) => {
       const isLasting = reply.statusCode < 400 && HASHED_NAME.test(request.url);
       void reply.header('cache-control', isLasting ? 'public, max-age=31536000, immutable' : 'no-cache');
+    });
+    // An address that names no file opens the page, as when a link was typed or saved with more after it.
+    scope.addHook('preHandler', async (request, reply) => {
+      if (!path.posix.extname(request.url.split('?')[0]!)) return reply.sendFile('index.html');
     });
     await scope.register(fastifyStatic, {
       root: packagePath(folder),
