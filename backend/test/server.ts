@@ -7,6 +7,7 @@ import pg from 'pg';
 import type { SendSms } from '../src/accounts/sms';
 import type { CardVault } from '../src/payments/card-vault';
 import { testVault } from '../src/payments/test-vault';
+import type { Driver } from '../src/platform/database/driver';
 import { embeddedDriver } from '../src/platform/database/embedded';
 import { connectPostgres } from '../src/platform/database/postgres';
 import { createLog, type Log } from '../src/platform/log';
@@ -17,21 +18,27 @@ import { startNodes } from './nodes';
 
 const log = createLog('error');
 
-/** An empty database: on PostgreSQL when TEST_DATABASE_URL is set, otherwise in memory. */
-async function freshDriver() {
-  if (!process.env.TEST_DATABASE_URL) return embeddedDriver(await PGlite.create());
-  const url = new URL(process.env.TEST_DATABASE_URL);
+export async function freshPostgresUrl() {
+  const url = new URL(process.env.TEST_DATABASE_URL!);
   const admin = new pg.Client(url.href);
   await admin.connect();
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   await admin.query(`create database ${name} template template0`).finally(() => admin.end());
   url.pathname = name;
-  return connectPostgres(url.href, log);
+  return url.href;
+}
+
+/** An empty database: on PostgreSQL when TEST_DATABASE_URL is set, otherwise in memory. */
+export async function freshDriver() {
+  if (!process.env.TEST_DATABASE_URL) return embeddedDriver(await PGlite.create());
+  return connectPostgres(await freshPostgresUrl(), log);
 }
 
 interface ServerOptions {
   vault?: CardVault | null;
   log?: Log;
+  /** A database that already holds data. */
+  driver?: Driver;
   settings?: Partial<Settings>;
   /** Stands between the server and the phone: a text arrives once this resolves. */
   sendSms?: SendSms;
@@ -42,7 +49,7 @@ export async function startServer(options: ServerOptions = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'ride-hailing-'));
   const texts = new Map<string, string>();
   const [opsToken, authSecret] = [randomUUID(), randomUUID()];
-  const driver = await freshDriver();
+  const driver = options.driver ?? (await freshDriver());
   let lifeline!: ReturnType<typeof lifelineTo>;
   const build = () => {
     // A killed server logs nothing.

@@ -25,12 +25,12 @@ export async function startPostgres() {
   }
   run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
   run('pg_ctl', '-w', '-l', path.join(folder, 'log'), '-o', `-p ${port} -h 127.0.0.1 -k ${folder}`, 'start');
-  return {
-    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
-    pid: Number.parseInt(readFileSync(path.join(data, 'postmaster.pid'), 'utf8')),
-    stop() {
-      run('pg_ctl', '-w', '-m', 'immediate', 'stop');
-      rmSync(folder, { recursive: true });
-    },
-  };
+  function stop() {
+    process.off('exit', stop);
+    run('pg_ctl', '-w', '-m', 'immediate', 'stop');
+    rmSync(folder, { recursive: true });
+  }
+  process.once('exit', stop);
+  const pid = Number.parseInt(readFileSync(path.join(data, 'postmaster.pid'), 'utf8'));
+  return { url: `postgres://postgres@127.0.0.1:${port}/postgres`, pid, stop };
 }

@@ -6,22 +6,22 @@ import { freePort } from './free-port.mjs';
 
 /**
  * Starts a throwaway Redis, or returns undefined where none is installed.
- * @param {number} [port]
- * @returns {Promise<{ url: string, port: number, pid: number, stop(): Promise<void> } | undefined>}
+ * @returns {Promise<{ url: string, pid: number, stop(): Promise<void> } | undefined>}
  */
-export async function startRedis(port) {
+export async function startRedis() {
   const program = which.sync('redis-server', { nothrow: true });
   if (!program) return undefined;
-  port ??= await freePort();
+  const port = await freePort();
   const child = spawn(program, ['--port', String(port), '--bind', '127.0.0.1', '--save', ''], {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');
+  process.once('exit', () => child.kill('SIGKILL'));
   for await (const line of createInterface(child.stdout)) {
     if (!line.includes('Ready to accept')) continue;
     child.stdout.resume();
     const stop = async () => void (child.kill('SIGKILL'), await exited);
-    return { url: `redis://127.0.0.1:${port}`, port, pid: Number(child.pid), stop };
+    return { url: `redis://127.0.0.1:${port}`, pid: Number(child.pid), stop };
   }
   throw new Error('Redis did not start.');
 }
