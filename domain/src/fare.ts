@@ -53,6 +53,16 @@ export function estimateRange(tariff: Tariff, trip: TripSize): FareRange {
   };
 }
 
+interface QuotedRange {
+  estimateLow: number;
+  estimateHigh: number;
+}
+
+/** A rider who agreed to one of these has agreed to the other. */
+export function haveSameRange(one: QuotedRange, other: QuotedRange): boolean {
+  return one.estimateLow === other.estimateLow && one.estimateHigh === other.estimateHigh;
+}
+
 /** The fare for a trip as driven. `capMinor` is null once the destination was changed during the trip. */
 export function fareLines(tariff: Tariff, trip: TripSize, capMinor: number | null): FareLines {
   const ticks = ticksOf(tariff, trip);

@@ -1,5 +1,6 @@
 import type { User } from '@ride-hailing/domain/api/accounts';
-import type { City } from '@ride-hailing/domain/api/areas';
+import type { City, FoundPlace } from '@ride-hailing/domain/api/areas';
+import type { Place } from '@ride-hailing/domain/api/common';
 import type { PaymentMethod } from '@ride-hailing/domain/api/payments';
 import type { Estimate } from '@ride-hailing/domain/api/pricing';
 import type { Receipt, Ride } from '@ride-hailing/domain/api/rides';
@@ -48,6 +49,10 @@ export const PARIS: City = {
   cashStep: 0.01,
   referralReward: 5,
 };
+
+export function foundPlace(place: Place): FoundPlace {
+  return { ...place, kind: 'landmark', cityId: PARIS.id, district: null, approximate: false };
+}
 
 export const CASH: PaymentMethod = {
   id: 'cash',

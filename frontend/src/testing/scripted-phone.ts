@@ -60,6 +60,12 @@ export async function passMs(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+/** Moves both clocks without running every frame in between. */
+export async function skipMs(durationMs: number): Promise<void> {
+  jest.setSystemTime(Date.now() + durationMs - 1000);
+  await passMs(1000);
+}
+
 export async function launch(app: ReactElement): Promise<void> {
   render(app);
   await settle();

@@ -7,6 +7,7 @@ export interface Call {
   /** As in `POST /rides`. */
   route: string;
   body: Record<string, unknown>;
+  query: Record<string, unknown>;
   token: string | undefined;
   idempotencyKey: string | undefined;
 }
@@ -47,6 +48,7 @@ export class ScriptedServer {
     const call: Call = {
       route: `${config.method?.toUpperCase()} ${config.url}`,
       body: JSON.parse(config.data ?? '{}'),
+      query: config.params ?? {},
       token: config.headers.get('Authorization')?.toString().replace('Bearer ', ''),
       idempotencyKey: config.headers.get('Idempotency-Key')?.toString(),
     };

@@ -1,16 +1,15 @@
 import type { Estimate, FareOption } from '@ride-hailing/domain/api/pricing';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/format';
 import { haptic } from '../../services/haptics';
 import { useBookingDraft } from '../../store/booking-draft';
-import { sizes } from '../../theme/theme';
+import { sizes, space } from '../../theme/theme';
 import { Icon } from '../kit/Icon';
 import { Row, Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
 import { FareCard } from './FareCard';
-import { PickupNote } from './PickupNote';
 import { PriceSheet } from './PriceSheet';
 
 interface FareListProps {
@@ -24,7 +23,8 @@ export function FareList({ estimate, chosen, now }: FareListProps): ReactElement
   const { t } = useTranslation();
   const format = useFormat();
   const [explaining, setExplaining] = useState(false);
-  const trip = `${format.distance(estimate.distanceM)} · ${format.duration(estimate.durationS)}`;
+  const trip = [format.distance(estimate.distanceM), format.duration(estimate.durationS)];
+  if (estimate.approximate) trip.push(t('booking.fares.approximate'));
   return (
     <Stack gap="sm">
       <Stack role="radiogroup" aria-label={t('booking.fares.kinds')} gap="sm">
@@ -51,33 +51,21 @@ export function FareList({ estimate, chosen, now }: FareListProps): ReactElement
             <Text variant="label">
               {t('booking.fares.promise', { amount: format.money(chosen.estimateHigh, estimate.currency) })}
             </Text>
-            <Text variant="label" color="green" style={styles.link}>
-              {t('booking.price.title')}
+            <Text variant="label" color="secondary" numeric>
+              {trip.join(' · ')}
             </Text>
           </Stack>
+          <View role="img" aria-label={t('booking.price.title')}>
+            <Icon name="information-circle-outline" size={22} color="secondary" />
+          </View>
         </Row>
       </Pressable>
-      <Row spread gap="sm">
-        <PickupNote />
-        <Stack gap="none">
-          <Text variant="label" numeric style={styles.right}>
-            {trip}
-          </Text>
-          {estimate.approximate && (
-            <Text variant="label" color="secondary" style={styles.right}>
-              {t('booking.fares.approximate')}
-            </Text>
-          )}
-        </Stack>
-      </Row>
       {explaining && <PriceSheet option={chosen} estimate={estimate} onClose={() => setExplaining(false)} />}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  promise: { minHeight: sizes.touch },
+  promise: { minHeight: sizes.touch, paddingHorizontal: space.sm },
   pressed: { opacity: 0.6 },
-  link: { textDecorationLine: 'underline' },
-  right: { textAlign: 'right' },
 });

@@ -14,7 +14,7 @@ import { Icon } from '../kit/Icon';
 import { Segmented } from '../kit/Segmented';
 import { Row, Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
-import { methodName } from '../payments/method-text';
+import { maskedNumber, methodName } from '../payments/method-text';
 
 const SPLIT_COUNTS = Array.from({ length: MAX_SPLIT }, (_, index) => index + 1);
 
@@ -46,8 +46,8 @@ export function PaymentAndSplit({
         <Chip
           icon={isCash ? 'cash' : 'card'}
           iconColor={isCash ? 'green' : 'blue'}
-          trailingIcon={isCash ? 'chevron-down' : undefined}
-          label={methodName(method)}
+          trailingIcon="chevron-down"
+          label={isCash ? methodName(method) : maskedNumber(method)}
           accessibilityLabel={t('booking.payment.change', { method: methodName(method) })}
           onPress={onChangeMethod}
         />

@@ -1,10 +1,12 @@
 import { MAX_PICKUP_NOTE_LENGTH } from '@ride-hailing/domain/text-limits';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useBookingDraft } from '../../store/booking-draft';
+import { radius, sizes } from '../../theme/theme';
 import { Button } from '../kit/Button';
-import { Chip } from '../kit/Chip';
 import { Field } from '../kit/Field';
+import { IconButton } from '../kit/IconButton';
 import { ModalSheet } from '../kit/ModalSheet';
 
 /** The note is kept as it is typed, so closing its sheet in any way loses nothing. */
@@ -16,11 +18,13 @@ export function PickupNote(): ReactElement {
   const hasNote = note.trim() !== '';
   return (
     <>
-      <Chip
-        icon="chatbubble-outline"
-        label={hasNote ? note : t('booking.note.add')}
-        accessibilityLabel={hasNote ? t('booking.note.edit', { note }) : undefined}
+      <IconButton
+        icon={hasNote ? 'chatbubble-ellipses' : 'chatbubble-ellipses-outline'}
+        color={hasNote ? 'green' : 'ink'}
+        label={hasNote ? t('booking.note.edit', { note }) : t('booking.note.add')}
+        size={sizes.control}
         onPress={() => setEditing(true)}
+        style={styles.button}
       />
       {editing && (
         <ModalSheet
@@ -44,3 +48,5 @@ export function PickupNote(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { borderRadius: radius.button } });

@@ -7,19 +7,29 @@ import { space } from '../../theme/theme';
 import { Screen } from '../kit/Screen';
 import { PinPicker } from './PinPicker';
 import { PlaceField } from './PlaceField';
-import { needsPinCheck, PlaceSuggestions } from './PlaceSuggestions';
+import { PlaceSuggestions } from './PlaceSuggestions';
+import { needsPinCheck } from './use-place-shortcuts';
 
 interface PlaceFinderProps {
   title: string;
   city: City | undefined;
-  /** Results are ranked from here, and "Set on map" starts here. */
+  /** Results are ranked, and their distance counted, from here. */
   near: Point;
+  /** Where "Set on map" starts. */
+  current: PlaceInput;
   onChoose: (place: PlaceInput) => void;
   onBack: () => void;
 }
 
 /** A whole screen that finds one destination, by search or by pin, apart from the booking draft. */
-export function PlaceFinder({ title, city, near, onChoose, onBack }: PlaceFinderProps): ReactElement {
+export function PlaceFinder({
+  title,
+  city,
+  near,
+  current,
+  onChoose,
+  onBack,
+}: PlaceFinderProps): ReactElement {
   const [query, setQuery] = useState('');
   const [pinStart, setPinStart] = useState<PlaceInput | null>(null);
   if (pinStart) {
@@ -42,7 +52,7 @@ export function PlaceFinder({ title, city, near, onChoose, onBack }: PlaceFinder
         query={query}
         near={near}
         city={city}
-        onSetOnMap={() => setPinStart({ lat: near.lat, lng: near.lng })}
+        onSetOnMap={() => setPinStart(current)}
         onChoose={(place) =>
           needsPinCheck(place)
             ? setPinStart(place)

@@ -1,23 +1,23 @@
-import type { City, FoundPlace } from '@ride-hailing/domain/api/areas';
+import type { City } from '@ride-hailing/domain/api/areas';
 import type { Point } from '@ride-hailing/domain/geo';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { errorText } from '../../i18n/error-text';
 import { isUnanswered } from '../../services/api-error';
-import type { RecentPlace } from '../../store/recent-places';
 import { space } from '../../theme/theme';
 import { EmptyState } from '../kit/EmptyState';
 import { ListRow } from '../kit/ListRow';
 import { Section } from '../kit/Section';
 import { Skeleton } from '../kit/Skeleton';
+import { Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
-import { PlaceRow } from './PlaceRow';
+import { PlaceRows } from './PlaceRows';
 import { usePlaceSearch } from './use-place-search';
-import { useRecentNearby } from './use-recent-nearby';
+import { usePlaceShortcuts, type ListedPlace } from './use-place-shortcuts';
 
 const SHORTEST_QUERY = 2;
-const RECENT_SHOWN = 8;
+const SHORTCUTS_SHOWN = 8;
 
 export interface PlaceSuggestionsProps {
   query: string;
@@ -25,17 +25,13 @@ export interface PlaceSuggestionsProps {
   near: Point | null;
   /** Recent places outside it are left out. */
   city: City | undefined;
-  onChoose: (place: FoundPlace | RecentPlace) => void;
+  onChoose: (place: ListedPlace) => void;
   onSetOnMap: () => void;
   /** Rows above "Set on map" while nothing is typed. */
   children?: ReactNode;
 }
 
-export function needsPinCheck(place: FoundPlace | RecentPlace): place is FoundPlace {
-  return 'approximate' in place && place.approximate;
-}
-
-/** The list under a search field: recent places until something is typed, then what matches. */
+/** The list under a search field: recent and suggested places until something is typed, then what matches. */
 export function PlaceSuggestions(props: PlaceSuggestionsProps): ReactElement {
   const { t } = useTranslation();
   const query = props.query.trim();
@@ -43,38 +39,29 @@ export function PlaceSuggestions(props: PlaceSuggestionsProps): ReactElement {
   return (
     <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
       {!isSearching && props.children}
-      <ListRow
-        icon="pin-outline"
-        tone="green"
-        title={t('booking.search.setOnMap')}
-        onPress={props.onSetOnMap}
-      />
-      {isSearching ? <Matches {...props} query={query} /> : <Recent {...props} />}
+      <ListRow icon="location" tone="green" title={t('booking.search.setOnMap')} onPress={props.onSetOnMap} />
+      {isSearching ? <Matches {...props} query={query} /> : <Shortcuts {...props} />}
     </ScrollView>
   );
 }
 
-function Recent({ city, near, onChoose }: PlaceSuggestionsProps): ReactElement {
+function Shortcuts({ city, near, onChoose }: PlaceSuggestionsProps): ReactElement {
   const { t } = useTranslation();
-  const places = useRecentNearby(city, near, RECENT_SHOWN);
-  if (places.length === 0) {
-    return (
-      <Text variant="caption" color="secondary" style={styles.heading}>
-        {t('booking.search.hint')}
-      </Text>
-    );
-  }
+  const shortcuts = usePlaceShortcuts(city, near, SHORTCUTS_SHOWN);
+  const groups = (['recent', 'suggested'] as const).filter((group) => shortcuts[group].length > 0);
   return (
-    <Section title={t('booking.search.recent')}>
-      {places.map((place) => (
-        <PlaceRow
-          key={`${place.lat},${place.lng}`}
-          place={place}
-          from={near}
-          onPress={() => onChoose(place)}
-        />
+    <Stack style={styles.shortcuts}>
+      {groups.map((group) => (
+        <Section key={group} title={t(`booking.search.${group}`)}>
+          <PlaceRows places={shortcuts[group]} from={near} onChoose={onChoose} />
+        </Section>
       ))}
-    </Section>
+      {groups.length === 0 && (
+        <Text variant="caption" color="secondary">
+          {t('booking.search.hint')}
+        </Text>
+      )}
+    </Stack>
   );
 }
 
@@ -102,22 +89,10 @@ function Matches({ query, near, onChoose }: PlaceSuggestionsProps): ReactElement
       />
     );
   }
-  return (
-    <>
-      {places.map((place) => (
-        <PlaceRow
-          key={`${place.label},${place.lat},${place.lng}`}
-          place={place}
-          query={query}
-          from={near}
-          onPress={() => onChoose(place)}
-        />
-      ))}
-    </>
-  );
+  return <PlaceRows {...{ places, query, onChoose }} from={near} />;
 }
 
 const styles = StyleSheet.create({
   list: { gap: space.xs, paddingHorizontal: space.xl, paddingTop: space.sm, paddingBottom: space.xxxl },
-  heading: { paddingTop: space.sm },
+  shortcuts: { paddingTop: space.sm },
 });

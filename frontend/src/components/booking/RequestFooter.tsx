@@ -6,8 +6,10 @@ import { errorText } from '../../i18n/error-text';
 import { useFormat } from '../../i18n/format';
 import { Button } from '../kit/Button';
 import { Notice } from '../kit/Notice';
+import { Row, Stack } from '../kit/Stack';
 import { AmountRows } from '../ride/ReceiptLines';
 import { PaymentAndSplit } from './PaymentAndSplit';
+import { PickupNote } from './PickupNote';
 import type { Booking } from './use-booking';
 
 /** What is pinned under the fares: all that the rider must have seen before a request, and the button. */
@@ -27,12 +29,17 @@ export function RequestFooter({ booking }: { booking: Booking }): ReactElement {
           onChangeMethod={() => navigation.navigate('PaymentMethods', { cityId: estimate.cityId })}
         />
       )}
-      <Button
-        label={t('booking.fares.request')}
-        disabled={!request}
-        busy={booking.isRequesting}
-        onPress={() => request?.()}
-      />
+      <Row gap="sm">
+        <Stack grow>
+          <Button
+            label={t('booking.fares.request')}
+            disabled={!request}
+            busy={booking.isRequesting}
+            onPress={() => request?.()}
+          />
+        </Stack>
+        {estimate && <PickupNote />}
+      </Row>
     </>
   );
 }

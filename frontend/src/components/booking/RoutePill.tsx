@@ -19,11 +19,11 @@ export function RoutePill({ onPress }: { onPress: () => void }): ReactElement {
       onPress={() => onPress()}
       style={({ pressed }) => [styles.pill, pressed && styles.pressed]}
     >
-      <Text variant="captionStrong" color="green" numberOfLines={1} style={styles.end}>
+      <Text variant="captionStrong" color="green" numberOfLines={1} style={styles.pickup}>
         {pickup}
       </Text>
       <Icon name="arrow-forward" size={16} color="secondary" />
-      <Text variant="captionStrong" numberOfLines={1} style={styles.end}>
+      <Text variant="captionStrong" numberOfLines={1} style={styles.destination}>
         {destination}
       </Text>
     </Pressable>
@@ -44,5 +44,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   pressed: { backgroundColor: colors.muted },
-  end: { flexShrink: 1 },
+  // The rider knows where they stand, so the pickup gives way first.
+  pickup: { flexShrink: 1 },
+  destination: { flexShrink: 0, maxWidth: '55%' },
 });

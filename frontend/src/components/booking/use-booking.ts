@@ -1,6 +1,7 @@
 import type { City } from '@ride-hailing/domain/api/areas';
 import type { RiderStanding } from '@ride-hailing/domain/api/payments';
 import type { Estimate, FareOption } from '@ride-hailing/domain/api/pricing';
+import { haveSameRange } from '@ride-hailing/domain/fare';
 import { cityAt } from '@ride-hailing/domain/service-area';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -12,7 +13,8 @@ import { clearBookingDraft, useBookingDraft } from '../../store/booking-draft';
 import { useIsOffline } from '../../store/connection';
 import { useRideStore } from '../../store/ride';
 import { ridePayment, type RidePayment } from './ride-payment';
-import { haveSameRange, useQuotes } from './use-quotes';
+import { useFreshEtas } from './use-fresh-etas';
+import { useQuotes } from './use-quotes';
 import { useServedCities } from './use-whereabouts';
 
 export interface Booking {
@@ -37,7 +39,7 @@ export interface Booking {
 export function useBooking(): Booking {
   const { pickup, destination, kind, paymentMethodId, splitCount, pickupNote } = useBookingDraft();
   const quotes = useQuotes(pickup && destination && { pickup, destination });
-  const { estimate } = quotes;
+  const estimate = useFreshEtas(quotes.estimate, pickup);
   const cities = useServedCities();
   const city = useCity(estimate?.cityId) ?? (pickup ? cityAt(cities, pickup) : undefined);
   const methods = usePaymentMethods();

@@ -24,12 +24,9 @@ interface Renewed {
   earlierOptions: FareOption[];
 }
 
-export function haveSameRange(one: FareOption, other: FareOption): boolean {
-  return one.estimateLow === other.estimateLow && one.estimateHigh === other.estimateHigh;
-}
-
 function msToRenewal(estimate: Estimate): number {
-  return Math.max(SHORTEST_RENEWAL_MS, Date.parse(estimate.expiresAt) - serverNow() - RENEW_EARLY_MS);
+  const leftMs = Math.min(QUOTE_LIFE_MS, Date.parse(estimate.expiresAt) - serverNow());
+  return Math.max(SHORTEST_RENEWAL_MS, leftMs - RENEW_EARLY_MS);
 }
 
 /** Each trip is a query of its own, so a slow reply for an earlier destination is never shown or booked. */

@@ -6,8 +6,8 @@ import { MapLine } from './MapSurface';
 export const RouteLine = memo(function RouteLine({ points }: { points: readonly Point[] }): ReactElement {
   return (
     <>
-      <MapLine points={points} colour={colors.ink} width={9} />
-      <MapLine points={points} colour={colors.actionPressed} width={5.5} />
+      <MapLine points={points} colour={colors.ink} width={13} />
+      <MapLine points={points} colour={colors.actionPressed} width={8} />
     </>
   );
 });

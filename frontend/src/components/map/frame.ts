@@ -30,7 +30,7 @@ export function roomWithin(
   const opening = Math.max(0, size.height - covered.top - bottom);
   return {
     inset: { top: covered.top, bottom },
-    margin: { x: Math.min(MARGIN.x, size.width / 4), y: Math.min(MARGIN.y, opening / 3.5) },
+    margin: { x: Math.min(MARGIN.x, size.width / 4), y: Math.min(MARGIN.y, opening / 3) },
   };
 }
 

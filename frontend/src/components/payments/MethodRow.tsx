@@ -1,11 +1,12 @@
 import type { PaymentMethod } from '@ride-hailing/domain/api/payments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { sizes, space } from '../../theme/theme';
 import { ChoiceCard } from '../kit/ChoiceCard';
 import { IconDisc } from '../kit/Icon';
 import { IconButton } from '../kit/IconButton';
-import { Row, Stack } from '../kit/Stack';
+import { Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
 import { isExpiredCard, methodName } from './method-text';
 
@@ -31,10 +32,10 @@ export function MethodRow({
   const date = `${String(method.expMonth).padStart(2, '0')}/${String(method.expYear).slice(-2)}`;
   const detail = isCard ? t('payments.expires', { date }) : t('payments.cashHint');
   return (
-    <Row gap="xs">
+    <View style={styles.row}>
       <ChoiceCard selected={selected} disabled={Boolean(obstacle)} onPress={onChoose} style={styles.choice}>
         <IconDisc name={isCard ? 'card' : 'cash'} tone={isCard ? 'blue' : 'green'} />
-        <Stack gap="none" grow>
+        <Stack gap="none" grow style={isCard && styles.besideDelete}>
           <Text variant="strong">{name}</Text>
           <Text variant="caption" color={obstacle ? 'amber' : 'secondary'}>
             {obstacle ? t(obstacle) : detail}
@@ -53,10 +54,18 @@ export function MethodRow({
           color="secondary"
           label={t('payments.deleteCard', { card: name })}
           onPress={onDelete}
+          style={[styles.delete, !obstacle && styles.beforeTick]}
         />
       )}
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ choice: { flex: 1, minHeight: 80 } });
+const styles = StyleSheet.create({
+  row: { justifyContent: 'center' },
+  choice: { minHeight: 80 },
+  besideDelete: { marginRight: space.xxl },
+  // Over the card and not inside it, since a screen reader cannot reach a button within a radio.
+  delete: { position: 'absolute', right: space.xs },
+  beforeTick: { right: sizes.touch - space.sm },
+});

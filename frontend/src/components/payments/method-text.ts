@@ -3,10 +3,14 @@ import { hasExpired } from '@ride-hailing/domain/card-expiry';
 import { i18n } from '../../i18n/i18n';
 import { serverNow } from '../../services/server-clock';
 
+export function maskedNumber({ last4 }: Pick<PaymentMethod, 'last4'>): string {
+  return `••••\u00a0${last4}`;
+}
+
 /** `Visa •••• 4242`. */
 export function cardName({ brand, last4 }: Pick<PaymentMethod, 'brand' | 'last4'>): string {
   const name = brand ?? i18n.t('common.card');
-  return `${name.charAt(0).toUpperCase()}${name.slice(1)} ••••\u00a0${last4}`;
+  return `${name.charAt(0).toUpperCase()}${name.slice(1)} ${maskedNumber({ last4 })}`;
 }
 
 export function methodName(method: Pick<PaymentMethod, 'type' | 'brand' | 'last4'>): string {

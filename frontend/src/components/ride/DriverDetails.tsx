@@ -35,7 +35,7 @@ export function DriverDetails({ driver }: { driver: DriverContact }): ReactEleme
           )}
         </View>
         <Stack gap="xs" grow>
-          <Text variant="strong" numberOfLines={1}>
+          <Text variant="strong" numberOfLines={2}>
             {name}
           </Text>
           <Pill label={t('ride.driver.verified')} tone="green" icon="shield-checkmark" />

@@ -9,7 +9,7 @@ import { space, type Tone } from '../../theme/theme';
 import { Card } from '../kit/Card';
 import { Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
-import { paymentName } from './payment-name';
+import { paymentLine } from './payment-name';
 import { Shares } from './Shares';
 
 const TONES: Record<PaymentStatus, Tone> = {
@@ -21,28 +21,32 @@ const TONES: Record<PaymentStatus, Tone> = {
   UNPAID: 'red',
 };
 
+interface PaymentCardProps {
+  ride: Ride;
+  /** Read in the history, where cash that was paid is no longer to hand over. */
+  isPast?: boolean;
+}
+
 /** The amount to hand over or the card receipt, large, with where the payment stands and each person's share. */
-export function PaymentCard({ ride }: { ride: Ride }): ReactElement | null {
+export function PaymentCard({ ride, isPast }: PaymentCardProps): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const { receipt, paymentStatus } = ride;
   if (!receipt) return null;
   const money = (amount: number): string => format.money(amount, ride.currency);
   const isCash = ride.paymentType === 'CASH';
-  const showsStatus = paymentStatus !== 'NONE' && !(isCash && paymentStatus === 'PENDING');
   const account = paymentAccount(ride, t, money);
   return (
     <Card tone={TONES[paymentStatus]} style={styles.card}>
       <Stack gap="none">
         <Text role="heading" aria-level={2} variant="captionStrong" color="secondary" centered>
-          {t(isCash ? 'summary.cash.due' : 'summary.card.receipt')}
+          {heading(ride, t, isPast)}
         </Text>
         <Text variant="figure" numeric centered adjustsFontSizeToFit numberOfLines={1}>
           {money(isCash ? (ride.cashDue ?? receipt.total) : receipt.total)}
         </Text>
         <Text variant="captionStrong" centered>
-          {paymentName(ride)}
-          {showsStatus && ` · ${t(`summary.payment.${paymentStatus}`)}`}
+          {paymentLine(ride)}
         </Text>
         {account ? (
           <Text aria-live="polite" variant="caption" color="secondary" centered>
@@ -53,6 +57,12 @@ export function PaymentCard({ ride }: { ride: Ride }): ReactElement | null {
       <Shares ride={ride} />
     </Card>
   );
+}
+
+function heading({ status, paymentType, paymentStatus }: Ride, t: TFunction, isPast?: boolean): string {
+  if (status === 'CANCELLED') return t('summary.receipt.cancellationFee');
+  if (paymentType === 'CARD') return t('summary.card.receipt');
+  return t(isPast && paymentStatus === 'PAID' ? 'summary.cash.paid' : 'summary.cash.due');
 }
 
 /** What the driver recorded or the bank said, and what follows from it. */

@@ -28,7 +28,7 @@ export function QuotedPrice({ ride }: { ride: Ride }): ReactElement {
         <Text variant="label" color="secondary">
           {ride.destinationChanged
             ? t('ride.price.uncapped')
-            : t('ride.price.cap', { amount: format.money(ride.estimateHigh, ride.currency) })}
+            : t('booking.fares.promise', { amount: format.money(ride.estimateHigh, ride.currency) })}
         </Text>
       </Stack>
     </>

@@ -22,6 +22,7 @@ interface RatingFormProps {
   onChange: (draft: RatingDraft) => void;
 }
 
+/** The comment is offered once there are stars for it to go with. */
 export function RatingForm({ draft, onChange }: RatingFormProps): ReactElement {
   const { t } = useTranslation();
   const choose = (stars: number): void => {
@@ -29,7 +30,7 @@ export function RatingForm({ draft, onChange }: RatingFormProps): ReactElement {
     onChange({ ...draft, stars });
   };
   return (
-    <Stack gap="sm">
+    <Stack gap="sm" style={styles.form}>
       <Text role="heading" aria-level={2} variant="strong" centered>
         {t('summary.rating.title')}
       </Text>
@@ -51,19 +52,24 @@ export function RatingForm({ draft, onChange }: RatingFormProps): ReactElement {
           </Pressable>
         ))}
       </Row>
-      <Field
-        label={t('summary.rating.comment')}
-        multiline
-        maxLength={MAX_COMMENT_LENGTH}
-        value={draft.comment}
-        onChangeText={(comment) => onChange({ ...draft, comment })}
-      />
+      {draft.stars > 0 && (
+        <Field
+          label={t('summary.rating.comment')}
+          labelHidden
+          placeholder={t('summary.rating.comment')}
+          multiline
+          maxLength={MAX_COMMENT_LENGTH}
+          value={draft.comment}
+          onChangeText={(comment) => onChange({ ...draft, comment })}
+        />
+      )}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
+  form: { paddingBottom: space.xs },
   scale: { justifyContent: 'center' },
-  star: { padding: space.sm, borderRadius: radius.round },
+  star: { paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radius.round },
   pressed: { backgroundColor: colors.muted },
 });

@@ -36,13 +36,14 @@ export function ShareTrip({ rideId, isMain }: { rideId: string; isMain?: boolean
     onError: showErrorToast,
   });
 
+  const isCompact = !isMain || Boolean(link);
   return (
     <Row gap="sm" style={styles.row}>
       <Button
         label={t('ride.share.start')}
         icon={link ? undefined : 'share-social'}
         variant={isMain ? 'primary' : 'muted'}
-        compact={!isMain}
+        compact={isCompact}
         busy={share.isPending}
         onPress={share.mutate}
         style={styles.button}
@@ -51,7 +52,7 @@ export function ShareTrip({ rideId, isMain }: { rideId: string; isMain?: boolean
         <Button
           label={t('ride.share.stop')}
           variant="secondary"
-          compact={!isMain}
+          compact={isCompact}
           busy={stop.isPending}
           onPress={() => stop.mutate(link.id)}
           style={styles.button}

@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../kit/Button';
+import { StyleSheet } from 'react-native';
+import { sizes, typography } from '../../theme/theme';
+import { IconButton } from '../kit/IconButton';
 import { Sheet } from '../kit/Sheet';
+import { Row, Stack } from '../kit/Stack';
 import { CancelRide } from './CancelRide';
 import { DriverDetails } from './DriverDetails';
 import { Overrun } from './Overrun';
@@ -25,20 +28,30 @@ export function UnderWaySheet({ ride, onHeightChange }: RideSheetProps): ReactEl
       <Overrun ride={ride} />
       {ride.driver && <DriverDetails driver={ride.driver} />}
       {!isOnTrip && <ShareTrip rideId={ride.id} />}
-      <RouteSummary
-        pickup={ride.pickup}
-        destination={ride.destination}
-        note={isOnTrip ? null : ride.pickupNote}
-        lines={1}
-      />
-      <Button
-        label={t('ride.change.title')}
-        icon="pencil"
-        variant="muted"
-        compact
-        onPress={() => navigation.navigate('ChangeDestination')}
-      />
+      <Row gap="sm" style={styles.route}>
+        <Stack grow>
+          <RouteSummary
+            pickup={ride.pickup}
+            destination={ride.destination}
+            note={isOnTrip ? null : ride.pickupNote}
+            lines={1}
+          />
+        </Stack>
+        <IconButton
+          icon="create-outline"
+          variant="plain"
+          style={styles.edit}
+          label={t('ride.change.title')}
+          onPress={() => navigation.navigate('ChangeDestination')}
+        />
+      </Row>
       <QuotedPrice ride={ride} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  route: { alignItems: 'flex-end' },
+  // Level with the destination's line.
+  edit: { marginVertical: (typography.body.lineHeight - sizes.touch) / 2 },
+});

@@ -1,13 +1,12 @@
 import type { Receipt, Ride } from '@ride-hailing/domain/api/rides';
 import type { TFunction } from 'i18next';
 import type { Formatters } from '../../i18n/format';
-import { paymentName } from './payment-name';
+import { paymentLine } from './payment-name';
 import { receiptRows } from './receipt-rows';
 
 /** The receipt as plain text, with the same lines as on screen. */
 export function receiptText(ride: Ride, receipt: Receipt, t: TFunction, format: Formatters): string {
   const line = (label: string, value: string): string => t('summary.receipt.line', { label, value });
-  const status = ride.paymentStatus === 'NONE' ? '' : ` · ${t(`summary.payment.${ride.paymentStatus}`)}`;
   return [
     `${t('common.appName')} · ${t('summary.receipt.title')}`,
     `${format.dateTime(ride.endedAt ?? ride.createdAt)} · ${t(`common.kinds.${ride.kind}`)}`,
@@ -20,7 +19,7 @@ export function receiptText(ride: Ride, receipt: Receipt, t: TFunction, format: 
       line(row.label, format.money(row.amount, ride.currency)),
     ),
     '',
-    line(t('summary.receipt.payment'), paymentName(ride) + status),
+    line(t('summary.receipt.payment'), paymentLine(ride)),
     '',
   ].join('\n');
 }

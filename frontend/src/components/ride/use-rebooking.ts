@@ -1,5 +1,6 @@
 import type { FareOption } from '@ride-hailing/domain/api/pricing';
 import type { Ride } from '@ride-hailing/domain/api/rides';
+import { haveSameRange } from '@ride-hailing/domain/fare';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { leaveRideFor } from '../../navigation/leave-ride';
@@ -31,9 +32,7 @@ export function useRebooking(ride: Ride): Rebooking {
       const { options } = await fetchEstimate({ pickup, destination });
       const option = options.find((offered) => offered.kind === kind);
       if (!option || !paymentMethodId) return openFareOptionsFor(ride);
-      const seen = changedPrice ?? ride;
-      const isAsSeen = option.estimateLow === seen.estimateLow && option.estimateHigh === seen.estimateHigh;
-      if (!isAsSeen) return setChangedPrice(option);
+      if (!haveSameRange(option, changedPrice ?? ride)) return setChangedPrice(option);
       await requestRide({ quoteId: option.quoteId, paymentMethodId, splitCount, pickupNote });
     },
     onError: (refusal) => {

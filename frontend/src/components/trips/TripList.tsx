@@ -10,6 +10,7 @@ import { space } from '../../theme/theme';
 import { Card } from '../kit/Card';
 import { Notice } from '../kit/Notice';
 import { Skeleton } from '../kit/Skeleton';
+import { ListCell } from './ListCell';
 import { TripOutline } from './TripOutline';
 
 interface TripListProps {
@@ -33,6 +34,7 @@ export function TripList({ history, isRefreshing, onRefresh }: TripListProps): R
           <TripOutline ride={ride} lines={1} />
         </Card>
       )}
+      CellRendererComponent={ListCell}
       // A new trip belongs in view at the top, not scrolled away above the old first one.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}

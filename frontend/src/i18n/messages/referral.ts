@@ -3,6 +3,7 @@ export const en = {
   headline: 'Earn for every friend who rides',
   explanation:
     'Your friend enters your code when they sign up. After their first ride you get ride credit, and there is no limit to what you can earn.',
+  reward: 'A first ride in {{city}} earns you {{amount}}.',
   yourCode: 'Your code',
   copy: 'Copy code',
   share: 'Share code',
@@ -23,6 +24,7 @@ export const fr: typeof en = {
   headline: 'Une récompense pour chaque ami parrainé',
   explanation:
     'Votre ami saisit votre code à l’inscription. Après sa première course, vous recevez un avoir, sans aucun plafond.',
+  reward: 'Une première course à {{city}} vous rapporte {{amount}}.',
   yourCode: 'Votre code',
   copy: 'Copier le code',
   share: 'Partager le code',

@@ -12,7 +12,7 @@ export const en = {
     ARRIVED: 'Your driver is here',
     IN_PROGRESS: 'On trip',
     COMPLETED: 'You have arrived',
-    waitLeft: 'Please be there within {{time}}',
+    waitLeft: 'Waiting for you · {{time}} left',
     waitOver: 'Your driver may leave now',
     arrival: 'Arrival at {{time}}',
     stale: 'Updating location…',
@@ -26,7 +26,6 @@ export const en = {
     cannotCall: "This device can't make calls. The number is {{phone}}.",
   },
   price: {
-    cap: 'Never more than {{amount}} unless you change destination',
     uncapped: 'Destination changed: you pay for the actual distance and time',
   },
   share: {
@@ -109,7 +108,7 @@ export const fr: typeof en = {
     ARRIVED: 'Votre chauffeur est là',
     IN_PROGRESS: 'Course en cours',
     COMPLETED: 'Vous êtes à destination',
-    waitLeft: 'Rejoignez-le d’ici {{time}}',
+    waitLeft: 'Attente restante\u00a0: {{time}}',
     waitOver: 'Votre chauffeur peut repartir',
     arrival: 'Arrivée à {{time}}',
     stale: 'Mise à jour de la position…',
@@ -123,7 +122,6 @@ export const fr: typeof en = {
     cannotCall: 'Cet appareil ne peut pas appeler. Le numéro est le {{phone}}.',
   },
   price: {
-    cap: 'Jamais plus de {{amount}}, sauf changement de destination',
     uncapped: 'Destination modifiée\u00a0: vous payez la distance et la durée réelles',
   },
   share: {
@@ -182,7 +180,7 @@ export const fr: typeof en = {
     capGone: 'Vous paierez la distance et la durée réelles, sans plafond.',
     capMoves: 'Votre nouveau plafond est de {{amount}}, au lieu de {{before}}.',
     outdated: 'Ce prix n’est plus valable. Vérifiez le nouveau avant de confirmer.',
-    confirm: 'Confirmer la destination',
+    confirm: 'Confirmer le changement',
     other: 'Choisir un autre lieu',
     done: 'Destination modifiée',
   },

@@ -3,6 +3,7 @@ export const en = {
   demoPace: 'The demo drives faster than a real car, so the fare is billed at the quoted pace.',
   cash: {
     due: 'Amount to hand over',
+    paid: 'Amount paid',
     covered: 'Your credit covers this ride.',
     awaited: 'Your driver will confirm the cash.',
     recorded: 'Your driver recorded {{amount}}.',
@@ -49,7 +50,6 @@ export const en = {
     stars_one: '{{count}} star',
     stars_other: '{{count}} stars',
     comment: 'Comment (optional)',
-    starsNeeded: 'Choose a number of stars to send your comment.',
     skip: 'Leave without rating',
     thanks: 'Thanks for your rating',
   },
@@ -80,6 +80,7 @@ export const fr: typeof en = {
   demoPace: 'La démo roule plus vite qu’une vraie voiture\u00a0: la course est facturée à l’allure estimée.',
   cash: {
     due: 'Montant à remettre',
+    paid: 'Montant payé',
     covered: 'Votre avoir couvre cette course.',
     awaited: 'Votre chauffeur va confirmer le paiement.',
     recorded: 'Votre chauffeur a déclaré {{amount}}.',
@@ -126,7 +127,6 @@ export const fr: typeof en = {
     stars_one: '{{count}} étoile',
     stars_other: '{{count}} étoiles',
     comment: 'Commentaire (facultatif)',
-    starsNeeded: 'Choisissez un nombre d’étoiles pour envoyer votre commentaire.',
     skip: 'Quitter sans noter',
     thanks: 'Merci pour votre note',
   },

@@ -7,6 +7,7 @@ import { PlaceFinder } from '../../components/booking/PlaceFinder';
 import { DestinationPreviewSheet } from '../../components/ride/DestinationPreviewSheet';
 import { useCity } from '../../hooks/server-data';
 import type { ScreenProps } from '../../navigation/routes';
+import { useLivePosition } from '../../store/live-position';
 import { useCurrentRide } from '../../store/ride';
 
 export function ChangeDestinationScreen({
@@ -16,6 +17,8 @@ export function ChangeDestinationScreen({
   const ride = useCurrentRide();
   const city = useCity(ride?.cityId);
   const [destination, setDestination] = useState<PlaceInput | null>(null);
+  // Held, so that the list does not change under a finger as the car moves.
+  const [carAt] = useState(() => useLivePosition.getState().position);
   const isCancelled = ride?.status === 'CANCELLED';
 
   useEffect(() => {
@@ -28,7 +31,8 @@ export function ChangeDestinationScreen({
       <PlaceFinder
         title={t('ride.change.title')}
         city={city}
-        near={ride.destination}
+        near={(ride.startedAt && carAt) || ride.pickup}
+        current={ride.destination}
         onChoose={(place) => {
           Keyboard.dismiss();
           setDestination(place);

@@ -62,7 +62,7 @@ export function FareOptionsScreen({ navigation }: ScreenProps<'FareOptions'>): R
           <RoutePill onPress={() => change('destination')} />
         </Row>
       </MapOverlay>
-      <Sheet restingShare={0.64} onHeightChange={onSheetHeight} footer={<RequestFooter booking={booking} />}>
+      <Sheet restingShare={0.67} onHeightChange={onSheetHeight} footer={<RequestFooter booking={booking} />}>
         {estimate && option ? (
           <FareList estimate={estimate} chosen={option} now={now} />
         ) : loadError ? (

@@ -2,15 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { nearestCity } from '@ride-hailing/domain/service-area';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { completeDraft, takePlace } from '../../components/booking/booking-steps';
 import { LocationStrip } from '../../components/booking/LocationStrip';
 import { OutsideArea, ServedAreas } from '../../components/booking/OutsideArea';
 import { PickupChip } from '../../components/booking/PickupChip';
-import { PlaceRow } from '../../components/booking/PlaceRow';
+import { PlaceRows } from '../../components/booking/PlaceRows';
 import { StandInChip, StandInPicker } from '../../components/booking/StandInPicker';
 import { usePickup } from '../../components/booking/use-pickup';
-import { useRecentNearby } from '../../components/booking/use-recent-nearby';
+import {
+  needsPinCheck,
+  usePlaceShortcuts,
+  type ListedPlace,
+} from '../../components/booking/use-place-shortcuts';
 import { useLikelyCity, useServedCities } from '../../components/booking/use-whereabouts';
 import { WhereTo } from '../../components/booking/WhereTo';
 import { MapOverlay } from '../../components/kit/MapOverlay';
@@ -20,10 +24,11 @@ import { Text } from '../../components/kit/Text';
 import { RideMap } from '../../components/map/RideMap';
 import { useMapInset } from '../../components/map/use-map-inset';
 import { abandonTrip, type TripEnd } from '../../store/booking-draft';
-import type { RecentPlace } from '../../store/recent-places';
 import { useSession } from '../../store/session';
 
-const RECENT_SHOWN = 3;
+/** A short phone shows one fewer, to leave room for the map. */
+const SHORTCUTS_SHOWN = { short: 2, tall: 3 };
+const TALL_FROM = 720;
 const CITY_SPAN_M = 12_000;
 
 export function HomeScreen(): ReactElement {
@@ -33,7 +38,8 @@ export function HomeScreen(): ReactElement {
   const cities = useServedCities();
   const likelyCity = useLikelyCity();
   const pickup = usePickup();
-  const recent = useRecentNearby(pickup.city, pickup.place, RECENT_SHOWN);
+  const room = SHORTCUTS_SHOWN[useWindowDimensions().height < TALL_FROM ? 'short' : 'tall'];
+  const { recent, suggested } = usePlaceShortcuts(pickup.city, pickup.place, room);
   const { inset, onTopLayout, onSheetHeight } = useMapInset();
 
   const { access, position } = pickup.device;
@@ -47,8 +53,9 @@ export function HomeScreen(): ReactElement {
     abandonTrip();
     open(end);
   };
-  const goTo = (place: RecentPlace): void => {
+  const goTo = (place: ListedPlace): void => {
     abandonTrip();
+    if (needsPinCheck(place)) return navigation.navigate('PickOnMap', { end: 'destination', place });
     takePlace('destination', place);
     open(completeDraft(pickup.devicePlace));
   };
@@ -87,19 +94,7 @@ export function HomeScreen(): ReactElement {
           <ServedAreas />
         ) : (
           <Stack gap="none">
-            {recent.map((place) => (
-              <PlaceRow
-                key={`${place.lat},${place.lng}`}
-                place={place}
-                from={here}
-                onPress={() => goTo(place)}
-              />
-            ))}
-            {recent.length === 0 && pickup.city && (
-              <Text variant="caption" color="secondary">
-                {t('booking.home.firstRide')}
-              </Text>
-            )}
+            <PlaceRows places={[...recent, ...suggested]} from={here} onChoose={goTo} />
           </Stack>
         )}
       </Sheet>

@@ -3,18 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { ProfileSheet } from '../../components/account/ProfileSheet';
 import { ReferralCode } from '../../components/account/ReferralCode';
 import { ReferralTotals } from '../../components/account/ReferralTotals';
+import { useLikelyCity } from '../../components/booking/use-whereabouts';
 import { Button } from '../../components/kit/Button';
 import { Screen } from '../../components/kit/Screen';
 import { Stack } from '../../components/kit/Stack';
 import { Text } from '../../components/kit/Text';
 import { showErrorToast, showToast } from '../../components/kit/Toast';
 import { useAccount, useHistory } from '../../hooks/server-data';
+import { useFormat } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { SERVER_URL } from '../../services/server-address';
 import { shareText } from '../../services/share';
 
 export function ReferralScreen({ navigation }: ScreenProps<'Referral'>): ReactElement | null {
   const { t } = useTranslation();
+  const format = useFormat();
+  const city = useLikelyCity();
   const user = useAccount();
   const isNewRider = useHistory().data?.every((ride) => ride.status !== 'COMPLETED');
   const [isEnteringCode, setIsEnteringCode] = useState(false);
@@ -42,6 +46,14 @@ export function ReferralScreen({ navigation }: ScreenProps<'Referral'>): ReactEl
           {t('referral.headline')}
         </Text>
         <Text color="secondary">{t('referral.explanation')}</Text>
+        {city && city.referralReward > 0 && (
+          <Text variant="strong" color="green">
+            {t('referral.reward', {
+              city: format.cityName(city),
+              amount: format.money(city.referralReward, city.currency),
+            })}
+          </Text>
+        )}
       </Stack>
       <ReferralCode code={user.referralCode} />
       <ReferralTotals user={user} />

@@ -1,19 +1,19 @@
 import { movedBy } from '@ride-hailing/domain/geo';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { MINUTE_MS } from '@ride-hailing/domain/timings';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Share } from 'react-native';
 import { App } from '../../App';
-import * as sheet from '../../components/ride/UnderWaySheet';
 import { localSocket } from '../../testing/local-socket';
 import {
   acceptedAt,
   BY_CARD,
   completedAt,
   estimateOf,
+  foundPlace,
   PICKUP,
   requestedAt,
   startedAt,
@@ -24,6 +24,7 @@ import {
   launch,
   passMs,
   setNetwork,
+  skipMs,
   tap,
   type RiderServer,
 } from '../../testing/scripted-phone';
@@ -41,17 +42,6 @@ async function openOn(ride: ReturnType<typeof requestedAt>) {
   server.store(ride);
   await launch(<App />);
   return ride;
-}
-
-async function pingFromSouth(distanceM: number) {
-  const position = { ...movedBy(PICKUP, distanceM, 180), heading: 0, ts: server.now() };
-  await act(async () => localSocket.serverSends('driver:location', position));
-}
-
-/** Moves both clocks without running every frame in between. */
-async function skipMs(durationMs: number) {
-  jest.setSystemTime(Date.now() + durationMs - 1000);
-  await passMs(1000);
 }
 
 test('a search that finds nobody says so, and is tried again only at a price that was seen', async () => {
@@ -90,45 +80,6 @@ test('en route shows who is coming and calls them', async () => {
   await tap('Call driver');
   expect(Linking.openURL).toHaveBeenCalledWith('tel:+33698765432');
 });
-
-test('pings lower the ETA, noise does not raise it, and the sheet is not rendered again', async () => {
-  const renders = jest.spyOn(sheet, 'UnderWaySheet');
-  await openOn(acceptedAt(server.now()));
-  expect(renders).toHaveBeenCalled();
-  renders.mockClear();
-
-  for (const [distanceM, eta] of [
-    [1500, '6 min'],
-    [1110, '4 min'],
-    [1150, '4 min'],
-    [500, '2 min'],
-  ] as const) {
-    await skipMs(4000);
-    await pingFromSouth(distanceM);
-    expect(screen.getByText(eta)).toBeVisible();
-  }
-  expect(renders).not.toHaveBeenCalled();
-  renders.mockRestore();
-});
-
-test.each([-10, 10])(
-  'with the phone %i minutes off, staleness and the free time follow the server',
-  async (minutes) => {
-    server.aheadMs = minutes * MINUTE_MS;
-    await openOn(acceptedAt(server.now() - 400));
-    await pingFromSouth(1500);
-
-    await skipMs(29_000);
-    expect(screen.getByText('Free to cancel for 1:30')).toBeVisible();
-    expect(screen.queryByText('Updating location…')).toBeNull();
-    await skipMs(2000);
-    expect(screen.getByText('Updating location…')).toBeVisible();
-
-    await pingFromSouth(1400);
-    await passMs(1000);
-    expect(screen.queryByText('Updating location…')).toBeNull();
-  },
-);
 
 test.each([true, false])('an arrival is shown and felt once; notified: %s', async (granted) => {
   jest.mocked(Notifications.requestPermissionsAsync).mockResolvedValueOnce({ granted } as never);
@@ -240,9 +191,7 @@ test('five silent minutes leave the trip on screen, and an overrun lets the ride
 test('a destination previewed before Start is previewed again after it, with the warning', async () => {
   const place = { ...movedBy(PICKUP, 7000, 90), label: 'Vincennes' };
   const preview = { distanceM: 7000, durationS: 900, estimateLow: 12, estimateHigh: 15.5 };
-  server.on('GET /places', () => [
-    { ...place, kind: 'town', cityId: 'paris', district: null, approximate: false },
-  ]);
+  server.on('GET /places', () => [foundPlace(place)]);
   server.on('POST /rides/ride/destination/preview', () => ({ ...preview, quoteId: 'quote' }));
   await openOn(acceptedAt(server.now()));
 

@@ -63,7 +63,7 @@ export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'
         />
       </View>
       <TripOutline ride={ride} lines={4} />
-      <PaymentCard ride={ride} />
+      <PaymentCard ride={ride} isPast />
       {ride.receipt && (
         <Card>
           <ReceiptLines ride={ride} />

@@ -32,7 +32,6 @@ function Summary({ ride }: { ride: Ride }): ReactElement {
   const navigation = useNavigation();
   const isDemo = Boolean(useConfig().data?.demo);
   const [draft, setDraft] = useState<RatingDraft>({ stars: 0, comment: '' });
-  const [problem, setProblem] = useState<string | null>(null);
   const mustSettle = ride.paymentStatus === 'UNPAID' && ride.disputeStatus !== 'OPEN';
   const hasCardFailed = mustSettle && ride.paymentType === 'CARD';
 
@@ -46,18 +45,12 @@ function Summary({ ride }: { ride: Ride }): ReactElement {
       dismissRide();
       showToast(t('summary.rating.thanks'));
     },
-    onError: (error) => setProblem(errorText(error)),
   });
-
-  function finish(): void {
-    if (draft.stars > 0) rating.mutate();
-    else if (draft.comment.trim()) setProblem(t('summary.rating.starsNeeded'));
-    else dismissRide();
-  }
 
   const footer = (
     <>
-      {problem && <Notice tone="red" message={problem} />}
+      {!ride.rating && <RatingForm draft={draft} onChange={setDraft} />}
+      {rating.error && <Notice tone="red" message={errorText(rating.error)} />}
       {mustSettle && (
         <Button
           label={t('summary.payment.settle', { amount: format.money(ride.outstanding, ride.currency) })}
@@ -69,9 +62,11 @@ function Summary({ ride }: { ride: Ride }): ReactElement {
         variant={mustSettle ? 'muted' : 'primary'}
         compact={mustSettle}
         busy={rating.isPending}
-        onPress={finish}
+        onPress={draft.stars > 0 ? rating.mutate : dismissRide}
       />
-      {problem && <Button label={t('summary.rating.skip')} variant="link" compact onPress={dismissRide} />}
+      {rating.error && (
+        <Button label={t('summary.rating.skip')} variant="link" compact onPress={dismissRide} />
+      )}
     </>
   );
 
@@ -86,15 +81,6 @@ function Summary({ ride }: { ride: Ride }): ReactElement {
           </Text>
         )}
       </Card>
-      {!ride.rating && (
-        <RatingForm
-          draft={draft}
-          onChange={(next) => {
-            setDraft(next);
-            setProblem(null);
-          }}
-        />
-      )}
       <RouteSummary pickup={ride.pickup} destination={ride.destination} />
       <ShareReceiptButton ride={ride} variant="muted" compact />
       <PaymentDispute ride={ride} />

@@ -1,10 +1,10 @@
-import type { Estimate, EstimateRequest, FareRule } from '@ride-hailing/domain/api/pricing';
+import type { Estimate, EstimateRequest, PickupEta, PickupEtaQuery } from '@ride-hailing/domain/api/pricing';
 import { get, post } from '../signed-call';
 
 export function fetchEstimate(request: EstimateRequest, signal?: AbortSignal): Promise<Estimate> {
   return post('/estimates', request, signal);
 }
 
-export function fetchFareRules(cityId: string): Promise<FareRule[]> {
-  return get('/fare-rules', { cityId });
+export function fetchPickupEtas(query: PickupEtaQuery, signal?: AbortSignal): Promise<PickupEta[]> {
+  return get('/pickup-etas', query, signal);
 }

@@ -1,0 +1,35 @@
+import type { City, FoundPlace } from '@ride-hailing/domain/api/areas';
+import { metresBetween, type Point } from '@ride-hailing/domain/geo';
+import { cityHolds, SAME_PLACE_M } from '@ride-hailing/domain/service-area';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { fetchSuggestedPlaces } from '../../services/api/areas';
+import { useRecentPlaces, type RecentPlace } from '../../store/recent-places';
+
+export type ListedPlace = FoundPlace | RecentPlace;
+
+interface PlaceShortcuts {
+  recent: RecentPlace[];
+  /** The city's best-known places, in the room that the recent ones leave. */
+  suggested: FoundPlace[];
+}
+
+export function needsPinCheck(place: ListedPlace): place is FoundPlace {
+  return 'approximate' in place && place.approximate;
+}
+
+/** At most `most` places that a ride from `from` could go to. Without a city, the recent ones of every city. */
+export function usePlaceShortcuts(city: City | undefined, from: Point | null, most: number): PlaceShortcuts {
+  const { data: known = [] } = useQuery({
+    queryKey: ['suggested-places', city?.id],
+    queryFn: city ? () => fetchSuggestedPlaces(city.id) : skipToken,
+    staleTime: Infinity,
+  });
+  const isElsewhere = (place: Point): boolean => !from || metresBetween(from, place) >= SAME_PLACE_M;
+  const recent = useRecentPlaces(({ places }) => places)
+    .filter((place) => (!city || cityHolds(city, place)) && isElsewhere(place))
+    .slice(0, most);
+  const suggested = known
+    .filter((place) => isElsewhere(place) && !recent.some(({ label }) => label === place.label))
+    .slice(0, most - recent.length);
+  return { recent, suggested };
+}
