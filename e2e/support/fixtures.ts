@@ -7,8 +7,8 @@ interface Fixtures {
   /** A fresh backend for this test alone. */
   service: Service;
   watchdog: Watchdog;
-  /** Opens the app on a new phone. */
-  openPhone: (options: PhoneOptions) => Promise<Phone>;
+  /** Opens the app on a new phone, from the service or from a proxy in front of it. */
+  openPhone: (options: PhoneOptions, address?: string) => Promise<Phone>;
 }
 
 export const test = base.extend<Fixtures>({
@@ -31,13 +31,13 @@ export const test = base.extend<Fixtures>({
 
   openPhone: async ({ browser, service, watchdog }, provide) => {
     const contexts: BrowserContext[] = [];
-    await provide(async (options) => {
+    await provide(async (options, address = service.url) => {
       const context = await newPhoneContext(browser, options);
       contexts.push(context);
       watchdog.watch(context);
       const page = await context.newPage();
-      await page.goto(`${service.url}/app`);
-      return new Phone(page, (phoneNumber) => service.codeSentTo(phoneNumber));
+      await page.goto(`${address}/app`);
+      return new Phone(page, (phoneNumber) => service.codeSentTo(phoneNumber), options.locale);
     });
     await Promise.all(contexts.map((context) => context.close()));
   },

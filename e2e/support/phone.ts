@@ -1,10 +1,15 @@
+import { createRequire } from 'node:module';
 import { expect, type Browser, type BrowserContext, type Locator, type Page } from '@playwright/test';
 import type { Point } from '@ride-hailing/domain/geo';
+import type * as Catalogue from '../../frontend/src/i18n/catalogue';
+
+// The app's sources are CommonJS to Node, which cannot see their named exports.
+const { messagesIn }: typeof Catalogue = createRequire(import.meta.url)('../../frontend/src/i18n/catalogue');
 
 export interface PhoneOptions {
   /** Where its location sensor says it is; null refuses location access. */
   at: Point | null;
-  /** The steps below read English. */
+  /** English unless it starts with `fr`. */
   locale?: string;
   size?: { width: number; height: number };
 }
@@ -31,10 +36,16 @@ export function newPhoneContext(browser: Browser, options: PhoneOptions): Promis
 
 /** The app in a browser of its own, used as a person would: by what the screen says. */
 export class Phone {
+  /** The app's texts in this phone's language. */
+  readonly words: Catalogue.Messages;
+
   constructor(
     readonly page: Page,
     private readonly inbox: Inbox,
-  ) {}
+    locale = 'en',
+  ) {
+    this.words = messagesIn(locale.startsWith('fr') ? 'fr' : 'en');
+  }
 
   control(name: string | RegExp, role: Parameters<Page['getByRole']>[0] = 'button'): Locator {
     return this.page.getByRole(role, { name, exact: true });
@@ -67,36 +78,38 @@ export class Phone {
 
   /** Takes a number in E.164. */
   async signIn(phoneNumber: string): Promise<void> {
-    await this.type('Phone number', phoneNumber);
-    await this.tap('Continue');
-    await this.sees('Enter your code');
+    await this.type(this.words.auth.phone, phoneNumber);
+    await this.tap(this.words.common.continue);
+    await this.sees(this.words.auth.code.title);
     await expect.poll(() => this.inbox(phoneNumber)).toBeDefined();
-    await this.type('6-digit code', this.inbox(phoneNumber)!);
+    await this.type(this.words.auth.code.label, this.inbox(phoneNumber)!);
   }
 
   async signUp(phoneNumber: string, firstName: string, referralCode = ''): Promise<void> {
     await this.signIn(phoneNumber);
-    await this.type('First name', firstName);
-    await this.type('Referral code (optional)', referralCode);
-    await this.tap('Continue');
-    await expect(this.control('Account', 'tab')).toBeVisible();
+    await this.type(this.words.auth.profile.firstName, firstName);
+    await this.type(this.words.auth.profile.referralCode, referralCode);
+    await this.tap(this.words.common.continue);
+    await expect(this.control(this.words.common.tabs.account, 'tab')).toBeVisible();
   }
 
   /** From a verified driver's first sign-in to waiting for requests. */
   async goOnline(): Promise<void> {
-    await this.tap('Account', 'tab');
-    await this.tap('Driver mode', 'switch');
-    await this.tap('Drive', 'tab');
-    await this.tap('Go online', 'switch');
-    await this.sees("You're online");
+    await this.tap(this.words.common.tabs.account, 'tab');
+    await this.tap(this.words.account.driverMode, 'switch');
+    await this.tap(this.words.driver.home.goOnline, 'switch');
+    await this.sees(this.words.driver.home.online);
   }
 
   /** From Home to Fare options, by the first place found under this name. */
   async chooseDestination(name: string): Promise<void> {
-    await this.tap('Where to?');
-    await this.type('Destination', name);
+    await this.tap(this.words.booking.whereTo);
+    await this.type(this.words.booking.destination, name);
     await this.page.getByRole('button', { name }).first().click();
-    const [pinCheck, request] = [this.control('Confirm destination'), this.control('Request')];
+    const [pinCheck, request] = [
+      this.control(this.words.booking.pin.destination),
+      this.control(this.words.booking.fares.request),
+    ];
     await expect(pinCheck.or(request)).toBeVisible();
     if (await pinCheck.isVisible()) await pinCheck.click();
   }
