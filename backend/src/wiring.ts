@@ -5,6 +5,7 @@ import type { SendSms } from './accounts/sms';
 import { openCityDirectory } from './areas/city-directory';
 import { openAtlas } from './areas/open-atlas';
 import { registerAreaRoutes } from './areas/routes';
+import { registerBackupRoute } from './backup/routes';
 import { keepDeadlines } from './dispatch/deadlines';
 import { registerDispatch } from './dispatch/routes';
 import { registerEarningsRoutes } from './earnings/routes';
@@ -13,8 +14,7 @@ import { registerErasureRoutes } from './erasure/routes';
 import { createMemoryIndex } from './fleet/memory-index';
 import { createRedisIndex } from './fleet/redis-index';
 import { registerFleetRoutes } from './fleet/routes';
-import { registerLedgerRoutes, registerRideOversight } from './operations/ride-routes';
-import { registerSetupRoutes } from './operations/setup-routes';
+import { registerOperations } from './operations/routes';
 import type { CardVault } from './payments/card-vault';
 import { registerPaymentRoutes } from './payments/routes';
 import type { Clock } from './platform/clock';
@@ -23,6 +23,7 @@ import type { Driver } from './platform/database/driver';
 import { migrateDatabase } from './platform/database/migrate';
 import { PUBLIC } from './platform/http/access';
 import { createHttp, type Http } from './platform/http/create-http';
+import { drainOnClose } from './platform/http/drain';
 import { observeRequests } from './platform/http/observe';
 import { registerPages } from './platform/http/pages';
 import { registerProbes } from './platform/http/probes';
@@ -36,6 +37,7 @@ import { openTariffBook } from './pricing/tariff-book';
 import { describeUser } from './profile/describe-user';
 import { registerProfileRoutes } from './profile/routes';
 import { registerReferralRoutes } from './referrals/routes';
+import { keepExpiringOldData } from './retention/expire-old-data';
 import type { RidesContext } from './rides/context';
 import { keepLearningPaces } from './rides/learning/learn-paces';
 import { registerLearningRoutes } from './rides/learning/routes';
@@ -73,7 +75,8 @@ export interface RideServer {
 }
 
 async function registerRoutes(app: Http, ctx: ServerContext, demo: ServerParts['demo']): Promise<void> {
-  await registerPages(app, ctx);
+  drainOnClose(app);
+  await registerPages(app);
   observeRequests(app, ctx);
   registerProbes(app, ctx);
   app.get(
@@ -106,9 +109,8 @@ async function registerRoutes(app: Http, ctx: ServerContext, demo: ServerParts['
   registerEarningsRoutes(app, ctx);
   registerProfileRoutes(app, ctx);
   registerErasureRoutes(app, ctx);
-  registerSetupRoutes(app, ctx);
-  registerRideOversight(app, ctx);
-  registerLedgerRoutes(app, ctx);
+  await registerOperations(app, ctx);
+  registerBackupRoute(app, ctx, { isDemo: demo !== undefined });
 }
 
 export async function buildServer(parts: ServerParts): Promise<RideServer> {
@@ -142,6 +144,7 @@ export async function buildServer(parts: ServerParts): Promise<RideServer> {
   keepDeadlines(ctx);
   keepStoringTraces(ctx);
   keepRetryingCharges(ctx);
+  keepExpiringOldData(ctx);
   if (!demo) keepLearningPaces(ctx);
 
   // Fastify waits for open sockets. Closing the transport, unlike a disconnect, makes phones try again.

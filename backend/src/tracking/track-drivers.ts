@@ -1,6 +1,7 @@
 import { Fix } from '@ride-hailing/domain/api/common';
 import { OnlineRequest } from '@ride-hailing/domain/api/events';
 import { Histogram } from 'prom-client';
+import { z } from 'zod';
 import { withdrawOffer } from '../dispatch/continue-search';
 import { offerView } from '../dispatch/offer-next';
 import type { Duty } from '../fleet/context';
@@ -11,6 +12,8 @@ import type { RidesContext } from '../rides/context';
 import { newsOf } from '../rides/store/save-ride';
 import { seatedRide } from '../rides/store/seats';
 import { DriverPhone } from './driver-phone';
+
+const Ping = z.compile(Fix);
 
 /** Follows each driver's one phone: its duty, its pings, and what it missed while it was away. */
 export function trackDrivers(ctx: RidesContext): void {
@@ -74,7 +77,7 @@ export function trackDrivers(ctx: RidesContext): void {
     const greeted = ctx.jobs.start('greet a socket', () => greet(socket));
 
     socket.on('driver:location', (sent) => {
-      const { data: fix } = Fix.safeParse(sent);
+      const { data: fix } = Ping.safeParse(sent);
       if (!fix) return;
       const phone = phoneOf(socket);
       if (phone) phone.ping(fix);

@@ -4,11 +4,13 @@ import { SERVER_TIME_HEADER } from '@ride-hailing/domain/api/headers';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { MINUTE_MS } from '@ride-hailing/domain/timings';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { NodeContext } from '../context';
 import type { Authenticate } from '../identity';
 import { accessGuard } from './access';
 import { replyToUnparsed, replyWithError } from './errors';
+import { compileSerializer, compileValidator } from './schemas';
+import { securityHeaders } from './security-headers';
 
 export type Http = FastifyInstance<
   Server,
@@ -41,8 +43,8 @@ export function createHttp(
     clientErrorHandler: replyToUnparsed,
   }).withTypeProvider<ZodTypeProvider>();
 
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setValidatorCompiler(compileValidator);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => {
     throw new Refusal('NOT_FOUND');
@@ -59,12 +61,13 @@ export function createHttp(
   });
 
   app.decorateRequest('identity');
+  const secure = securityHeaders(settings);
   app.addHook('onRequest', (request, reply, done) => {
     void reply
       .header(SERVER_TIME_HEADER, clock.now())
       .header('x-request-id', request.id)
       .header('cache-control', 'no-store');
-    done();
+    secure(request.raw, reply.raw, () => done());
   });
   // After every `onRequest` hook, so that a refusal has the security headers too, and before the body is read.
   app.addHook('preParsing', accessGuard(authenticate, settings.opsToken, counters));
