@@ -1,19 +1,10 @@
 import { DAKAR, newDriver, newRider, ops, PARIS } from '../backend/test/people';
 import { accepted, finish, northOf, request, started } from '../backend/test/rides';
+import { CHECK_4_RULE } from '../backend/test/tariffs';
 import { expect, test } from './support/fixtures';
 import { enrolDriver } from './support/operations';
 import type { Phone, PhoneOptions } from './support/phone';
 import type { Service } from './support/service';
-
-const RULE = {
-  cityId: 'paris',
-  kind: 'VTC',
-  baseFare: 2,
-  perKm: 1,
-  perMin: 0.3,
-  minimumFare: 7,
-  commissionRate: 0.15,
-};
 
 /** One rider, both on a phone and as a client of the API that sets the scene. */
 async function riderAt(service: Service, openPhone: (options: PhoneOptions) => Promise<Phone>, at = PARIS) {
@@ -55,7 +46,7 @@ test('3. Cards not allowed', async ({ service, openPhone }) => {
 });
 
 test('4. Fare estimate matches the formula', async ({ service, openPhone }) => {
-  await ops(service, 'PUT', '/ops/fare-rules', RULE);
+  await ops(service, 'PUT', '/ops/fare-rules', CHECK_4_RULE);
   service.ctx.atlas.route = async () => ({ distanceM: 5000, polyline: '', approximate: true });
   service.ctx.pace.durationS = () => 600;
   const { phone } = await riderAt(service, openPhone);
@@ -75,7 +66,7 @@ for (const [city, at, station, rows] of [
 }
 
 test('6. Cash split', async ({ service, openPhone }) => {
-  await ops(service, 'PUT', '/ops/fare-rules', { ...RULE, baseFare: 13, perKm: 0, perMin: 0 });
+  await ops(service, 'PUT', '/ops/fare-rules', { ...CHECK_4_RULE, baseFare: 13, perKm: 0, perMin: 0 });
   const { phone, rider } = await riderAt(service, openPhone);
   const driver = await newDriver(service);
   const ride = await started(rider, driver, { splitCount: 2 });

@@ -24,5 +24,8 @@ export const DRIVER_VANISHED_MS = 30 * MINUTE_MS;
 export const LONGEST_TRIP_MS = 6 * HOUR_MS;
 export const RIDER_END_GRACE_MS = 15 * MINUTE_MS;
 
+/** A verified driver's check is overdue after this long. It stops nothing: operations decides. */
+export const DRIVER_CHECK_INTERVAL_MS = 365 * DAY_MS;
+
 export const CASH_ANSWER_MS = 30 * MINUTE_MS;
 export const LATE_CASH_MS = 10 * MINUTE_MS;

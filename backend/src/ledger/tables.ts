@@ -50,6 +50,11 @@ export const balances = pgTable(
     /** The part of a driver's balance that riders have not paid yet. */
     heldMinor: minor().notNull(),
   },
-  (balance) => [primaryKey({ columns: [balance.userId, balance.role, balance.currency] })],
+  (balance) => [
+    primaryKey({ columns: [balance.userId, balance.role, balance.currency] }),
+    index('balances_of_drivers')
+      .on(balance.userId, balance.currency)
+      .where(sql`role = 'DRIVER'`),
+  ],
 );
 export type BalanceRow = typeof balances.$inferSelect;

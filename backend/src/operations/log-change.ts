@@ -8,7 +8,7 @@ export async function logChange(
   ctx: PlatformContext,
   tx: Transaction,
   action: string,
-  details: object,
+  details: Record<string, unknown>,
   idempotencyKey?: string,
 ): Promise<boolean> {
   const entry = { id: newId(), at: ctx.clock.now(), action, details, idempotencyKey };

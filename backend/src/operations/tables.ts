@@ -9,7 +9,7 @@ export const operationsLog = pgTable(
     id: uuid().primaryKey(),
     at: instant().notNull(),
     action: text().notNull(),
-    details: jsonb().notNull(),
+    details: jsonb().$type<Record<string, unknown>>().notNull(),
     idempotencyKey: text().unique(),
   },
   (entry) => [

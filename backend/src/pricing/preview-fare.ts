@@ -5,12 +5,16 @@ import { roundDownTo, toMajor } from '@ride-hailing/domain/money';
 import { found } from '@ride-hailing/domain/refusal';
 import type { z } from 'zod';
 import type { PricingContext } from './context';
+import { readFareRule } from './save-fare-rule';
 import { tariffOf } from './tariff-book';
 
 /** The money of a trip that goes as quoted. */
 export function previewFare(ctx: PricingContext, trip: z.output<typeof FarePreviewRequest>): FarePreview {
   const city = ctx.cities.get(trip.cityId);
-  const tariff = tariffOf(city, found(ctx.tariffs.rulesOf(city.id).find((rule) => rule.kind === trip.kind)));
+  const rule = trip.draft
+    ? readFareRule(city, { ...trip.draft, cityId: city.id, kind: trip.kind })
+    : found(ctx.tariffs.rulesOf(city.id).find(({ kind }) => kind === trip.kind));
+  const tariff = tariffOf(city, rule);
   const { lowMinor, highMinor } = estimateRange(tariff, trip);
   const { fareMinor } = fareLines(tariff, trip, highMinor);
   const netMinor = driverNet(tariff, fareMinor);

@@ -4,15 +4,13 @@ import { BASIS_POINTS, readAmount, readRate } from '@ride-hailing/domain/money';
 import { invalidField } from '@ride-hailing/domain/refusal';
 import { LVC_COUNTRY } from '@ride-hailing/domain/vocabulary';
 import { eq } from 'drizzle-orm';
-import { cities } from '../areas/tables';
+import { cities, type CityRow } from '../areas/tables';
 import type { Transaction } from '../platform/database/database';
 import { fareRules, type FareRuleRow } from './tables';
 import { fareRuleView, tariffOf } from './tariff-book';
 
-/** After the commit, await `tariffs.announceEdit()`. */
-export async function saveFareRule(tx: Transaction, given: FareRule): Promise<FareRule> {
-  const [city] = await tx.orm.select().from(cities).where(eq(cities.id, given.cityId)).for('share');
-  if (!city) throw invalidField('cityId', 'is not a known city');
+/** A rule as it would be stored, or a refusal that names the field at fault. */
+export function readFareRule(city: CityRow, given: FareRule): FareRuleRow {
   if (given.kind === 'LVC' && city.countryCode !== LVC_COUNTRY)
     throw invalidField('kind', 'LVC exists only in Belgium');
   const commissionBp = Math.round(given.commissionRate * BASIS_POINTS);
@@ -33,6 +31,14 @@ export async function saveFareRule(tx: Transaction, given: FareRule): Promise<Fa
   if (capUndercutsMinimum(tariffOf(city, rule))) {
     throw invalidField('minimumFare', 'is above the rounded top of its own quoted range');
   }
+  return rule;
+}
+
+/** After the commit, await `tariffs.announceEdit()`. */
+export async function saveFareRule(tx: Transaction, given: FareRule): Promise<FareRule> {
+  const [city] = await tx.orm.select().from(cities).where(eq(cities.id, given.cityId)).for('share');
+  if (!city) throw invalidField('cityId', 'is not a known city');
+  const rule = readFareRule(city, given);
   await tx.orm
     .insert(fareRules)
     .values(rule)

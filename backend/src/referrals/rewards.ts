@@ -8,12 +8,15 @@ import type { Executor, Transaction } from '../platform/database/database';
 import { statement, value, valuesFor } from '../platform/database/statement';
 import { referrals } from './tables';
 
-const { rewardMinor, currency, qualifiedAt, awaitedRideId } = referrals;
+const { rewardMinor, currency, qualifiedAt, qualifyingRideId, awaitedRideId } = referrals;
 
 const qualify = statement((orm) =>
   orm
     .update(referrals)
-    .set({ ...valuesFor({ rewardMinor, currency, qualifiedAt, awaitedRideId }), status: 'QUALIFIED' })
+    .set({
+      ...valuesFor({ rewardMinor, currency, qualifiedAt, qualifyingRideId, awaitedRideId }),
+      status: 'QUALIFIED',
+    })
     .where(and(eq(referrals.refereeId, value('refereeId')), eq(referrals.status, 'PENDING')))
     .returning({ referrerId: referrals.referrerId }),
 );
@@ -29,6 +32,7 @@ export async function qualifyReferral(
     rewardMinor: ride.city.referralRewardMinor,
     currency: ride.city.currency,
     qualifiedAt: now,
+    qualifyingRideId: ride.id,
     awaitedRideId: ride.id,
   });
   return qualified?.referrerId;

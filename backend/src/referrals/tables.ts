@@ -19,11 +19,13 @@ export const referrals = pgTable(
     rewardMinor: minor(),
     currency: text().$type<Currency>(),
     qualifiedAt: instant(),
+    qualifyingRideId: uuid(),
     /** The qualifying ride, until it is paid and the reward with it. */
     awaitedRideId: uuid(),
   },
   (referral) => [
     index('referrals_by_referrer').on(referral.referrerId),
+    index('referrals_by_qualifying_ride').on(referral.qualifyingRideId),
     uniqueIndex('referrals_by_awaited_ride')
       .on(referral.awaitedRideId)
       .where(sql`awaited_ride_id is not null`),

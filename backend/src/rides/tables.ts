@@ -38,6 +38,10 @@ export interface RideOffer {
   outcome: OfferOutcome | null;
 }
 
+// A query uses a partial index only if it repeats that index's condition.
+export const HAS_OPEN_FLAGS = sql`jsonb_array_length(flags) > reviewed_flags`;
+export const HAS_OPEN_DISPUTE = sql`dispute_status = 'OPEN'`;
+
 export const rides = pgTable(
   'rides',
   {
@@ -105,6 +109,8 @@ export const rides = pgTable(
     endedAt: instant(),
     cancelCause: text().$type<CancelCause>(),
     flags: jsonb().$type<RideFlag[]>().notNull(),
+    /** How many of the flags operations has looked at. Flags are only ever appended. */
+    reviewedFlags: integer().notNull().default(0),
     rating: jsonb().$type<Rating>(),
     hiddenForRider: boolean().notNull(),
   },
@@ -123,18 +129,15 @@ export const rides = pgTable(
     index('rides_unsettled')
       .on(ride.payerId)
       .where(sql`payment_status in ('PENDING', 'UNPAID', 'CARRIED')`),
-    index('rides_flagged')
-      .on(ride.id)
-      .where(sql`flags <> '[]'::jsonb`),
+    index('rides_flagged').on(ride.id).where(HAS_OPEN_FLAGS),
+    index('rides_disputed').on(ride.id).where(HAS_OPEN_DISPUTE),
     uniqueIndex('one_ride_per_key')
       .on(ride.riderId, ride.idempotencyKey)
       .where(sql`idempotency_key is not null`),
     index('ride_keys_by_age')
       .on(ride.createdAt)
       .where(sql`idempotency_key is not null`),
-    uniqueIndex('one_open_dispute')
-      .on(ride.payerId)
-      .where(sql`dispute_status = 'OPEN'`),
+    uniqueIndex('one_open_dispute').on(ride.payerId).where(HAS_OPEN_DISPUTE),
   ],
 );
 export type RideRow = typeof rides.$inferSelect;

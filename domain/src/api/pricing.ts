@@ -88,6 +88,8 @@ export const FarePreviewRequest = z.object({
   distanceM: z.int().min(0).max(1_000_000),
   durationS: z.int().min(0).max(86_400),
   splitCount: SplitCount.default(1),
+  /** Priced in place of the stored rule, and not saved. */
+  draft: FareRule.omit({ cityId: true, kind: true }).optional(),
 });
 
 export const FarePreview = z.object({

@@ -88,6 +88,7 @@ export async function draftRide(
     riderContact: { firstName: rider.firstName, phone: rider.phone },
     offers: [],
     flags: [],
+    reviewedFlags: 0,
     cityId: city.id,
     kind: quote.kind,
     pickup: quote.pickup,

@@ -1,0 +1,39 @@
+import type { RideFile } from '@ride-hailing/domain/api/operations';
+import type { Ride } from '@ride-hailing/domain/api/rides';
+import { BASIS_POINTS } from '@ride-hailing/domain/money';
+import { found } from '@ride-hailing/domain/refusal';
+import { eq } from 'drizzle-orm';
+import { isoTime } from '../platform/clock';
+import { ratesView } from '../pricing/tariff-book';
+import type { RidesContext } from '../rides/context';
+import { rideView } from '../rides/ride-view';
+import { findRide } from '../rides/store/find-ride';
+import { rideEvents, type RideRow } from '../rides/tables';
+import { traceOf } from '../rides/trace/traces';
+import { peopleNamed } from './people';
+
+export function flaggedView(ride: RideRow): Ride & Pick<RideFile, 'flags' | 'openFlags'> {
+  const { flags, reviewedFlags } = ride;
+  return { ...rideView(ride, 'OPERATIONS'), flags, openFlags: flags.slice(reviewedFlags) };
+}
+
+export async function rideFile(ctx: RidesContext, rideId: string): Promise<RideFile> {
+  const ride = found(await findRide(ctx.db, rideId));
+  const [events, trace, people] = await Promise.all([
+    ctx.db.orm.select().from(rideEvents).where(eq(rideEvents.rideId, ride.id)).orderBy(rideEvents.version),
+    traceOf(ctx, ride.id),
+    peopleNamed(ctx.db, [ride.riderId, ride.driverId, ...ride.offers.map((offer) => offer.driverId)]),
+  ]);
+  return {
+    ...flaggedView(ride),
+    tariff: { ...ratesView(ride.tariff), commissionRate: ride.tariff.commissionBp / BASIS_POINTS },
+    trace,
+    offers: ride.offers.map((offer) => ({
+      ...offer,
+      offeredAt: isoTime(offer.offeredAt),
+      expiresAt: isoTime(offer.expiresAt),
+    })),
+    events: events.map((event) => ({ ...event, at: isoTime(event.at) })),
+    people: [...people.values()],
+  };
+}

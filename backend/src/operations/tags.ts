@@ -1,0 +1,2 @@
+/** Where these routes stand in the OpenAPI document. */
+export const tags = ['operations'];
