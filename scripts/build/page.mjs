@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { cp } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
@@ -6,18 +5,19 @@ import { precompress } from './precompress.mjs';
 import { ROOT } from './root.mjs';
 
 /**
- * Bundles a browser page into `main.js` and `main.css`, beside a copy of its `public` folder.
- * @param {string} entry A file directly in the page's `src` folder.
+ * Bundles each of a page's entries by itself, into a script and a style sheet of its name, beside a copy of the page's
+ * `public` folder.
+ * @param {string} page The page's folder.
+ * @param {string[]} entries Files in its `src` folder.
  * @param {string} folder
  * @returns {Promise<void>}
  */
-export async function buildPage(entry, folder) {
+export async function buildPage(page, entries, folder) {
   await build({
     absWorkingDir: ROOT,
-    entryPoints: [entry],
+    entryPoints: entries.map((entry) => `${page}/src/${entry}`),
     outdir: folder,
     bundle: true,
-    splitting: true,
     minify: true,
     format: 'esm',
     target: 'es2022',
@@ -25,7 +25,6 @@ export async function buildPage(entry, folder) {
     loader: { '.png': 'dataurl' },
     logLevel: 'silent',
   });
-  const publicFolder = path.join(ROOT, entry, '../../public');
-  if (existsSync(publicFolder)) await cp(publicFolder, folder, { recursive: true });
+  await cp(path.join(ROOT, page, 'public'), folder, { recursive: true });
   await precompress(folder);
 }

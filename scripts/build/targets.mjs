@@ -8,17 +8,17 @@ const COMMON_INPUTS = ['package-lock.json', 'tsconfig.base.json', 'domain/src/**
 /**
  * @param {string} name The page's folder.
  * @param {string} title
- * @param {string} entry
+ * @param {...string} entries
  * @returns {import('./stale.mjs').Target}
  */
-function pageTarget(name, title, entry) {
+function pageTarget(name, title, ...entries) {
   return {
     name,
     title,
     root: ROOT,
     inputs: [...COMMON_INPUTS, `${name}/**`, 'frontend/src/components/map/cars/*'],
     output: `${name}/dist`,
-    buildInto: (folder) => buildPage(`${name}/src/${entry}`, folder),
+    buildInto: (folder) => buildPage(name, entries, folder),
   };
 }
 
@@ -32,7 +32,7 @@ export const TARGETS = [
     output: 'backend/dist/server',
     buildInto: buildServer,
   },
-  pageTarget('share-page', 'the shared-trip page', 'main.ts'),
+  pageTarget('share-page', 'the shared-trip page', 'main.ts', 'trip-map.ts'),
   {
     name: 'web',
     title: 'the web app (about a minute the first time)',

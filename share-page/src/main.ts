@@ -4,11 +4,14 @@ import { formatDuration } from '@ride-hailing/domain/duration-format';
 import { FIX_STALE_MS } from '@ride-hailing/domain/timings';
 import { io } from 'socket.io-client';
 import { language, texts } from './texts';
-import type { TripMap } from './trip-map';
+import type * as MapCode from './trip-map';
+
+/** Built apart, so that this file shares nothing with it and stays one request. */
+const MAP_CODE = '/share-page/trip-map.js';
 
 const token = location.pathname.split('/').at(-1);
 const page = document.body.dataset;
-let map: Promise<TripMap | undefined> | undefined;
+let map: Promise<MapCode.TripMap | undefined> | undefined;
 
 function write(id: string, text: string): void {
   const element = document.getElementById(id)!;
@@ -28,8 +31,8 @@ function show(trip: SharedTrip, serverNow: number): void {
   else enter('live', `${texts.eta} ${formatDuration(etaS)}`);
   write('plate', trip.plate ?? '');
   // The plate and the minutes are still of use where the map cannot be drawn.
-  map ??= import('./trip-map')
-    .then(({ openTripMap }) => openTripMap(document.getElementById('map')!))
+  map ??= import(MAP_CODE)
+    .then(({ openTripMap }: typeof MapCode) => openTripMap(document.getElementById('map')!))
     .catch(() => undefined);
   void map.then((draw) => draw?.(trip));
 }

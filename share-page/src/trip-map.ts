@@ -33,7 +33,7 @@ function markerNamed(className: string): Marker {
 
 async function openMap(container: HTMLElement): Promise<Map> {
   document.head.prepend(
-    Object.assign(document.createElement('link'), { rel: 'stylesheet', href: '/share-page/main.css' }),
+    Object.assign(document.createElement('link'), { rel: 'stylesheet', href: '/share-page/trip-map.css' }),
   );
   setWorkerUrl(`/app/maplibre-gl-worker.mjs?v=${getVersion()}`);
   const sources = (await (await fetch('/map/sources')).json()) as MapSources;

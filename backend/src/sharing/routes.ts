@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { DONE, Done, IdParams } from '@ride-hailing/domain/api/common';
 import { SharedTrip, ShareLink, ShareRequest } from '@ride-hailing/domain/api/rides';
 import { isActive } from '@ride-hailing/domain/ride-rules';
@@ -7,7 +6,6 @@ import { isoTime } from '../platform/clock';
 import { PUBLIC } from '../platform/http/access';
 import type { Http } from '../platform/http/create-http';
 import { serveFolder } from '../platform/http/serve-folder';
-import { packagePath } from '../platform/paths';
 import type { RidesContext } from '../rides/context';
 import { feedSharePages } from './feed-pages';
 import { currentLink, endSharing, shareRide, stopSharing } from './links';
@@ -64,10 +62,7 @@ export async function registerSharing(app: Http, ctx: RidesContext & { publicUrl
     },
     ({ params }) => sharedTrip(ctx, params.token),
   );
-  app.get('/t/:token', { config: PUBLIC, schema: { hide: true } }, async (_request, reply) =>
-    reply.type('text/html; charset=utf-8').send(await readFile(packagePath('share-page/dist/index.html'))),
-  );
-  await serveFolder(app, '/share-page', 'share-page/dist');
+  await serveFolder(app, '/share-page', 'share-page/dist', '/t/:token');
 
   feedSharePages(ctx);
   ctx.bus.subscribe('ride-changed', ({ rideId, riderId, driverId, status }, isOwn) => {

@@ -6,8 +6,13 @@ import type { Http } from './create-http';
 
 const HASHED_NAME = /[.-][0-9a-f]{32}\b/;
 
-/** Serves a built folder to anyone, from its brotli and gzip copies. */
-export async function serveFolder(app: Http, prefix: string, folder: string): Promise<void> {
+/** Serves a built folder to anyone, from its brotli and gzip copies. `pageUrl` opens its index. */
+export async function serveFolder(
+  app: Http,
+  prefix: string,
+  folder: string,
+  pageUrl = prefix,
+): Promise<void> {
   await app.register(async (scope) => {
     scope.addHook('onRoute', (route) => void (route.config = { ...route.config, ...PUBLIC }));
     scope.addHook('onSend', async (request, reply) => {
@@ -23,6 +28,6 @@ export async function serveFolder(app: Http, prefix: string, folder: string): Pr
       prefix: `${prefix}/`,
       preCompressed: true,
     });
-    scope.get(prefix, { schema: { hide: true } }, (_request, reply) => reply.sendFile('index.html'));
+    scope.get(pageUrl, { schema: { hide: true } }, (_request, reply) => reply.sendFile('index.html'));
   });
 }
