@@ -40,6 +40,13 @@ export function importsIn(root: string): CityImport[] {
     .sort((a, b) => b.number - a.number);
 }
 
+export function importsInForceIn(root: string): CityImport[] {
+  const all = importsIn(root);
+  return all.filter(
+    (one) => one === all.find(({ cityId, kind }) => cityId === one.cityId && kind === one.kind),
+  );
+}
+
 /** The server holds the database, so it leaves the cities' circles where the importer can read them. */
 export async function saveCircles(root: string, cities: readonly Circle[]): Promise<void> {
   const circles = cities.map(({ id, centre, radiusKm }) => ({ id, centre, radiusKm }));

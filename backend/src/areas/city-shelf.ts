@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { deserialize } from 'node:v8';
 import type { Log } from '../platform/log';
-import { circleKey, importsIn, PLACES_FILE, type CityImport } from './city-data-folder';
+import { circleKey, importsInForceIn, PLACES_FILE, type CityImport } from './city-data-folder';
 import type { CityDirectory } from './city-directory';
 import { keepLatest } from './latest';
 import { bundledPlaces } from './places/bundled-places';
@@ -28,10 +28,7 @@ export function openCityShelf(cities: CityDirectory, root: string | undefined, l
   const latestIndex = keepLatest<PlaceIndex>();
 
   function importsInForce(): CityImport[] {
-    const all = root === undefined ? [] : importsIn(root);
-    return all.filter(
-      (one) => one === all.find(({ cityId, kind }) => cityId === one.cityId && kind === one.kind),
-    );
+    return root === undefined ? [] : importsInForceIn(root);
   }
 
   function bundledPlacesOf(city: CityRow): Promise<PlaceIndex> {

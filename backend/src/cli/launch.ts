@@ -1,9 +1,11 @@
 import path from 'node:path';
 import { Refusal } from '@ride-hailing/domain/refusal';
+import { SECRET_FILES } from '../platform/data-folder';
 import { rootCause } from '../platform/log';
 import type { Settings } from '../platform/settings';
 import { StartError } from '../platform/start-error';
 import { buildServer, type RideServer, type ServerParts } from '../wiring';
+import { announceAddress } from './server-address';
 
 export async function launch(parts: ServerParts): Promise<{ server: RideServer; url: string }> {
   const server = await buildServer(parts).catch((error: unknown) => {
@@ -15,11 +17,13 @@ export async function launch(parts: ServerParts): Promise<{ server: RideServer; 
   const url = await server.listen().catch((error: Error) => {
     throw new StartError(`HOST or PORT: ${error.message}`);
   });
+  // The in-memory demo has no stored data to back up.
+  if (parts.imports) announceAddress(parts.settings.dataDir, url);
   return { server, url };
 }
 
 export function opsTokenLine({ dataDir }: Settings): string {
-  return `Operations token: ${process.env.OPS_TOKEN ? 'OPS_TOKEN' : `in ${path.join(dataDir, 'ops-token')}`}`;
+  return `Operations token: ${process.env.OPS_TOKEN ? 'OPS_TOKEN' : `in ${path.join(dataDir, SECRET_FILES.opsToken)}`}`;
 }
 
 /** Lets requests in flight finish before the process ends. */

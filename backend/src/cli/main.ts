@@ -1,5 +1,7 @@
 import { parseArgs } from 'node:util';
 import { ImportError } from '../areas/import/import-error';
+import { BackupError } from '../backup/backup-error';
+import { packagePath } from '../platform/paths';
 import { StartError } from '../platform/start-error';
 import { VERSION } from '../platform/version';
 import { dataFolder } from './read-settings';
@@ -8,41 +10,88 @@ const MAX_SIMULATED_DRIVERS = 50;
 const USAGE = `Usage: ride-hailing COMMAND
 
   demo [--memory] [--drivers N]   Try it on this machine, with simulated drivers
+       [--host ADDRESS]           Open the demo to a network, for a phone to reach it
   serve                           Run the real service; needs SMS_WEBHOOK_URL
   import CITY FILE [--demo]       Load a city's .osm.pbf extract or .csv of places
+  backup FILE [--demo]            Save all stored data, also beside a running server
+  restore FILE [--demo]           Load a backup into a new DATA_DIR or an empty DATABASE_URL
   --help, --version
 
-Settings are environment variables, listed in docs/settings.md.`;
+Settings are environment variables, listed in ${packagePath('docs/settings.md')}`;
+
+interface Options {
+  memory?: boolean;
+  demo?: boolean;
+  drivers?: string;
+  host?: string;
+}
+
+interface Command {
+  operandCount: number;
+  options: (keyof Options)[];
+  run(options: Options, ...operands: string[]): Promise<void>;
+}
+
+function driverCount(given = '3'): number {
+  if (!/^\d+$/.test(given) || Number(given) > MAX_SIMULATED_DRIVERS)
+    throw new StartError(`--drivers: must be a whole number up to ${MAX_SIMULATED_DRIVERS}`);
+  return Number(given);
+}
+
+// Each command loads only the code that it needs.
+const COMMANDS: Record<string, Command> = {
+  demo: {
+    operandCount: 0,
+    options: ['memory', 'drivers', 'host'],
+    run: async ({ memory = false, drivers, host }) =>
+      (await import('./demo-command')).demoCommand({ memory, drivers: driverCount(drivers), host }),
+  },
+  serve: { operandCount: 0, options: [], run: async () => (await import('./serve-command')).serveCommand() },
+  import: {
+    operandCount: 2,
+    options: ['demo'],
+    run: async ({ demo = false }, cityId, file) =>
+      (await import('./import-command')).importCommand(dataFolder(demo), cityId, file),
+  },
+  backup: {
+    operandCount: 1,
+    options: ['demo'],
+    run: async ({ demo = false }, file) => (await import('./backup-commands')).backupCommand(file, demo),
+  },
+  restore: {
+    operandCount: 1,
+    options: ['demo'],
+    run: async ({ demo = false }, file) => (await import('./backup-commands')).restoreCommand(file, demo),
+  },
+};
 
 async function main(): Promise<void> {
-  const flag = { type: 'boolean', default: false } as const;
+  const flag = { type: 'boolean' } as const;
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
-      help: flag,
-      version: flag,
+      help: { ...flag, short: 'h' },
+      version: { ...flag, short: 'v' },
       memory: flag,
       demo: flag,
-      drivers: { type: 'string', default: '3' },
+      drivers: { type: 'string' },
+      host: { type: 'string' },
     },
   });
-  const [command, cityId, file] = positionals;
   if (values.help || values.version) return console.log(values.help ? USAGE : VERSION);
-  if (command === 'serve') return (await import('./serve-command')).serveCommand();
-  if (command === 'import' && cityId && file) {
-    return (await import('./import-command')).importCommand(dataFolder(values.demo), cityId, file);
-  }
-  if (command !== 'demo') throw new StartError(USAGE);
-  const drivers = Number(values.drivers);
-  if (!/^\d+$/.test(values.drivers) || drivers > MAX_SIMULATED_DRIVERS) {
-    throw new StartError(`--drivers: must be a whole number up to ${MAX_SIMULATED_DRIVERS}`);
-  }
-  return (await import('./demo-command')).demoCommand({ memory: values.memory, drivers });
+  const [name = '', ...operands] = positionals;
+  const command = COMMANDS[name];
+  if (command?.operandCount !== operands.length) throw new StartError(USAGE);
+  // `serve --memory` must not look as if it kept nothing.
+  const stray = Object.keys(values).find((option) => !command.options.includes(option as keyof Options));
+  if (stray) throw new StartError(`${name} takes no --${stray}.\n\n${USAGE}`);
+  await command.run(values, ...operands);
 }
 
 main().catch((error: Error & { code?: string }) => {
   const isExplained =
-    error instanceof StartError || error instanceof ImportError || error.code?.startsWith('ERR_PARSE_ARGS');
+    [StartError, ImportError, BackupError].some((kind) => error instanceof kind) ||
+    error.code?.startsWith('ERR_PARSE_ARGS');
   console.error(isExplained ? error.message : error);
   process.exit(1);
 });

@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import envPaths from 'env-paths';
 import { z } from 'zod';
+import { claimFolder, SECRET_FILES } from '../platform/data-folder';
 import type { Settings } from '../platform/settings';
 import { StartError } from '../platform/start-error';
 
@@ -49,7 +50,7 @@ function readEnvironment(given: NodeJS.ProcessEnv): z.output<typeof Environment>
 }
 
 /** The demo has a folder of its own, and none of the real service's database, secrets or addresses. */
-function environmentFor(isDemo: boolean): z.output<typeof Environment> {
+export function environmentFor(isDemo: boolean): z.output<typeof Environment> {
   const { PORT, DATA_DIR, OPS_TOKEN } = process.env;
   const env = readEnvironment(isDemo ? { PORT, DATA_DIR, OPS_TOKEN } : process.env);
   return { ...env, DATA_DIR: path.resolve(env.DATA_DIR, isDemo ? 'demo' : '') };
@@ -59,6 +60,7 @@ export function dataFolder(isDemo: boolean): string {
   const folder = environmentFor(isDemo).DATA_DIR;
   try {
     fs.mkdirSync(folder, { recursive: true, mode: 0o700 });
+    claimFolder(folder, isDemo);
   } catch (error) {
     throw new StartError(`DATA_DIR: ${(error as Error).message}`);
   }
@@ -82,8 +84,8 @@ export function readSettings(isDemo: boolean): Settings {
     dataDir,
     databaseUrl: env.DATABASE_URL,
     redisUrl: env.REDIS_URL,
-    authSecret: env.AUTH_SECRET ?? keptSecret(path.join(dataDir, 'auth-secret')),
-    opsToken: env.OPS_TOKEN ?? keptSecret(path.join(dataDir, 'ops-token')),
+    authSecret: env.AUTH_SECRET ?? keptSecret(path.join(dataDir, SECRET_FILES.authSecret)),
+    opsToken: env.OPS_TOKEN ?? keptSecret(path.join(dataDir, SECRET_FILES.opsToken)),
     publicUrl: env.PUBLIC_URL?.replace(/\/+$/, ''),
     smsWebhookUrl: env.SMS_WEBHOOK_URL,
     smsHourlyLimit: env.SMS_HOURLY_LIMIT,

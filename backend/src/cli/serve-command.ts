@@ -1,10 +1,11 @@
 import { smsWebhook } from '../accounts/sms';
+import { hasRouter, NO_ROUTER_NOTICE } from '../areas/roads/valhalla';
 import { loadVault } from '../payments/load-vault';
 import { systemClock as clock } from '../platform/clock';
-import { connectPostgres } from '../platform/database/postgres';
-import { createLog } from '../platform/log';
+import { bufferedStdout, createLog } from '../platform/log';
 import { StartError } from '../platform/start-error';
 import { launch, opsTokenLine, stopOnSignal } from './launch';
+import { openDatabase } from './open-database';
 import { readSettings } from './read-settings';
 
 export async function serveCommand(): Promise<void> {
@@ -13,19 +14,17 @@ export async function serveCommand(): Promise<void> {
   const vault = await loadVault(settings.cardVault).catch((error: Error) => {
     throw new StartError(`CARD_VAULT: ${error.message}`);
   });
-  const log = createLog('info');
-  const driver = settings.databaseUrl
-    ? connectPostgres(settings.databaseUrl, log)
-    : await (
-        await import('../platform/database/embedded-folder')
-      ).openEmbeddedFolder(settings.dataDir, clock, log);
+  const log = createLog('info', bufferedStdout());
+  const driver = await openDatabase(settings, log);
   const sendSms = smsWebhook(settings.smsWebhookUrl);
   const { server, url } = await launch({ settings, clock, log, driver, sendSms, vault, imports: true });
   stopOnSignal(server.close);
 
   console.log(`App: ${url}/app\n${opsTokenLine(settings)}`);
   const roadless = server.ctx.cities.active().filter((city) => !server.ctx.atlas.hasRoads(city));
-  if (roadless.length > 0) {
+  if (!hasRouter()) {
+    console.log(NO_ROUTER_NOTICE);
+  } else if (roadless.length > 0) {
     console.log(
       `No roads imported, so prices use approximate routes in: ${roadless.map(({ id }) => id).join(', ')}`,
     );

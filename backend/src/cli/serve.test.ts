@@ -1,118 +1,137 @@
-import { spawn, spawnSync, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { text } from 'node:stream/consumers';
-import { io } from 'socket.io-client';
-import { afterAll, expect, test } from 'vitest';
-import { call, PARIS } from '../../test/people';
+import { afterAll, describe, expect, test } from 'vitest';
+import { buildCommand } from '../../test/build-command';
+import { startSmsGateway, type RunningCommand } from '../../test/command';
+import { outsiderOf } from '../../test/outsider';
+import { PARIS } from '../../test/people';
 import { northOf } from '../../test/rides';
+import { DEMO_CONFIG } from '../demo/demo-parts';
+import { claimFolder } from '../platform/data-folder';
 
-const SERVE = ['--import', 'tsx', 'backend/src/cli/main.ts', 'serve'];
-let lastCode = '';
-const gateway = createServer(async (request, reply) => {
-  lastCode = /\d{6}/.exec(JSON.parse(await text(request)).text)![0];
-  reply.end();
-}).listen(0, '127.0.0.1');
-await once(gateway, 'listening');
-const env = {
-  PORT: '0',
-  CARD_VAULT: 'test',
-  DATA_DIR: mkdtempSync(path.join(tmpdir(), 'ride-hailing-')),
-  SMS_WEBHOOK_URL: `http://127.0.0.1:${(gateway.address() as AddressInfo).port}`,
-};
-let child: ChildProcess;
-
-let printed = '';
-
-function serve() {
-  child = spawn(process.execPath, SERVE, { env });
-  return new Promise<{ url: string }>((resolve, reject) => {
-    child.once('exit', () => reject(new Error(printed)));
-    for (const stream of [child.stdout!, child.stderr!]) {
-      stream.on('data', (chunk) => {
-        printed += chunk;
-        const url = /App: (.*)\/app/.exec(String(chunk))?.[1];
-        if (url) resolve({ url });
-      });
-    }
-  });
-}
-
-async function kill() {
-  child.kill('SIGKILL');
-  await once(child, 'exit');
-}
-
-async function signIn(server: { url: string }, phone: string) {
-  await call(server, null, 'POST', '/auth/otp/request', { countryCode: 'FR', phone });
-  return (await call(server, null, 'POST', '/auth/otp/verify', { phone, code: lastCode })).body;
-}
+const command = (await buildCommand())();
+const gateway = await startSmsGateway();
+const scratch = mkdtempSync(path.join(tmpdir(), 'ride-hailing-'));
+const [dataDir, backupFile] = [path.join(scratch, 'data'), path.join(scratch, 'backup.tar.gz')];
+const env = { CARD_VAULT: 'test', DATA_DIR: dataDir, SMS_WEBHOOK_URL: gateway.url };
+let server = await command.start(['serve'], env);
+const api = outsiderOf(() => server.url, dataDir, gateway.codeSentTo);
+const modeOf = (file: string) => (statSync(file).mode & 0o777).toString(8);
+const refusal = (words: string) => ({ status: 1, printed: expect.stringContaining(words) });
 
 afterAll(async () => {
   gateway.close();
-  await kill();
-  rmSync(env.DATA_DIR, { recursive: true });
+  await server.stop();
+  rmSync(scratch, { recursive: true });
 });
 
-test.each([{ PORT: 'eighty' }, { SMS_WEBHOOK_URL: '' }])('%o stops the start and is named', (setting) => {
-  const { status, stderr } = spawnSync(process.execPath, SERVE, {
-    env: { ...env, ...setting },
-    encoding: 'utf8',
-  });
-  expect([status, stderr]).toEqual([1, expect.stringContaining(Object.keys(setting)[0]!)]);
+test.each([
+  [['serve'], { PORT: 'eighty' }, 'PORT'],
+  [['serve'], { SMS_WEBHOOK_URL: '' }, 'SMS_WEBHOOK_URL'],
+  [['serve'], {}, 'in use by another'],
+  [['serve', '--memory'], {}, 'serve takes no --memory'],
+])('%j with %j is refused: %s', async (given, setting, words) => {
+  expect(await command.run(given, { ...env, ...setting })).toMatchObject(refusal(words));
 });
 
-test('a second process is refused, a paid ride survives kill -9, and no card number is kept', async () => {
-  let server = await serve();
-  expect(spawnSync(process.execPath, SERVE, { env, encoding: 'utf8' }).stderr).toContain('in use by another');
+test('the secrets are random, and private like the database', () => {
+  const secrets = ['auth-secret', 'ops-token'].map((name) => path.join(dataDir, name));
+  expect([dataDir, path.join(dataDir, 'database'), ...secrets].map(modeOf)).toEqual([
+    '700',
+    '700',
+    '600',
+    '600',
+  ]);
+  const [authSecret, opsToken] = secrets.map((file) => readFileSync(file, 'utf8'));
+  expect([authSecret, opsToken]).toEqual(Array(2).fill(expect.stringMatching(/^[\w-]{43}$/)));
+  expect(authSecret).not.toBe(opsToken);
+  expect(server.printed()).not.toContain(opsToken);
+});
 
-  const [checkedAt, phone] = [new Date().toISOString(), '+33612345601'];
-  await call(server, readFileSync(path.join(env.DATA_DIR, 'ops-token'), 'utf8'), 'PUT', '/ops/drivers', {
+test('nothing of the demo is there, and the demo cannot take the folder', async () => {
+  expect(await api.ask(null, 'GET', '/config')).not.toHaveProperty('demo');
+  const phone = DEMO_CONFIG.driverPhone;
+  const sent = await api.ask(null, 'POST', '/auth/otp/request', { countryCode: 'FR', phone });
+  expect(Object.keys(sent)).toEqual(['phone', 'resendInS']);
+  const { user } = await api.ask(null, 'POST', '/auth/otp/verify', {
     phone,
-    firstName: 'Driver',
-    verificationStatus: 'VERIFIED',
-    trainingCompletedAt: checkedAt,
-    lastCheckAt: checkedAt,
-    vehicle: { model: 'Corolla', colour: 'Grey', plate: 'AB-123-CD' },
-    kinds: ['VTC'],
-    cityId: 'paris',
+    code: gateway.codeSentTo(phone),
   });
-  const [driver, rider] = [await signIn(server, phone), await signIn(server, '+33612345602')];
-  const socket = io(server.url, { auth: { token: driver.accessToken }, reconnection: false });
-  await socket.emitWithAck('driver:online', { online: true, location: { ...PARIS, ts: Date.now() } });
-  const offered = new Promise((resolve) => socket.once('ride:request', resolve));
-  const trip = { pickup: PARIS, destination: northOf(PARIS, 3000) };
-  const [{ quoteId }] = (await call(server, rider.accessToken, 'POST', '/estimates', trip)).body.options;
-  await call(server, rider.accessToken, 'POST', '/rides', { quoteId, paymentMethodId: rider.user.id });
-  const { ride } = await socket.emitWithAck('request:accept', await offered);
-  for (const step of ['arrive', 'start', 'end', 'cash']) {
-    await call(server, driver.accessToken, 'POST', `/rides/${ride.id}/${step}`, { received: 11 });
-  }
+  expect(user).toMatchObject({ isDriver: false, firstName: null });
+  expect(() => claimFolder(dataDir, true)).toThrow('holds real data');
+  claimFolder(scratch, true);
+  expect(() => claimFolder(scratch, false)).toThrow('holds demo data');
+});
 
+describe('a service with one ride under way', () => {
+  let ride: Awaited<ReturnType<typeof api.startRide>>;
   const card = {
     number: '5555555555554444',
     expMonth: 12,
     expYear: new Date().getFullYear() + 1,
     cvc: '123',
   };
-  const { providerRef } = (await call(server, rider.accessToken, 'POST', '/payment-methods', card)).body;
 
-  await kill();
-  const files = readdirSync(env.DATA_DIR, { recursive: true, withFileTypes: true }).filter((entry) =>
-    entry.isFile(),
-  );
-  const isStored = (secret: string) =>
-    files.some((file) => readFileSync(path.join(file.parentPath, file.name)).includes(secret));
-  expect([isStored(providerRef), isStored(card.number), printed.includes(card.number)]).toEqual([
-    true,
-    false,
-    false,
-  ]);
-  server = await serve();
-  const { body } = await call(server, rider.accessToken, 'GET', `/rides/${ride.id}`);
-  expect(body).toMatchObject({ status: 'COMPLETED', paymentStatus: 'PAID', finalFare: 11 });
+  test('keeps no card number', async () => {
+    ride = await api.startRide('+33612345601', '+33612345602');
+    const { providerRef } = await api.ask(ride.rider.accessToken, 'POST', '/payment-methods', card);
+    const files = readdirSync(dataDir, { recursive: true, withFileTypes: true }).filter((entry) =>
+      entry.isFile(),
+    );
+    const isStored = (secret: string) =>
+      files.some((file) => readFileSync(path.join(file.parentPath, file.name)).includes(secret));
+    expect([isStored(providerRef), isStored(card.number)]).toEqual([true, false]);
+    expect(server.printed()).not.toContain(card.number);
+  });
+
+  test('is backed up while it runs, and a failed backup leaves the last one', async () => {
+    expect(await command.run(['backup', backupFile], { DATA_DIR: dataDir })).toMatchObject({ status: 0 });
+    expect(modeOf(backupFile)).toBe('600');
+    const saved = readFileSync(backupFile);
+    const withWrongToken = { DATA_DIR: dataDir, OPS_TOKEN: 'not-the-token-of-the-server' };
+    expect(await command.run(['backup', backupFile], withWrongToken)).toMatchObject(refusal('OPS_TOKEN'));
+    expect(readFileSync(backupFile)).toEqual(saved);
+    expect(readdirSync(scratch).filter((name) => name.endsWith('.partial'))).toEqual([]);
+  });
+
+  test('answers the request in flight and stores the buffered fix on SIGTERM', async () => {
+    const fix = { ...northOf(PARIS, 5), ts: Date.now() };
+    ride.socket.emit('driver:location', fix);
+    await ride.socket.emitWithAck('request:decline', { offerId: 'none' });
+    let stopped!: ReturnType<RunningCommand['stop']>;
+    // The request is held until the shutdown has begun, which closes the sockets first.
+    gateway.beforeReply = () => {
+      stopped = server.stop('SIGTERM');
+      return new Promise((resolve) => ride.socket.once('disconnect', resolve));
+    };
+    const reply = await fetch(`${server.url}/auth/otp/request`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify({ countryCode: 'FR', phone: '+33612345603' }),
+    });
+    // A connection that was kept alive would hold up the exit.
+    expect([reply.status, reply.headers.get('connection')]).toEqual([200, 'close']);
+    expect(await stopped).toMatchObject({ status: 0 });
+
+    // It is read back from a backup of the stopped service, restored elsewhere.
+    expect(await command.run(['backup', backupFile], { DATA_DIR: dataDir })).toMatchObject({ status: 0 });
+    const moved = { ...env, DATA_DIR: path.join(scratch, 'moved') };
+    expect(await command.run(['restore', backupFile], moved)).toMatchObject({ status: 0 });
+    server = await command.start(['serve'], moved);
+    const { trace } = await api.ask(api.opsToken(), 'GET', `/ops/rides/${ride.id}`);
+    expect(trace).toContainEqual(expect.objectContaining({ lat: fix.lat }));
+  });
+
+  test('goes on after the restore, with everyone still signed in', async () => {
+    await api.ask(null, 'POST', '/auth/refresh', { refreshToken: ride.rider.refreshToken });
+    expect(await ride.finish()).toMatchObject({ status: 'COMPLETED', paymentStatus: 'PAID', finalFare: 11 });
+  });
+});
+
+test('a backup of a folder with no database is refused, and makes none', async () => {
+  const DATA_DIR = path.join(scratch, 'mistyped');
+  writeFileSync(backupFile, 'earlier');
+  expect(await command.run(['backup', backupFile], { DATA_DIR })).toMatchObject(refusal('no database'));
+  expect([existsSync(DATA_DIR), readFileSync(backupFile, 'utf8')]).toEqual([false, 'earlier']);
 });

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { cityAt, cityHolds, type Circle } from '@ride-hailing/domain/service-area';
 import { ROADS_FOLDER, SEA_FOLDER, TILES_FOLDER } from '../city-data-folder';
 import { boxAround } from '../map/tile-grid';
-import { buildRoadGraph, hasRouter } from '../roads/valhalla';
+import { buildRoadGraph, hasRouter, NO_ROUTER_NOTICE } from '../roads/valhalla';
 import { ClippedExtract, MARGIN_KM } from './clip-extract';
 import { cutSea } from './cut-sea';
 import { cutTiles } from './cut-tiles';
@@ -77,8 +77,6 @@ export async function importExtract(job: ImportJob, folder: string): Promise<voi
     report(`Building the road graph from ${extract.roads.length} ways`);
     await buildRoads(extract, folder);
   } else {
-    report(
-      'The router, @valhallajs/valhallajs, is not available on this machine, so routes stay approximate.',
-    );
+    report(NO_ROUTER_NOTICE);
   }
 }

@@ -30,6 +30,8 @@ function valhalla(): Valhalla | null {
   return loaded;
 }
 
+export const NO_ROUTER_NOTICE = `The router, ${PACKAGE}, is not available on this machine, so routes stay approximate.`;
+
 export function hasRouter(): boolean {
   return valhalla() !== null;
 }

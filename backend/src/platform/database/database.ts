@@ -22,6 +22,8 @@ export interface Database extends Executor {
    * one connection, and everyone else is waiting for it.
    */
   transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  /** For cursors that outlive a transaction: all that `work` sends reaches one session, and others still get their turn. */
+  inOneSession<Result>(work: (db: Database) => Promise<Result>): Promise<Result>;
 }
 
 const DEADLOCK = '40P01';
@@ -101,6 +103,12 @@ export function createDatabase(driver: Driver): Database {
   return {
     query,
     orm: ormOver(query),
+    async inOneSession(work) {
+      if (driver.hasOneSession) return work(createDatabase(driver));
+      const connection = await driver.acquire();
+      const acquire = async (): Promise<Connection> => ({ ...connection, release: () => undefined });
+      return work(createDatabase({ ...driver, acquire })).finally(connection.release);
+    },
     async transaction(work) {
       for (let attempt = 1; ; attempt++) {
         try {

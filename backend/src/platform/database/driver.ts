@@ -20,5 +20,7 @@ export interface Driver {
   acquire(): Promise<Connection>;
   /** Whether every query sent reaches the database, so that COMMIT can follow writes without waiting for them. */
   pipelined: boolean;
+  /** Whether every `acquire` gives the same session. */
+  hasOneSession?: boolean;
   close(): Promise<void>;
 }

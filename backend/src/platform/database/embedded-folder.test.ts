@@ -8,7 +8,7 @@ import { createDatabase } from './database';
 import { openEmbeddedFolder, UPKEEP_PAUSE_MS } from './embedded-folder';
 import { migrateDatabase } from './migrate';
 
-const [clock, log] = [testClock(), createLog('error')];
+const [clock, log] = [testClock(), createLog('silent')];
 const dataDir = fs.mkdtempSync(path.join(tmpdir(), 'ride-hailing-'));
 const driver = await openEmbeddedFolder(dataDir, clock, log);
 const db = createDatabase(driver);
@@ -21,6 +21,15 @@ test('a commit is synced to disk', async () => {
   await run('insert into notes values (1)');
   expect(sync).toHaveBeenCalled();
   sync.mockRestore();
+});
+
+test('a commit that could not be synced is not acknowledged, and the database comes back', async () => {
+  const sync = vi.spyOn(fs, 'fsyncSync').mockImplementation(() => {
+    throw Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
+  });
+  await expect(run('insert into notes values (2)')).rejects.toMatchObject({ code: 'SERVICE_UNAVAILABLE' });
+  sync.mockRestore();
+  expect(await run('select id from notes where id = 1')).toEqual([{ id: 1 }]);
 });
 
 test('the folder cannot be opened twice', async () => {

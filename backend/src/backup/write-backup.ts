@@ -1,0 +1,68 @@
+import type { Writable } from 'node:stream';
+import { isoTime, type Clock } from '../platform/clock';
+import type { Database, Transaction } from '../platform/database/database';
+import { schemaVersion } from '../platform/database/migrate';
+import { VERSION } from '../platform/version';
+import { textEntry, writeArchive, type AddEntry } from './archive';
+import { BackupError } from './backup-error';
+import { sequencesIn, tablesIn } from './catalog';
+import { addDataFiles } from './data-files';
+import { FORMAT, MANIFEST_ENTRY, type Manifest } from './manifest';
+
+/** Few enough that a batch of photos is small too. */
+const ROWS_PER_ENTRY = 100;
+
+/** A service's stored data: its database and its data folder. */
+export interface Store {
+  db: Database;
+  dataDir: string;
+  isDemo: boolean;
+}
+
+type Snapshot = Pick<Manifest, 'schemaVersion' | 'tables' | 'sequences'>;
+
+/**
+ * Opens a cursor named after each table. At the commit the database copies their rows to temporary files, so reading
+ * them later holds up nobody. Values go as PostgreSQL's own text, which every version reads back exactly.
+ */
+async function openCursors(tx: Transaction): Promise<Snapshot> {
+  await tx.query({ text: 'set transaction isolation level repeatable read' });
+  await tx.query({ text: "set local datestyle = 'ISO'" });
+  const version = await schemaVersion(tx);
+  if (version === 0) throw new BackupError('The database is empty, so there is nothing to back up.');
+  const tables: Snapshot['tables'] = {};
+  for (const [table, columns] of await tablesIn(tx)) {
+    tables[table] = [...columns.keys()];
+    const values = tables[table].map((column) => `${column}::text`).join();
+    await tx.query({
+      text: `declare ${table} no scroll cursor with hold for select ${values} from ${table}`,
+    });
+  }
+  return { schemaVersion: version, tables, sequences: await sequencesIn(tx) };
+}
+
+async function addRows(db: Database, table: string, add: AddEntry): Promise<void> {
+  for (let batch = 1, isLast = false; !isLast; batch++) {
+    const rows = await db.query({ text: `fetch ${ROWS_PER_ENTRY} from ${table}`, rowMode: 'array' });
+    if (rows.length > 0) await add(textEntry(`tables/${table}/${batch}.json`, JSON.stringify(rows)));
+    isLast = rows.length < ROWS_PER_ENTRY;
+  }
+}
+
+/** Streams all stored data, with the database as it was at one instant. Run one at a time on a database. */
+export function writeBackup({ db, dataDir, isDemo }: Store, clock: Clock, output: Writable): Promise<void> {
+  return writeArchive(output, async (add) => {
+    await db.inOneSession(async (session) => {
+      const createdAt = isoTime(clock.now());
+      const snapshot = await session.transaction(openCursors);
+      try {
+        const manifest: Manifest = { format: FORMAT, release: VERSION, createdAt, isDemo, ...snapshot };
+        await add(textEntry(MANIFEST_ENTRY, JSON.stringify(manifest, null, 2)));
+        for (const table of Object.keys(snapshot.tables)) await addRows(session, table, add);
+      } finally {
+        await session.query({ text: 'close all' });
+      }
+    });
+    await addDataFiles(dataDir, add);
+  });
+}
