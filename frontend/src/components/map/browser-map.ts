@@ -23,6 +23,8 @@ export interface BrowserMap extends SurfaceCamera {
 export interface BrowserMapSettings extends Omit<SurfaceProps, 'cameraRef' | 'children'> {
   title: string;
   hasStreetsAt: (point: Point) => boolean;
+  /** The worker that draws tiles and lines, which all maps share, could not be downloaded. */
+  onWorkerLost: () => void;
 }
 
 function boundsOf({ southWest, northEast }: Frame): LngLatBoundsLike {
@@ -82,7 +84,8 @@ export function openBrowserMap(
   map.on('moveend', () => settings().onSettle(map.getCenter().wrap()));
   // A tile that fails leaves a blank square, and the Offline bar says why. Unheard, each would be logged.
   map.on('error', (event) => {
-    if (!('tile' in event)) console.error(event.error);
+    if (event.error.message.startsWith('Worker failed to load')) settings().onWorkerLost();
+    else if (!('tile' in event)) console.error(event.error);
   });
   return browserMap;
 }

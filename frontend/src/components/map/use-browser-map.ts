@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useCities } from '../../hooks/server-data';
 import { fetchMapSources } from '../../services/api/areas';
 import type { BrowserMap, BrowserMapSettings } from './browser-map';
+import { noteLostDownload, useMapAttempt } from './map-attempt';
 import type { SurfaceProps } from './map-types';
 
 /** Loads MapLibre and opens a map in the container. A failure, such as no WebGL, goes to the error boundary. */
@@ -17,6 +18,7 @@ export function useBrowserMap(
   const { data: cities = [] } = useCities();
   const { data: sources, isFetched } = useQuery({ queryKey: ['map-sources'], queryFn: fetchMapSources });
   const [browserMap, setBrowserMap] = useState<BrowserMap | null>(null);
+  const attempt = useMapAttempt();
   const [failure, setFailure] = useState<{ error: unknown }>();
 
   const hasStreetsAt = (point: Point): boolean =>
@@ -25,6 +27,7 @@ export function useBrowserMap(
     ...props,
     title: t('map.title'),
     hasStreetsAt,
+    onWorkerLost: noteLostDownload,
   }));
 
   useEffect(() => {
@@ -35,14 +38,14 @@ export function useBrowserMap(
       .then(({ openBrowserMap }) => {
         const container = containerRef.current;
         if (wanted && container) opened = openBrowserMap(container, sources, () => settings(), setBrowserMap);
-      })
+      }, noteLostDownload)
       .catch((error: unknown) => setFailure({ error }));
     return (): void => {
       wanted = false;
       setBrowserMap(null);
       opened?.close();
     };
-  }, [containerRef, sources, isFetched]);
+  }, [containerRef, sources, isFetched, attempt]);
 
   useEffect(() => {
     if (browserMap) settings().onReady();
