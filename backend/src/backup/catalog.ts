@@ -5,7 +5,9 @@ import type { Executor } from '../platform/database/database';
 const OURS = 'current_schema()::regnamespace';
 
 /** Each table's stored columns, with their types. */
-export async function tablesIn({ query }: Executor): Promise<Map<string, Map<string, string>>> {
+export type Tables = Map<string, Map<string, string>>;
+
+export async function tablesIn({ query }: Executor): Promise<Tables> {
   const columns = (await query({
     text: `select quote_ident(relname), quote_ident(attname), format_type(atttypid, atttypmod)
            from pg_class join pg_attribute on attrelid = pg_class.oid
@@ -13,7 +15,7 @@ export async function tablesIn({ query }: Executor): Promise<Map<string, Map<str
            order by relname, attnum`,
     rowMode: 'array',
   })) as [string, string, string][];
-  const tables = new Map<string, Map<string, string>>();
+  const tables: Tables = new Map();
   for (const [table, column, type] of columns)
     tables.set(table, (tables.get(table) ?? new Map<string, string>()).set(column, type));
   return tables;

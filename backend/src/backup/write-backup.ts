@@ -5,12 +5,13 @@ import { schemaVersion } from '../platform/database/migrate';
 import { VERSION } from '../platform/version';
 import { textEntry, writeArchive, type AddEntry } from './archive';
 import { BackupError } from './backup-error';
-import { sequencesIn, tablesIn } from './catalog';
+import { sequencesIn, tablesIn, type Tables } from './catalog';
 import { addDataFiles } from './data-files';
 import { FORMAT, MANIFEST_ENTRY, type Manifest } from './manifest';
 
-/** Few enough that a batch of photos is small too. */
 const ROWS_PER_ENTRY = 100;
+/** A row with a photo can take 2 MB as text. */
+const BINARY_ROWS_PER_ENTRY = 2;
 
 /** A service's stored data: its database and its data folder. */
 export interface Store {
@@ -19,7 +20,9 @@ export interface Store {
   isDemo: boolean;
 }
 
-type Snapshot = Pick<Manifest, 'schemaVersion' | 'tables' | 'sequences'>;
+interface Snapshot extends Pick<Manifest, 'schemaVersion' | 'sequences'> {
+  tables: Tables;
+}
 
 /**
  * Opens a cursor named after each table. At the commit the database copies their rows to temporary files, so reading
@@ -30,10 +33,9 @@ async function openCursors(tx: Transaction): Promise<Snapshot> {
   await tx.query({ text: "set local datestyle = 'ISO'" });
   const version = await schemaVersion(tx);
   if (version === 0) throw new BackupError('The database is empty, so there is nothing to back up.');
-  const tables: Snapshot['tables'] = {};
-  for (const [table, columns] of await tablesIn(tx)) {
-    tables[table] = [...columns.keys()];
-    const values = tables[table].map((column) => `${column}::text`).join();
+  const tables = await tablesIn(tx);
+  for (const [table, columns] of tables) {
+    const values = [...columns.keys()].map((column) => `${column}::text`).join();
     await tx.query({
       text: `declare ${table} no scroll cursor with hold for select ${values} from ${table}`,
     });
@@ -41,11 +43,12 @@ async function openCursors(tx: Transaction): Promise<Snapshot> {
   return { schemaVersion: version, tables, sequences: await sequencesIn(tx) };
 }
 
-async function addRows(db: Database, table: string, add: AddEntry): Promise<void> {
+async function addRows(db: Database, table: string, types: string[], add: AddEntry): Promise<void> {
+  const count = types.includes('bytea') ? BINARY_ROWS_PER_ENTRY : ROWS_PER_ENTRY;
   for (let batch = 1, isLast = false; !isLast; batch++) {
-    const rows = await db.query({ text: `fetch ${ROWS_PER_ENTRY} from ${table}`, rowMode: 'array' });
+    const rows = await db.query({ text: `fetch ${count} from ${table}`, rowMode: 'array' });
     if (rows.length > 0) await add(textEntry(`tables/${table}/${batch}.json`, JSON.stringify(rows)));
-    isLast = rows.length < ROWS_PER_ENTRY;
+    isLast = rows.length < count;
   }
 }
 
@@ -54,11 +57,18 @@ export function writeBackup({ db, dataDir, isDemo }: Store, clock: Clock, output
   return writeArchive(output, async (add) => {
     await db.inOneSession(async (session) => {
       const createdAt = isoTime(clock.now());
-      const snapshot = await session.transaction(openCursors);
+      const { tables, ...snapshot } = await session.transaction(openCursors);
       try {
-        const manifest: Manifest = { format: FORMAT, release: VERSION, createdAt, isDemo, ...snapshot };
+        const manifest: Manifest = {
+          format: FORMAT,
+          release: VERSION,
+          createdAt,
+          isDemo,
+          ...snapshot,
+          tables: Object.fromEntries([...tables].map(([table, columns]) => [table, [...columns.keys()]])),
+        };
         await add(textEntry(MANIFEST_ENTRY, JSON.stringify(manifest, null, 2)));
-        for (const table of Object.keys(snapshot.tables)) await addRows(session, table, add);
+        for (const [table, columns] of tables) await addRows(session, table, [...columns.values()], add);
       } finally {
         await session.query({ text: 'close all' });
       }
