@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{domain,backend,scripts}/**/*.test.ts'],
+    include: ['{domain,backend,back-office,scripts}/**/*.test.ts'],
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

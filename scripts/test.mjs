@@ -21,7 +21,7 @@ function check(name, command, env = {}) {
 
 check('Formatting', 'prettier --check .');
 check('Lint', 'eslint .');
-check('Types', 'tsc -p . && tsc -p frontend && tsc -p share-page');
+check('Types', 'tsc -p . && tsc -p frontend && tsc -p share-page && tsc -p back-office');
 check('Build', 'node scripts/build.mjs');
 check('Rules and API on the embedded database', 'vitest run');
 

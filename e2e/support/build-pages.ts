@@ -5,5 +5,5 @@ import path from 'node:path';
 export default function buildPages(): void {
   if (process.env.SKIP_BUILD) return;
   const script = path.join(import.meta.dirname, '../../scripts/build.mjs');
-  execFileSync(process.execPath, [script, 'web', 'share-page'], { stdio: 'inherit' });
+  execFileSync(process.execPath, [script, 'web', 'share-page', 'back-office'], { stdio: 'inherit' });
 }

@@ -33,6 +33,7 @@ export const TARGETS = [
     buildInto: buildServer,
   },
   pageTarget('share-page', 'the shared-trip page', 'main.ts', 'trip-map.ts'),
+  pageTarget('back-office', 'the back office', 'main.tsx'),
   {
     name: 'web',
     title: 'the web app (about a minute the first time)',

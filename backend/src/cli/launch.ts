@@ -22,8 +22,9 @@ export async function launch(parts: ServerParts): Promise<{ server: RideServer; 
   return { server, url };
 }
 
-export function opsTokenLine({ dataDir }: Settings): string {
-  return `Operations token: ${process.env.OPS_TOKEN ? 'OPS_TOKEN' : `in ${path.join(dataDir, SECRET_FILES.opsToken)}`}`;
+export function backOfficeLine(url: string, { dataDir }: Settings): string {
+  const place = process.env.OPS_TOKEN ? 'OPS_TOKEN' : path.join(dataDir, SECRET_FILES.opsToken);
+  return `Back office: ${url}/back-office (sign in with the operations token in ${place})`;
 }
 
 /** Lets requests in flight finish before the process ends. */

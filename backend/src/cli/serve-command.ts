@@ -4,7 +4,7 @@ import { loadVault } from '../payments/load-vault';
 import { systemClock as clock } from '../platform/clock';
 import { bufferedStdout, createLog } from '../platform/log';
 import { StartError } from '../platform/start-error';
-import { launch, opsTokenLine, stopOnSignal } from './launch';
+import { backOfficeLine, launch, stopOnSignal } from './launch';
 import { openDatabase } from './open-database';
 import { readSettings } from './read-settings';
 
@@ -20,7 +20,7 @@ export async function serveCommand(): Promise<void> {
   const { server, url } = await launch({ settings, clock, log, driver, sendSms, vault, imports: true });
   stopOnSignal(server.close);
 
-  console.log(`App: ${url}/app\n${opsTokenLine(settings)}`);
+  console.log(`App: ${url}/app\n${backOfficeLine(url, settings)}`);
   const roadless = server.ctx.cities.active().filter((city) => !server.ctx.atlas.hasRoads(city));
   if (!hasRouter()) {
     console.log(NO_ROUTER_NOTICE);

@@ -1,0 +1,15 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="robots" content="noindex" />
+    <title>Back office</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/back-office/main.css" />
+    <script type="module" src="/back-office/main.js"></script>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,50 @@
+import { LedgerPage, PAGE_SIZE, type LedgerEntry } from '@ride-hailing/domain/api/operations';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useList } from '../api/queries';
+import { moment, money } from '../i18n/format';
+import { Card } from '../kit/layout';
+import { RideLink } from '../kit/links';
+import { PagedTable, type Column } from '../kit/Table';
+
+export function Ledger({ of }: { of: { rideId: string } | { userId: string } }): ReactNode {
+  const { t } = useTranslation();
+  const list = useList(LedgerPage, '/ledger', { ...of, limit: String(PAGE_SIZE) }, (entries) =>
+    entries.toReversed(),
+  );
+  const ride: Column<LedgerEntry> = {
+    title: t('rides.ride'),
+    kind: 'short',
+    cell: ({ rideId }) => rideId && <RideLink id={rideId} />,
+  };
+
+  function nameAccount({ account }: LedgerEntry): string {
+    const [holder = '', name = ''] = account.toUpperCase().split(':');
+    return t(holder === 'PLATFORM' ? `ledger.accounts.${name}` : `roles.${holder}`, {
+      defaultValue: account,
+    });
+  }
+
+  return (
+    <Card title={t('ledger.title')}>
+      <PagedTable
+        list={list}
+        empty={t('ledger.none')}
+        columns={[
+          { title: t('when'), kind: 'short', cell: ({ at }) => moment(at) },
+          { title: t('ledger.account'), cell: nameAccount },
+          {
+            title: t('ledger.reason'),
+            cell: ({ reason }) => t(`ledger.reasons.${reason}`, { defaultValue: reason }),
+          },
+          ...('userId' in of ? [ride] : []),
+          {
+            title: t('fields.amount'),
+            kind: 'figure',
+            cell: ({ amount, currency }) => money(amount, currency),
+          },
+        ]}
+      />
+    </Card>
+  );
+}
