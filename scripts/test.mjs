@@ -4,7 +4,12 @@ import { installIfStale } from './install.mjs';
 
 installIfStale();
 const { startPostgres } = await import('./checks/postgres.mjs');
+const { startRedis } = await import('./checks/redis.mjs');
 const { installedChromium } = await import('../e2e/support/chromium.mjs');
+
+const ON_POSTGRES =
+  'accounts backup dispatch erasure operations retention rides sharing stored-data tracking';
+const ON_TWO_NODES = 'platform/redis dispatch/races';
 
 const outcomes = { passed: [], failed: [], skipped: [] };
 
@@ -25,14 +30,16 @@ check('Types', 'tsc -p . && tsc -p frontend && tsc -p share-page && tsc -p back-
 check('Build', 'node scripts/build.mjs');
 check('Rules and API on the embedded database', 'vitest run');
 
-const postgres = await startPostgres();
-if (postgres) {
-  const areas = 'accounts dispatch operations rides sharing'.split(' ').map((area) => `backend/src/${area}`);
-  check('API on PostgreSQL', `vitest run ${areas.join(' ')}`, { TEST_DATABASE_URL: postgres.url });
-  postgres.stop();
-} else {
-  outcomes[process.env.CI ? 'failed' : 'skipped'].push('API on PostgreSQL, which is not installed');
-}
+const [postgres, redis] = [await startPostgres(), await startRedis()];
+const TEST_DATABASE_URL = postgres?.url;
+const leftOut = outcomes[process.env.CI ? 'failed' : 'skipped'];
+if (postgres) check('API on PostgreSQL', `vitest run ${ON_POSTGRES}`, { TEST_DATABASE_URL });
+else leftOut.push('API on PostgreSQL, which is not installed');
+if (postgres && redis)
+  check('Two nodes', `vitest run ${ON_TWO_NODES}`, { TEST_DATABASE_URL, TEST_REDIS_URL: redis.url });
+else leftOut.push('Two nodes, which need PostgreSQL and Redis');
+postgres?.stop();
+await redis?.stop();
 
 check('App under the iOS and Android presets', 'npm test -w frontend');
 check('Phone bundles', 'cd frontend && expo export -p ios -p android --no-bytecode --output-dir dist/phones');
