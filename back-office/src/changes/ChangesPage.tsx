@@ -35,6 +35,7 @@ function describe(field: string, value: unknown): string {
 function Details({ details }: Pick<Change, 'details'>): ReactNode {
   const nameCity = useCityNames();
   const shown = Object.keys(en.fields).filter((field) => field !== 'id' && (details[field] ?? '') !== '');
+  if (shown.length === 0) return null;
   return (
     <ul className="details">
       {shown.map((field) => (

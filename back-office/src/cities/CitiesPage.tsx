@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'wouter';
 import { useCities } from '../api/queries';
-import { cityName, countryName, money, percent } from '../i18n/format';
+import { byName, cityName, countryName, money, percent } from '../i18n/format';
 import { Page, Pill } from '../kit/layout';
 import { Loaded } from '../kit/Loaded';
 import { Table } from '../kit/Table';
@@ -48,7 +48,7 @@ export function CitiesPage(): ReactNode {
         <Loaded query={useCities()}>
           {(cities) => (
             <Table
-              rows={cities}
+              rows={byName(cities)}
               empty={t('cities.none')}
               columns={[
                 {

@@ -7,7 +7,7 @@ import { useLocation } from 'wouter';
 import { z } from 'zod';
 import { ChoicesField, SelectField, TextField } from '../forms/fields';
 import { Form, useSavingForm } from '../forms/Form';
-import { cityName } from '../i18n/format';
+import { byName, cityName } from '../i18n/format';
 import { notify } from '../kit/Notices';
 import { changeDriver, putDriver } from './save-driver';
 
@@ -54,7 +54,7 @@ export function DriverForm({ driver, cities }: { driver?: DriverRecord; cities: 
       if (!driver) navigate(`/drivers/${userId}`, { replace: true });
     },
   );
-  const places = cities.map((city) => ({ value: city.id, label: cityName(city) }));
+  const places = byName(cities).map((city) => ({ value: city.id, label: cityName(city) }));
   return (
     <Form
       form={form}
@@ -69,13 +69,7 @@ export function DriverForm({ driver, cities }: { driver?: DriverRecord; cities: 
         readOnly={driver !== undefined}
         hint={t(driver ? 'drivers.phoneFixed' : 'drivers.phoneHint')}
       />
-      <SelectField
-        name="cityId"
-        choices={[
-          { value: '', label: t('choose') },
-          ...places.sort((a, b) => a.label.localeCompare(b.label)),
-        ]}
-      />
+      <SelectField name="cityId" choices={[{ value: '', label: t('choose') }, ...places]} />
       <ChoicesField
         name="kinds"
         type="checkbox"

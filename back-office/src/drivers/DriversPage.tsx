@@ -38,7 +38,7 @@ export function DriversPage(): ReactNode {
               cell: ({ userId, firstName, phone }) => (
                 <>
                   <Link href={`/drivers/${userId}`}>{firstName ?? phone}</Link>
-                  <small>{phone}</small>
+                  <small>{firstName && phone}</small>
                 </>
               ),
             },

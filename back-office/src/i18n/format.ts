@@ -45,6 +45,10 @@ export function cityName({ name, nameFr }: Pick<City, 'name' | 'nameFr'>): strin
   return (language() === 'fr' && nameFr) || name;
 }
 
+export function byName<Named extends City>(cities: Named[]): Named[] {
+  return cities.toSorted((a, b) => cityName(a).localeCompare(cityName(b), locale()));
+}
+
 export function countryName(code: string): string {
   return new Intl.DisplayNames(locale(), { type: 'region' }).of(code) ?? code;
 }

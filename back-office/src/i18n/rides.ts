@@ -131,7 +131,7 @@ export const fr: typeof en = {
     status: {
       FLAGGED: 'Signalée',
       DISPUTED: 'Contestée',
-      REQUESTED: 'Recherche',
+      REQUESTED: 'Demandée',
       ACCEPTED: 'En approche',
       ARRIVED: 'Sur place',
       IN_PROGRESS: 'En cours',

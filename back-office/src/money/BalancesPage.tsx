@@ -23,7 +23,7 @@ export function BalancesPage(): ReactNode {
               cell: ({ person }) => (
                 <>
                   <PersonLink person={person} />
-                  <small>{person.phone}</small>
+                  <small>{person.firstName && person.phone}</small>
                 </>
               ),
             },

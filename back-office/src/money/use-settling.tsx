@@ -25,10 +25,9 @@ function SettleDialog({ balance, onClose }: { balance: ListedBalance; onClose():
   const [key] = useState(() => randomKey());
   const { person, role, currency, amount, held } = balance;
   const due = amount < 0 ? -amount : Math.max(0, amount - held);
-  const name = personName(person);
   return (
     <FormDialog
-      title={t('settle.title', { name })}
+      title={t('settle.title', { name: personName(person) })}
       consequence={t('settle.consequence', { balance: money(amount, currency) })}
       label={t('settle.submit')}
       schema={Fields}
@@ -45,7 +44,7 @@ function SettleDialog({ balance, onClose }: { balance: ListedBalance; onClose():
       <ChoicesField
         name="direction"
         type="radio"
-        choices={DIRECTIONS.map((value) => ({ value, label: t(`settle.${value}`, { name }) }))}
+        choices={DIRECTIONS.map((value) => ({ value, label: t(`settle.${value}`) }))}
       />
       <NumberField
         name="amount"

@@ -271,11 +271,29 @@ blockquote {
 }
 
 @media (width < 720px) {
+  h1 {
+    font-size: 22px;
+    line-height: 28px;
+  }
+  h2 {
+    font-size: 16px;
+    line-height: 24px;
+  }
+  .chips {
+    flex-wrap: nowrap;
+    overflow-x: auto;
+    padding: 4px;
+    white-space: nowrap;
+  }
+  .chips button {
+    flex: none;
+  }
   .card {
     padding: 16px;
   }
   .heading > .buttons {
     flex: 100%;
+    order: 1;
   }
   thead {
     display: none;

@@ -155,9 +155,12 @@ form {
   gap: 12px 24px;
 }
 .filters form {
-  flex: 0 1 420px;
-  flex-direction: row;
+  flex: 0 1 440px;
+  flex-flow: row wrap;
   gap: 8px;
+}
+.filters input {
+  flex: 1 1 280px;
 }
 .chips button {
   padding-inline: 12px;
