@@ -13,6 +13,7 @@ const UNUSED_PERMISSIONS = [
   'android.permission.ACCESS_BACKGROUND_LOCATION',
   'android.permission.ACTIVITY_RECOGNITION',
   'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
   'android.permission.WRITE_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
 ];
@@ -58,6 +59,7 @@ export default function appConfig(): ExpoConfig {
         },
       ],
       ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+      './plugins/local-notifications-only.js',
       ['expo-notifications', { icon: './assets/notification-icon.png', color: GREEN }],
       ['expo-localization', { supportedLocales: Object.keys(LOCATION_REASON) }],
       [

@@ -33,7 +33,7 @@ beforeAll(async () => {
 
 afterAll(() => rm(project, { recursive: true, force: true }));
 
-test('Android asks for foreground location, the network and vibration, and nothing else', async () => {
+test('the Android manifest asks for foreground location, the network and vibration, and nothing else', async () => {
   const manifest = await read('android/app/src/main/AndroidManifest.xml');
   const kept = /<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*tools:node="remove")/g;
   expect(allOf(manifest, kept)).toEqual([
@@ -58,6 +58,7 @@ test('iOS asks only for location while in use, in both languages', async () => {
   const plist = await read('ios/RideHailing/Info.plist');
   expect(allOf(plist, /<key>(\w+UsageDescription)<\/key>/g)).toEqual(['NSLocationWhenInUseUsageDescription']);
   expect(plist).not.toContain('UIBackgroundModes');
+  expect(await read('ios/RideHailing/RideHailing.entitlements')).not.toContain('aps-environment');
   expect(await read('ios/RideHailing/Supporting/en.lproj/InfoPlist.strings')).toContain('Your position');
   expect(await read('ios/RideHailing/Supporting/fr.lproj/InfoPlist.strings')).toContain('Votre position');
 });
@@ -65,4 +66,20 @@ test('iOS asks only for location while in use, in both languages', async () => {
 test('both phones open the link scheme', async () => {
   expect(await read('android/app/src/main/AndroidManifest.xml')).toContain('android:scheme="ridehailing"');
   expect(await read('ios/RideHailing/Info.plist')).toContain('<string>ridehailing</string>');
+});
+
+test('both phones get the icon and the green splash, and offer both languages', async () => {
+  expect(await read('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml')).toContain('<monochrome');
+  expect(await read('android/app/src/main/res/values/colors.xml')).toMatch(
+    /splashscreen_background">#3FD46B/i,
+  );
+  expect(allOf(await read('android/app/src/main/res/xml/locales_config.xml'), /name="(\w+)"/g)).toEqual([
+    'en',
+    'fr',
+  ]);
+  expect(await read('ios/RideHailing/Images.xcassets/AppIcon.appiconset/Contents.json')).toContain('.png');
+  expect(await read('ios/RideHailing/SplashScreen.storyboard')).toContain('SplashScreenLogo');
+  expect(await read('ios/RideHailing/Info.plist')).toMatch(
+    /CFBundleLocalizations<\/key>\s*<array>\s*<string>en<\/string>\s*<string>fr</,
+  );
 });
