@@ -4,7 +4,7 @@ import { SECOND_MS } from '@ride-hailing/domain/timings';
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import * as SecureStore from 'expo-secure-store';
-import { Share } from 'react-native';
+import { Linking, Share } from 'react-native';
 import { App } from '../App';
 import { chooseLanguage } from '../i18n/language';
 import { endSession } from '../services/session-life';
@@ -186,6 +186,14 @@ describe('Account', () => {
     await tap(/^Share/);
     expect(Clipboard.setStringAsync).toHaveBeenCalledWith(RIDER.referralCode);
     expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(RIDER.referralCode) });
+  });
+
+  test('a link with the scheme opens its screen, above the tabs', async () => {
+    jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce('ridehailing://referral');
+    await launch(<App />);
+    expectOnScreen('Your code');
+    await tap('Back');
+    expectTab('Ride');
   });
 
   test('a refused deletion says why and keeps the session; an accepted one ends it', async () => {

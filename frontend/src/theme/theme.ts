@@ -56,7 +56,7 @@ export const radius = { small: 12, button: 16, card: 20, sheet: 24, round: 999 }
 
 export const sizes = { touch: 44, control: 56, content: 560 } as const;
 
-export const durationsMs = { quick: 150, normal: 250, slow: 400 } as const;
+export const durationsMs = { normal: 250, slow: 400 } as const;
 
 /** Only for what floats above the map or the page. */
 export const floating = { boxShadow: '0 4px 16px rgba(11, 17, 27, 0.14)' } as const satisfies ViewStyle;

@@ -18,6 +18,8 @@ function settlementOf({ paymentType, paymentStatus }: Ride): 'card' | 'cardFaile
 export function RideOutcome({ ride }: { ride: Ride }): ReactElement {
   const { t } = useTranslation();
   const isCancelled = ride.status === 'CANCELLED';
+  const settlement = settlementOf(ride);
+  const isOwed = settlement === 'cardFailed' || settlement === 'owed';
   useEffect(() => haptic(isCancelled ? 'warning' : 'success'), [isCancelled]);
 
   return (
@@ -34,10 +36,10 @@ export function RideOutcome({ ride }: { ride: Ride }): ReactElement {
         />
       ) : (
         <EmptyState
-          icon="checkmark"
-          tone="green"
+          icon={isOwed ? 'time-outline' : 'checkmark'}
+          tone={isOwed ? 'amber' : 'green'}
           title={t('driver.ended.nothing')}
-          message={t(`driver.ended.${settlementOf(ride)}`)}
+          message={t(`driver.ended.${settlement}`)}
         />
       )}
       {ride.driverNet ? (

@@ -3,10 +3,12 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { durationsMs, space } from '../../theme/theme';
-import { DRAG_THRESHOLD, heightWithin, stopAfterRelease, type DraggedSurfaceProps } from './sheet-stops';
+import { heightWithin, stopAfterRelease, type DraggedSurfaceProps } from './sheet-stops';
 
 export { GestureHandlerRootView as GestureRoot } from 'react-native-gesture-handler';
 
+/** A finger must move this far before the sheet follows it. */
+const DRAG_THRESHOLD = 4;
 // Reanimated skips the animation by itself when the phone asks for reduced motion.
 const SETTLING = { duration: durationsMs.normal, easing: Easing.out(Easing.cubic) };
 

@@ -3,7 +3,7 @@ import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { Animated, Easing, PanResponder, View } from 'react-native';
 import { useReducedMotion } from '../../theme/motion';
 import { durationsMs } from '../../theme/theme';
-import { DRAG_THRESHOLD, heightWithin, stopAfterRelease, type DraggedSurfaceProps } from './sheet-stops';
+import { heightWithin, stopAfterRelease, type DraggedSurfaceProps } from './sheet-stops';
 
 export { Fragment as GestureRoot } from 'react';
 
@@ -20,7 +20,8 @@ export function DraggedSurface(props: DraggedSurfaceProps): ReactElement {
     const stops = { lowest, resting, highest };
     // eslint-disable-next-line react-hooks/refs -- PanResponder only keeps these handlers, and calls them on touches
     return PanResponder.create({
-      onMoveShouldSetPanResponder: (_, { dy }) => Math.abs(dy) > DRAG_THRESHOLD,
+      // At the press, since a mouse has left the grip by its first move.
+      onStartShouldSetPanResponder: () => true,
       onPanResponderTerminationRequest: () => false,
       onPanResponderGrant: () => {
         heights.current.atGrab = heights.current.now;

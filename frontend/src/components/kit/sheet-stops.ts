@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-/** A finger must move this far before the sheet follows it. */
-export const DRAG_THRESHOLD = 4;
 /** A release counts as if the finger had kept its speed for this long, so that a flick reaches the next stop. */
 const MOMENTUM_S = 0.2;
 

@@ -63,7 +63,7 @@ export const fr: typeof en = {
   demo: {
     signIn: 'Démo\u00a0: tout numéro de mobile convient.',
     rider: 'Numéro d’exemple',
-    driver: 'Chauffeur de démo',
+    driver: 'Chauffeur démo',
     code: 'Démo\u00a0: aucun SMS n’est envoyé. Votre code est {{code}}.',
     fill: 'Utiliser',
   },
