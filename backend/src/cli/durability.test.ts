@@ -14,14 +14,15 @@ const WRITERS = 6;
 const DISK_MB = 160;
 const MOST_ROUNDS = 1000;
 
-const command = (await buildCommand())();
+const commandAfter = await buildCommand();
 const gateway = await startSmsGateway();
 const dataDir = mkdtempSync(path.join(tmpdir(), 'ride-hailing-'));
 // Only root on Linux can make a small disk. The long run needs more room, and is worth more on a real one.
 const hasSmallDisk =
   !process.env.KILLS &&
   spawnSync('mount', ['-t', 'tmpfs', '-o', `size=${DISK_MB}m`, 'tmpfs', dataDir]).status === 0;
-const serve = () => command.start(['serve'], { DATA_DIR: dataDir, SMS_WEBHOOK_URL: gateway.url });
+const serve = (preload = '') =>
+  commandAfter(preload).start(['serve'], { DATA_DIR: dataDir, SMS_WEBHOOK_URL: gateway.url });
 let server = await serve();
 const api = outsiderOf(() => server.url, dataDir, gateway.codeSentTo);
 
@@ -119,4 +120,15 @@ test.runIf(hasSmallDisk)('a full disk gives a 503, loses nothing, and needs no r
   expect(server.printed()).toContain('the disk of DATA_DIR is full');
   rmSync(filler);
   await expectNothingLost();
+});
+
+// Last, because it leaves the server's clock ahead.
+test('a search that a kill interrupts still ends at its deadline', async () => {
+  const rider = await api.signIn('+33614000099');
+  const { id } = await api.requestRide(rider);
+  await server.stop();
+  server = await serve('const { now } = Date; Date.now = () => now() + 90_000;');
+  await expect
+    .poll(() => api.ask(rider.accessToken, 'GET', `/rides/${id}`), { timeout: 30_000 })
+    .toMatchObject({ status: 'NO_DRIVER' });
 });
