@@ -1,4 +1,3 @@
-import { PGlite } from '@electric-sql/pglite';
 import type { Circle } from '@ride-hailing/domain/service-area';
 import { openCityDirectory } from '../src/areas/city-directory';
 import type { AreasContext } from '../src/areas/context';
@@ -14,6 +13,7 @@ import { createHttp } from '../src/platform/http/create-http';
 import { createLog } from '../src/platform/log';
 import { openNode } from '../src/platform/open-node';
 import type { Settings } from '../src/platform/settings';
+import { emptyPglite } from './empty-pglite';
 
 export interface AreasServer {
   ctx: AreasContext;
@@ -24,7 +24,7 @@ export interface AreasServer {
 
 /** The areas alone, on an empty database, with any bearer token taken for a signed-in user. */
 export async function startAreasServer(dataDir: string, { imports = true } = {}): Promise<AreasServer> {
-  const driver = embeddedDriver(await PGlite.create());
+  const driver = embeddedDriver(await emptyPglite());
   const [db, log] = [createDatabase(driver), createLog('error')];
   await migrateDatabase(db);
   const settings = { dataDir, opsToken: 'unused' } as Settings;

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
 import type { SendSms } from '../src/accounts/sms';
 import type { CardVault } from '../src/payments/card-vault';
@@ -12,6 +11,7 @@ import { embeddedDriver } from '../src/platform/database/embedded';
 import { connectPostgres } from '../src/platform/database/postgres';
 import { createLog, type Log } from '../src/platform/log';
 import type { Settings } from '../src/platform/settings';
+import { emptyPglite } from './empty-pglite';
 import { lifelineTo } from './lifeline';
 import { testClock } from './manual-clock';
 import { startNodes } from './nodes';
@@ -30,7 +30,7 @@ export async function freshPostgresUrl() {
 
 /** An empty database: on PostgreSQL when TEST_DATABASE_URL is set, otherwise in memory. */
 export async function freshDriver() {
-  if (!process.env.TEST_DATABASE_URL) return embeddedDriver(await PGlite.create());
+  if (!process.env.TEST_DATABASE_URL) return embeddedDriver(await emptyPglite());
   return connectPostgres(await freshPostgresUrl(), log);
 }
 

@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { PassThrough, Writable } from 'node:stream';
 import { gunzipSync, gzipSync } from 'node:zlib';
-import { PGlite } from '@electric-sql/pglite';
 import { afterAll, beforeEach, expect, test } from 'vitest';
+import { emptyPglite } from '../../test/empty-pglite';
 import { freshDriver, startServer } from '../../test/server';
 import { playStory } from '../../test/stored-data/story';
 import { cityDataFolder, importsIn, PLACES_FILE } from '../areas/city-data-folder';
@@ -18,7 +18,7 @@ import { saveFile } from './save-file';
 import { writeBackup, type Store } from './write-backup';
 
 // The source is always embedded. With TEST_DATABASE_URL the target is PostgreSQL, which is then backed up in its turn.
-const server = await startServer({ driver: embeddedDriver(await PGlite.create()) });
+const server = await startServer({ driver: embeddedDriver(await emptyPglite()) });
 const source: Store = { db: server.ctx.db, dataDir: server.ctx.settings.dataDir, isDemo: false };
 const targetDriver = await freshDriver();
 const scratch = fs.mkdtempSync(path.join(tmpdir(), 'ride-hailing-'));
@@ -185,7 +185,7 @@ test('writes go on while a slow reader gets the data of one instant', async () =
   });
   await writeBackup(target, server.clock, slowReader);
   expect(await rowsOf(target.db, "select 1 from users where last_mode = 'RIDER'")).toEqual([]);
-  expect(gunzipSync(Buffer.concat(chunks)).toString()).toMatch(/"\+33615000001",[^\]]*"RIDER"/);
+  expect(gunzipSync(Buffer.concat(chunks)).toString()).toMatch(/,\+33615000001,[^)]*,RIDER,/);
 });
 
 test('a reader that goes away ends the backup, and the next one is whole', async () => {
