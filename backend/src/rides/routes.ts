@@ -14,6 +14,7 @@ import {
   RidePage,
   StepRequest,
 } from '@ride-hailing/domain/api/rides';
+import type { RouteShorthandOptions } from 'fastify';
 import type { z } from 'zod';
 import { TRACE_BODY_LIMIT_BYTES, type Http } from '../platform/http/create-http';
 import type { RidesContext } from './context';
@@ -28,6 +29,7 @@ import { changeDestination, previewDestination } from './steps/change-destinatio
 import { endTrip } from './steps/end-trip';
 import { findRide, rideOf, roleOn } from './store/find-ride';
 import type { RideRow } from './tables';
+import { guardTraceUpload } from './trace/guard-upload';
 
 const tags = ['rides'];
 
@@ -42,12 +44,12 @@ function registerSteps(app: Http, ctx: RidesContext): void {
     summary: string,
     body: Body,
     act: (ctx: RidesContext, userId: string, rideId: string, body: z.output<Body>) => Promise<RideRow>,
-    bodyLimit?: number,
+    options: Pick<RouteShorthandOptions, 'bodyLimit' | 'preParsing'> = {},
   ): void {
     const schema = { summary, tags, params: IdParams, body: body as z.ZodType, response: { 200: Ride } };
     app.post(
       `/rides/:id/${name}`,
-      { schema, bodyLimit },
+      { ...options, schema },
       async ({ identity: { userId }, params, body: given }) =>
         seenBy(userId, await act(ctx, userId, params.id, given as z.output<Body>)),
     );
@@ -59,7 +61,10 @@ function registerSteps(app: Http, ctx: RidesContext): void {
   step('start', 'Start the trip', StepRequest, (_, driverId, id, { fix }) =>
     advanceRide(ctx, driverId, id, START, fix),
   );
-  step('end', 'End the trip', EndRequest, endTrip, TRACE_BODY_LIMIT_BYTES);
+  step('end', 'End the trip', EndRequest, endTrip, {
+    bodyLimit: TRACE_BODY_LIMIT_BYTES,
+    preParsing: (request) => guardTraceUpload(ctx, request),
+  });
   step('cancel', 'Cancel, as the rider or the driver', CancelRequest, cancelRide);
   step('destination', 'Change the destination', DestinationChange, changeDestination);
   step('cash', 'State the cash received', CashStatement, (_, driverId, id, { received }) =>

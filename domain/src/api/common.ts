@@ -60,7 +60,14 @@ export type Fix = z.infer<typeof Fix>;
 
 /** Six hours at one fix a second. */
 export const MAX_TRACE_FIXES = 21_600;
-export const Trace = z.array(z.unknown()).max(MAX_TRACE_FIXES).pipe(z.array(Fix));
+
+/** Describing every fault of a long trace takes far longer than reading it, so only the first is kept. */
+function upToFirstFault(fixes: unknown[]): unknown[] {
+  const faultAt = fixes.findIndex((fix) => !Fix.safeParse(fix).success);
+  return faultAt < 0 ? fixes : fixes.slice(0, faultAt + 1);
+}
+
+export const Trace = z.array(z.unknown()).max(MAX_TRACE_FIXES).transform(upToFirstFault).pipe(z.array(Fix));
 
 export const Position = Point.extend({ heading: z.number(), ts: z.number() });
 export type Position = z.infer<typeof Position>;

@@ -22,7 +22,7 @@ export type Http = FastifyInstance<
 
 /** Without it, a body that never ends would hold its memory for good. */
 const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
-const BODY_LIMIT_BYTES = 64 * 1024;
+export const BODY_LIMIT_BYTES = 64 * 1024;
 /** The `bodyLimit` of a route that takes a whole GPS trace. */
 export const TRACE_BODY_LIMIT_BYTES = 4 * 1024 * 1024;
 
