@@ -1,12 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { Refusal } from '@ride-hailing/domain/refusal';
-import { ACCESS_TOKEN_LIFE_MS, DAY_MS, HOUR_MS, SECOND_MS } from '@ride-hailing/domain/timings';
-import { eq, lt, or } from 'drizzle-orm';
+import { ACCESS_TOKEN_LIFE_MS, DAY_MS, SECOND_MS } from '@ride-hailing/domain/timings';
+import { eq } from 'drizzle-orm';
 import { createSigner, createVerifier } from 'fast-jwt';
 import type { NodeContext } from '../platform/context';
 import type { Authenticate, Identity } from '../platform/identity';
 import { followEndedSessions } from './ended-sessions';
-import { dataKeys, sessions, signInCodes } from './tables';
+import { dataKeys } from './tables';
 
 export const IDLE_SESSION_LIFE_MS = 90 * DAY_MS;
 
@@ -23,21 +23,13 @@ interface Claims {
 }
 
 export async function openSessions(node: NodeContext): Promise<Sessions> {
-  const { settings, clock, db, jobs } = node;
+  const { settings, clock, db } = node;
   await db.orm
     .insert(dataKeys)
     .values({ name: 'phone', secret: randomBytes(32).toString('base64url') })
     .onConflictDoNothing();
   const [phoneKey] = await db.orm.select().from(dataKeys).where(eq(dataKeys.name, 'phone'));
   const ended = await followEndedSessions(node);
-
-  jobs.every('expire sessions and codes', HOUR_MS, async () => {
-    const now = clock.now();
-    await db.orm
-      .delete(sessions)
-      .where(or(lt(sessions.endedAt, now - DAY_MS), lt(sessions.rotatedAt, now - IDLE_SESSION_LIFE_MS)));
-    await db.orm.delete(signInCodes).where(lt(signInCodes.sentAt, now - 2 * DAY_MS));
-  });
 
   const key = settings.authSecret;
   const sign = createSigner<Claims>({ key, algorithm: 'HS256', noTimestamp: true });

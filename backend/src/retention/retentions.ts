@@ -1,11 +1,11 @@
 import { DAY_MS } from '@ride-hailing/domain/timings';
-import { and, eq, exists, gt, isNotNull, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, exists, gt, isNotNull, lt, or, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { IDLE_SESSION_LIFE_MS } from '../accounts/sessions';
 import { sessions, signInCodes } from '../accounts/tables';
 import { operationsLog } from '../operations/tables';
 import type { Orm } from '../platform/database/database';
-import { rides, rideTraces } from '../rides/tables';
+import { HAS_OPEN_DISPUTE, HAS_OPEN_FLAGS, rides, rideTraces } from '../rides/tables';
 import { shareLinks } from '../sharing/tables';
 
 /** How long some rows are kept. `since` has an index, and `only` is that index's condition. */
@@ -23,11 +23,11 @@ const TRACE_RECHECK_MS = 7 * DAY_MS;
 
 /** A trace that is still needed is dated later, so that it does not stay at the head of every batch. */
 async function expireTraces(orm: Orm, isInBatch: SQL, now: number): Promise<void> {
-  const isFlagged = and(sql`${rides.flags} <> '[]'::jsonb`, gt(rides.createdAt, now - FLAGGED_TRACE_LIFE_MS));
+  const isFlagged = and(HAS_OPEN_FLAGS, gt(rides.createdAt, now - FLAGGED_TRACE_LIFE_MS));
   const needingRide = orm
     .select({ id: rides.id })
     .from(rides)
-    .where(and(eq(rides.id, rideTraces.rideId), or(eq(rides.disputeStatus, 'OPEN'), isFlagged)));
+    .where(and(eq(rides.id, rideTraces.rideId), or(HAS_OPEN_DISPUTE, isFlagged)));
   const dueBefore = now - TRACE_LIFE_MS;
   await orm
     .update(rideTraces)
