@@ -1,5 +1,6 @@
 import { MAX } from 'uuid';
 import { PARIS } from './people';
+import { PICTURES } from './pictures';
 import { northOf } from './rides';
 import type { Parts } from './route-table';
 import type { Stage } from './scenes';
@@ -13,10 +14,6 @@ function onRide(step: Step, partsOf?: (ride: Awaited<ReturnType<typeof rideAfter
   };
 }
 
-const ONE_PIXEL_PNG = Buffer.from(
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNkYAAAAAYAAjCB0C8AAAAASUVORK5CYII=',
-  'base64',
-);
 const CHECKED_AT = '2025-03-01T10:00:00Z';
 
 export const OPS_SCENES: Record<string, Stage> = {
@@ -92,7 +89,7 @@ export const OPS_SCENES: Record<string, Stage> = {
   'PUT /ops/drivers/:id/photo': onRide('accept', ({ driver }) => ({
     params: { id: driver.id },
     headers: { 'content-type': 'image/png' },
-    body: ONE_PIXEL_PNG,
+    body: PICTURES['image/png'],
   })),
   'DELETE /ops/drivers/:id/photo': onRide('accept', ({ driver }) => ({ params: { id: driver.id } })),
   'GET /ops/ledger': onRide('end', ({ id, rider }) => ({

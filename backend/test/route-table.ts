@@ -52,7 +52,9 @@ function escaped(value: unknown) {
 /** Calls a route without the network. A list in the query is sent as a repeated field. */
 export async function sendTo(server: TestServer, route: Route, token: string | null, parts: Parts = {}) {
   const { params = {}, query = {}, headers = {}, body } = parts;
-  const path = route.url.replace(/:(\w+)/g, (_, name) => escaped(name in params ? (params[name] ?? '') : 1));
+  const path = route.url.replace(/:(\w+)|\*/g, (_, name = '*') =>
+    escaped(name in params ? (params[name] ?? '') : 'unknown'),
+  );
   const fields = Object.entries(query).flatMap(([name, values]) =>
     [values].flat().flatMap((value) => (value === undefined ? [] : `${name}=${escaped(value)}`)),
   );
