@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { sharedServer } from '../../test/each-test';
-import { newDriver, newRider, ops, PARIS, type Person, type TestDriver } from '../../test/people';
-import { reconnect } from '../../test/reconnect';
-import { accepted, northOf, request, started } from '../../test/rides';
+import { sharedServer } from './each-test';
+import { newDriver, newRider, ops, PARIS, type Person, type TestDriver } from './people';
+import { reconnect } from './reconnect';
+import { accepted, northOf, request, started } from './rides';
 
 const server = sharedServer();
 const statusOf = async (rider: Person, id: string) => (await rider.get(`/rides/${id}`)).status;

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { editDriver } from '../../test/drivers';
-import { sharedServer } from '../../test/each-test';
-import { newDriver, newRider, ops, PARIS } from '../../test/people';
-import { addCard, northOf, request } from '../../test/rides';
+import { editDriver } from './drivers';
+import { sharedServer } from './each-test';
+import { newDriver, newRider, ops, PARIS } from './people';
+import { addCard, northOf, request } from './rides';
 
 const server = sharedServer();
 const MINUTE_MS = 60_000;
