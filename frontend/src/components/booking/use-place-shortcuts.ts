@@ -11,6 +11,7 @@ interface PlaceShortcuts {
   recent: RecentPlace[];
   /** The city's best-known places, in the room that the recent ones leave. */
   suggested: FoundPlace[];
+  isLoading: boolean;
 }
 
 export function needsPinCheck(place: ListedPlace): place is FoundPlace {
@@ -19,7 +20,7 @@ export function needsPinCheck(place: ListedPlace): place is FoundPlace {
 
 /** At most `most` places that a ride from `from` could go to. Without a city, the recent ones of every city. */
 export function usePlaceShortcuts(city: City | undefined, from: Point | null, most: number): PlaceShortcuts {
-  const { data: known = [] } = useQuery({
+  const { data: known = [], isLoading } = useQuery({
     queryKey: ['suggested-places', city?.id],
     queryFn: city ? () => fetchSuggestedPlaces(city.id) : skipToken,
     staleTime: Infinity,
@@ -31,5 +32,5 @@ export function usePlaceShortcuts(city: City | undefined, from: Point | null, mo
   const suggested = known
     .filter((place) => isElsewhere(place) && !recent.some(({ label }) => label === place.label))
     .slice(0, most - recent.length);
-  return { recent, suggested };
+  return { recent, suggested, isLoading };
 }

@@ -18,9 +18,10 @@ import { MovingCar, type CarTone } from './MovingCar';
 import { RouteLine } from './RouteLine';
 import { SearchRings } from './SearchRings';
 import { useCamera } from './use-camera';
+import { WalkLine } from './WalkLine';
 
 export interface RideMapProps {
-  /** The camera keeps these points and the car in view, and the whole route when there is no car. */
+  /** The camera keeps these points in view, with the car and the route that is drawn. */
   focus: readonly Point[];
   /** The least width of ground that the camera shows. */
   spanM?: number;
@@ -63,6 +64,7 @@ export function RideMap(props: RideMapProps): ReactElement {
     focus: path && !car && !props.searching ? [...focus, ...path.points] : focus,
     spanM,
     feed: car?.feed,
+    route: path,
     viewport: [size.width, size.height, inset.top, inset.bottom].join(),
     reducedMotion: useReducedMotion(),
   });
@@ -84,6 +86,8 @@ export function RideMap(props: RideMapProps): ReactElement {
         >
           {outline && <MapLine points={outline} colour={colors.onTrip} width={2} dashed />}
           {car ? <MovingCar {...car} route={path} /> : path && <RouteLine points={path.points} />}
+          {path && pickup && <WalkLine end={pickup} route={path} />}
+          {path && destination && <WalkLine end={destination} route={path} />}
           {props.showDevice && <DeviceDot />}
           {props.searching && pickup && <SearchRings at={pickup} />}
           {destination && <EndPin end="destination" at={destination} />}

@@ -1,4 +1,5 @@
 import type { Point } from '@ride-hailing/domain/geo';
+import { locateOnPath, pathAhead, type Path } from '@ride-hailing/domain/path';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { CarFeed } from './car-feed';
 import { frameAround } from './frame';
@@ -14,6 +15,8 @@ interface CameraAim {
   focus: readonly Point[];
   spanM: number;
   feed: CarFeed | undefined;
+  /** The way that the car takes. */
+  route: Path | null;
   /** Any change of it fits the frame again: the map's size and what covers it. */
   viewport: string;
   reducedMotion: boolean;
@@ -32,8 +35,8 @@ function frameOf(points: readonly (Point | null | undefined)[], spanM: number): 
   return known.length > 0 ? frameAround(known, spanM) : SERVED_WORLD;
 }
 
-/** Keeps `focus` and the car in view until the person moves the map. */
-export function useCamera({ focus, spanM, feed, viewport, reducedMotion }: CameraAim): Camera {
+/** Keeps `focus`, the car and the way ahead of it in view until the person moves the map. */
+export function useCamera({ focus, spanM, feed, route, viewport, reducedMotion }: CameraAim): Camera {
   const cameraRef = useRef<SurfaceCamera>(null);
   const [firstFrame] = useState(() => frameOf([...focus, feed?.read()], spanM));
   // The browser's map is opened again when its tiles change.
@@ -48,10 +51,13 @@ export function useCamera({ focus, spanM, feed, viewport, reducedMotion }: Camer
     const corners = JSON.parse(cornersJson) as Point[];
     let fitted = feed?.read();
     let fittedAt = -Infinity;
+    let reachedM = 0;
     const fit = (): void => {
       const car = feed?.read();
+      if (car && route) reachedM = locateOnPath(route, car, reachedM).alongM;
+      const ahead = car && route ? pathAhead(route, reachedM) : [];
       // The marker is still on its way from the position before, so both stay in view.
-      const frame = frameOf([...corners, car, fitted], spanM);
+      const frame = frameOf([...corners, ...ahead, car, fitted], spanM);
       cameraRef.current?.fit(frame, hasFitted.current && !reducedMotion ? MOVE_MS : 0);
       hasFitted.current = frame !== SERVED_WORLD;
       [fitted, fittedAt] = [car, car ? performance.now() : -Infinity];
@@ -60,7 +66,7 @@ export function useCamera({ focus, spanM, feed, viewport, reducedMotion }: Camer
     return feed?.subscribe(() => {
       if (feed.read() !== fitted && performance.now() - fittedAt >= FOLLOW_EVERY_MS) fit();
     });
-  }, [timesOpened, following, cornersJson, spanM, feed, viewport, reducedMotion]);
+  }, [timesOpened, following, cornersJson, spanM, feed, route, viewport, reducedMotion]);
 
   return {
     cameraRef,

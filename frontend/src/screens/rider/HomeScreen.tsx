@@ -19,6 +19,7 @@ import { useLikelyCity, useServedCities } from '../../components/booking/use-whe
 import { WhereTo } from '../../components/booking/WhereTo';
 import { MapOverlay } from '../../components/kit/MapOverlay';
 import { Sheet } from '../../components/kit/Sheet';
+import { Skeleton } from '../../components/kit/Skeleton';
 import { Row, Stack } from '../../components/kit/Stack';
 import { Text } from '../../components/kit/Text';
 import { RideMap } from '../../components/map/RideMap';
@@ -39,7 +40,7 @@ export function HomeScreen(): ReactElement {
   const likelyCity = useLikelyCity();
   const pickup = usePickup();
   const room = SHORTCUTS_SHOWN[useWindowDimensions().height < TALL_FROM ? 'short' : 'tall'];
-  const { recent, suggested } = usePlaceShortcuts(pickup.city, pickup.place, room);
+  const { recent, suggested, isLoading } = usePlaceShortcuts(pickup.city, pickup.place, room);
   const { inset, onTopLayout, onSheetHeight } = useMapInset();
 
   const { access, position } = pickup.device;
@@ -95,6 +96,7 @@ export function HomeScreen(): ReactElement {
         ) : (
           <Stack gap="none">
             <PlaceRows places={[...recent, ...suggested]} from={here} onChoose={goTo} />
+            {isLoading && recent.length < room && <Skeleton rows={room - recent.length} height={52} />}
           </Stack>
         )}
       </Sheet>

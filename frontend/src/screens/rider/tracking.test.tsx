@@ -1,4 +1,5 @@
 import { metresBetween, movedBy } from '@ride-hailing/domain/geo';
+import { encodePolyline } from '@ride-hailing/domain/path';
 import { MINUTE_MS, PING_INTERVAL_MS } from '@ride-hailing/domain/timings';
 import { act, screen } from '@testing-library/react-native';
 import MapView, { Marker, Polyline, type LatLng } from 'react-native-maps';
@@ -104,6 +105,21 @@ test('the camera follows the car until the rider moves the map, and again once r
   expect(await followsPing(1400)).toBe(false);
   await tap('Recentre the map');
   expect(await followsPing(1350)).toBe(true);
+});
+
+test('the camera keeps a detour in view until the car has driven it', async () => {
+  const ride = acceptedAt(server.now());
+  const south = (distanceM: number) => movedBy(PICKUP, distanceM, 180);
+  const bend = movedBy(south(1500), 3000, 90);
+  const polyline = encodePolyline([south(2000), bend, south(1000), PICKUP]);
+  await followFrom(2000, { ...ride, approach: { ...ride.approach!, polyline } });
+  const { fitToCoordinates } = screen.UNSAFE_getByType(MapView).instance;
+  const eastEdge = () => fitToCoordinates.mock.lastCall[0][1].longitude;
+  expect(eastEdge()).toBeCloseTo(bend.lng, 4);
+
+  await passMs(PING_INTERVAL_MS);
+  await pingFromSouth(900);
+  expect(eastEdge()).toBeCloseTo(PICKUP.lng, 2);
 });
 
 test.each([-10, 10])(
