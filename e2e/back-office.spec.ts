@@ -188,6 +188,13 @@ test('an operator deals with stuck and disputed rides, and settles', async ({ pa
     expect(await balance()).toBeCloseTo(before + 0.5);
   });
 
+  await test.step('a list that could not load is tried again', async () => {
+    await page.route(/ops\/rewards/, (route) => route.abort('connectionreset'), { times: 2 });
+    await desk.follow('Referrals');
+    await desk.press('Try again');
+    await desk.sees('No referred friend has ridden yet.');
+  });
+
   await test.step('a token that is refused is asked for again, and the page goes on', async () => {
     await page.route(
       /ops\/changes/,

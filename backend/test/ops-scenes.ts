@@ -6,6 +6,7 @@ import type { Parts } from './route-table';
 import type { Stage } from './scenes';
 import { unusedPhone } from './sign-in';
 import { fixAt, newKey, rideAfter, type Step } from './stages';
+import { CHECK_4_RULE } from './tariffs';
 
 function onRide(step: Step, partsOf?: (ride: Awaited<ReturnType<typeof rideAfter>>) => Parts): Stage {
   return async (server) => {
@@ -47,16 +48,7 @@ export const OPS_SCENES: Record<string, Stage> = {
     },
   }),
   'PUT /ops/fare-rules': async () => ({
-    body: {
-      cityId: 'lyon',
-      kind: 'VTC',
-      baseFare: 2,
-      perKm: 1,
-      perMin: 0.3,
-      minimumFare: 7,
-      commissionRate: 0.15,
-      capacity: 4,
-    },
+    body: { ...CHECK_4_RULE, cityId: 'lyon', capacity: 4 },
   }),
   'POST /ops/fare-preview': async () => ({
     body: { cityId: 'paris', kind: 'VTC', distanceM: 5000, durationS: 600, splitCount: 2 },

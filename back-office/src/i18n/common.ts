@@ -39,7 +39,7 @@ export const en = {
     lead: 'Every change made here or through the operations API, newest first.',
     none: 'Nothing has been changed yet.',
     change: 'Change',
-    subject: 'Of',
+    subject: 'Subject',
     details: 'Details',
     actions: {
       SAVE_DRIVER: 'Driver saved',

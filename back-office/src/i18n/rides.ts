@@ -20,7 +20,7 @@ export const en = {
     status: {
       FLAGGED: 'Flagged',
       DISPUTED: 'Disputed',
-      REQUESTED: 'Searching',
+      REQUESTED: 'Requested',
       ACCEPTED: 'Driver on the way',
       ARRIVED: 'At the pickup',
       IN_PROGRESS: 'On trip',

@@ -131,7 +131,7 @@ export const fr: typeof en = {
     nameFrHint: 'Seulement s’il diffère.',
     countryHint: 'Deux lettres, comme SN.',
     westHint: 'Négative à l’ouest.',
-    cashStepHint: 'Pas de l’arrondi des espèces.',
+    cashStepHint: 'Les espèces s’arrondissent à cette pièce, vers le bas.',
     open: {
       label: 'Ouvrir la ville',
       title: 'Ouvrir cette ville\u00a0?',

@@ -1,3 +1,4 @@
+import { PAGE_SIZE, RIDE_FILTERS } from '@ride-hailing/domain/api/operations';
 import { DAY_MS, HOUR_MS } from '@ride-hailing/domain/timings';
 import { expect, test } from 'vitest';
 import { sharedServer } from '../../test/each-test';
@@ -6,6 +7,8 @@ import { finish, quoteFor } from '../../test/rides';
 import { signIn } from '../../test/sign-in';
 import { newKey, pair, rideAfter } from '../../test/stages';
 import { deleteAccount } from '../erasure/delete-account';
+import { listChanges } from '../operations/list-changes';
+import { listRides } from '../operations/list-rides';
 import type { Transaction } from '../platform/database/database';
 import { BATCH_ROWS, expireBatch, SWEEP_PAUSE_MS } from './expire-old-data';
 import { RETENTIONS } from './retentions';
@@ -88,7 +91,7 @@ function rowsReadBy(work: (tx: Transaction) => Promise<unknown>) {
 }
 
 test(
-  `among ${RIDES} rides, a batch or a deletion reads only its own rows`,
+  `among ${RIDES} rides, a batch, a deletion or a page of operations' lists reads only its own rows`,
   { timeout: 120_000 + RIDES },
   async () => {
     const { rider, driver, id } = await rideAfter(server, 'cash');
@@ -118,6 +121,12 @@ test(
       });
       expect.soft(rowsRead, name).toBeLessThan(4 * BATCH_ROWS);
     }
+    const filters = [undefined, ...RIDE_FILTERS].map((show) => ({ show }));
+    for (const query of [...filters, { phone: rider.phone }])
+      expect
+        .soft(await rowsReadBy((tx) => listRides(tx, query)), JSON.stringify(query))
+        .toBeLessThan(2 * PAGE_SIZE);
+    expect.soft(await rowsReadBy((tx) => listChanges(tx)), 'changes').toBeLessThan(2 * PAGE_SIZE);
     for (const person of [rider, driver])
       expect.soft(await rowsReadBy((tx) => deleteAccount(server.ctx, tx, person.id))).toBeLessThan(200);
 
