@@ -1,6 +1,6 @@
 import type { Transaction } from '../platform/database/database';
 import { BackupError } from './backup-error';
-import { foreignKeysIn, tablesIn } from './catalog';
+import { foreignKeysIn, tablesIn, type Tables } from './catalog';
 import type { Manifest } from './manifest';
 
 export interface RowLoader {
@@ -9,27 +9,33 @@ export interface RowLoader {
   finish(): Promise<void>;
 }
 
-/** Only names that the database itself gave are written into the statement. */
-function insertInto(table: string, columns: string[], types: Map<string, string> | undefined): string {
+/** Returns the statement that inserts a batch. Only names that the database itself gave are written into SQL. */
+async function prepareInsert(
+  tx: Transaction,
+  tables: Tables,
+  table: string,
+  columns: string[],
+): Promise<string> {
+  const types = tables.get(table);
   if (!types || !columns.every((column) => types.has(column)))
     throw new BackupError(
       `The backup's table ${JSON.stringify(table)} is not one that this release has had.`,
     );
-  const values = columns.map((column, index) => `(cells ->> ${index})::${types.get(column)}`);
+  // An empty table's row type reads the backup's rows, whose columns may be in another order.
+  const rowType = `backup_row_${[...tables.keys()].indexOf(table)}`;
+  const fields = columns.map((column) => `${column} ${types.get(column)}`);
+  await tx.query({ text: `create temporary table ${rowType} (${fields.join()}) on commit drop` });
   return `insert into ${table} (${columns.join()}) overriding system value
-          select ${values.join()} from jsonb_array_elements($1::text::jsonb) as cells`;
+          select * from unnest(array(select json_array_elements_text($1::text::json)::${rowType}))`;
 }
 
 /** Makes way for a backup's rows in any order. Triggers are off meanwhile, and foreign keys are checked at `finish`. */
 export async function startLoading(tx: Transaction, manifest: Manifest): Promise<RowLoader> {
   const run = (text: string, ...values: string[]): Promise<unknown> => tx.query({ text, values });
   const [tables, foreignKeys] = [await tablesIn(tx), await foreignKeysIn(tx)];
-  const inserts = new Map(
-    Object.entries(manifest.tables).map(([table, columns]) => [
-      table,
-      insertInto(table, columns, tables.get(table)),
-    ]),
-  );
+  const inserts = new Map<string, string>();
+  for (const [table, columns] of Object.entries(manifest.tables))
+    inserts.set(table, await prepareInsert(tx, tables, table, columns));
   for (const { table, name } of foreignKeys) await run(`alter table ${table} drop constraint ${name}`);
   for (const table of inserts.keys()) {
     await run(`alter table ${table} disable trigger user`);

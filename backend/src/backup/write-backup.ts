@@ -9,7 +9,7 @@ import { sequencesIn, tablesIn, type Tables } from './catalog';
 import { addDataFiles } from './data-files';
 import { FORMAT, MANIFEST_ENTRY, type Manifest } from './manifest';
 
-const ROWS_PER_ENTRY = 100;
+const ROWS_PER_ENTRY = 500;
 /** A row with a photo can take 2 MB as text. */
 const BINARY_ROWS_PER_ENTRY = 2;
 
@@ -26,18 +26,17 @@ interface Snapshot extends Pick<Manifest, 'schemaVersion' | 'sequences'> {
 
 /**
  * Opens a cursor named after each table. At the commit the database copies their rows to temporary files, so reading
- * them later holds up nobody. Values go as PostgreSQL's own text, which every version reads back exactly.
+ * them later holds up nobody. Each row comes as PostgreSQL's own text for it, which every version reads back exactly.
  */
 async function openCursors(tx: Transaction): Promise<Snapshot> {
   await tx.query({ text: 'set transaction isolation level repeatable read' });
-  await tx.query({ text: "set local datestyle = 'ISO'" });
   const version = await schemaVersion(tx);
   if (version === 0) throw new BackupError('The database is empty, so there is nothing to back up.');
   const tables = await tablesIn(tx);
   for (const [table, columns] of tables) {
-    const values = [...columns.keys()].map((column) => `${column}::text`).join();
+    const row = `row(${[...columns.keys()].join()})`;
     await tx.query({
-      text: `declare ${table} no scroll cursor with hold for select ${values} from ${table}`,
+      text: `declare ${table} no scroll cursor with hold for select ${row} from ${table}`,
     });
   }
   return { schemaVersion: version, tables, sequences: await sequencesIn(tx) };
@@ -47,7 +46,7 @@ async function addRows(db: Database, table: string, types: string[], add: AddEnt
   const count = types.includes('bytea') ? BINARY_ROWS_PER_ENTRY : ROWS_PER_ENTRY;
   for (let batch = 1, isLast = false; !isLast; batch++) {
     const rows = await db.query({ text: `fetch ${count} from ${table}`, rowMode: 'array' });
-    if (rows.length > 0) await add(textEntry(`tables/${table}/${batch}.json`, JSON.stringify(rows)));
+    if (rows.length > 0) await add(textEntry(`tables/${table}/${batch}.json`, JSON.stringify(rows.flat())));
     isLast = rows.length < count;
   }
 }
