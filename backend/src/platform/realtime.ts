@@ -41,7 +41,7 @@ export function createRealtime(
   // When a whole city reconnects, phones wait here at the database's pace, not in front of rides and their deadlines.
   const inTurn = pLimit(ADMITTED_AT_ONCE);
   const admit = ({ conn }: UserSocket): Promise<unknown> =>
-    inTurn(() => conn.readyState === 'open' && db.query({ text: 'select 1' }));
+    inTurn(async () => conn.readyState === 'open' && db.query({ text: 'select 1' }));
   io.use(async (socket, next) => {
     try {
       const { token } = socket.handshake.auth;
