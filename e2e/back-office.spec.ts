@@ -1,19 +1,28 @@
 import path from 'node:path';
+import { PAGE_SIZE } from '@ride-hailing/domain/api/operations';
 import { DAY_MS } from '@ride-hailing/domain/timings';
 import { call, DAKAR, newDriver, newRider, ops } from '../backend/test/people';
 import { PICTURES } from '../backend/test/pictures';
 import { finish, started } from '../backend/test/rides';
-import { rideAfter } from '../backend/test/stages';
+import { newKey, rideAfter } from '../backend/test/stages';
 import { expectAccessible } from './support/accessibility';
 import { Desk } from './support/desk';
-import { expect, test } from './support/fixtures';
+import { expect, test as base } from './support/fixtures';
 import { enrolDriver } from './support/operations';
+import { startService, type Service } from './support/service';
 
 const MARKUP = '<img src=x onerror=alert(1)>';
 const [LAPTOP, PHONE] = [
   { width: 1280, height: 800 },
   { width: 360, height: 640 },
 ];
+
+// One server for the three tests, in order, since starting one costs as much as a test.
+let shared: Service;
+const test = base.extend({ service: ({}, provide) => provide(shared) });
+test.describe.configure({ mode: 'default' });
+test.beforeAll(async () => void (shared = await startService()));
+test.afterAll(() => shared.close());
 
 test.use({ locale: 'en-GB', viewport: LAPTOP });
 test.beforeEach(({ watchdog }) => watchdog.allow(/status of 40[01]/));
@@ -68,7 +77,7 @@ test('an operator enrols a driver, changes a fare and opens a city', async ({ pa
   });
 
   await test.step('a fare is typed with decimal commas and previewed before it is saved', async () => {
-    await desk.follow('Cities and fares', 'Paris');
+    await desk.follow('Cities and fares', 'Lyon');
     const fare = desk.card('VTC fare');
     await desk.fill(
       { 'Base fare (EUR)': '2', 'Per kilometre (EUR)': '1,000', 'Per minute (EUR)': '0,305' },
@@ -90,7 +99,7 @@ test('an operator enrols a driver, changes a fare and opens a city', async ({ pa
     await desk.press('Save', fare);
     await expect
       .poll(async () => (await ops(service, 'GET', '/ops/changes')).body.items[0].details)
-      .toMatchObject({ cityId: 'paris', perKm: 1, perMin: 0.3, commissionRate: 0.125 });
+      .toMatchObject({ cityId: 'lyon', perKm: 1, perMin: 0.3, commissionRate: 0.125 });
     await expect(fare.getByRole('button', { name: 'Save' })).toBeEnabled();
   });
 
@@ -195,7 +204,10 @@ test('an operator deals with stuck and disputed rides, and settles', async ({ pa
     await desk.sees('No referred friend has ridden yet.');
   });
 
-  await test.step('a token that is refused is asked for again, and the page goes on', async () => {
+  await test.step('a refused token is asked for again, and the log is read past its first page', async () => {
+    const settlement = { userId: stuck.rider.id, role: 'RIDER', currency: 'EUR', amount: 1, note: '' };
+    for (let count = 0; count < PAGE_SIZE; count++)
+      await ops(service, 'POST', '/ops/settlements', settlement, newKey());
     await page.route(
       /ops\/changes/,
       (route) => route.continue({ headers: { authorization: 'Bearer old' } }),
@@ -204,6 +216,7 @@ test('an operator deals with stuck and disputed rides, and settles', async ({ pa
     await desk.follow('Log');
     await desk.fill({ 'Operations token': service.opsToken }, desk.dialog);
     await desk.press('Sign in');
+    await desk.press('Show more');
     await expect(desk.row('Receipt 12')).toHaveCount(1);
   });
 });
@@ -249,7 +262,7 @@ test('every page is accessible, and fits a phone in French', async ({ page, serv
       await expectAccessible(page, name);
     }
     for (const address of addresses) {
-      await page.goto(`${service.url}/back-office/${address}`);
+      await page.evaluate(`history.pushState(null, '', '/back-office/${address}')`);
       await inspect(address.replace('/', '-').slice(0, 11));
     }
     await desk.press(language === 'fr' ? 'Régler' : 'Settle', desk.row(late.firstName));

@@ -14,6 +14,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { explainFailure } from '../api/explain-failure';
+import { clearNotice } from '../kit/Notices';
 import { useUnsavedWarning } from './unsaved';
 
 export interface SavingForm<Typed extends FieldValues, Read> {
@@ -57,6 +58,8 @@ export function useSavingForm<Typed extends FieldValues, Read extends FieldValue
     submit(event) {
       event.preventDefault();
       if (methods.formState.isSubmitting) return;
+      // An earlier "Saved" must not stand over a save that fails.
+      clearNotice();
       const button = (event.nativeEvent as SubmitEvent).submitter?.getAttribute('value') ?? undefined;
       void methods.handleSubmit((values) => send(values, button))(event);
     },

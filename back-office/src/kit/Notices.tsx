@@ -5,9 +5,14 @@ import { create } from 'zustand';
 const SHOWN_MS = 4 * SECOND_MS;
 const useNotice = create<{ text?: string; timer?: number }>(() => ({}));
 
-export function notify(text: string): void {
+export function clearNotice(): void {
   clearTimeout(useNotice.getState().timer);
-  useNotice.setState({ text, timer: setTimeout(() => useNotice.setState({ text: undefined }), SHOWN_MS) });
+  useNotice.setState({ text: undefined });
+}
+
+export function notify(text: string): void {
+  clearNotice();
+  useNotice.setState({ text, timer: setTimeout(clearNotice, SHOWN_MS) });
 }
 
 export function Notices(): ReactNode {
