@@ -14,6 +14,8 @@ export interface Quote {
   route: Route;
   tariff: Tariff;
   expiresAt: number;
+  /** Set on a change of destination. It has that ride's tariff, which may since have been edited. */
+  onlyForRideId?: string;
 }
 
 type Signer = Pick<PlatformContext, 'settings' | 'clock'>;
@@ -24,9 +26,10 @@ export function sealQuote(ctx: Signer, riderId: string, quote: Quote): string {
   return sign(ctx.settings, `quote ${riderId}`, payload);
 }
 
-export function openQuote(ctx: Signer, riderId: string, quoteId: string): Quote {
+export function openQuote(ctx: Signer, riderId: string, quoteId: string, rideId?: string): Quote {
   const payload = found(unsign(ctx.settings, `quote ${riderId}`, quoteId));
   const quote = JSON.parse(Buffer.from(payload, 'base64url').toString()) as Quote;
+  if (quote.onlyForRideId && quote.onlyForRideId !== rideId) throw new Refusal('NOT_FOUND');
   if (ctx.clock.now() >= quote.expiresAt) throw new Refusal('QUOTE_EXPIRED');
   return quote;
 }

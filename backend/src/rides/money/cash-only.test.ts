@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { sharedServer } from '../../../test/each-test';
 import { DAKAR, newDriver, newRider, ops } from '../../../test/people';
 import { finish, request, started } from '../../../test/rides';
+import { rideAfter } from '../../../test/stages';
 
 const server = sharedServer({ vault: null });
 
@@ -82,4 +83,11 @@ test('correcting late cash down to the amount asked takes back the credit and le
     outstanding: 0,
   });
   expect(await rider.get('/standing?currency=XOF')).toMatchObject({ credit: 0, unpaidRideId: null });
+});
+
+test("a previewed destination's quote, which is on its ride's tariff, books no other ride", async () => {
+  const { rider, id, elsewhere } = await rideAfter(server, 'accept');
+  const { quoteId } = (await rider.post(`/rides/${id}/destination/preview`, { destination: elsewhere })).body;
+  await rider.post(`/rides/${id}/cancel`);
+  expect((await rider.post('/rides', { quoteId, paymentMethodId: rider.id })).status).toBe(404);
 });

@@ -59,7 +59,8 @@ export async function previewDestination(
     ...quote.route,
     estimateLow: toMajor(lowMinor, quote.tariff.currency),
     estimateHigh: toMajor(highMinor, quote.tariff.currency),
-    quoteId: ride.status === 'IN_PROGRESS' ? null : sealQuote(ctx, riderId, quote),
+    quoteId:
+      ride.status === 'IN_PROGRESS' ? null : sealQuote(ctx, riderId, { ...quote, onlyForRideId: ride.id }),
   };
 }
 
@@ -70,7 +71,7 @@ function requoted(
   { destination, quoteId }: DestinationChange,
 ): RideChanges {
   if (!quoteId) throw invalidField('quoteId', 'is needed before the trip starts');
-  const quote = openQuote(ctx, ride.riderId!, quoteId);
+  const quote = openQuote(ctx, ride.riderId!, quoteId, ride.id);
   const apartM = Math.max(
     metresBetween(quote.pickup, ride.pickup),
     metresBetween(quote.destination, destination),
