@@ -12,6 +12,7 @@ export interface PhoneOptions {
   /** English unless it starts with `fr`. */
   locale?: string;
   size?: { width: number; height: number };
+  pixelRatio?: number;
 }
 
 /** The code last texted to a number. */
@@ -26,6 +27,7 @@ export function newPhoneContext(browser: Browser, options: PhoneOptions): Promis
   return browser.newContext({
     locale,
     viewport: size,
+    deviceScaleFactor: options.pixelRatio,
     hasTouch: true,
     // Maps are drawn in software here, and a gliding car would take the processor from the test.
     reducedMotion: 'reduce',

@@ -6,17 +6,20 @@ const SCREENSHOT_DIR = process.env.SCREENSHOT_DIR;
 /** For the map's tiles, which nothing on the page announces. */
 const TILES_MS = 900;
 
+/** Maps are drawn in software, and axe reads styles, not pixels. */
+const pixelRatio = SCREENSHOT_DIR ? 1 : 0.5;
+
 const SMALL = { width: 360, height: 640 };
 const LARGE = { width: 390, height: 844 };
 
 export type Handset = Required<Omit<PhoneOptions, 'at'>>;
 
 export const HANDSETS = {
-  'fr-360': { locale: 'fr-FR', size: SMALL },
-  'en-360': { locale: 'en-GB', size: SMALL },
-  'fr-390': { locale: 'fr-FR', size: LARGE },
-  'en-390': { locale: 'en-GB', size: LARGE },
-  'en-wide': { locale: 'en-GB', size: { width: 1280, height: 720 } },
+  'fr-360': { locale: 'fr-FR', size: SMALL, pixelRatio },
+  'en-360': { locale: 'en-GB', size: SMALL, pixelRatio },
+  'fr-390': { locale: 'fr-FR', size: LARGE, pixelRatio },
+  'en-390': { locale: 'en-GB', size: LARGE, pixelRatio },
+  'en-wide': { locale: 'en-GB', size: { width: 1280, height: 720 }, pixelRatio },
 } satisfies Record<string, Handset>;
 type HandsetName = keyof typeof HANDSETS;
 
