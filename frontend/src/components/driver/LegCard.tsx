@@ -40,7 +40,7 @@ export function LegCard({ ride }: { ride: Ride }): ReactElement {
           </Text>
           {waitingSince ? <Waited since={Date.parse(waitingSince)} /> : route && <WayLeft route={route} />}
           <Text variant="caption" color="secondary" numberOfLines={2}>
-            {waitingSince ? ride.pickup.label : to.label}
+            {to.label}
           </Text>
         </Stack>
         {!waitingSince && (

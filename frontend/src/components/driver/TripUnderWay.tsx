@@ -29,25 +29,24 @@ export function TripUnderWay({ ride, isEnding, onEnd }: TripUnderWayProps): Reac
   const { t } = useTranslation();
   const demo = useConfig().data?.demo;
   const { inset, onTopLayout, onSheetHeight } = useMapInset();
-  const { route } = legOf(ride);
+  const { to, route } = legOf(ride);
   const isOnTrip = ride.status === 'IN_PROGRESS';
-  const isApproaching = ride.status === 'ACCEPTED';
   const isRerouted = useDestinationMoved(ride);
 
   return (
     <View style={styles.screen}>
       <RideMap
-        focus={[isOnTrip ? ride.destination : ride.pickup]}
+        focus={[to]}
         inset={inset}
         route={route?.polyline}
         pickup={isOnTrip ? null : ride.pickup}
-        destination={isApproaching ? null : ride.destination}
+        destination={isOnTrip ? ride.destination : null}
         car={{ feed: OWN_CAR, tone: isOnTrip ? 'blue' : 'green' }}
       />
       <MapOverlay onLayout={onTopLayout}>
         <LegCard ride={ride} />
         <DutyNotices />
-        {demo && route && ride.status !== 'ARRIVED' && (
+        {demo && route && (
           <SimulateDriveChip polyline={route.polyline} durationS={isOnTrip ? demo.tripS : demo.approachS} />
         )}
       </MapOverlay>
