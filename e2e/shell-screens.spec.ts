@@ -102,6 +102,11 @@ for (const handset of handsetsFor('fr-360')) {
       const { options } = (await rider.post('/estimates', { pickup, destination })).body;
       const { quoteId } = options.find(({ kind }: { kind: string }) => kind === 'VTC');
       await rider.post('/rides', { quoteId, paymentMethodId: rider.id, pickupNote: NOTE });
+      // The search goes on only as the server's clock moves, and may have to wait for the next ping.
+      await expect(async () => {
+        await service.advance(500);
+        await expect(phone.text(driver.offer.title)).toBeVisible({ timeout: 1000 });
+      }).toPass({ timeout: 30_000 });
     }
 
     await withholdMap(phone.page);

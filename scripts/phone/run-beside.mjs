@@ -25,8 +25,8 @@ export async function runBeside(demoArguments, startSecond) {
   process.on('SIGINT', stopAll).on('SIGTERM', stopAll);
   for await (const line of createInterface(demo.stdout)) {
     console.log(line);
-    const url = /^Open (http\S+)\/app /.exec(line)?.[1];
-    if (url) keep(startSecond(url));
+    const url = /(http:\S+)\/app\b/.exec(line)?.[1];
+    if (url && running.length === 1) keep(startSecond(url));
   }
   await Promise.all(running.map(({ ended }) => ended));
   process.off('SIGINT', stopAll).off('SIGTERM', stopAll);
