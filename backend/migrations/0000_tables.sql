@@ -223,7 +223,8 @@ CREATE TABLE "rides" (
 	"flags" jsonb NOT NULL,
 	"reviewed_flags" integer DEFAULT 0 NOT NULL,
 	"rating" jsonb,
-	"hidden_for_rider" boolean NOT NULL
+	"hidden_for_rider" boolean NOT NULL,
+	"was_shared" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "seats" (
