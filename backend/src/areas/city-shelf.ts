@@ -27,8 +27,11 @@ const latestWorldPlaces = keepLatest<KnownPlace[]>();
 export function openCityShelf(cities: CityDirectory, root: string | undefined, log: Log): CityShelf {
   const latestIndex = keepLatest<PlaceIndex>();
 
+  // A quote asks three times in one turn, and each look at the folder is several system calls.
+  let justRead: CityImport[] | undefined;
   function importsInForce(): CityImport[] {
-    return root === undefined ? [] : importsInForceIn(root);
+    if (!justRead) queueMicrotask(() => (justRead = undefined));
+    return (justRead ??= root === undefined ? [] : importsInForceIn(root));
   }
 
   function bundledPlacesOf(city: CityRow): Promise<PlaceIndex> {

@@ -14,7 +14,7 @@ import { lockRide } from '../rides/store/find-ride';
 import { noteOnRide } from '../rides/store/save-ride';
 import { rides, type RideRow } from '../rides/tables';
 import { continueSearch } from './continue-search';
-import { eligibleDrivers } from './offer-next';
+import { hasEligibleDriver } from './free-driver';
 
 const SEARCH_PAUSE_MS = 200;
 const OVERDUE_PAUSE_MS = SECOND_MS / 4;
@@ -44,7 +44,7 @@ async function tendSearch(ctx: RidesContext, seen: Search): Promise<void> {
   const now = ctx.clock.now();
   if (seen.dueAt! > now) {
     const canOffer = !openOfferOf(seen) && offerDeadline(seen.createdAt, now) !== null;
-    if (!canOffer || (await eligibleDrivers(ctx, ctx.db, seen).next()).done) return;
+    if (!canOffer || !(await hasEligibleDriver(ctx, seen))) return;
   }
   await ctx.db.transaction(async (tx) => {
     const ride = await lockRide(tx, seen.id);

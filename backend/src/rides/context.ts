@@ -26,6 +26,7 @@ export interface RideNews {
   driverId: string | null;
   /** The driver has yet to state the cash received. */
   collecting: boolean;
+  wasShared: boolean;
 }
 
 /** A person acting on a ride, in the role that the action needs. Without a role, either will do. */

@@ -113,6 +113,8 @@ export const rides = pgTable(
     reviewedFlags: integer().notNull().default(0),
     rating: jsonb().$type<Rating>(),
     hiddenForRider: boolean().notNull(),
+    /** Spares the rides that never had a share link the query that ends it. */
+    wasShared: boolean().notNull().default(false),
   },
   (ride) => [
     index('rides_by_rider').on(ride.riderId, ride.id),

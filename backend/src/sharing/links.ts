@@ -8,6 +8,7 @@ import { isId, newId } from '../platform/ids';
 import { userRoom } from '../platform/realtime';
 import type { RidesContext } from '../rides/context';
 import { findRide, lockRide, rideOf } from '../rides/store/find-ride';
+import { noteOnRide } from '../rides/store/save-ride';
 import { rides } from '../rides/tables';
 import { shareLinks, type ShareLinkRow } from './tables';
 
@@ -36,6 +37,7 @@ export function shareRide(ctx: RidesContext, riderId: string, rideId: string): P
     const token = randomBytes(16).toString('base64url');
     const link = { id: newId(), rideId: ride.id, token, expiresAt: now + SHARE_LINK_LIFE_MS };
     await tx.orm.insert(shareLinks).values(link).onConflictDoUpdate({ target: shareLinks.rideId, set: link });
+    noteOnRide(tx, ride, { wasShared: true });
     return link;
   });
 }

@@ -65,8 +65,8 @@ export async function registerSharing(app: Http, ctx: RidesContext & { publicUrl
   await serveFolder(app, '/share-page', 'share-page/dist', '/t/:token');
 
   feedSharePages(ctx);
-  ctx.bus.subscribe('ride-changed', ({ rideId, riderId, driverId, status }, isOwn) => {
-    if (isOwn && riderId && driverId && !isActive(status))
+  ctx.bus.subscribe('ride-changed', ({ rideId, riderId, wasShared, status }, isOwn) => {
+    if (isOwn && riderId && wasShared && !isActive(status))
       void ctx.jobs.start('end sharing', () => endSharing(ctx, rideId, riderId));
   });
 }

@@ -1,4 +1,5 @@
 import { Column, is, Param, Placeholder, sql, type Query, type SQL } from 'drizzle-orm';
+import { PgCustomColumn } from 'drizzle-orm/pg-core';
 import { ormOver, type Executor, type Orm } from './database';
 
 interface Built {
@@ -9,6 +10,7 @@ interface Built {
 export type Values = Record<string, unknown>;
 type RowOf<Result> = Result extends (infer Row)[] ? Row : never;
 
+const WIDE_ROW_COLUMNS = 20;
 const builder = ormOver(() => Promise.reject(new Error('A statement is built without a connection.')));
 let statementCount = 0;
 
@@ -27,18 +29,45 @@ function encoderOf(param: unknown): (values: Values) => unknown {
   };
 }
 
-function decoderOf(query: object): (row: unknown[]) => Values {
-  const { config } = query as { config: { fields?: Values; returningFields?: Values } };
-  const fields = Object.entries(config.fields ?? config.returningFields ?? {});
+type Fields = [name: string, field: unknown][];
+interface Reading {
+  text: string;
+  decode(row: unknown[]): Values;
+}
+
+function byCells(text: string, fields: Fields): Reading {
   const columns = fields.map(([, field]) => (is(field, Column) ? field : undefined));
-  return (row) => {
-    const decoded: Values = {};
-    for (let index = 0; index < fields.length; index++) {
-      const [cell, column] = [row[index], columns[index]];
-      decoded[fields[index]![0]] = cell === null || !column ? cell : column.mapFromDriverValue(cell);
-    }
-    return decoded;
+  return {
+    text,
+    decode(row) {
+      const decoded: Values = {};
+      for (let index = 0; index < fields.length; index++) {
+        const [cell, column] = [row[index], columns[index]];
+        decoded[fields[index]![0]] = cell === null || !column ? cell : column.mapFromDriverValue(cell);
+      }
+      return decoded;
+    },
   };
+}
+
+/** Both drivers pay for each column on every call, even with no row, so a wide row comes as one JSON value. */
+function asJson(text: string, fields: Fields): Reading {
+  const custom = fields.filter((entry): entry is [string, Column] => is(entry[1], PgCustomColumn));
+  return {
+    text: `select to_json(wide) from (${text}) as wide(${fields.map(([name]) => `"${name}"`).join()})`,
+    decode([json]) {
+      const row = json as Values;
+      for (const [name, column] of custom) row[name] &&= column.mapFromDriverValue(row[name]);
+      return row;
+    },
+  };
+}
+
+function readingOf(query: object, text: string): Reading {
+  const { config } = query as { config: { fields?: Values; returningFields?: Values } };
+  const selected = Object.entries(config.fields ?? {});
+  if (selected.length >= WIDE_ROW_COLUMNS) return asJson(text, selected);
+  return byCells(text, Object.entries(config.fields ?? config.returningFields ?? {}));
 }
 
 /**
@@ -49,10 +78,10 @@ export function statement<Statement extends Built>(
   build: (orm: Orm) => Statement,
 ): (executor: Executor, values?: Values) => Promise<RowOf<Statement['_']['result']>[]> {
   const query = build(builder);
-  const { sql: text, params } = query.toSQL();
+  const { sql: built, params } = query.toSQL();
   const name = `statement_${++statementCount}`;
   const encoders = params.map(encoderOf);
-  const decode = decoderOf(query);
+  const { text, decode } = readingOf(query, built);
   return (executor, values = {}) =>
     executor
       .query({ name, text, values: encoders.map((encode) => encode(values)), rowMode: 'array' })

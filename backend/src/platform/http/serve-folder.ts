@@ -4,7 +4,8 @@ import { packagePath } from '../paths';
 import { PUBLIC } from './access';
 import type { Http } from './create-http';
 
-const HASHED_NAME = /[.-][0-9a-f]{32}\b/;
+/** A hash in the name, or a library's version after it. */
+const VERSIONED = /[.-][0-9a-f]{32}\b|\?v=\d/;
 
 /** Serves a built folder to anyone, from its brotli and gzip copies. `pageUrl` opens its index. */
 export async function serveFolder(
@@ -16,7 +17,7 @@ export async function serveFolder(
   await app.register(async (scope) => {
     scope.addHook('onRoute', (route) => void (route.config = { ...route.config, ...PUBLIC }));
     scope.addHook('onSend', async (request, reply) => {
-      const isLasting = reply.statusCode < 400 && HASHED_NAME.test(request.url);
+      const isLasting = reply.statusCode < 400 && VERSIONED.test(request.url);
       void reply.header('cache-control', isLasting ? 'public, max-age=31536000, immutable' : 'no-cache');
     });
     // An address that names no file opens the page, as when a link was typed or saved with more after it.

@@ -43,6 +43,7 @@ const NOT_BEGUN = {
   cancelCause: null,
   rating: null,
   hiddenForRider: false,
+  wasShared: false,
 } satisfies Partial<RideRow>;
 
 type QuotedTerms = Quote['route'] &

@@ -39,8 +39,8 @@ function updateOf(keys: string[]): typeof insertRow {
 }
 
 export function newsOf(ride: RideRow): RideNews {
-  const { id, version, status, riderId, driverId } = ride;
-  return { rideId: id, version, status, riderId, driverId, collecting: awaitsCash(ride) };
+  const { id, version, status, riderId, driverId, wasShared } = ride;
+  return { rideId: id, version, status, riderId, driverId, collecting: awaitsCash(ride), wasShared };
 }
 
 function announce(ctx: RidesContext, ride: RideRow): void {

@@ -1,0 +1,68 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { NearbyDriver } from '../fleet/position-index';
+import { drivers } from '../fleet/tables';
+import type { Executor, Transaction } from '../platform/database/database';
+import { statement, value } from '../platform/database/statement';
+import type { RidesContext } from '../rides/context';
+import { seats, type RideRow } from '../rides/tables';
+
+const FIRST_ROUND_CANDIDATES = 4;
+const MAX_ROUNDS = 10;
+
+export type Search = Pick<RideRow, 'id' | 'riderId' | 'pickup' | 'kind' | 'offers'>;
+
+// Scalar subqueries leave the planner only the primary keys, whatever its statistics say, and it stops at the first.
+const FIRST_FREE: SQL = sql`(
+  select id from unnest(string_to_array(${value('ids')}, ',')::uuid[]) with ordinality as near(id, place)
+  where (select online and verification_status = 'VERIFIED' from ${drivers} where user_id = near.id)
+    and (select 1 from ${seats} where user_id = near.id) is null
+  order by place limit 1) as free`;
+
+const selectFirstFree = statement((orm) => orm.select({ driverId: sql<string>`id` }).from(FIRST_FREE));
+const seatFirstFree = statement((orm) =>
+  orm
+    .insert(seats)
+    .select(sql`select id, ${value('rideId')}::uuid, 'OFFERED' from ${FIRST_FREE}`)
+    .onConflictDoNothing()
+    .returning({ driverId: seats.userId }),
+);
+
+/** The index says who is near, in ever longer lists, and `pick` asks the database which of them is free. */
+async function nearestFree(
+  ctx: RidesContext,
+  { riderId, offers, pickup: point, kind }: Search,
+  pick: (ids: string) => Promise<string | undefined>,
+): Promise<NearbyDriver | undefined> {
+  const except = new Set([riderId!, ...offers.map((offer) => offer.driverId)]);
+  for (let round = 0, limit = FIRST_ROUND_CANDIDATES; round < MAX_ROUNDS; round++, limit *= 2) {
+    const near = await ctx.positions.nearest({ point, kind, limit, except });
+    const picked = near.length > 0 && (await pick(near.map(({ driverId }) => driverId).join()));
+    if (picked || near.length < limit) return near.find(({ driverId }) => driverId === picked);
+    for (const { driverId } of near) except.add(driverId);
+  }
+  return undefined;
+}
+
+async function firstFree(executor: Executor, ids: string): Promise<string | undefined> {
+  return (await selectFirstFree(executor, { ids }))[0]?.driverId;
+}
+
+export async function hasEligibleDriver(ctx: RidesContext, search: Search): Promise<boolean> {
+  return (await nearestFree(ctx, search, (ids) => firstFree(ctx.db, ids))) !== undefined;
+}
+
+/** Holds the nearest eligible driver for an offer. */
+export function seatNearestDriver(
+  ctx: RidesContext,
+  tx: Transaction,
+  search: Search,
+): Promise<NearbyDriver | undefined> {
+  return nearestFree(ctx, search, async (ids) => {
+    // The seat is missed when another search takes that driver first, and the next in the list may be free.
+    for (let tries = ids.split(',').length; tries > 0; tries--) {
+      const [seated] = await seatFirstFree(tx, { ids, rideId: search.id });
+      if (seated || !(await firstFree(tx, ids))) return seated?.driverId;
+    }
+    return undefined;
+  });
+}
