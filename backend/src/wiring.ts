@@ -52,6 +52,9 @@ import { flushTraces, keepStoringTraces } from './rides/trace/traces';
 import { registerSharing } from './sharing/routes';
 import { trackDrivers } from './tracking/track-drivers';
 
+/** Node's 511 turns phones away when a city reconnects at once. The system may allow fewer. */
+const WAITING_CONNECTIONS = 16_384;
+
 export interface ServerParts {
   settings: Settings;
   clock: Clock;
@@ -152,7 +155,7 @@ export async function buildServer(parts: ServerParts): Promise<RideServer> {
   return {
     ctx,
     app,
-    listen: () => app.listen({ host: settings.host, port: settings.port }),
+    listen: () => app.listen({ host: settings.host, port: settings.port, backlog: WAITING_CONNECTIONS }),
     async close() {
       await app.close();
       await ctx.jobs.stop();
