@@ -36,3 +36,8 @@ export function movedBy(from: Point, distanceM: number, heading: number): Point 
 export function pointBetween(from: Point, to: Point, share: number): Point {
   return { lat: from.lat + (to.lat - from.lat) * share, lng: from.lng + (to.lng - from.lng) * share };
 }
+
+/** To about 10 cm. A sensor's further digits are noise, and would be a fifth of every ping. */
+export function roundedPoint({ lat, lng }: Point): Point {
+  return { lat: Number(lat.toFixed(6)), lng: Number(lng.toFixed(6)) };
+}

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { DAY_MS, SECOND_MS } from '@ride-hailing/domain/timings';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '@ride-hailing/domain/timings';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
@@ -36,6 +36,10 @@ export const queryClient = new QueryClient({
   },
 });
 SAVED_KEYS.forEach((key) => queryClient.setQueryDefaults(key, { gcTime: Infinity }));
+// Many screens read these and they seldom change, so they are loaded at each launch and then hourly.
+[QUERY_KEYS.config, QUERY_KEYS.cities].forEach((key) =>
+  queryClient.setQueryDefaults(key, { gcTime: Infinity, staleTime: HOUR_MS }),
+);
 
 // A refetch that failed keeps its data, and that is the copy most worth saving.
 function isSaved(query: Query): boolean {
@@ -52,7 +56,7 @@ function withFirstPages(data: Partial<InfiniteData<unknown>>): unknown {
 
 /** Reads the saved queries back, and saves them from then on. */
 export function keepQueriesSaved(): [stop: () => void, restored: Promise<void>] {
-  return persistQueryClient({
+  const [stop, restored] = persistQueryClient({
     queryClient,
     persister: createAsyncStoragePersister({ storage: AsyncStorage, key: `${SESSION_KEY_PREFIX}queries` }),
     maxAge: 90 * DAY_MS,
@@ -63,6 +67,7 @@ export function keepQueriesSaved(): [stop: () => void, restored: Promise<void>] 
     },
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
   });
+  return [stop, restored.then(() => refreshQueries('config', 'cities'))];
 }
 
 /** Marks data as out of date, and reloads what is on screen. Resolves once that is done or has failed. */

@@ -52,7 +52,9 @@ describe('before the trip', () => {
     // The second half of a double tap.
     await tap('Start trip');
 
-    expect(server.callsTo('POST /rides/ride/arrive')[0]?.body).toMatchObject({ fix: here });
+    expect(server.callsTo('POST /rides/ride/arrive')[0]?.body).toMatchObject({
+      fix: { lat: 48.8566, lng: 2.356984 },
+    });
     expect(server.callsTo('POST /rides/ride/start')).toEqual([]);
     expect(screen.queryByText('Continue anyway')).toBeNull();
   });

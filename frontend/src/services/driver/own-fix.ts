@@ -1,4 +1,5 @@
 import type { Fix } from '@ride-hailing/domain/api/common';
+import { roundedPoint } from '@ride-hailing/domain/geo';
 import { FIX_STALE_MS, PING_INTERVAL_MS } from '@ride-hailing/domain/timings';
 import { useDeviceLocation } from '../../store/device-location';
 import type { SensorReading } from '../location-reading';
@@ -24,8 +25,8 @@ export function ownFix(): Fix | null {
   const { standIn, fix } = useDeviceLocation.getState();
   const place = standIn ?? (fix && stillHolds(fix, now) ? fix : null);
   if (!place) return null;
-  const { lat, lng, heading, accuracy } = place;
-  return { lat, lng, heading, accuracy, ts: serverNow() };
+  const { heading, accuracy } = place;
+  return { ...roundedPoint(place), heading: heading && Math.round(heading), accuracy, ts: serverNow() };
 }
 
 /** A parked iPhone reports nothing, so its last reading stands. That of a car that drove into a tunnel does not. */
