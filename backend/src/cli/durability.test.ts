@@ -117,7 +117,7 @@ test.runIf(hasSmallDisk)('a full disk gives a 503, loses nothing, and needs no r
   expect(await writeUntilFailure()).toEqual(
     Array(WRITERS).fill(expect.stringContaining('503 {"code":"SERVICE_UNAVAILABLE"')),
   );
-  expect(server.printed()).toContain('the disk of DATA_DIR is full');
+  await expect.poll(server.printed, { timeout: 30_000 }).toContain('the disk of DATA_DIR is full');
   rmSync(filler);
   await expectNothingLost();
 });

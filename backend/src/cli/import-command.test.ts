@@ -60,5 +60,5 @@ test('without the router, an import gives places, routes are approximate, and bo
   const route = `/route?fromLat=${centre.lat}&fromLng=${centre.lng}&toLat=${to.lat}&toLng=${to.lng}`;
   expect(await api.ask(accessToken, 'GET', route)).toMatchObject({ approximate: true });
   expect(await api.ask(accessToken, 'GET', '/places?q=lucy+halt&cityId=lyon')).toHaveLength(1);
-  expect(server.printed()).toContain(NO_ROUTER_NOTICE);
+  await expect.poll(server.printed, { timeout: 30_000 }).toContain(NO_ROUTER_NOTICE);
 });
