@@ -77,6 +77,11 @@ export function registerAccountRoutes(app: Http, ctx: AccountsContext, parts: Si
         .then(() => DONE),
   );
 
+  // A session can end while its socket waits to be let in.
+  ctx.io.on(
+    'connection',
+    (socket) => ctx.sessions.hasEnded(socket.data.sessionId) && socket.disconnect(true),
+  );
   ctx.bus.subscribe('session-ended', ({ userId, sessionId }) => {
     for (const socket of socketsOf(ctx.io, userId))
       if (socket.data.sessionId === sessionId) socket.disconnect(true);

@@ -7,7 +7,7 @@ import { lockRide } from '../rides/store/find-ride';
 import { noteOnRide, saveRide } from '../rides/store/save-ride';
 import { freeAllSeats, seatedRide } from '../rides/store/seats';
 import type { RideRow } from '../rides/tables';
-import { offerNext } from './offer-next';
+import { announceOffer, offerNext } from './offer-next';
 
 /** Closes a locked ride's open offer, if it has one, then tries the next driver or gives up. */
 export async function continueSearch(
@@ -19,7 +19,7 @@ export async function continueSearch(
   const now = ctx.clock.now();
   const offers = closeOffer(ctx, tx, ride, outcome);
   if (now < ride.createdAt + SEARCH_MS) {
-    noteOnRide(tx, ride, await offerNext(ctx, tx, { ...ride, offers }));
+    announceOffer(ctx, tx, noteOnRide(tx, ride, await offerNext(ctx, tx, { ...ride, offers })));
     return;
   }
   freeAllSeats(tx, ride.id);

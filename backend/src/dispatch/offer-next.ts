@@ -8,7 +8,7 @@ import type { Transaction } from '../platform/database/database';
 import type { RidesContext } from '../rides/context';
 import { offerIdOf, openOfferOf } from '../rides/offers';
 import type { RideRow } from '../rides/tables';
-import { seatNearestDriver } from './free-driver';
+import { seatNearestDriver, type Search } from './free-driver';
 
 export function offerView(ride: RideRow, now: number): Offer | undefined {
   const offer = openOfferOf(ride);
@@ -34,11 +34,19 @@ export function offerView(ride: RideRow, now: number): Offer | undefined {
   };
 }
 
-/** Offers a ride with no open offer to the nearest eligible driver, if any. The caller stores what it returns. */
+/** Sends a ride's open offer, if it has one, once the transaction has committed. */
+export function announceOffer(ctx: RidesContext, tx: Transaction, ride: RideRow): void {
+  tx.afterCommit(() => {
+    const view = offerView(ride, ctx.clock.now());
+    if (view) ctx.io.to(driverPhoneRoom(openOfferOf(ride)!.driverId)).emit('ride:request', view);
+  });
+}
+
+/** Offers a ride with no open offer to the nearest eligible driver, if any. The caller stores and announces it. */
 export async function offerNext(
   ctx: RidesContext,
   tx: Transaction,
-  ride: RideRow,
+  ride: Search & Pick<RideRow, 'createdAt'>,
 ): Promise<Pick<RideRow, 'offers' | 'dueAt'>> {
   const offeredAt = ctx.clock.now();
   const expiresAt = offerDeadline(ride.createdAt, offeredAt);
@@ -47,10 +55,5 @@ export async function offerNext(
 
   const { driverId, distanceM } = driver;
   const offer = { driverId, pickupDistanceM: Math.round(distanceM), offeredAt, expiresAt, outcome: null };
-  const offers = [...ride.offers, offer];
-  tx.afterCommit(() => {
-    const view = offerView({ ...ride, offers }, ctx.clock.now());
-    if (view) ctx.io.to(driverPhoneRoom(driverId)).emit('ride:request', view);
-  });
-  return { offers, dueAt: expiresAt };
+  return { offers: [...ride.offers, offer], dueAt: expiresAt };
 }

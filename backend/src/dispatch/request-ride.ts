@@ -2,21 +2,35 @@ import type { RideRequest } from '@ride-hailing/domain/api/rides';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { and, eq } from 'drizzle-orm';
 import { brokenUniqueness } from '../platform/database/database';
+import { newId } from '../platform/ids';
+import { openQuote } from '../pricing/quote';
 import type { RidesContext } from '../rides/context';
 import { draftRide } from '../rides/steps/draft-ride';
 import { insertRide } from '../rides/store/save-ride';
 import { seatedRide } from '../rides/store/seats';
 import { rides, type RideRow } from '../rides/tables';
 import { withdrawOffer } from './continue-search';
-import { offerNext } from './offer-next';
+import { announceOffer, offerNext } from './offer-next';
 
 type KeyedRequest = RideRequest & { idempotencyKey: string | null };
 
 /** The ride and its first offer are one transaction, so the offer leaves with the commit. */
 function book(ctx: RidesContext, riderId: string, request: KeyedRequest): Promise<RideRow> {
   return ctx.db.transaction(async (tx) => {
-    const draft = await draftRide(ctx, tx, riderId, request);
-    const ride = { ...draft, ...(await offerNext(ctx, tx, draft)) };
+    const quote = openQuote(ctx, riderId, request.quoteId);
+    const search = {
+      id: newId(),
+      riderId,
+      pickup: quote.pickup,
+      kind: quote.kind,
+      offers: [],
+      createdAt: ctx.clock.now(),
+    };
+    // The checks and the driver's seat share a round trip. Neither may still be running when a refusal rolls back.
+    const both = [draftRide(ctx, tx, search, quote, request), offerNext(ctx, tx, search)] as const;
+    await Promise.allSettled(both);
+    const ride = Object.assign(...(await Promise.all(both)));
+    announceOffer(ctx, tx, ride);
     insertRide(ctx, tx, ride);
     return ride;
   });

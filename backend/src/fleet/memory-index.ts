@@ -4,12 +4,19 @@ import { MATCH_RADIUS_M } from '@ride-hailing/domain/ride-rules';
 import { FIX_STALE_MS, MINUTE_MS } from '@ride-hailing/domain/timings';
 import type { ServiceKind } from '@ride-hailing/domain/vocabulary';
 import type { PlatformContext } from '../platform/context';
-import { POSITION_LIFE_MS, type NearbyDriver, type NearbyQuery, type PositionIndex } from './position-index';
+import {
+  POSITION_LIFE_MS,
+  type MoveDriver,
+  type NearbyDriver,
+  type NearbyQuery,
+  type PositionIndex,
+} from './position-index';
 
 const CELL_DEGREES = 0.005;
 const CELLS_PER_ROW = 360 / CELL_DEGREES;
 /** Enough to cover the match radius up to the polar circles. */
 const MAX_RINGS = 30;
+const NO_CELL = 2 ** 31 - 1;
 
 interface Entry {
   driverId: string;
@@ -30,24 +37,30 @@ export function createMemoryIndex({ clock, jobs }: Pick<PlatformContext, 'clock'
   function leaveCell(entry: Entry): void {
     const cell = cells.get(entry.cell);
     if (cell?.delete(entry) && cell.size === 0) cells.delete(entry.cell);
-  }
-
-  function put(driverId: string, position: Position, kinds: readonly ServiceKind[]): void {
-    let entry = entries.get(driverId);
-    if (!entry) entries.set(driverId, (entry = { driverId, position, kinds, cell: Infinity }));
-    entry.position = position;
-    entry.kinds = kinds;
-    const cell = cellAt(position.lat, position.lng);
-    if (cell === entry.cell) return;
-    leaveCell(entry);
-    entry.cell = cell;
-    cells.set(cell, (cells.get(cell) ?? new Set<Entry>()).add(entry));
+    entry.cell = NO_CELL;
   }
 
   function forget(driverId: string): void {
     const entry = entries.get(driverId);
     if (entry) leaveCell(entry);
     entries.delete(driverId);
+  }
+
+  function place(driverId: string, position: Position, kinds: readonly ServiceKind[]): MoveDriver {
+    const entry: Entry = { driverId, position, kinds, cell: NO_CELL };
+    function move(): void {
+      const cell = cellAt(position.lat, position.lng);
+      if (cell === entry.cell) return;
+      if (entry.cell !== NO_CELL) leaveCell(entry);
+      else {
+        forget(driverId);
+        entries.set(driverId, entry);
+      }
+      entry.cell = cell;
+      cells.set(cell, (cells.get(cell) ?? new Set<Entry>()).add(entry));
+    }
+    move();
+    return move;
   }
 
   function nearest({ point, kind, limit, except }: NearbyQuery): NearbyDriver[] {
@@ -85,10 +98,12 @@ export function createMemoryIndex({ clock, jobs }: Pick<PlatformContext, 'clock'
   });
 
   return {
-    place: put,
-    move: put,
+    place,
     forget,
-    get: async (driverId) => entries.get(driverId)?.position ?? null,
+    async get(driverId) {
+      const entry = entries.get(driverId);
+      return entry ? { ...entry.position } : null;
+    },
     nearest: async (query) => nearest(query),
   };
 }

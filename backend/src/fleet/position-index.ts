@@ -18,12 +18,13 @@ export interface NearbyQuery {
 /** How long a position is remembered: past the longest silence that any rule asks about. */
 export const POSITION_LIFE_MS = DRIVER_VANISHED_MS + 5 * MINUTE_MS;
 
+/** Call after changing the placed position. It spares a ping the look-up by id; other nodes may see it a moment later. */
+export type MoveDriver = () => void;
+
 /** Where drivers are. It proposes who is near; the database decides who is free. */
 export interface PositionIndex {
   /** `kinds` is what the driver can be offered now: none when offline or on a ride. */
-  place(driverId: string, position: Position, kinds: readonly ServiceKind[]): void;
-  /** As `place`, for a driver whose kinds are unchanged. Other nodes may see it a moment later. */
-  move(driverId: string, position: Position, kinds: readonly ServiceKind[]): void;
+  place(driverId: string, position: Position, kinds: readonly ServiceKind[]): MoveDriver;
   get(driverId: string): Promise<Position | null>;
   /** Drivers within the match radius who have a fresh fix and offer the kind, nearest first. */
   nearest(query: NearbyQuery): Promise<NearbyDriver[]>;

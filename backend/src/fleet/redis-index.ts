@@ -72,17 +72,21 @@ export function createRedisIndex(redis: RedisLink, clock: Clock): PositionIndex 
   }
 
   return {
-    move: (driverId, position, kinds) => void waiting.set(driverId, { position, kinds }),
     place(driverId, position, kinds) {
-      waiting.set(driverId, { position, kinds });
+      const entry = { position, kinds };
+      const move = (): void => void waiting.set(driverId, entry);
+      move();
       void redis.sendBatch();
       unlist(
         driverId,
         SERVICE_KINDS.filter((kind) => !kinds.includes(kind)),
       );
+      return move;
     },
-    get: async (driverId) =>
-      waiting.get(driverId)?.position ?? read(await commands.get(positionKey(driverId)).catch(outage)),
+    async get(driverId) {
+      const entry = waiting.get(driverId);
+      return entry ? { ...entry.position } : read(await commands.get(positionKey(driverId)).catch(outage));
+    },
     nearest: (query) => nearest(query).catch(outage),
     forget(driverId) {
       waiting.delete(driverId);

@@ -1,7 +1,6 @@
 import type { Server as HttpServer } from 'node:http';
 import type { ClientEvents, ServerEvents } from '@ride-hailing/domain/api/events';
 import { Refusal } from '@ride-hailing/domain/refusal';
-import pLimit from 'p-limit';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 import type { z } from 'zod';
 import type { NodeContext } from './context';
@@ -18,7 +17,6 @@ export type UserSocket = Socket<UncheckedEvents, ServerEvents, DefaultEventsMap,
 
 const MAX_MESSAGE_BYTES = 8192;
 const MAX_SOCKETS_PER_USER = 10;
-const ADMITTED_AT_ONCE = 2;
 
 /** Every socket of one person. */
 export function userRoom(userId: string): string {
@@ -31,31 +29,31 @@ export function socketsOf(io: Realtime, userId: string): UserSocket[] {
   return [...socketIds].flatMap((socketId) => io.sockets.sockets.get(socketId) ?? []);
 }
 
-export function createRealtime(
-  { log, db, counters, redis }: NodeContext,
-  server: HttpServer,
-  authenticate: Authenticate,
-): Realtime {
+/** A socket connects only once `check` has passed. A refusal's code is the message of its `connect_error`. */
+export function checkHandshakes(
+  { log }: NodeContext,
+  io: Realtime,
+  check: (socket: UserSocket) => Promise<void>,
+): void {
+  io.use((socket, next) => {
+    check(socket).then(
+      () => next(),
+      (error: unknown) => {
+        const { code, body } = refusalFor(error, log);
+        next(Object.assign(new Error(code), { data: body }));
+      },
+    );
+  });
+}
+
+export function createRealtime(node: NodeContext, server: HttpServer, authenticate: Authenticate): Realtime {
   const io: Realtime = new Server(server, { serveClient: false, maxHttpBufferSize: MAX_MESSAGE_BYTES });
-  if (redis) shareRooms(io, redis);
-  // When a whole city reconnects, phones wait here at the database's pace, not in front of rides and their deadlines.
-  const inTurn = pLimit(ADMITTED_AT_ONCE);
-  const admit = ({ conn }: UserSocket): Promise<unknown> =>
-    inTurn(async () => conn.readyState === 'open' && db.query({ text: 'select 1' }));
-  io.use(async (socket, next) => {
-    try {
-      const { token } = socket.handshake.auth;
-      if (typeof token !== 'string') throw new Refusal('UNAUTHENTICATED');
-      socket.data = authenticate(token);
-      await spend(counters, [callsByUser(socket.data.userId)]);
-      await admit(socket);
-      // The session may have ended meanwhile, too early for this socket to be closed with it.
-      authenticate(token);
-      next();
-    } catch (error) {
-      const { code, body } = refusalFor(error, log);
-      next(Object.assign(new Error(code), { data: body }));
-    }
+  if (node.redis) shareRooms(io, node.redis);
+  checkHandshakes(node, io, async (socket) => {
+    const { token } = socket.handshake.auth;
+    if (typeof token !== 'string') throw new Refusal('UNAUTHENTICATED');
+    socket.data = authenticate(token);
+    await spend(node.counters, [callsByUser(socket.data.userId)]);
   });
   io.on('connection', (socket) => {
     void socket.join(userRoom(socket.data.userId));

@@ -1,17 +1,16 @@
 import type { ActiveRide, Rating, RidePage } from '@ride-hailing/domain/api/rides';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { isActive } from '@ride-hailing/domain/ride-rules';
-import { and, desc, eq, lt, not } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, lt, not, sql } from 'drizzle-orm';
 import { MAX } from 'uuid';
 import type { Executor } from '../platform/database/database';
 import { statement, value } from '../platform/database/statement';
 import type { RidesContext } from './context';
-import { blocksRequests, unsettledRides } from './money/standing';
+import { blocksRequests, isUnsettled } from './money/standing';
 import { rideView } from './ride-view';
 import { lockRide, rideOf } from './store/find-ride';
 import { noteOnRide, saveRide } from './store/save-ride';
-import { seatedRide } from './store/seats';
-import { rides } from './tables';
+import { rides, seats, type SeatRole } from './tables';
 
 const PAGE_SIZE = 20;
 
@@ -22,6 +21,21 @@ const selectPage = statement((orm) =>
     .where(and(eq(rides.riderId, value('riderId')), lt(rides.id, value('cursor')), not(rides.hiddenForRider)))
     .orderBy(desc(rides.id))
     .limit(PAGE_SIZE + 1),
+);
+
+// Every reconnection asks for this, so the ride that a person is busy with and those that they owe come in one query.
+const ownSeat = sql`from ${seats} where user_id = ${value('userId')}`;
+const selectOpen = statement((orm) =>
+  orm
+    .select({
+      ...getTableColumns(rides),
+      seatRole: sql<SeatRole | null>`(select role ${ownSeat} and ride_id = rides.id)`,
+    })
+    .from(rides)
+    .where(
+      sql`id = any(array(select ride_id ${ownSeat} union all select id from ${rides} where payer_id = ${value('userId')} and ${isUnsettled}))`,
+    )
+    .orderBy(rides.createdAt),
 );
 
 export async function historyOf(
@@ -35,10 +49,11 @@ export async function historyOf(
 }
 
 export async function activeRideOf(executor: Executor, userId: string): Promise<ActiveRide> {
-  const seated = await seatedRide(executor, userId);
+  const open = await selectOpen(executor, { userId });
+  const seated = open.find(({ seatRole }) => seatRole !== null);
   if (seated?.seatRole === 'COLLECTING') return { ride: null, awaitingPayment: rideView(seated, 'DRIVER') };
-  if (seated && seated.seatRole !== 'OFFERED') return { ride: rideView(seated, seated.seatRole) };
-  const unpaid = (await unsettledRides(executor, userId)).find(blocksRequests);
+  if (seated?.seatRole && seated.seatRole !== 'OFFERED') return { ride: rideView(seated, seated.seatRole) };
+  const unpaid = open.find((ride) => ride.payerId === userId && blocksRequests(ride));
   return { ride: null, awaitingPayment: unpaid && rideView(unpaid, 'RIDER') };
 }
 

@@ -1,10 +1,11 @@
-import type { Fix, Position } from '@ride-hailing/domain/api/common';
+import { Fix, type Position } from '@ride-hailing/domain/api/common';
 import { isUnderWay } from '@ride-hailing/domain/ride-rules';
 import { MINUTE_MS, SECOND_MS } from '@ride-hailing/domain/timings';
-import type { ServiceKind } from '@ride-hailing/domain/vocabulary';
 import type { Histogram } from 'prom-client';
+import { z } from 'zod';
 import type { Duty } from '../fleet/context';
-import { userRoom, type UserSocket } from '../platform/realtime';
+import type { MoveDriver } from '../fleet/position-index';
+import { userRoom, type Realtime, type UserSocket } from '../platform/realtime';
 import type { RideNews, RidesContext } from '../rides/context';
 import { packFix } from '../rides/trace/traces';
 import { PhoneClock } from './phone-clock';
@@ -13,15 +14,17 @@ import { PhoneClock } from './phone-clock';
 const TRACE_SPACING_MS = 900;
 /** A phone sends 15. The rest of a minute's flood is dropped. */
 const MAX_PINGS_PER_MINUTE = 600;
-const NO_KINDS: ServiceKind[] = [];
+const Ping = z.compile(Fix);
 
 /** The socket whose positions count for a driver. It holds all that a ping needs, so a ping costs no query. */
 export class DriverPhone {
   private readonly clock = new PhoneClock();
-  private position?: Position;
+  private readonly position: Position = { lat: NaN, lng: NaN, heading: 0, ts: -Infinity };
   private ride?: RideNews;
+  /** The ride, while it is under way. */
+  private trip?: { rideId: string; rider?: ReturnType<Realtime['to']> };
   private tracedAt = 0;
-  private listedKinds?: ServiceKind[];
+  private move?: MoveDriver;
   private minuteEndsAt = 0;
   private pingsThisMinute = 0;
 
@@ -36,38 +39,53 @@ export class DriverPhone {
     this.clock.calibrate(fix.ts, this.ctx.clock.now());
   }
 
+  isOnline(): boolean {
+    return this.duty.online;
+  }
+
+  hear(sent: unknown): void {
+    const { data: fix } = Ping.safeParse(sent);
+    if (fix) this.ping(fix);
+  }
+
   ping(fix: Fix): void {
     // A receiver with no signal reports (0, 0).
     if (fix.lat === 0 && fix.lng === 0) return;
-    const ride = this.ride && isUnderWay(this.ride.status) ? this.ride : undefined;
-    if (!ride && !this.duty.online) return;
+    const { trip } = this;
+    if (!trip && !this.duty.online) return;
     const now = this.ctx.clock.now();
     if (this.isFlooding(now)) return;
     const ts = this.clock.serverTimeOf(fix.ts, now);
     this.pingAges.observe((now - ts) / SECOND_MS);
-    if (ride && Math.abs(ts - this.tracedAt) >= TRACE_SPACING_MS) {
+    if (trip && Math.abs(ts - this.tracedAt) >= TRACE_SPACING_MS) {
       this.tracedAt = ts;
-      this.ctx.traces.add(ride.rideId, packFix({ ...fix, ts }));
+      this.ctx.traces.add(trip.rideId, packFix(fix, ts));
     }
-    if (this.position && ts < this.position.ts) return;
-    const heading =
-      typeof fix.heading === 'number' && fix.heading >= 0 ? fix.heading : (this.position?.heading ?? 0);
-    this.position = { lat: fix.lat, lng: fix.lng, heading, ts };
-    this.index();
+    if (ts < this.position.ts) return;
+    // Changed in place: a new object for each ping would outlive the young generation, and bring on full collections.
+    const { position } = this;
+    [position.lat, position.lng, position.ts] = [fix.lat, fix.lng, ts];
+    if (typeof fix.heading === 'number' && fix.heading >= 0) position.heading = fix.heading;
+    if (this.move) this.move();
+    else this.list();
     this.relay();
   }
 
   setDuty(duty: Duty): void {
     this.duty = duty;
-    this.index();
+    this.list();
   }
 
   follow(news: RideNews): void {
     const known = this.ride?.rideId === news.rideId ? this.ride : undefined;
     if (known ? news.version <= known.version : !isUnderWay(news.status) && !news.collecting) return;
     if (!known && this.isBusy() && !isUnderWay(news.status)) return;
-    this.ride = news;
-    this.index();
+    const wasBusy = this.isBusy();
+    const { rideId, riderId, status } = (this.ride = news);
+    this.trip = isUnderWay(status)
+      ? { rideId, rider: riderId ? this.ctx.io.to(userRoom(riderId)) : undefined }
+      : undefined;
+    if (wasBusy !== this.isBusy()) this.list();
     if (!known) this.relay();
   }
 
@@ -80,17 +98,17 @@ export class DriverPhone {
     return this.ride !== undefined && (isUnderWay(this.ride.status) || this.ride.collecting);
   }
 
-  private index(): void {
-    const isFree = this.duty.online && this.duty.verified && !this.isBusy();
-    if (!this.position) return;
-    const kinds = isFree ? this.duty.kinds : NO_KINDS;
-    if (kinds === this.listedKinds) this.ctx.positions.move(this.socket.data.userId, this.position, kinds);
-    else this.ctx.positions.place(this.socket.data.userId, this.position, kinds);
-    this.listedKinds = kinds;
+  private hasPosition(): boolean {
+    return this.position.ts > -Infinity;
+  }
+
+  private list(): void {
+    if (!this.hasPosition()) return;
+    const kinds = this.duty.online && this.duty.verified && !this.isBusy() ? this.duty.kinds : [];
+    this.move = this.ctx.positions.place(this.socket.data.userId, this.position, kinds);
   }
 
   private relay(): void {
-    if (!this.position || !this.ride?.riderId || !isUnderWay(this.ride.status)) return;
-    this.ctx.io.to(userRoom(this.ride.riderId)).emit('driver:location', this.position);
+    if (this.hasPosition()) this.trip?.rider?.emit('driver:location', this.position);
   }
 }

@@ -56,9 +56,11 @@ describe.runIf(process.env.TEST_REDIS_URL)('two nodes', () => {
 
   test("a fix at the pole does not cost other drivers' positions", async () => {
     const [lost, near] = [await newDriver(server), await newDriver(server, { at: northOf(PARIS, 9000) })];
-    const at = (lat: number) => ({ lat, lng: PARIS.lng, heading: 0, ts: server.clock.now() });
-    server.ctx.positions.move(lost.id, at(90), ['VTC']);
-    server.ctx.positions.move(near.id, at(PARIS.lat), ['VTC']);
+    const [pole, town] = [0, 1].map(() => ({ lat: 0, lng: PARIS.lng, heading: 0, ts: server.clock.now() }));
+    const { place } = server.ctx.positions;
+    const moves = [place(lost.id, pole!, ['VTC']), place(near.id, town!, ['VTC'])];
+    [pole!.lat, town!.lat] = [90, PARIS.lat];
+    for (const move of moves) move();
     await server.settle();
     await request(await newRider(server));
     expect(await near.heard('ride:request')).toHaveLength(1);

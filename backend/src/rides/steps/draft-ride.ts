@@ -5,12 +5,11 @@ import { livingUser } from '../../accounts/find-user';
 import { cardNamed, checkCardUsable } from '../../payments/methods';
 import { lockPayer } from '../../payments/payer-lock';
 import type { Transaction } from '../../platform/database/database';
-import { newId } from '../../platform/ids';
-import { openQuote, type Quote } from '../../pricing/quote';
+import type { Quote } from '../../pricing/quote';
 import type { RidesContext } from '../context';
 import { paidWith } from '../money/pay-ride';
 import { creditAndDebt, standingOf } from '../money/standing';
-import { takeSeat } from '../store/seats';
+import { seatRider } from '../store/seats';
 import type { RideRow } from '../tables';
 
 const NOT_BEGUN = {
@@ -59,16 +58,15 @@ export function termsOf({ destination, route, tariff }: Quote): QuotedTerms {
 export async function draftRide(
   ctx: RidesContext,
   tx: Transaction,
-  riderId: string,
+  { id, riderId, createdAt }: { id: string; riderId: string; createdAt: number },
+  quote: Quote,
   request: RideRequest & { idempotencyKey: string | null },
 ): Promise<RideRow> {
-  const quote = openQuote(ctx, riderId, request.quoteId);
   const city = ctx.cities.get(quote.cityId);
-  const id = newId();
 
   lockPayer(tx, riderId);
   const [seated, rider, card, standing] = await Promise.all([
-    takeSeat(tx, riderId, id, 'RIDER'),
+    seatRider(tx, riderId, id),
     livingUser(tx, riderId),
     cardNamed(tx, riderId, request.paymentMethodId),
     standingOf(tx, riderId, city.currency),
@@ -97,6 +95,6 @@ export async function draftRide(
     cashStepMinor: city.cashStepMinor,
     standing: creditAndDebt(standing.freeMinor, standing.carried),
     splitCount: request.splitCount,
-    createdAt: ctx.clock.now(),
+    createdAt,
   };
 }

@@ -120,7 +120,8 @@ export async function endTrip(
 
   const { fillers, ...driven } = await tripEndedByDriver(ctx, ride, request);
   const trip = { ...(await ctx.measureTrip(ctx, driven)), endedAt: driven.endedAt };
-  const storeFillers: Alongside = (tx) => storeFixes(tx, new Map([[ride.id, fillers.map(packFix)]]));
+  const storeFillers: Alongside = (tx) =>
+    storeFixes(tx, new Map([[ride.id, fillers.map((fix) => packFix(fix, fix.ts))]]));
   return finish(
     ctx,
     ride.id,

@@ -30,13 +30,8 @@ const selectSeatedRide = statement((orm) =>
 );
 
 /** False if the person is busy. */
-export async function takeSeat(
-  tx: Transaction,
-  userId: string,
-  rideId: string,
-  role: SeatRole,
-): Promise<boolean> {
-  return (await insertSeat(tx, { userId, rideId, role })).length > 0;
+export async function seatRider(tx: Transaction, userId: string, rideId: string): Promise<boolean> {
+  return (await insertSeat(tx, { userId, rideId, role: 'RIDER' })).length > 0;
 }
 
 export function changeSeat(tx: Transaction, userId: string, rideId: string, role: SeatRole): void {

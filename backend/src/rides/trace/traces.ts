@@ -23,7 +23,7 @@ const selectBatches = statement((orm) =>
     .where(eq(rideTraces.rideId, value('rideId'))),
 );
 
-export function packFix({ ts, lat, lng, accuracy }: Fix): StoredFix {
+export function packFix({ lat, lng, accuracy }: Fix, ts: number): StoredFix {
   return [ts, lat, lng, accuracy ?? null];
 }
 
