@@ -35,6 +35,7 @@ const selectOverdue = statement((orm) =>
     .select()
     .from(rides)
     .where(and(lte(dueAt, value('now', dueAt)), sql`${rides.status} <> 'REQUESTED'`))
+    .orderBy(dueAt)
     .limit(BATCH),
 );
 

@@ -11,9 +11,9 @@ const MAX_ROUNDS = 10;
 
 export type Search = Pick<RideRow, 'id' | 'riderId' | 'pickup' | 'kind' | 'offers'>;
 
-// Scalar subqueries leave the planner only the primary keys, whatever its statistics say, and it stops at the first.
+// Scalar subqueries leave the planner only the primary keys, whatever its statistics say, and let it keep one plan.
 const FIRST_FREE: SQL = sql`(
-  select id from unnest(string_to_array(${value('ids')}, ',')::uuid[]) with ordinality as near(id, place)
+  select id from unnest((select string_to_array(${value('ids')}, ',')::uuid[])) with ordinality as near(id, place)
   where (select online and verification_status = 'VERIFIED' from ${drivers} where user_id = near.id)
     and (select 1 from ${seats} where user_id = near.id) is null
   order by place limit 1) as free`;
