@@ -96,6 +96,11 @@ test('an operator enrols a driver, changes a fare and opens a city', async ({ pa
 
     page.once('dialog', (question) => question.dismiss());
     await desk.follow('Rides');
+    const address = page.url();
+    const askedOnBack = page.waitForEvent('dialog').then((question) => question.dismiss());
+    await page.evaluate('history.back()');
+    await askedOnBack;
+    await expect(page).toHaveURL(address);
     await desk.press('Save', fare);
     await expect
       .poll(async () => (await ops(service, 'GET', '/ops/changes')).body.items[0].details)

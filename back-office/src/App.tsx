@@ -10,12 +10,13 @@ import { DriversPage } from './drivers/DriversPage';
 import { NewDriverPage, PersonPage } from './drivers/PersonPage';
 import { mayLeave } from './forms/unsaved';
 import { Dialog } from './kit/Dialog';
+import { LanguageButton } from './kit/LanguageButton';
 import { Notices } from './kit/Notices';
 import { BalancesPage } from './money/BalancesPage';
 import { RewardsPage } from './money/RewardsPage';
 import { RidePage } from './rides/RidePage';
 import { RidesPage } from './rides/RidesPage';
-import { LanguageButton, SignInForm, SignInPage } from './SignIn';
+import { SignInForm, SignInPage } from './SignIn';
 
 const SECTIONS = ['drivers', 'rides', 'cities', 'balances', 'rewards', 'changes'] as const;
 

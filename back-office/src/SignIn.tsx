@@ -6,7 +6,7 @@ import { request } from './api/request';
 import { keepToken } from './api/session';
 import { Form, useSavingForm } from './forms/Form';
 import { TextField } from './forms/fields';
-import { chooseLanguage, language } from './i18n/i18n';
+import { LanguageButton } from './kit/LanguageButton';
 
 // A header holds printable ASCII only; anything else would fail as if the server were away.
 const Credentials = z.object({
@@ -16,16 +16,6 @@ const Credentials = z.object({
     .min(1)
     .regex(/^[ -~]*$/),
 });
-
-export function LanguageButton(): ReactNode {
-  const { i18n } = useTranslation();
-  const other = language() === 'fr' ? 'en' : 'fr';
-  return (
-    <button className="quiet" lang={other} onClick={() => chooseLanguage(other)}>
-      {i18n.t('language', { lng: other })}
-    </button>
-  );
-}
 
 export function SignInForm(): ReactNode {
   const { t } = useTranslation();

@@ -16,7 +16,7 @@ export interface PhoneOptions {
 }
 
 /** The code last texted to a number. */
-export type Inbox = (phoneNumber: string) => string | undefined;
+type Inbox = (phoneNumber: string) => string | undefined;
 
 function coordinatesOf({ lat, lng }: Point): { latitude: number; longitude: number; accuracy: number } {
   return { latitude: lat, longitude: lng, accuracy: 4 };

@@ -12,7 +12,7 @@ const pixelRatio = SCREENSHOT_DIR ? 1 : 0.5;
 const SMALL = { width: 360, height: 640 };
 const LARGE = { width: 390, height: 844 };
 
-export type Handset = Required<Omit<PhoneOptions, 'at'>>;
+type Handset = Required<Omit<PhoneOptions, 'at'>>;
 
 export const HANDSETS = {
   'fr-360': { locale: 'fr-FR', size: SMALL, pixelRatio },

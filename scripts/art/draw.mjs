@@ -1,7 +1,8 @@
-// Redraws frontend/assets from pictures.mjs. CHROMIUM names a browser to use in place of Playwright's own.
+// Redraws frontend/assets from pictures.mjs.
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
+import { installedChromium } from '../../e2e/support/chromium.mjs';
 import { ROOT } from '../build/root.mjs';
 import { PICTURES } from './pictures.mjs';
 
@@ -21,7 +22,7 @@ async function rasterise({ file, width, svg }) {
   return canvas.toDataURL(`image/${file.split('.').pop()}`, 0.75).split(',')[1];
 }
 
-const browser = await chromium.launch({ executablePath: process.env.CHROMIUM });
+const browser = await chromium.launch({ executablePath: installedChromium() });
 const page = await browser.newPage();
 for (const picture of PICTURES) {
   await writeFile(

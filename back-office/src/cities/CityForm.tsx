@@ -1,18 +1,16 @@
-import { City } from '@ride-hailing/domain/api/areas';
 import { Amount, CityId, CountryCode, Latitude, Longitude } from '@ride-hailing/domain/api/common';
-import { CityInput, PricedCities, type PricedCity } from '@ride-hailing/domain/api/operations';
-import { found, Refusal } from '@ride-hailing/domain/refusal';
+import { CityInput, type PricedCity } from '@ride-hailing/domain/api/operations';
 import { CURRENCIES, SERVICE_KINDS } from '@ride-hailing/domain/vocabulary';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useLocation } from 'wouter';
 import { z } from 'zod';
-import { request } from '../api/request';
 import { decimal } from '../forms/decimal';
 import { ChoicesField, NumberField, SelectField, TextField, TickField } from '../forms/fields';
 import { Form, useSavingForm } from '../forms/Form';
 import { typedNumber } from '../i18n/format';
 import { notify } from '../kit/Notices';
+import { addCity, changeCity } from './save-city';
 
 const SMALL = { neverThousands: true };
 const fits =
@@ -58,25 +56,6 @@ function typed(city?: PricedCity): z.input<typeof Fields> {
     serviceKinds: city?.serviceKinds ?? [],
     cardsAllowed: city?.cardsAllowed ?? false,
   };
-}
-
-async function storedCity(id: string): Promise<PricedCity | undefined> {
-  return (await request(PricedCities, '/cities')).items.find((city) => city.id === id);
-}
-
-function putCity(body: CityInput & { id: string }): Promise<City> {
-  return request(City, `/cities/${body.id}`, { method: 'PUT', body });
-}
-
-/** Starts from the city as it is now, so that a page left open cannot reopen one that a colleague closed. */
-export async function changeCity(id: string, changes: Partial<CityInput>): Promise<City> {
-  return putCity({ ...found(await storedCity(id)), ...changes });
-}
-
-async function addCity(fields: z.output<typeof Fields>): Promise<City> {
-  if (await storedCity(fields.id))
-    throw new Refusal('INVALID_INPUT', { field: 'id', message: t('problems.cityExists') });
-  return putCity({ ...fields, active: false });
 }
 
 export function CityForm({ city }: { city?: PricedCity }): ReactNode {

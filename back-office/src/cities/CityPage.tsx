@@ -9,8 +9,9 @@ import { ConfirmButton } from '../kit/Dialog';
 import { Card, Page } from '../kit/layout';
 import { Loaded } from '../kit/Loaded';
 import { CityBadge } from './CitiesPage';
-import { changeCity, CityForm } from './CityForm';
+import { CityForm } from './CityForm';
 import { FareCard } from './FareCard';
+import { changeCity } from './save-city';
 
 function CityDetails({ city }: { city: PricedCity }): ReactNode {
   const { t } = useTranslation();

@@ -17,7 +17,7 @@ import { explainFailure } from '../api/explain-failure';
 import { clearNotice } from '../kit/Notices';
 import { useUnsavedWarning } from './unsaved';
 
-export interface SavingForm<Typed extends FieldValues, Read> {
+interface SavingForm<Typed extends FieldValues, Read> {
   methods: UseFormReturn<Typed, unknown, Read>;
   submit(event: FormEvent<HTMLFormElement>): void;
 }

@@ -12,7 +12,7 @@ import type { en } from '../i18n/fields';
 type Labels = typeof en.fields;
 type Nested = 'vehicle' | 'centre';
 
-export type FieldName =
+type FieldName =
   Exclude<keyof Labels, Nested> | { [Group in Nested]: `${Group}.${keyof Labels[Group] & string}` }[Nested];
 
 export interface Choice {

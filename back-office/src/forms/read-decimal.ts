@@ -1,4 +1,4 @@
-export type DecimalReading =
+type DecimalReading =
   | { value: number }
   | { problem: 'required' | 'notNumber' | 'manyMarks' }
   | { problem: 'ambiguous'; whole: number; fraction: number };

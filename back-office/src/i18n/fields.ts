@@ -81,7 +81,7 @@ export const fr: typeof en = {
     baseFare: 'Prise en charge',
     perKm: 'Par kilomètre',
     perMin: 'Par minute',
-    minimumFare: 'Course minimum',
+    minimumFare: 'Tarif minimum',
     commissionRate: 'Commission',
     capacity: 'Places',
     distanceM: 'Distance',

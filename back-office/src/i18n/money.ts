@@ -108,8 +108,8 @@ export const fr: typeof en = {
     noneYet: 'Pas encore de solde. Il commence avec la première course.',
     balance: 'Solde',
     held: 'Retenu',
-    owes: 'nous est dû',
-    isOwed: 'dû par nous',
+    owes: 'à percevoir',
+    isOwed: 'à verser',
   },
   settle: {
     open: 'Régler',
@@ -170,7 +170,7 @@ export const fr: typeof en = {
     capSaving: 'Au-delà du plafond',
     cancellationFee: 'Frais d’annulation',
     carriedDebt: 'Dette antérieure',
-    credit: 'Crédit utilisé',
+    credit: 'Avoir utilisé',
     rounding: 'Arrondi',
     total: 'Total',
     method: 'Moyen de paiement',
@@ -195,7 +195,7 @@ export const fr: typeof en = {
     },
     WAIVE:
       'La plateforme paie ce que le passager doit encore, soit {{amount}}. Le chauffeur garde son net. C’est définitif.',
-    REFUND: 'Le passager récupère {{amount}} en crédit, aux frais de la plateforme. C’est définitif.',
+    REFUND: 'Le passager récupère {{amount}} en avoir, aux frais de la plateforme. C’est définitif.',
     CORRECT:
       'Indiquez tout ce que le chauffeur a réellement reçu. L’écart passe d’un solde à l’autre et clôt toute contestation.',
     UPHOLD: 'Le paiement reste tel quel et le passager ne peut plus le contester.',

@@ -75,9 +75,9 @@ export const fr: typeof en = {
     minimumAboveRange: 'La fourchette arrondie finirait sous ce minimum. Augmentez-le ou arrondissez-le.',
     alreadySettled:
       'Votre essai précédent a été enregistré, avec son propre montant. Revenez vérifier le solde.',
-    nothingToPay: 'Cette course n’a rien à payer.',
+    nothingToPay: 'Il n’y a rien à payer pour cette course.',
     paymentPending: 'Attendez le résultat de la carte ou la déclaration du chauffeur.',
-    debtCarried: 'Cette dette est passée sur la course suivante du passager. Traitez-la là-bas.',
+    debtCarried: 'Cette dette est passée sur la course suivante du passager. Traitez-la sur cette course.',
     riderGone: 'Le passager a supprimé son compte.',
     rideMovedOn: 'La course a changé depuis l’ouverture de cette page. Rechargez-la.',
   },

@@ -40,7 +40,7 @@ export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Rout
 
 declare global {
   namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- as above
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- React Navigation finds the routes through this interface
     interface RootParamList extends Routes {}
   }
 }

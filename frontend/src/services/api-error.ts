@@ -1,7 +1,7 @@
 import type { RefusalCode, RefusalDetails } from '@ride-hailing/domain/refusal';
 
 /** The server's refusal, or one of the two ways in which its answer never came. */
-export type FailureCode = RefusalCode | 'OFFLINE' | 'TIMEOUT';
+type FailureCode = RefusalCode | 'OFFLINE' | 'TIMEOUT';
 
 /** What every failed call to the server throws, over HTTP or the socket. */
 export class ApiError extends Error {

@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 
-export type Feel = 'tick' | 'success' | 'warning';
+type Feel = 'tick' | 'success' | 'warning';
 
 const EFFECTS: Record<Feel, () => Promise<void>> = {
   tick: () => Haptics.selectionAsync(),

@@ -9,6 +9,7 @@ import { createResyncer } from './resync';
 import { runRideAlerts } from './ride-alerts';
 import { onServerEvent, onSocketConnect } from './socket';
 import { keepSocketConnected } from './socket-connection';
+import { stopAll } from './stop-all';
 
 /** What runs for as long as someone is signed in. Returns the function that stops it. */
 export function runLiveSession(): () => void {
@@ -31,5 +32,5 @@ export function runLiveSession(): () => void {
     (): void => foreground.remove(),
   ];
   fetchAccount().catch(() => undefined);
-  return () => stops.forEach((stop) => stop());
+  return stopAll(stops);
 }

@@ -3,6 +3,7 @@ import { isActive } from '@ride-hailing/domain/ride-rules';
 import { roleIn, useRideStore } from '../store/ride';
 import { haptic } from './haptics';
 import type { PushGateway } from './push-gateway';
+import { stopAll } from './stop-all';
 
 /** Tells a rider of each turn that their ride takes. Returns the function that stops it. */
 export function runRideAlerts(gateway: PushGateway): () => void {
@@ -16,11 +17,10 @@ export function runRideAlerts(gateway: PushGateway): () => void {
   }
 
   registerFor(useRideStore.getState());
-  const stops = [
+  return stopAll([
     useRideStore.subscribe(registerFor),
     gateway.onMessage(({ status }) =>
       haptic(status === 'ACCEPTED' || status === 'COMPLETED' ? 'success' : 'warning'),
     ),
-  ];
-  return () => stops.forEach((stop) => stop());
+  ]);
 }

@@ -5,7 +5,7 @@ import { createSessionStore } from './session-stores';
 export type TripEnd = 'pickup' | 'destination';
 
 /** The ride that is being put together. */
-export interface BookingDraft {
+interface BookingDraft {
   /** Null while the pickup follows the device. */
   pickup: PlaceInput | null;
   /** The pickup is the device's position, held still for pricing, and not the rider's own choice. */

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export interface ConnectionState {
+interface ConnectionState {
   /** The phone has Wi-Fi or mobile data. */
   hasNetwork: boolean;
   /** The latest call got an answer within the time-out. */

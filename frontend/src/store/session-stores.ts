@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-export type Store<State> = UseBoundStore<StoreApi<State>>;
+type Store<State> = UseBoundStore<StoreApi<State>>;
 
 /** Everything saved under this prefix belongs to the person signed in. */
 export const SESSION_KEY_PREFIX = 'session:';

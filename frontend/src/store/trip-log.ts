@@ -5,7 +5,7 @@ import { createSavedStore } from './session-stores';
 const MOST_FIXES = LONGEST_TRIP_MS / PING_INTERVAL_MS;
 
 /** The phone's own record of the trip under way, which End carries to the server. */
-export interface TripLog {
+interface TripLog {
   rideId: string | null;
   fixes: Fix[];
   /** The first tap on End, on the server's clock. */

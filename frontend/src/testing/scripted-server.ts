@@ -3,7 +3,7 @@ import { Refusal } from '@ride-hailing/domain/refusal';
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import { httpClient } from '../services/transport';
 
-export interface Call {
+interface Call {
   /** As in `POST /rides`. */
   route: string;
   body: Record<string, unknown>;

@@ -6,7 +6,7 @@ import { useFormat } from '../../i18n/format';
 import { Section } from '../kit/Section';
 import { Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
-import { useServedCities } from './use-whereabouts';
+import { useServedCities } from './use-served-cities';
 
 export function OutsideArea({ at }: { at: Point }): ReactElement {
   const { t } = useTranslation();

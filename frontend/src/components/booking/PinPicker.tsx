@@ -17,7 +17,7 @@ import { Text } from '../kit/Text';
 import { EndDot } from '../map/EndPin';
 import { RideMap } from '../map/RideMap';
 import { usePointLabel } from './use-point-label';
-import { useServedCities } from './use-whereabouts';
+import { useServedCities } from './use-served-cities';
 
 const PIN_SPAN_M = 300;
 /** An approximate place keeps its name while its pin is corrected by up to this much; any other place, by a doorway. */

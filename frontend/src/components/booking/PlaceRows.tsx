@@ -8,7 +8,7 @@ import { ListRow } from '../kit/ListRow';
 import { Text } from '../kit/Text';
 import { markTyped } from './mark-typed';
 import type { ListedPlace } from './use-place-shortcuts';
-import { useServedCities } from './use-whereabouts';
+import { useServedCities } from './use-served-cities';
 
 const ICONS: Record<PlaceKind, IconName> = {
   airport: 'airplane-outline',

@@ -19,7 +19,7 @@ import { usePlaceShortcuts, type ListedPlace } from './use-place-shortcuts';
 const SHORTEST_QUERY = 2;
 const SHORTCUTS_SHOWN = 8;
 
-export interface PlaceSuggestionsProps {
+interface PlaceSuggestionsProps {
   query: string;
   /** Results are ranked, and their distance counted, from here. */
   near: Point | null;

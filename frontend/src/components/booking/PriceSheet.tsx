@@ -6,7 +6,7 @@ import { ModalSheet } from '../kit/ModalSheet';
 import { Notice } from '../kit/Notice';
 import { Text } from '../kit/Text';
 import { fareRows } from '../ride/receipt-rows';
-import { AmountRows } from '../ride/ReceiptLines';
+import { AmountRows } from '../ride/AmountRows';
 
 interface PriceSheetProps {
   option: FareOption;

@@ -7,7 +7,7 @@ import { useFormat } from '../../i18n/format';
 import { Button } from '../kit/Button';
 import { Notice } from '../kit/Notice';
 import { Row, Stack } from '../kit/Stack';
-import { AmountRows } from '../ride/ReceiptLines';
+import { AmountRows } from '../ride/AmountRows';
 import { PaymentAndSplit } from './PaymentAndSplit';
 import { PickupNote } from './PickupNote';
 import type { Booking } from './use-booking';

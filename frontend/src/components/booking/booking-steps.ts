@@ -4,7 +4,7 @@ import { haptic } from '../../services/haptics';
 import { choosePlace, holdDevicePickup, useBookingDraft, type TripEnd } from '../../store/booking-draft';
 import { rememberPlace } from '../../store/recent-places';
 
-export type ChosenPlace = PlaceInput & { district?: string | null };
+type ChosenPlace = PlaceInput & { district?: string | null };
 
 export function takePlace(end: TripEnd, place: ChosenPlace): void {
   haptic('tick');

@@ -15,7 +15,7 @@ import { useRideStore } from '../../store/ride';
 import { ridePayment, type RidePayment } from './ride-payment';
 import { useFreshEtas } from './use-fresh-etas';
 import { useQuotes } from './use-quotes';
-import { useServedCities } from './use-whereabouts';
+import { useServedCities } from './use-served-cities';
 
 export interface Booking {
   city: City | undefined;

@@ -4,7 +4,8 @@ import { cityAt } from '@ride-hailing/domain/service-area';
 import { useTranslation } from 'react-i18next';
 import { useBookingDraft } from '../../store/booking-draft';
 import { usePointLabel } from './use-point-label';
-import { useServedCities, useWhereabouts, type Whereabouts } from './use-whereabouts';
+import { useServedCities } from './use-served-cities';
+import { useWhereabouts, type Whereabouts } from './use-whereabouts';
 
 export interface Pickup {
   /** The rider's own choice, else the device's position. */

@@ -9,7 +9,7 @@ import { serverNow } from '../../services/server-clock';
 const RENEW_EARLY_MS = 15 * SECOND_MS;
 const SHORTEST_RENEWAL_MS = 5 * SECOND_MS;
 
-export interface Quotes {
+interface Quotes {
   /** Always for the current pickup and destination. */
   estimate: Estimate | undefined;
   /** What was on screen before the last renewal. */

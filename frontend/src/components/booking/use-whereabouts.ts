@@ -1,12 +1,11 @@
 import type { City } from '@ride-hailing/domain/api/areas';
 import { metresBetween, type Point } from '@ride-hailing/domain/geo';
 import { cityAt } from '@ride-hailing/domain/service-area';
-import { useEffect, useMemo, useState } from 'react';
-import { useCities, useConfig } from '../../hooks/server-data';
+import { useEffect, useState } from 'react';
+import { useConfig } from '../../hooks/server-data';
 import { startLocating } from '../../services/location';
 import { devicePosition, standAt, useDeviceLocation, type DeviceLocation } from '../../store/device-location';
-import { useRecentPlaces } from '../../store/recent-places';
-import { useSession } from '../../store/session';
+import { useServedCities } from './use-served-cities';
 
 /** GPS wanders by this much while the phone lies still. */
 const JITTER_M = 20;
@@ -16,22 +15,6 @@ export interface Whereabouts {
   /** Changes only when the device really moves. */
   position: Point | null;
   city: City | undefined;
-}
-
-/** The active cities; empty until the list has loaded once. */
-export function useServedCities(): City[] {
-  const { data: cities } = useCities();
-  return useMemo(() => cities?.filter((city) => city.active) ?? [], [cities]);
-}
-
-/** Where to look while the device's position is unknown: the last place used, else the account's country. */
-export function useLikelyCity(): City | undefined {
-  const cities = useServedCities();
-  const lastPlace = useRecentPlaces(({ places }) => places[0]);
-  const countryCode = useSession(({ user }) => user?.countryCode);
-  const inCountry = cities.filter((city) => city.countryCode === countryCode);
-  const largest = (inCountry.length > 0 ? inCountry : [...cities]).sort((a, b) => b.radiusKm - a.radiusKm)[0];
-  return (lastPlace && cityAt(cities, lastPlace)) ?? largest;
 }
 
 function steadied(shown: Point | null): Point | null {

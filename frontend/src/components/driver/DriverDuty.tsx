@@ -6,6 +6,7 @@ import { followOffers } from '../../services/driver/offers';
 import { publishPositions } from '../../services/driver/pings';
 import { forgetEndedTrips } from '../../services/driver/trip-steps';
 import { startLocating } from '../../services/location';
+import { stopAll } from '../../services/stop-all';
 import { rideBeingDriven, useDriver } from '../../store/driver';
 import { useRideStore } from '../../store/ride';
 
@@ -16,10 +17,7 @@ export function DriverDuty(): ReactElement | null {
   const isOnline = useDriver((state) => state.online);
   const isDriving = useRideStore((state) => rideBeingDriven(state) !== null);
 
-  useEffect(() => {
-    const stops = DUTIES.map((begin) => begin());
-    return () => stops.forEach((stop) => stop());
-  }, []);
+  useEffect(() => stopAll(DUTIES.map((begin) => begin())), []);
 
   return isOnline || isDriving ? <AtWork /> : null;
 }

@@ -6,7 +6,7 @@ import { EmptyState } from '../kit/EmptyState';
 import { ListRow } from '../kit/ListRow';
 import { Section } from '../kit/Section';
 import { Text } from '../kit/Text';
-import { noonOf } from './WeekBars';
+import { noonOf } from './noon-of';
 
 export function EarnedRides({ rides }: Pick<Earnings, 'rides'>): ReactElement {
   const { t } = useTranslation();

@@ -10,7 +10,8 @@ import { Text } from '../kit/Text';
 import { Tile } from '../kit/Tile';
 import { BalanceCard } from './BalanceCard';
 import { EarnedRides } from './EarnedRides';
-import { noonOf, WeekBars } from './WeekBars';
+import { noonOf } from './noon-of';
+import { WeekBars } from './WeekBars';
 
 const PARTS = ['gross', 'commission', 'net'] as const;
 const SHORT_AMOUNT_LENGTH = 9;

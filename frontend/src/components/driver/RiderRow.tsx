@@ -3,20 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/format';
-import { callNumber } from '../../services/phone-call';
 import { IconButton } from '../kit/IconButton';
 import { Row, Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
-import { showToast } from '../kit/Toast';
+import { placeCall } from '../ride/place-call';
 import { PaymentPill } from './PaymentPill';
 
 export function RiderRow({ ride }: { ride: Ride }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { rider } = ride;
-  const call = (phone: string): void => {
-    callNumber(phone).catch(() => showToast(t('ride.driver.cannotCall', { phone }), 'info'));
-  };
   return (
     <Row>
       <Stack gap="xs" grow>
@@ -31,7 +27,12 @@ export function RiderRow({ ride }: { ride: Ride }): ReactElement {
         </Row>
       </Stack>
       {rider && (
-        <IconButton icon="call" label={t('driver.trip.call')} size={52} onPress={() => call(rider.phone)} />
+        <IconButton
+          icon="call"
+          label={t('driver.trip.call')}
+          size={52}
+          onPress={() => placeCall(rider.phone)}
+        />
       )}
     </Row>
   );

@@ -5,14 +5,10 @@ import { useFormat } from '../../i18n/format';
 import { colors, radius, space } from '../../theme/theme';
 import { Row } from '../kit/Stack';
 import { Text } from '../kit/Text';
+import { noonOf } from './noon-of';
 
 const TALLEST = 96;
 const SHORTEST = 4;
-
-/** A calendar date as a moment that falls on it in the phone's own time zone. */
-export function noonOf(date: string): string {
-  return `${date}T12:00:00`;
-}
 
 interface WeekBarsProps {
   days: { date: string; net: number }[];

@@ -2,7 +2,7 @@ import { useAccount } from '../../hooks/server-data';
 import { useIsOffline } from '../../store/connection';
 import { devicePosition, useDeviceLocation } from '../../store/device-location';
 
-export type DutyBlock = 'PENDING' | 'SUSPENDED' | 'refused' | 'locating' | 'offline';
+type DutyBlock = 'PENDING' | 'SUSPENDED' | 'refused' | 'locating' | 'offline';
 
 /** The first reason why the driver cannot go online, or null. */
 export function useDutyBlock(): DutyBlock | null {

@@ -30,7 +30,6 @@ export interface ButtonProps {
   disabled?: boolean;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
-  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -45,7 +44,7 @@ export function Button(props: ButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
-      aria-label={props.accessibilityLabel ?? label}
+      aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}

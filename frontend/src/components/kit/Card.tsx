@@ -9,7 +9,6 @@ interface CardProps {
   /** With a shadow, for use over the map. */
   floats?: boolean;
   onPress?: () => void;
-  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -18,7 +17,7 @@ export function Card({
   tone,
   floats,
   onPress,
-  accessibilityLabel,
+
   style,
 }: CardProps): ReactElement {
   const look = [
@@ -31,7 +30,7 @@ export function Card({
   return (
     <Pressable
       role="button"
-      aria-label={accessibilityLabel}
+
       onPress={() => onPress()}
       style={({ pressed }) => [look, pressed && styles.pressed]}
     >

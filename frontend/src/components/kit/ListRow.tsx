@@ -12,21 +12,19 @@ interface ListRowProps {
   icon?: IconName;
   /** Of the icon. A red row has a red title too. */
   tone?: Tone;
-  leading?: ReactNode;
   /** Short text at the right. */
   value?: string;
   trailing?: ReactNode;
   /** Says that the row opens another screen. */
   chevron?: boolean;
   onPress?: () => void;
-  accessibilityLabel?: string;
 }
 
 export function ListRow(props: ListRowProps): ReactElement {
-  const { title, subtitle, icon, tone, leading, value, trailing, chevron, onPress } = props;
+  const { title, subtitle, icon, tone, value, trailing, chevron, onPress } = props;
   const content = (
     <>
-      {icon ? <IconDisc name={icon} tone={tone} /> : leading}
+      {icon && <IconDisc name={icon} tone={tone} />}
       <Stack gap="none" grow>
         <Text numberOfLines={2} color={tone === 'red' ? 'red' : 'ink'}>
           {title}
@@ -50,7 +48,6 @@ export function ListRow(props: ListRowProps): ReactElement {
   return (
     <Pressable
       role="button"
-      aria-label={props.accessibilityLabel}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >

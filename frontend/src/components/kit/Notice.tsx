@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space, tones, type Tone } from '../../theme/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -12,15 +12,14 @@ interface NoticeProps {
   tone?: Tone;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A tinted strip that stays on the screen. A red one is announced as an error. */
-export function Notice({ message, title, tone = 'amber', icon, action, style }: NoticeProps): ReactElement {
+export function Notice({ message, title, tone = 'amber', icon, action }: NoticeProps): ReactElement {
   const { fill, text } = tones[tone];
   const isError = tone === 'red';
   return (
-    <Row role={isError ? 'alert' : undefined} style={[styles.notice, { backgroundColor: fill }, style]}>
+    <Row role={isError ? 'alert' : undefined} style={[styles.notice, { backgroundColor: fill }]}>
       <Icon name={icon ?? (isError ? 'alert-circle' : 'information-circle')} color={text} />
       <Stack gap="none" grow>
         {title ? (

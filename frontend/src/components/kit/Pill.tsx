@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radius, space, tones, type Tone } from '../../theme/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -8,14 +8,13 @@ interface PillProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A short status. For something to tap, use `Chip`. */
-export function Pill({ label, tone = 'neutral', icon, style }: PillProps): ReactElement {
+export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactElement {
   const { fill, text } = tones[tone];
   return (
-    <View style={[styles.pill, { backgroundColor: fill }, style]}>
+    <View style={[styles.pill, { backgroundColor: fill }]}>
       {icon && <Icon name={icon} size={14} color={text} />}
       <Text variant="label" color={text} style={styles.label}>
         {label}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, space } from '../../theme/theme';
 import { Text } from './Text';
 
@@ -9,13 +9,12 @@ interface SegmentedProps<Value> {
   options: readonly { value: Value; label: string; accessibilityLabel?: string }[];
   value: Value;
   onChange: (value: Value) => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function Segmented<Value extends string | number>(props: SegmentedProps<Value>): ReactElement {
-  const { label, options, value, onChange, style } = props;
+  const { label, options, value, onChange } = props;
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (

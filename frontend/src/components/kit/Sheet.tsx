@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, column, radius, space } from '../../theme/theme';
+import { colors, radius, space } from '../../theme/theme';
 import { DraggedSurface } from './DraggedSurface';
 import { SHEET_SURFACE, SheetBody } from './SheetBody';
 import { useEdgeInsets } from './use-edge-insets';
@@ -14,8 +14,6 @@ interface SheetProps {
   children: ReactNode;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
-  /** Floats over the map just above the sheet's right corner, such as a recentre button. */
-  above?: ReactNode;
   /** The most of the window's height that it takes until it is dragged. */
   restingShare?: number;
   /** For fitting the map's camera above the sheet. */
@@ -23,13 +21,7 @@ interface SheetProps {
 }
 
 /** The white sheet over a map. It is as tall as its content, up to a stop that the handle moves. */
-export function Sheet({
-  children,
-  footer,
-  above,
-  restingShare = 0.5,
-  onHeightChange,
-}: SheetProps): ReactElement {
+export function Sheet({ children, footer, restingShare = 0.5, onHeightChange }: SheetProps): ReactElement {
   const insets = useEdgeInsets();
   const { height: windowHeight } = useWindowDimensions();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -37,7 +29,6 @@ export function Sheet({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.layer, { paddingTop: insets.top }]}>
-      {above ? <View style={styles.above}>{above}</View> : null}
       <DraggedSurface
         lowest={stopAt(LOWEST_SHARE)}
         resting={stopAt(restingShare)}
@@ -64,7 +55,6 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  above: { ...column, alignItems: 'flex-end', gap: space.sm, padding: space.lg, pointerEvents: 'box-none' },
   grip: { alignItems: 'center', paddingTop: space.sm, paddingBottom: space.md, userSelect: 'none' },
   handle: { width: 40, height: 4, borderRadius: radius.round, backgroundColor: colors.border },
 });

@@ -5,7 +5,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 const MOMENTUM_S = 0.2;
 
 /** The heights at which a sheet stays. It starts at `resting`. */
-export interface Stops {
+interface Stops {
   lowest: number;
   resting: number;
   highest: number;

@@ -1,5 +1,5 @@
 import type { Point } from '@ride-hailing/domain/geo';
-import { useEffect, useImperativeHandle, useRef, type ReactElement } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { Image, Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline, type LatLng, type MapMarker, type Region } from 'react-native-maps';
 import { GOOGLE_MAP_STYLE } from './google-map-style';
@@ -24,6 +24,7 @@ function regionOf({ southWest, northEast }: Frame): Region {
 export function MapSurface(props: SurfaceProps): ReactElement {
   const { cameraRef, firstFrame, inset, margin, interactive, onReady, onGesture, onSettle, children } = props;
   const mapRef = useRef<MapView>(null);
+  const [isReady, setIsReady] = useState(false);
 
   useImperativeHandle(cameraRef, (): SurfaceCamera => ({
     fit: ({ southWest, northEast }, durationMs) =>
@@ -38,8 +39,8 @@ export function MapSurface(props: SurfaceProps): ReactElement {
       ref={mapRef}
       style={StyleSheet.absoluteFill}
       initialRegion={regionOf(firstFrame)}
-      // Also keeps the provider's credit clear of the sheet.
-      mapPadding={{ ...inset, left: 0, right: 0 }}
+      // Also keeps the provider's credit clear of the sheet. Android crashes if it changes before the map is ready.
+      mapPadding={isReady ? { ...inset, left: 0, right: 0 } : undefined}
       mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
       customMapStyle={GOOGLE_MAP_STYLE}
       userInterfaceStyle="light"
@@ -52,7 +53,10 @@ export function MapSurface(props: SurfaceProps): ReactElement {
       showsCompass={false}
       showsBuildings={false}
       showsIndoors={false}
-      onMapReady={onReady}
+      onMapReady={() => {
+        setIsReady(true);
+        onReady();
+      }}
       // Only Google's map says whether a change was a gesture, and only a drag is reported by both.
       onPanDrag={onGesture}
       onRegionChangeStart={(_, { isGesture }) => isGesture && onGesture()}

@@ -18,7 +18,7 @@ export interface CarOnWay extends Pose {
 }
 
 /** Where the car is drawn once a share of the time to the next ping has passed. */
-export type Glide = (share: number) => CarOnWay;
+type Glide = (share: number) => CarOnWay;
 
 /** Turns the short way, by at most what a car can in that time. */
 export function turnTowards(heading: number, target: number, elapsedMs: number): number {

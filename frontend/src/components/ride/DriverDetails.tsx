@@ -3,7 +3,6 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { callNumber } from '../../services/phone-call';
 import { SERVER_URL } from '../../services/server-address';
 import { colors, radius, sizes, space } from '../../theme/theme';
 import { IconDisc } from '../kit/Icon';
@@ -11,16 +10,13 @@ import { IconButton } from '../kit/IconButton';
 import { Pill } from '../kit/Pill';
 import { Row, Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
-import { showToast } from '../kit/Toast';
+import { placeCall } from './place-call';
 
 /** Who is coming and in what: all that a rider needs to get into the right car. */
 export function DriverDetails({ driver }: { driver: DriverContact }): ReactElement {
   const { t } = useTranslation();
   const { phone, photoUrl, vehicle } = driver;
   const name = driver.firstName ?? t('ride.driver.unnamed');
-  const call = (): void => {
-    callNumber(phone).catch(() => showToast(t('ride.driver.cannotCall', { phone }), 'info'));
-  };
   return (
     <>
       <Row>
@@ -40,7 +36,13 @@ export function DriverDetails({ driver }: { driver: DriverContact }): ReactEleme
           </Text>
           <Pill label={t('ride.driver.verified')} tone="green" icon="shield-checkmark" />
         </Stack>
-        <IconButton icon="call" label={t('ride.driver.call')} variant="action" size={48} onPress={call} />
+        <IconButton
+          icon="call"
+          label={t('ride.driver.call')}
+          variant="action"
+          size={48}
+          onPress={() => placeCall(phone)}
+        />
       </Row>
       <Row style={styles.vehicle}>
         <Stack gap="none" grow>

@@ -21,7 +21,7 @@ export function RouteSummary({ pickup, destination, note, lines = 2 }: RouteSumm
   return (
     <Stack gap="none">
       <Row style={styles.end}>
-        <View role="img" aria-label={t('ride.pickup')} style={styles.rail}>
+        <View role="img" aria-label={t('booking.pickup')} style={styles.rail}>
           <EndDot end="pickup" size={MARK} />
           <View style={styles.line} />
         </View>
@@ -35,7 +35,7 @@ export function RouteSummary({ pickup, destination, note, lines = 2 }: RouteSumm
         </Stack>
       </Row>
       <Row style={styles.end}>
-        <View role="img" aria-label={t('ride.destination')} style={styles.rail}>
+        <View role="img" aria-label={t('booking.destination')} style={styles.rail}>
           <EndDot end="destination" size={MARK} />
         </View>
         <Stack grow>

@@ -12,8 +12,8 @@ export function receiptText(ride: Ride, receipt: Receipt, t: TFunction, format: 
     `${format.dateTime(ride.endedAt ?? ride.createdAt)} · ${t(`common.kinds.${ride.kind}`)}`,
     line(t('summary.receipt.reference'), ride.id),
     '',
-    line(t('ride.pickup'), ride.pickup.label),
-    line(t('ride.destination'), ride.destination.label),
+    line(t('booking.pickup'), ride.pickup.label),
+    line(t('booking.destination'), ride.destination.label),
     '',
     ...receiptRows(ride, receipt, t, format).map((row) =>
       line(row.label, format.money(row.amount, ride.currency)),

@@ -149,7 +149,7 @@ export const fr: typeof en = {
     SUSPENDED: { title: 'Compte suspendu', message: 'Contactez notre équipe pour reprendre les courses.' },
     refused: { title: 'Localisation requise', message: 'Autorisez la localisation pour passer en ligne.' },
     locating: { title: 'Recherche de votre position', message: 'Vérifiez que la localisation est activée.' },
-    offline: { title: 'Pas de connexion', message: 'Vous pourrez passer en ligne dès son retour.' },
+    offline: { title: 'Pas de connexion', message: 'Vous pourrez passer en ligne dès le retour du réseau.' },
   },
   notices: {
     elsewhere: 'Vous êtes en ligne sur un autre téléphone : celui-ci est hors ligne.',

@@ -1,6 +1,4 @@
 export const en = {
-  pickup: 'Pickup',
-  destination: 'Destination',
   searching: {
     title: 'Finding your driver',
     message: 'We are asking the nearest drivers, one by one.',
@@ -95,8 +93,6 @@ export const en = {
 };
 
 export const fr: typeof en = {
-  pickup: 'Départ',
-  destination: 'Destination',
   searching: {
     title: 'Recherche d’un chauffeur',
     message: 'Nous contactons les plus proches, un par un.',
@@ -156,7 +152,7 @@ export const fr: typeof en = {
     noDriver: 'Aucun chauffeur disponible, réessayez',
     noDriverMessage: 'Personne à proximité n’a pu prendre votre course. Vous n’avez rien payé.',
     cancelled: 'Course annulée',
-    noFee: 'Aucuns frais ne sont dus.',
+    noFee: 'Vous n’avez rien à payer.',
     cause: {
       RIDER_CHOICE: 'Vous avez annulé cette course.',
       RIDER_LATE: 'Vous avez annulé après le délai gratuit.',

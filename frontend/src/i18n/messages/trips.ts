@@ -15,7 +15,6 @@ export const en = {
   },
   detail: {
     title: 'Trip',
-    pay: 'Settle {{amount}}',
     bookAgain: 'Book this trip again',
     rating_one: 'You gave {{count}} star',
     rating_other: 'You gave {{count}} stars',
@@ -43,14 +42,13 @@ export const fr: typeof en = {
   },
   detail: {
     title: 'Trajet',
-    pay: 'Régler {{amount}}',
     bookAgain: 'Refaire ce trajet',
     rating_one: 'Vous avez donné {{count}} étoile',
     rating_other: 'Vous avez donné {{count}} étoiles',
     delete: 'Supprimer le trajet',
     deleteQuestion: 'Supprimer ce trajet\u00a0?',
     deleteMessage:
-      'Il quittera votre historique pour de bon. Son paiement et un éventuel montant dû restent inchangés.',
+      'Il sera définitivement retiré de votre historique. Son paiement et un éventuel montant dû restent inchangés.',
     deleted: 'Trajet supprimé',
   },
 };

@@ -22,6 +22,9 @@ import type { ScreenProps } from '../../navigation/routes';
 import { failedWith } from '../../services/api-error';
 import { useBookingDraft, type TripEnd } from '../../store/booking-draft';
 
+/** A notice or a balance makes the footer taller, and would push the price promise out of view on a short phone. */
+const SHEET_SHARE = { plain: 0.67, crowded: 0.82 };
+
 export function FareOptionsScreen({ navigation }: ScreenProps<'FareOptions'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -30,7 +33,8 @@ export function FareOptionsScreen({ navigation }: ScreenProps<'FareOptions'>): R
   const now = useServerNow(MINUTE_MS / 4);
   const { inset, onTopLayout, onSheetHeight } = useMapInset();
 
-  const { estimate, option, loadError } = booking;
+  const { estimate, option, loadError, payment, standing, earlierPrice } = booking;
+  const isCrowded = payment?.cashInstead || earlierPrice || standing?.carriedDebt || standing?.credit;
   const boundary = failedWith(loadError, 'DESTINATION_OUTSIDE_AREA') ? booking.city : undefined;
   const etaS = option?.pickupEtaS ?? null;
   const arrival = option && estimate ? arrivalOf(option, estimate, now) : null;
@@ -62,7 +66,11 @@ export function FareOptionsScreen({ navigation }: ScreenProps<'FareOptions'>): R
           <RoutePill onPress={() => change('destination')} />
         </Row>
       </MapOverlay>
-      <Sheet restingShare={0.67} onHeightChange={onSheetHeight} footer={<RequestFooter booking={booking} />}>
+      <Sheet
+        restingShare={SHEET_SHARE[isCrowded ? 'crowded' : 'plain']}
+        onHeightChange={onSheetHeight}
+        footer={<RequestFooter booking={booking} />}
+      >
         {estimate && option ? (
           <FareList estimate={estimate} chosen={option} now={now} />
         ) : loadError ? (

@@ -15,7 +15,7 @@ import {
   usePlaceShortcuts,
   type ListedPlace,
 } from '../../components/booking/use-place-shortcuts';
-import { useLikelyCity, useServedCities } from '../../components/booking/use-whereabouts';
+import { useLikelyCity, useServedCities } from '../../components/booking/use-served-cities';
 import { WhereTo } from '../../components/booking/WhereTo';
 import { MapOverlay } from '../../components/kit/MapOverlay';
 import { Sheet } from '../../components/kit/Sheet';

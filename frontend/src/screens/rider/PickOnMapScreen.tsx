@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { completeDraft, stepTo, takePlace } from '../../components/booking/booking-steps';
 import { PinPicker } from '../../components/booking/PinPicker';
 import { usePickup } from '../../components/booking/use-pickup';
-import { useLikelyCity } from '../../components/booking/use-whereabouts';
+import { useLikelyCity } from '../../components/booking/use-served-cities';
 import { LoadFailure } from '../../components/kit/EmptyState';
 import { Screen } from '../../components/kit/Screen';
 import { Skeleton } from '../../components/kit/Skeleton';

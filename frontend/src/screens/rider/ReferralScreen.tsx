@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ProfileSheet } from '../../components/account/ProfileSheet';
 import { ReferralCode } from '../../components/account/ReferralCode';
 import { ReferralTotals } from '../../components/account/ReferralTotals';
-import { useLikelyCity } from '../../components/booking/use-whereabouts';
+import { useLikelyCity } from '../../components/booking/use-served-cities';
 import { Button } from '../../components/kit/Button';
 import { Screen } from '../../components/kit/Screen';
 import { Stack } from '../../components/kit/Stack';

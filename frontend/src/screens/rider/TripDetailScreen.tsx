@@ -46,7 +46,7 @@ export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'
       footer={
         ride.paymentStatus === 'UNPAID' ? (
           <Button
-            label={t('trips.detail.pay', { amount: money(ride.outstanding, ride.currency) })}
+            label={t('summary.payment.settle', { amount: money(ride.outstanding, ride.currency) })}
             onPress={() => navigation.navigate('UnpaidRide', { rideId: ride.id })}
           />
         ) : (

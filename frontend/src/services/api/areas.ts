@@ -9,7 +9,7 @@ export function fetchCities(): Promise<City[]> {
 }
 
 export function searchPlaces(
-  query: { q: string; cityId?: string } & Partial<Point>,
+  query: { q: string } & Partial<Point>,
   signal?: AbortSignal,
 ): Promise<FoundPlace[]> {
   return get('/places', query, signal);

@@ -8,6 +8,7 @@ import { switchMode } from '../api/accounts';
 import { refreshQueries } from '../query-client';
 import { serverNow } from '../server-clock';
 import { onServerEvent, onSocketConnect, sendOnline, socket } from '../socket';
+import { stopAll } from '../stop-all';
 import { ownFix } from './own-fix';
 
 /** An app closed for longer than this opens offline. */
@@ -69,7 +70,7 @@ export function keepAvailability(): () => void {
   noteActivity();
   resumeDuty();
   const timer = setInterval(noteActivity, MINUTE_MS);
-  const stops = [
+  return stopAll([
     onSocketConnect(resumeDuty),
     onServerEvent('driver:offline', ({ code }) => stop(code)),
     // A ride found on the server, as after signing in again mid-trip, needs this phone's positions.
@@ -77,6 +78,5 @@ export function keepAvailability(): () => void {
       if (!useDriver.getState().online && rideBeingDriven(now) && !rideBeingDriven(before)) resumeDuty();
     }),
     (): void => clearInterval(timer),
-  ];
-  return () => stops.forEach((stopListening) => stopListening());
+  ]);
 }

@@ -5,6 +5,7 @@ import { roleIn, seenVersion, showRide, useRideStore } from '../../store/ride';
 import { fetchRide } from '../api/rides';
 import { serverNow } from '../server-clock';
 import { onServerEvent, onSocketConnect } from '../socket';
+import { stopAll } from '../stop-all';
 
 /** Until when the driver may take the cash of a rider who switched to it after the trip, or null. */
 export function lateCashDeadline(ride: Ride): number | null {
@@ -48,10 +49,9 @@ async function catchUpOn(rideId: string): Promise<void> {
  * at that moment. Returns the function that stops it.
  */
 export function watchForLateCash(): () => void {
-  const stops = [
+  return stopAll([
     onServerEvent('ride:status', showIfCashIsDue),
     useRideStore.subscribe(({ ride }) => noteIfUnpaid(ride)),
     onSocketConnect(() => void Promise.allSettled(unpaidRides().map(({ id }) => catchUpOn(id)))),
-  ];
-  return () => stops.forEach((stop) => stop());
+  ]);
 }

@@ -3,6 +3,7 @@ import { useRideStore } from '../../store/ride';
 import { isUnanswered } from '../api-error';
 import { resyncRide } from '../resync';
 import { acceptOffer, declineOffer, onServerEvent, onSocketConnect } from '../socket';
+import { stopAll } from '../stop-all';
 
 /** The server greets a new connection with the open offer. One that has not come by then is dead. */
 const GREETING_MS = 3000;
@@ -14,7 +15,7 @@ export function followOffers(): () => void {
     clearTimeout(expiry);
     expiry = setTimeout(() => useOffer.setState({ offer: null }), delayMs);
   }
-  const stops = [
+  return stopAll([
     onServerEvent('ride:request', (offer) => {
       useOffer.setState({ offer: { ...offer, closesAt: performance.now() + offer.expiresInMs } });
       closeAfter(offer.expiresInMs);
@@ -28,8 +29,7 @@ export function followOffers(): () => void {
       if (rideBeingDriven(state)) useOffer.setState({ offer: null });
     }),
     (): void => clearTimeout(expiry),
-  ];
-  return () => stops.forEach((stop) => stop());
+  ]);
 }
 
 function closeOffer(offerId: string): void {
