@@ -6,6 +6,8 @@ import type { RidesContext } from '../context';
 import { rides, rideTraces, type StoredFix } from '../tables';
 
 const FLUSH_PAUSE_MS = 10_000;
+/** A larger write would hold up the pings behind it. */
+const RIDES_PER_WRITE = 200;
 
 // Fixes still waiting when their ride's rider or driver deletes their account are not stored.
 const insertBatches = statement((orm) =>
@@ -43,7 +45,11 @@ export async function traceOf(ctx: RidesContext, rideId: string): Promise<Fix[]>
 }
 
 export function flushTraces(ctx: RidesContext): Promise<void> {
-  return ctx.traces.flush((batches) => storeFixes(ctx.db, batches));
+  return ctx.traces.flush(async (batches) => {
+    const all = [...batches];
+    for (let from = 0; from < all.length; from += RIDES_PER_WRITE)
+      await storeFixes(ctx.db, new Map(all.slice(from, from + RIDES_PER_WRITE)));
+  });
 }
 
 export function keepStoringTraces(ctx: RidesContext): void {
