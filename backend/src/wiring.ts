@@ -42,7 +42,7 @@ import type { RidesContext } from './rides/context';
 import { keepLearningPaces } from './rides/learning/learn-paces';
 import { registerLearningRoutes } from './rides/learning/routes';
 import { keepRetryingCharges } from './rides/money/collect-charge';
-import { registerStandingRoutes } from './rides/money/routes';
+import { registerPayerRoutes } from './rides/money/routes';
 import { createRideMetrics } from './rides/ride-metrics';
 import { registerRideRoutes } from './rides/routes';
 import { measureByMeter, type TripMeasure } from './rides/trace/measure-trip';
@@ -105,7 +105,7 @@ async function registerRoutes(app: Http, ctx: ServerContext, demo: ServerParts['
   registerPaymentRoutes(app, ctx);
   registerReferralRoutes(app, ctx);
   registerRideRoutes(app, ctx);
-  registerStandingRoutes(app, ctx);
+  registerPayerRoutes(app, ctx);
   registerLearningRoutes(app, ctx);
   registerDispatch(app, ctx);
   await registerSharing(app, ctx);

@@ -1,5 +1,5 @@
 /** Every code that the API can answer with, its HTTP status and its default message. */
-export const REFUSALS = {
+const REFUSALS = {
   INVALID_INPUT: [400, 'The request is malformed.'],
   INVALID_PHONE: [400, 'This is not a mobile number of a served country.'],
   WRONG_CODE: [400, 'The code is wrong or has expired.'],

@@ -16,7 +16,7 @@ import type { AreasContext } from './context';
 
 const OUTSIDE_EVERY_CITY = { en: 'Outside the served areas', fr: 'Hors des zones desservies' };
 const TILE_CACHE_S = 24 * 60 * 60;
-const tags = ['Areas'];
+const tags = ['areas'];
 
 export function registerAreaRoutes(app: Http, { cities, atlas }: AreasContext): void {
   app.get(

@@ -49,7 +49,7 @@ function readEnvironment(given: NodeJS.ProcessEnv): z.output<typeof Environment>
   return data;
 }
 
-/** The demo has a folder of its own, and none of the real service's database, secrets or addresses. */
+/** The demo has a folder of its own, and none of the real service's database, signing secret or addresses. */
 export function environmentFor(isDemo: boolean): z.output<typeof Environment> {
   const { PORT, DATA_DIR, OPS_TOKEN } = process.env;
   const env = readEnvironment(isDemo ? { PORT, DATA_DIR, OPS_TOKEN } : process.env);

@@ -1,13 +1,13 @@
 import { SEARCH_MS } from '@ride-hailing/domain/timings';
 import type { OfferOutcome } from '@ride-hailing/domain/vocabulary';
 import type { Transaction } from '../platform/database/database';
+import { announceOffer } from '../rides/announce-offer';
 import type { RidesContext } from '../rides/context';
 import { closeOffer, openOfferOf } from '../rides/offers';
-import { lockRide } from '../rides/store/find-ride';
 import { noteOnRide, saveRide } from '../rides/store/save-ride';
-import { freeAllSeats, seatedRide } from '../rides/store/seats';
+import { freeAllSeats, lockSeatedRide } from '../rides/store/seats';
 import type { RideRow } from '../rides/tables';
-import { announceOffer, offerNext } from './offer-next';
+import { offerNext } from './offer-next';
 
 /** Closes a locked ride's open offer, if it has one, then tries the next driver or gives up. */
 export async function continueSearch(
@@ -34,7 +34,6 @@ export async function continueSearch(
 
 /** Takes back a driver's open offer, if they have one. */
 export async function withdrawOffer(ctx: RidesContext, tx: Transaction, driverId: string): Promise<void> {
-  const seated = await seatedRide(tx, driverId);
-  const ride = seated?.seatRole === 'OFFERED' ? await lockRide(tx, seated.id) : undefined;
+  const ride = await lockSeatedRide(tx, driverId, 'OFFERED');
   if (ride && openOfferOf(ride)?.driverId === driverId) await continueSearch(ctx, tx, ride, 'WITHDRAWN');
 }

@@ -4,6 +4,7 @@ import { sharedServer } from '../../test/each-test';
 import { newDriver, newRider, ops, PARIS } from '../../test/people';
 import { reconnect } from '../../test/reconnect';
 import { accepted, addCard, northOf, request, started } from '../../test/rides';
+import { offered } from '../../test/stages';
 
 const server = sharedServer();
 
@@ -144,4 +145,12 @@ test('operations can see why a search found nobody', async () => {
       { type: 'NO_DRIVER', actor: 'SYSTEM', at: at(90) },
     ],
   });
+});
+
+test('a destination changed during the search reaches the offered driver', async () => {
+  const { rider, driver, elsewhere: destination, offerId } = await offered(server);
+  const { id } = (await rider.get('/rides/active')).ride;
+  const { quoteId } = (await rider.post(`/rides/${id}/destination/preview`, { destination })).body;
+  const { estimateHigh } = (await rider.post(`/rides/${id}/destination`, { destination, quoteId })).body;
+  expect((await driver.heard('ride:request')).at(-1)).toMatchObject({ offerId, destination, estimateHigh });
 });

@@ -1,46 +1,9 @@
-import type { Offer } from '@ride-hailing/domain/api/drivers';
-import { driverNet } from '@ride-hailing/domain/fare';
-import { toMajor } from '@ride-hailing/domain/money';
 import { offerDeadline } from '@ride-hailing/domain/ride-rules';
 import { SEARCH_MS } from '@ride-hailing/domain/timings';
-import { driverPhoneRoom } from '../fleet/drivers';
 import type { Transaction } from '../platform/database/database';
 import type { RidesContext } from '../rides/context';
-import { offerIdOf, openOfferOf } from '../rides/offers';
 import type { RideRow } from '../rides/tables';
 import { seatNearestDriver, type Search } from './free-driver';
-
-export function offerView(ride: RideRow, now: number): Offer | undefined {
-  const offer = openOfferOf(ride);
-  if (!offer || offer.expiresAt <= now) return undefined;
-  const { tariff, kind, pickup, destination, distanceM, durationS, paymentType } = ride;
-  const { currency } = tariff;
-  return {
-    offerId: offerIdOf(ride.id, ride.offers.length - 1),
-    rideId: ride.id,
-    expiresInMs: offer.expiresAt - now,
-    pickupDistanceM: offer.pickupDistanceM,
-    estimateLow: toMajor(ride.estimateLowMinor, currency),
-    estimateHigh: toMajor(ride.estimateHighMinor, currency),
-    netLow: toMajor(driverNet(tariff, ride.estimateLowMinor), currency),
-    netHigh: toMajor(driverNet(tariff, ride.estimateHighMinor), currency),
-    kind,
-    pickup,
-    destination,
-    distanceM,
-    durationS,
-    currency,
-    paymentType,
-  };
-}
-
-/** Sends a ride's open offer, if it has one, once the transaction has committed. */
-export function announceOffer(ctx: RidesContext, tx: Transaction, ride: RideRow): void {
-  tx.afterCommit(() => {
-    const view = offerView(ride, ctx.clock.now());
-    if (view) ctx.io.to(driverPhoneRoom(openOfferOf(ride)!.driverId)).emit('ride:request', view);
-  });
-}
 
 /** Offers a ride with no open offer to the nearest eligible driver, if any. The caller stores and announces it. */
 export async function offerNext(

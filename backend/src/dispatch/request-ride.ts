@@ -4,13 +4,14 @@ import { and, eq } from 'drizzle-orm';
 import { brokenUniqueness } from '../platform/database/database';
 import { newId } from '../platform/ids';
 import { openQuote } from '../pricing/quote';
+import { announceOffer } from '../rides/announce-offer';
 import type { RidesContext } from '../rides/context';
 import { draftRide } from '../rides/steps/draft-ride';
 import { insertRide } from '../rides/store/save-ride';
 import { seatedRide } from '../rides/store/seats';
 import { rides, type RideRow } from '../rides/tables';
 import { withdrawOffer } from './continue-search';
-import { announceOffer, offerNext } from './offer-next';
+import { offerNext } from './offer-next';
 
 type KeyedRequest = RideRequest & { idempotencyKey: string | null };
 

@@ -159,3 +159,24 @@ test('a reward for a ride that the referrer drove is flagged, and waits for the 
   await driver.post(`/rides/${id}/cash`, { received: cashDue });
   expect((await driver.get('/account')).balances).toEqual([{ currency: 'EUR', amount: 5 }]);
 });
+
+test('the hash of a deleted number is kept until its debt is paid, and no longer', async () => {
+  const { rider, driver, id } = await rideAfter(server, 'end');
+  await deleteAccount(rider);
+  async function isKept() {
+    await server.advance(11 * 60_000);
+    const text = `select from users where id = '${rider.id}' and debtor_hash is not null`;
+    return (await server.ctx.db.query({ text })).length > 0;
+  }
+  expect(await isKept()).toBe(true);
+  await driver.post(`/rides/${id}/cash`, { received: (await storedRide(id)).cashDue });
+  expect(await isKept()).toBe(false);
+});
+
+test('fixes still waiting are not stored once the driver of an unpaid ride is deleted', async () => {
+  const { driver, id, fix } = await rideAfter(server, 'cash');
+  await deleteAccount(driver);
+  server.ctx.traces.add(id, [fix.ts, fix.lat, fix.lng, null]);
+  await flushTraces(server.ctx);
+  expect((await storedRide(id)).trace).toEqual([]);
+});

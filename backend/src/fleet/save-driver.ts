@@ -5,14 +5,14 @@ import type { FleetContext } from './context';
 import { dutyOf } from './drivers';
 import { drivers, type DriverRow } from './tables';
 
-export type DriverRecord = Pick<DriverRow, 'userId' | 'verificationStatus' | 'vehicle' | 'kinds' | 'cityId'> &
+type DriverFields = Pick<DriverRow, 'userId' | 'verificationStatus' | 'vehicle' | 'kinds' | 'cityId'> &
   Partial<Pick<DriverRow, 'trainingCompletedAt' | 'lastCheckAt'>>;
 
 /** A date that is left out keeps its stored value. A driver who is not VERIFIED goes offline. */
 export async function saveDriver(
   ctx: FleetContext,
   tx: Transaction,
-  record: DriverRecord,
+  record: DriverFields,
 ): Promise<DriverRow> {
   const [stored] = await tx.orm.select().from(drivers).where(eq(drivers.userId, record.userId)).for('update');
   const city = ctx.cities.all().find(({ id }) => id === record.cityId);

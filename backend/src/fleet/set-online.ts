@@ -1,6 +1,7 @@
 import type { OnlineRequest } from '@ride-hailing/domain/api/events';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { and, eq, sql } from 'drizzle-orm';
+import type { Executor } from '../platform/database/database';
 import { statement, value } from '../platform/database/statement';
 import type { Identity } from '../platform/identity';
 import type { FleetContext } from './context';
@@ -18,7 +19,7 @@ const goOnline = statement((orm) =>
       and(
         thisDriver,
         eq(drivers.verificationStatus, 'VERIFIED'),
-        sql`(not ${value('resume')}::boolean or ${drivers.phoneSessionId} = ${value('sessionId')})`,
+        sql`(not ${value('resume')}::boolean or coalesce(${drivers.phoneSessionId} = ${value('sessionId')}, true))`,
       ),
     )
     .returning(duty),
@@ -31,6 +32,14 @@ const goOffline = statement((orm) =>
     .where(and(thisDriver, eq(drivers.phoneSessionId, value('sessionId'))))
     .returning(duty),
 );
+
+/** A phone that has signed out is offline, and leaves the next one free to resume a trip. */
+export async function forgetPhone(executor: Executor, { userId, sessionId }: Identity): Promise<void> {
+  await executor.orm
+    .update(drivers)
+    .set({ online: false, phoneSessionId: null })
+    .where(and(eq(drivers.userId, userId), eq(drivers.phoneSessionId, sessionId)));
+}
 
 /** Going online makes this socket the driver's phone. Going offline on any other phone changes nothing. */
 export async function setOnline(

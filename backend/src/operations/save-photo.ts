@@ -7,9 +7,8 @@ import { photoUrlOf } from '../fleet/drivers';
 import { driverPhotos, drivers, type DriverRow } from '../fleet/tables';
 import type { Transaction } from '../platform/database/database';
 import type { RidesContext } from '../rides/context';
-import { lockRide } from '../rides/store/find-ride';
 import { saveRide } from '../rides/store/save-ride';
-import { seatedRide } from '../rides/store/seats';
+import { lockSeatedRide } from '../rides/store/seats';
 import { logChange } from './log-change';
 import { personNamed } from './people';
 
@@ -31,8 +30,7 @@ export function readPhoto(body: unknown): Photo {
 
 /** A ride holds the photo's address as of acceptance, and that address has just stopped working. */
 async function showRider(ctx: RidesContext, tx: Transaction, { userId, photoId }: DriverRow): Promise<void> {
-  const seated = await seatedRide(tx, userId);
-  const ride = seated?.seatRole === 'DRIVER' ? await lockRide(tx, seated.id) : undefined;
+  const ride = await lockSeatedRide(tx, userId, 'DRIVER');
   if (!ride?.driverContact) return;
   const driverContact = { ...ride.driverContact, photoUrl: photoUrlOf(photoId) };
   saveRide(ctx, tx, ride, { driverContact }, { actor: 'OPERATIONS', type: 'PHOTO_CHANGED' });

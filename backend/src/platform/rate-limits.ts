@@ -50,7 +50,7 @@ export function callsByUser(userId: string): RateLimit {
   return { name: `user:${userId}`, most: 3000, windowMs: MINUTE_MS };
 }
 
-/** Calls without a token. Generous, because a carrier puts many phones behind one address. */
+/** Calls without a valid token. Generous, because a carrier puts many phones behind one address. */
 export function callsByAddress(address: string): RateLimit {
   return { name: `address:${address}`, most: 20_000, windowMs: MINUTE_MS };
 }

@@ -29,13 +29,19 @@ export function socketsOf(io: Realtime, userId: string): UserSocket[] {
   return [...socketIds].flatMap((socketId) => io.sockets.sockets.get(socketId) ?? []);
 }
 
+/** As for HTTP, only the nearest proxy is believed. */
+export function addressOf({ settings }: NodeContext, { handshake }: Pick<Socket, 'handshake'>): string {
+  const forwarded = settings.trustProxy && handshake.headers['x-forwarded-for'];
+  return forwarded ? String(forwarded).split(',').at(-1)!.trim() : handshake.address;
+}
+
 /** A socket connects only once `check` has passed. A refusal's code is the message of its `connect_error`. */
-export function checkHandshakes(
+export function checkHandshakes<Caller>(
   { log }: NodeContext,
-  io: Realtime,
-  check: (socket: UserSocket) => Promise<void>,
+  namespace: { use(check: (socket: Caller, next: (refusal?: Error) => void) => void): unknown },
+  check: (socket: Caller) => Promise<void>,
 ): void {
-  io.use((socket, next) => {
+  namespace.use((socket, next) => {
     check(socket).then(
       () => next(),
       (error: unknown) => {

@@ -1,7 +1,8 @@
+import { once } from 'node:events';
 import { expect, test } from 'vitest';
 import { io } from 'socket.io-client';
 import { sharedServer } from '../../test/each-test';
-import { newDriver, newRider, PARIS } from '../../test/people';
+import { call, newDriver, newRider, PARIS } from '../../test/people';
 import { accepted, finish, northOf, request, started } from '../../test/rides';
 import { createLog } from './log';
 import { callsByAddress, callsByUser } from './rate-limits';
@@ -65,6 +66,11 @@ test('an address past its limit still gets its signed-in calls and the probes', 
     async (route) => (await rider.send('GET', route)).status,
   );
   expect(await Promise.all(statuses)).toEqual([429, 200, 200]);
+  for (const route of ['/account', '/ops/drivers'])
+    expect((await call(server, 'a wrong token', 'GET', route)).status).toBe(429);
+  const page = io(`${server.url}/share`, { transports: ['websocket'], forceNew: true });
+  expect(await once(page as never, 'connect_error')).toMatchObject([{ message: 'TOO_MANY_REQUESTS' }]);
+  page.close();
 });
 
 test('a flood of pings is cut short, and the next minute is heard', async () => {

@@ -1,14 +1,16 @@
 import { DAY_MS } from '@ride-hailing/domain/timings';
-import { and, eq, exists, gt, isNotNull, lt, or, type SQL } from 'drizzle-orm';
+import { and, eq, exists, gt, isNotNull, lt, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { IDLE_SESSION_LIFE_MS } from '../accounts/sessions';
-import { sessions, signInCodes } from '../accounts/tables';
+import { sessions, signInCodes, users } from '../accounts/tables';
+import { balances } from '../ledger/tables';
 import { operationsLog } from '../operations/tables';
 import type { Orm } from '../platform/database/database';
+import { isUnsettled } from '../rides/money/standing';
 import { HAS_OPEN_DISPUTE, HAS_OPEN_FLAGS, rides, rideTraces } from '../rides/tables';
 import { shareLinks } from '../sharing/tables';
 
-/** How long some rows are kept. `since` has an index, and `only` is that index's condition. */
+/** How long some rows are kept. `only` repeats the condition of the index that finds them. */
 export interface Retention {
   since: PgColumn;
   lifeMs: number;
@@ -42,6 +44,14 @@ export const RETENTIONS: Record<string, Retention> = {
   'sign-in codes': { since: signInCodes.sentAt, lifeMs: 2 * DAY_MS },
   'idle sessions': { since: sessions.rotatedAt, lifeMs: IDLE_SESSION_LIFE_MS },
   'ended sessions': { since: sessions.endedAt, lifeMs: DAY_MS },
+  'hashes of paid debtors': {
+    since: users.deletedAt,
+    lifeMs: 0,
+    only: sql`${users.debtorHash} is not null
+      and not exists (select from ${balances} where user_id = users.id and amount_minor < 0)
+      and not exists (select from ${rides} where payer_id = users.id and ${isUnsettled})`,
+    expire: (orm, isInBatch) => orm.update(users).set({ debtorHash: null }).where(isInBatch),
+  },
   'share links': { since: shareLinks.expiresAt, lifeMs: 0 },
   'ride keys': {
     since: rides.createdAt,

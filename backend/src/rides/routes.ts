@@ -17,8 +17,9 @@ import {
 import type { RouteShorthandOptions } from 'fastify';
 import type { z } from 'zod';
 import { TRACE_BODY_LIMIT_BYTES, type Http } from '../platform/http/create-http';
+import { activeRideOf } from './active-ride';
 import type { RidesContext } from './context';
-import { activeRideOf, hideRide, historyOf, rateRide } from './history';
+import { hideRide, historyOf } from './history';
 import { disputeRide } from './money/dispute-ride';
 import { payRide } from './money/pay-ride';
 import { recordCash } from './money/record-cash';
@@ -27,6 +28,7 @@ import { advanceRide, ARRIVE, START } from './steps/advance-ride';
 import { cancelRide } from './steps/cancel-ride';
 import { changeDestination, previewDestination } from './steps/change-destination';
 import { endTrip } from './steps/end-trip';
+import { rateRide } from './steps/rate-ride';
 import { findRide, rideOf, roleOn } from './store/find-ride';
 import type { RideRow } from './tables';
 import { guardTraceUpload } from './trace/guard-upload';

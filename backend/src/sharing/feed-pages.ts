@@ -1,4 +1,6 @@
 import type { Namespace } from 'socket.io';
+import { callsByAddress, spend } from '../platform/rate-limits';
+import { addressOf, checkHandshakes } from '../platform/realtime';
 import type { RidesContext } from '../rides/context';
 import { sharedTrip } from './shared-trip';
 
@@ -9,6 +11,7 @@ export function feedSharePages(ctx: RidesContext): void {
   const pages = ctx.io.of('/share') as unknown as Namespace;
   const tokenOf = (auth: Record<string, unknown>): string =>
     typeof auth.token === 'string' ? auth.token : '';
+  checkHandshakes(ctx, pages, (page) => spend(ctx.counters, [callsByAddress(addressOf(ctx, page))]));
 
   ctx.jobs.every('feed share pages', FEED_PAUSE_MS, async () => {
     const trips = new Map<string, ReturnType<typeof sharedTrip>>();
@@ -21,7 +24,7 @@ export function feedSharePages(ctx: RidesContext): void {
         continue;
       }
       page.emit('share:ended', {});
-      page.disconnect();
+      page.disconnect(true);
     }
   });
 }

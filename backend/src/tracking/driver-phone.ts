@@ -78,7 +78,8 @@ export class DriverPhone {
 
   follow(news: RideNews): void {
     const known = this.ride?.rideId === news.rideId ? this.ride : undefined;
-    if (known ? news.version <= known.version : !isUnderWay(news.status) && !news.collecting) return;
+    // A ride that is over is remembered too, or a slower read of it could still make this driver busy.
+    if (known && news.version <= known.version) return;
     if (!known && this.isBusy() && !isUnderWay(news.status)) return;
     const wasBusy = this.isBusy();
     const { rideId, riderId, status } = (this.ride = news);
@@ -87,6 +88,10 @@ export class DriverPhone {
       : undefined;
     if (wasBusy !== this.isBusy()) this.list();
     if (!known) this.relay();
+  }
+
+  busyWith(): RideNews | undefined {
+    return this.isBusy() ? this.ride : undefined;
   }
 
   private isFlooding(now: number): boolean {

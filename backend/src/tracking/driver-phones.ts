@@ -3,7 +3,7 @@ import type { Duty } from '../fleet/context';
 import { driverPhoneRoom } from '../fleet/drivers';
 import type { Identity } from '../platform/identity';
 import type { UserSocket } from '../platform/realtime';
-import type { RidesContext } from '../rides/context';
+import type { RideNews, RidesContext } from '../rides/context';
 import { DriverPhone } from './driver-phone';
 
 export interface DriverPhones {
@@ -11,6 +11,8 @@ export interface DriverPhones {
   phoneOf(socket: UserSocket): DriverPhone | undefined;
   /** For a socket of the session that the database names as the driver's phone. */
   welcomeBack(socket: UserSocket, duty: Duty): void;
+  /** What these phones last heard of the rides that keep them busy. */
+  followedRides(): RideNews[];
 }
 
 /** The drivers' phones on this node, kept in step with their rides and their duty. */
@@ -73,7 +75,9 @@ export function keepDriverPhones(ctx: RidesContext): DriverPhones {
     ctx.bus.publish('phone-reconnected', socket.data);
   }
 
-  return { phoneOf, welcomeBack };
+  const followedRides = (): RideNews[] => [...phones.values()].flatMap((phone) => phone.busyWith() ?? []);
+
+  return { phoneOf, welcomeBack, followedRides };
 }
 
 declare module '../platform/bus' {

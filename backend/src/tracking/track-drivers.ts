@@ -1,21 +1,26 @@
 import { OnlineRequest } from '@ride-hailing/domain/api/events';
 import pLimit from 'p-limit';
 import { withdrawOffer } from '../dispatch/continue-search';
-import { offerView } from '../dispatch/offer-next';
 import type { Duty } from '../fleet/context';
 import { dutyOf, findDriver } from '../fleet/drivers';
-import { setOnline } from '../fleet/set-online';
+import { forgetPhone, setOnline } from '../fleet/set-online';
 import { answerEvent, checkHandshakes, type UserSocket } from '../platform/realtime';
 import type { RidesContext } from '../rides/context';
+import { offerView } from '../rides/announce-offer';
 import { newsOf } from '../rides/store/save-ride';
 import { seatedRide } from '../rides/store/seats';
 import { keepDriverPhones } from './driver-phones';
+import { keepRepeatingLostNews } from './lost-news';
 
 const ADMITTED_AT_ONCE = 2;
 
 /** Greets each socket with what it missed while it was away, and lets a driver go online on it. */
 export function trackDrivers(ctx: RidesContext): void {
-  const { phoneOf, welcomeBack } = keepDriverPhones(ctx);
+  const { phoneOf, welcomeBack, followedRides } = keepDriverPhones(ctx);
+  keepRepeatingLostNews(ctx, followedRides);
+  ctx.bus.subscribe('session-ended', (session, isOwn) => {
+    if (isOwn) void ctx.jobs.start('forget a phone', () => forgetPhone(ctx.db, session));
+  });
 
   async function catchUp(socket: UserSocket): Promise<void> {
     const ride = await seatedRide(ctx.db, socket.data.userId);

@@ -3,6 +3,9 @@ import { sharedServer } from '../../test/each-test';
 import { newDriver, newRider, ops, PARIS, type Person } from '../../test/people';
 import { reconnect } from '../../test/reconnect';
 import { accepted, northOf, request, started } from '../../test/rides';
+import { newId } from '../platform/ids';
+import { cancelFreely } from '../rides/steps/cancel-ride';
+import { lockRide } from '../rides/store/find-ride';
 
 const server = sharedServer();
 
@@ -195,4 +198,64 @@ test('after five silent minutes the trip lives, and the gap is billed by route',
   const { actualDistanceM, actualDurationS } = (await driver.post(`/rides/${id}/end`)).body;
   expect([gap.body.distanceM > 2700, actualDurationS]).toEqual([true, 380]);
   expect(Math.abs(actualDistanceM / (800 + gap.body.distanceM) - 1)).toBeLessThan(0.02);
+});
+
+test.each([1200, 60])(
+  'a silence of %d s until End is billed by route, at most at the quoted pace',
+  async (silentS) => {
+    const [rider, driver] = [await newRider(server), await newDriver(server)];
+    const { id, distanceM, durationS } = await started(rider, driver);
+    await server.advance(4000).then(() => sendFix(driver, 0));
+    await server.advance(silentS * 1000);
+    const { actualDistanceM } = (await driver.post(`/rides/${id}/end`)).body;
+    expect(actualDistanceM / distanceM).toBeCloseTo(Math.min(1, silentS / durationS), 2);
+    expect((await ops(server, 'GET', `/ops/rides/${id}`)).body.flags).toEqual(['NO_TRACE']);
+  },
+);
+
+describe('a driver whose ride is over is free again, and no longer followed,', () => {
+  async function expectReleased(rider: Person, driver: Person) {
+    const seen = (await rider.heard('driver:location')).length;
+    await sendFix(driver, 10);
+    expect(await isMatchable(driver)).toBe(true);
+    expect(await rider.heard('driver:location')).toHaveLength(seen);
+  }
+
+  test('when older news of it arrives last', async () => {
+    const [rider, driver] = [await newRider(server), await newDriver(server)];
+    const ride = {
+      rideId: newId(),
+      riderId: rider.id,
+      driverId: driver.id,
+      collecting: false,
+      wasShared: false,
+    };
+    server.ctx.bus.publish('ride-changed', { ...ride, version: 3, status: 'CANCELLED' });
+    server.ctx.bus.publish('ride-changed', { ...ride, version: 2, status: 'ACCEPTED' });
+    await expectReleased(rider, driver);
+  });
+
+  test('within a minute, when its end was never announced', async () => {
+    const [rider, driver] = [await newRider(server), await newDriver(server)];
+    const { id } = await accepted(rider, driver);
+    await server.ctx.db.transaction(async (tx) => {
+      tx.afterCommit = () => undefined;
+      cancelFreely(server.ctx, tx, (await lockRide(tx, id))!, 'OPERATIONS', { actor: 'OPERATIONS' });
+    });
+    await server.advance(60_000);
+    expect((await driver.heard('ride:status')).at(-1).status).toBe('CANCELLED');
+    await expectReleased(rider, driver);
+  });
+});
+
+test('a driver who signs out mid-trip goes offline, and resumes after signing in again', async () => {
+  const [rider, old] = [await newRider(server), await newDriver(server)];
+  await started(rider, old);
+  await old.post('/auth/sign-out');
+  await server.ctx.jobs.idle();
+  expect((await ops(server, 'GET', `/ops/people/${old.id}`)).body.driver.online).toBe(false);
+  const again = await newRider(server, old.phone);
+  expect(await goOnline(again, { resume: true })).toEqual({ ok: true });
+  await sendFix(again, 100);
+  expect((await carSeenBy(rider)).lat).toBe(northOf(PARIS, 100).lat);
 });

@@ -4,7 +4,7 @@ import { LONGEST_TRIP_MS, MINUTE_MS } from '../timings';
 import { GAP_MS } from './track';
 
 const LONG_SILENCE_MS = 10 * MINUTE_MS;
-const SAME_PLACE_M = 60;
+const SAME_SPOT_M = 60;
 /** Checking a place takes a pass over the trace, so only this many are checked at each end. */
 const MOST_PLACE_CHECKS = 8;
 
@@ -21,7 +21,7 @@ function liesAlong(fix: Fix, trip: readonly Fix[]): boolean {
   return trip.some((here, index) => {
     const next = trip[index + 1] ?? here;
     const detourM = metresBetween(here, fix) + metresBetween(fix, next) - metresBetween(here, next);
-    return detourM < 2 * SAME_PLACE_M;
+    return detourM < 2 * SAME_SPOT_M;
   });
 }
 

@@ -1,7 +1,7 @@
-import { mkdir, mkdtemp, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { serialize } from 'node:v8';
-import pMap from 'p-map';
+import { syncPath, syncTree } from '../../platform/database/synced-files';
 import { importsIn, PLACES_FILE, type ImportKind } from '../city-data-folder';
 import type { KnownPlace } from '../places/place';
 import { indexPlaces } from '../places/place-index';
@@ -26,11 +26,6 @@ async function removeAbandonedDrafts(root: string): Promise<void> {
   }
 }
 
-async function syncToDisk(path: string): Promise<void> {
-  const file = await open(path, 'r+');
-  await file.sync().finally(() => file.close());
-}
-
 export function savePlaces(folder: string, places: readonly KnownPlace[]): Promise<void> {
   return writeFile(join(folder, PLACES_FILE), serialize(indexPlaces(places)));
 }
@@ -47,13 +42,11 @@ export async function publish(
   const draft = await mkdtemp(prefix);
   try {
     await fill(draft);
-    const files = (await readdir(draft, { recursive: true, withFileTypes: true })).filter((entry) =>
-      entry.isFile(),
-    );
-    await pMap(files, (file) => syncToDisk(join(file.parentPath, file.name)), { concurrency: 8 });
+    syncTree(draft);
     const earlier = importsIn(root).filter((other) => other.cityId === cityId && other.kind === kind);
     const number = (earlier[0]?.number ?? 0) + 1;
     await rename(draft, join(root, [cityId, kind, number, draft.slice(prefix.length)].join('.')));
+    syncPath(root);
     for (const { folder } of earlier.slice(IMPORTS_KEPT - 1)) await rm(folder, GONE);
     return earlier.length > 0;
   } finally {

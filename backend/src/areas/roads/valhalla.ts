@@ -37,7 +37,7 @@ export function hasRouter(): boolean {
 }
 
 // A graph is never let go. Valhalla's threads keep their state after one is collected, and a later graph
-// can be handed that state: after a second import, it then routed on the wrong roads.
+// can be handed that state and route on the wrong roads.
 const graphs = new Map<string, RoadGraph>();
 
 /** Call only where `hasRouter()`. */

@@ -18,8 +18,8 @@ export interface Transaction extends Executor {
 
 export interface Database extends Executor {
   /**
-   * `work` may run again after a deadlock. It must use `tx` alone and make no network call: the embedded database has
-   * one connection, and everyone else is waiting for it.
+   * `work` may run again after a deadlock. It must use `tx` alone and wait for no router, vault or gateway: the
+   * embedded database has one connection, and everyone else is waiting for it.
    */
   transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
   /** For cursors that outlive a transaction: all that `work` sends reaches one session, and others still get their turn. */

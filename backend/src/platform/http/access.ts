@@ -22,7 +22,7 @@ declare module 'fastify' {
 export const PUBLIC = { access: 'public' } as const;
 
 /** A route that declares nothing is closed: it needs the operations token under /ops, and a signed-in user elsewhere. */
-export function accessOf(url: string, config: FastifyContextConfig | undefined): Access {
+function accessOf(url: string, config: FastifyContextConfig | undefined): Access {
   return url.startsWith('/ops/') ? 'ops' : (config?.access ?? 'user');
 }
 
@@ -36,17 +36,25 @@ export function accessGuard(
   counters: Counters,
 ): (request: FastifyRequest) => Promise<void> {
   const opsDigest = digest(opsToken);
+
+  function admit(request: FastifyRequest, access: Access): void {
+    const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    if (token === undefined) throw new Refusal('UNAUTHENTICATED');
+    if (access === 'user') request.identity = authenticate(token);
+    else if (!timingSafeEqual(digest(token), opsDigest)) throw new Refusal('UNAUTHENTICATED');
+  }
+
   return async (request) => {
     const { url, config } = request.routeOptions;
     const access = url === undefined ? 'public' : accessOf(url, config);
     if (config.isProbe) return;
     if (access === 'public') return spend(counters, [callsByAddress(request.ip)]);
-    const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    if (token === undefined) throw new Refusal('UNAUTHENTICATED');
-    if (access === 'user') {
-      request.identity = authenticate(token);
-      return spend(counters, [callsByUser(request.identity.userId)]);
+    try {
+      admit(request, access);
+    } catch (refusal) {
+      await spend(counters, [callsByAddress(request.ip)]);
+      throw refusal;
     }
-    if (!timingSafeEqual(digest(token), opsDigest)) throw new Refusal('UNAUTHENTICATED');
+    if (access === 'user') await spend(counters, [callsByUser(request.identity.userId)]);
   };
 }

@@ -9,7 +9,7 @@ import { hourOfWeek } from '../../pricing/pace';
 import { cityPaces } from '../../pricing/tables';
 import { rides } from '../tables';
 
-export const LEARNING_PAUSE_MS = 15 * MINUTE_MS;
+const LEARNING_PAUSE_MS = 15 * MINUTE_MS;
 const MEMORY_MS = 42 * DAY_MS;
 /** Taking a few from every hour bounds the work, and keeps a busy evening from crowding out the rest of the week. */
 const TRIPS_PER_HOUR = 16;
@@ -66,7 +66,7 @@ async function pastTrips({ db }: PricingContext, city: CityRow, now: number): Pr
 }
 
 /** Works out afresh the pace of each city that has completed a ride since it last learned. Any node may run it. */
-export async function learnPaces(ctx: PricingContext): Promise<void> {
+async function learnPaces(ctx: PricingContext): Promise<void> {
   const learnedAt = ctx.clock.now();
   const learners = await citiesWithNews(ctx);
   for (const city of learners) {

@@ -8,7 +8,7 @@ export function registerLearningRoutes(app: Http, ctx: PricingContext): void {
     '/ops/quote-accuracy',
     {
       schema: {
-        tags: ['Operations'],
+        tags: ['operations'],
         summary:
           'Per city, the share of recent rides metered inside their quoted range, and the share capped',
         querystring: QuoteAccuracyQuery,

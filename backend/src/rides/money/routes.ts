@@ -8,7 +8,7 @@ import { creditAndDebt, standingOf } from './standing';
 
 const tags = ['payments'];
 
-export function registerStandingRoutes(app: Http, ctx: RidesContext): void {
+export function registerPayerRoutes(app: Http, ctx: RidesContext): void {
   app.get(
     '/standing',
     {

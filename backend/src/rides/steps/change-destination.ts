@@ -10,6 +10,7 @@ import { QUOTE_LIFE_MS } from '@ride-hailing/domain/timings';
 import { labelled } from '../../pricing/estimate-fares';
 import { joinRoutes, planRoute } from '../../pricing/plan-route';
 import { openQuote, sealQuote, type Quote } from '../../pricing/quote';
+import { announceOffer } from '../announce-offer';
 import type { RidesContext } from '../context';
 import { findRide, lockRide, rideOf } from '../store/find-ride';
 import { saveRide, type RideChanges } from '../store/save-ride';
@@ -100,6 +101,8 @@ export async function changeDestination(
     const changes = uncapped
       ? { ...termsOf(uncapped), destinationChanged: true }
       : requoted(ctx, ride, change);
-    return saveRide(ctx, tx, ride, changes, { actor: 'RIDER', type: 'DESTINATION_CHANGED' });
+    const changed = saveRide(ctx, tx, ride, changes, { actor: 'RIDER', type: 'DESTINATION_CHANGED' });
+    announceOffer(ctx, tx, changed);
+    return changed;
   });
 }

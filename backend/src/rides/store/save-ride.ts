@@ -43,7 +43,7 @@ export function newsOf(ride: RideRow): RideNews {
   return { rideId: id, version, status, riderId, driverId, collecting: awaitsCash(ride), wasShared };
 }
 
-function announce(ctx: RidesContext, ride: RideRow): void {
+export function announceRide(ctx: RidesContext, ride: RideRow): void {
   ctx.bus.publish('ride-changed', newsOf(ride));
   if (ride.riderId) ctx.io.to(userRoom(ride.riderId)).emit('ride:status', rideView(ride, 'RIDER'));
   if (ride.driverId) ctx.io.to(userRoom(ride.driverId)).emit('ride:status', rideView(ride, 'DRIVER'));
@@ -55,7 +55,7 @@ function eventValues(ctx: RidesContext, { actor, type, note }: RideEvent): Recor
 
 export function insertRide(ctx: RidesContext, tx: Transaction, ride: RideRow): void {
   tx.queue(insertRow(tx, { ...ride, ...eventValues(ctx, { actor: 'RIDER', type: 'REQUESTED' }) }));
-  tx.afterCommit(() => announce(ctx, ride));
+  tx.afterCommit(() => announceRide(ctx, ride));
 }
 
 /** Changes a locked ride: raises its version, logs the event, and tells both phones after the commit. */
@@ -73,7 +73,7 @@ export function saveRide(
   const written = { ...changes, ...parting, version: ride.version + 1 };
   tx.queue(updateOf(Object.keys(written))(tx, { ...written, id: ride.id, ...eventValues(ctx, event) }));
   const saved = { ...ride, ...written };
-  tx.afterCommit(() => announce(ctx, saved));
+  tx.afterCommit(() => announceRide(ctx, saved));
   if (changes.status) tx.afterCommit(() => ctx.countRide(saved));
   return saved;
 }

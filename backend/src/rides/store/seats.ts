@@ -2,6 +2,7 @@ import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../platform/database/database';
 import { statement, value, valuesFor } from '../../platform/database/statement';
 import { rides, seats, type RideRow, type SeatRole } from '../tables';
+import { lockRide } from './find-ride';
 
 const onRide = eq(seats.rideId, value('rideId'));
 const thisSeat = and(onRide, eq(seats.userId, value('userId')));
@@ -51,4 +52,14 @@ export type SeatedRide = RideRow & { seatRole: SeatRole };
 /** The ride that a person is busy with, if any. */
 export async function seatedRide(executor: Executor, userId: string): Promise<SeatedRide | undefined> {
   return (await selectSeatedRide(executor, { userId }))[0];
+}
+
+/** Locks the ride on which a person has that seat, if any. It may have moved on while the lock was awaited. */
+export async function lockSeatedRide(
+  tx: Transaction,
+  userId: string,
+  role: SeatRole,
+): Promise<RideRow | undefined> {
+  const seated = await seatedRide(tx, userId);
+  return seated?.seatRole === role ? lockRide(tx, seated.id) : undefined;
 }

@@ -1,6 +1,7 @@
 import type { Fix } from '@ride-hailing/domain/api/common';
 import type { TripSize } from '@ride-hailing/domain/fare';
 import { metresBetween, type Point } from '@ride-hailing/domain/geo';
+import { GAP_MS } from '@ride-hailing/domain/meter/track';
 import { SAME_PLACE_M } from '@ride-hailing/domain/service-area';
 import { SECOND_MS } from '@ride-hailing/domain/timings';
 import type { RideFlag } from '@ride-hailing/domain/vocabulary';
@@ -24,13 +25,31 @@ export type TripMeasure = (
   trip: DrivenTrip,
 ) => Promise<TripSize & { flags: RideFlag[] }>;
 
-export const measureByMeter: TripMeasure = async (ctx, { ride, startedAt, endedAt, fixes, endPoint }) => {
+async function routedM(ctx: PricingContext, ride: RideRow, from: Point, to: Point): Promise<number> {
+  if (metresBetween(from, to) < SAME_PLACE_M) return 0;
+  return (await planRoute(ctx, ctx.cities.get(ride.cityId), from, to)).distanceM;
+}
+
+/** A silence that lasts until End has no fix to close it, so it counts for no more than the quoted pace could cover. */
+async function unheardM(
+  ctx: PricingContext,
+  { ride, endedAt, fixes, endPoint }: DrivenTrip,
+): Promise<number> {
+  const lastFix = fixes.at(-1)!;
+  const silentMs = endedAt - lastFix.ts;
+  if (silentMs <= GAP_MS) return 0;
+  const reachM = Math.round((ride.distanceM * silentMs) / SECOND_MS / Math.max(1, ride.durationS));
+  return Math.min(reachM, await routedM(ctx, ride, lastFix, endPoint));
+}
+
+export const measureByMeter: TripMeasure = async (ctx, trip) => {
+  const { ride, startedAt, endedAt, fixes, endPoint } = trip;
   const durationS = Math.round((endedAt - startedAt) / SECOND_MS);
   const { distanceM, plausibleFixes } = await readMeter(ctx, fixes);
-  if (plausibleFixes >= 2) return { distanceM, durationS, flags: [] };
-
-  const startPoint = ride.startPoint ?? ride.pickup;
-  const moved = metresBetween(startPoint, endPoint) >= SAME_PLACE_M;
-  const route = moved ? await planRoute(ctx, ctx.cities.get(ride.cityId), startPoint, endPoint) : undefined;
-  return { distanceM: route?.distanceM ?? 0, durationS, flags: ['NO_TRACE'] };
+  if (plausibleFixes < 2) {
+    const startPoint = ride.startPoint ?? ride.pickup;
+    return { distanceM: await routedM(ctx, ride, startPoint, endPoint), durationS, flags: ['NO_TRACE'] };
+  }
+  const restM = await unheardM(ctx, trip);
+  return { distanceM: distanceM + restM, durationS, flags: restM > 0 ? ['NO_TRACE'] : [] };
 };

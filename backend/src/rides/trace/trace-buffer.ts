@@ -10,7 +10,7 @@ export interface TraceBuffer {
 }
 
 /** Ten minutes at one fix a second: room for the database to be away for a while. */
-export const MAX_BUFFERED_FIXES = 600;
+const MAX_BUFFERED_FIXES = 600;
 
 export function createMemoryTraceBuffer(): TraceBuffer {
   const waiting = new Map<string, StoredFix[]>();

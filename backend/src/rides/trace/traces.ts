@@ -1,5 +1,6 @@
 import type { Fix } from '@ride-hailing/domain/api/common';
 import { eq, sql } from 'drizzle-orm';
+import { drivers } from '../../fleet/tables';
 import type { Executor } from '../../platform/database/database';
 import { statement, value } from '../../platform/database/statement';
 import type { RidesContext } from '../context';
@@ -15,7 +16,7 @@ const insertBatches = statement((orm) =>
     sql`select ${rides.id}, batch.value, ${rides.createdAt}
         from jsonb_each(${value('batches')}::text::jsonb) as batch
         join ${rides} on ${rides.id} = batch.key::uuid
-        where ${rides.riderId} is not null and ${rides.driverId} is not null`,
+        where ${rides.riderId} is not null and (select true from ${drivers} where ${drivers.userId} = ${rides.driverId})`,
   ),
 );
 const selectBatches = statement((orm) =>

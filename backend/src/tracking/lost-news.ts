@@ -1,0 +1,26 @@
+import { MINUTE_MS } from '@ride-hailing/domain/timings';
+import { getTableColumns, sql } from 'drizzle-orm';
+import { statement, value } from '../platform/database/statement';
+import type { RideNews, RidesContext } from '../rides/context';
+import { announceRide } from '../rides/store/save-ride';
+import { rides } from '../rides/tables';
+
+const selectNewer = statement((orm) =>
+  orm
+    .select(getTableColumns(rides))
+    .from(rides)
+    .innerJoin(
+      sql`jsonb_each_text(${value('versions')}::text::jsonb) as heard`,
+      sql`${rides.id} = heard.key::uuid and ${rides.version} > heard.value::integer`,
+    ),
+);
+
+/** A node can die between a commit and its announcement, which would leave a driver busy and followed for good. */
+export function keepRepeatingLostNews(ctx: RidesContext, followedRides: () => RideNews[]): void {
+  ctx.jobs.every('repeat lost news', MINUTE_MS, async () => {
+    const heard = followedRides().map(({ rideId, version }) => [rideId, version]);
+    if (heard.length === 0) return;
+    for (const ride of await selectNewer(ctx.db, { versions: JSON.stringify(Object.fromEntries(heard)) }))
+      announceRide(ctx, ride);
+  });
+}
