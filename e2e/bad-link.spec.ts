@@ -32,7 +32,7 @@ test('a whole ride completes once over links that are slow, cut and deaf, across
   openPhone,
   watchdog,
 }) => {
-  test.slow();
+  test.setTimeout(4 * MINUTE_MS);
   watchdog.allow(/net::ERR_/, /WebSocket connection to/, /status of (401|503)/, /Worker failed to load/);
   const storedRides = () =>
     service.ctx.db.query({ text: 'select id, status from rides' }) as Promise<{ id: string }[]>;
@@ -81,6 +81,7 @@ test('a whole ride completes once over links that are slow, cut and deaf, across
   });
 
   await test.step("the map's code is cut off as the app reopens, and comes with the link", async () => {
+    await (await rider.page.context().newCDPSession(rider.page)).send('Network.clearBrowserCache');
     await Promise.all([riderLink.dropRepliesFrom(/^GET \S+maplibre-gl-worker/), rider.page.reload()]);
     await rider.sees('Your driver is here');
     const loaded = rider.page.waitForResponse(/maplibre-gl-worker/, { timeout: 60_000 });
