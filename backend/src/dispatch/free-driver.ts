@@ -2,6 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { NearbyDriver } from '../fleet/position-index';
 import { drivers } from '../fleet/tables';
 import type { Executor, Transaction } from '../platform/database/database';
+import { GIVEN_IDS } from '../platform/database/read-together';
 import { statement, value } from '../platform/database/statement';
 import type { RidesContext } from '../rides/context';
 import { seats, type RideRow } from '../rides/tables';
@@ -13,7 +14,7 @@ export type Search = Pick<RideRow, 'id' | 'riderId' | 'pickup' | 'kind' | 'offer
 
 // Scalar subqueries leave the planner only the primary keys, whatever its statistics say, and let it keep one plan.
 const FIRST_FREE: SQL = sql`(
-  select id from unnest((select string_to_array(${value('ids')}, ',')::uuid[])) with ordinality as near(id, place)
+  select id from unnest(${GIVEN_IDS}) with ordinality as near(id, place)
   where (select online and verification_status = 'VERIFIED' from ${drivers} where user_id = near.id)
     and (select 1 from ${seats} where user_id = near.id) is null
   order by place limit 1) as free`;

@@ -1,20 +1,21 @@
 import type { Driver } from '@ride-hailing/domain/api/drivers';
-import { eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { isoTime } from '../platform/clock';
 import type { Executor } from '../platform/database/database';
-import { statement, value } from '../platform/database/statement';
+import { GIVEN_IDS } from '../platform/database/read-together';
+import { statement } from '../platform/database/statement';
 import type { Duty, FleetContext } from './context';
 import { drivers, type DriverRow } from './tables';
 
-const selectDriver = statement((orm) =>
+export const selectDrivers = statement((orm) =>
   orm
     .select()
     .from(drivers)
-    .where(eq(drivers.userId, value('userId'))),
+    .where(sql`${drivers.userId} = any(${GIVEN_IDS})`),
 );
 
 export async function findDriver(executor: Executor, userId: string): Promise<DriverRow | undefined> {
-  return (await selectDriver(executor, { userId }))[0];
+  return (await selectDrivers(executor, { ids: userId }))[0];
 }
 
 export function dutyOf(driver: Pick<DriverRow, 'online' | 'verificationStatus' | 'kinds'>): Duty {

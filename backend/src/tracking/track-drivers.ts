@@ -1,18 +1,16 @@
 import { OnlineRequest } from '@ride-hailing/domain/api/events';
-import pLimit from 'p-limit';
 import { withdrawOffer } from '../dispatch/continue-search';
 import type { Duty } from '../fleet/context';
-import { dutyOf, findDriver } from '../fleet/drivers';
+import { dutyOf, selectDrivers } from '../fleet/drivers';
 import { forgetPhone, setOnline } from '../fleet/set-online';
+import { readTogether } from '../platform/database/read-together';
 import { answerEvent, checkHandshakes, type UserSocket } from '../platform/realtime';
 import type { RidesContext } from '../rides/context';
 import { offerView } from '../rides/announce-offer';
 import { newsOf } from '../rides/store/save-ride';
-import { seatedRide } from '../rides/store/seats';
+import { selectSeatedRides } from '../rides/store/seats';
 import { keepDriverPhones } from './driver-phones';
 import { keepRepeatingLostNews } from './lost-news';
-
-const ADMITTED_AT_ONCE = 2;
 
 /** Greets each socket with what it missed while it was away, and lets a driver go online on it. */
 export function trackDrivers(ctx: RidesContext): void {
@@ -21,9 +19,11 @@ export function trackDrivers(ctx: RidesContext): void {
   ctx.bus.subscribe('session-ended', (session, isOwn) => {
     if (isOwn) void ctx.jobs.start('forget a phone', () => forgetPhone(ctx.db, session));
   });
+  const driverOf = readTogether(ctx.db, selectDrivers);
+  const seatedRideOf = readTogether(ctx.db, selectSeatedRides);
 
   async function catchUp(socket: UserSocket): Promise<void> {
-    const ride = await seatedRide(ctx.db, socket.data.userId);
+    const ride = await seatedRideOf(socket.data.userId);
     if (ride?.seatRole === 'RIDER') {
       const position = ride.driverId && (await ctx.positions.get(ride.driverId));
       if (position) socket.emit('driver:location', position);
@@ -60,15 +60,11 @@ export function trackDrivers(ctx: RidesContext): void {
     if (wasPhone) await ctx.db.transaction((tx) => withdrawOffer(ctx, tx, socket.data.userId));
   }
 
-  // When a whole city reconnects, phones wait here at the database's pace, not in front of rides and their deadlines.
-  const inTurn = pLimit(ADMITTED_AT_ONCE);
   const returning = new WeakMap<UserSocket, Duty>();
-  checkHandshakes(ctx, ctx.io, (socket) =>
-    inTurn(async () => {
-      const driver = socket.conn.readyState === 'open' && (await findDriver(ctx.db, socket.data.userId));
-      if (driver && driver.phoneSessionId === socket.data.sessionId) returning.set(socket, dutyOf(driver));
-    }),
-  );
+  checkHandshakes(ctx, ctx.io, async (socket: UserSocket) => {
+    const driver = await driverOf(socket.data.userId);
+    if (driver?.phoneSessionId === socket.data.sessionId) returning.set(socket, dutyOf(driver));
+  });
 
   ctx.io.on('connection', (socket) => {
     if (!socket.connected) return;

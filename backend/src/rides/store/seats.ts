@@ -1,5 +1,6 @@
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../platform/database/database';
+import { GIVEN_IDS } from '../../platform/database/read-together';
 import { statement, value, valuesFor } from '../../platform/database/statement';
 import { rides, seats, type RideRow, type SeatRole } from '../tables';
 import { lockRide } from './find-ride';
@@ -22,12 +23,12 @@ const updateSeat = statement((orm) =>
 );
 const deleteSeat = statement((orm) => orm.delete(seats).where(thisSeat));
 const deleteSeats = statement((orm) => orm.delete(seats).where(onRide));
-const selectSeatedRide = statement((orm) =>
+export const selectSeatedRides = statement((orm) =>
   orm
-    .select({ ...getTableColumns(rides), seatRole: seats.role })
+    .select({ ...getTableColumns(rides), seatRole: seats.role, userId: seats.userId })
     .from(seats)
     .innerJoin(rides, eq(rides.id, seats.rideId))
-    .where(eq(seats.userId, value('userId'))),
+    .where(sql`${seats.userId} = any(${GIVEN_IDS})`),
 );
 
 /** False if the person is busy. */
@@ -51,7 +52,7 @@ export type SeatedRide = RideRow & { seatRole: SeatRole };
 
 /** The ride that a person is busy with, if any. */
 export async function seatedRide(executor: Executor, userId: string): Promise<SeatedRide | undefined> {
-  return (await selectSeatedRide(executor, { userId }))[0];
+  return (await selectSeatedRides(executor, { ids: userId }))[0];
 }
 
 /** Locks the ride on which a person has that seat, if any. It may have moved on while the lock was awaited. */
