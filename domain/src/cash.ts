@@ -1,5 +1,6 @@
 import { CURRENCY_RULES, roundDownTo } from './money';
-import type { Currency } from './vocabulary';
+import { LATE_CASH_MS } from './timings';
+import type { Currency, PaymentStatus, RideStatus } from './vocabulary';
 
 export const MAX_SPLIT = 4;
 /** Change that a driver could not give becomes credit up to this many minimum fares… */
@@ -59,6 +60,21 @@ export function coinParts(
 export function creditAllowance(minimumFareMinor: number, driverBalanceMinor: number): number {
   const owesTooMuch = -driverBalanceMinor > DRIVER_DEBT_MINIMUM_FARES * minimumFareMinor;
   return owesTooMuch ? 0 : CREDIT_MINIMUM_FARES * minimumFareMinor;
+}
+
+/** What the server's row and the API's ride have in common. */
+interface RideDebt {
+  status: RideStatus;
+  paymentStatus: PaymentStatus;
+  /** In any unit. */
+  outstanding: number;
+  endedAt: number | string | null;
+}
+
+/** Until when the driver may take the cash of a rider who switched to it after the trip, or null. */
+export function lateCashDeadline({ status, paymentStatus, outstanding, endedAt }: RideDebt): number | null {
+  const isCarried = status === 'COMPLETED' && paymentStatus === 'CARRIED' && outstanding > 0;
+  return isCarried && endedAt !== null ? new Date(endedAt).getTime() + LATE_CASH_MS : null;
 }
 
 const BANKNOTES: Record<Currency, number[]> = {

@@ -1,10 +1,10 @@
 import type { Place, PlaceInput } from '@ride-hailing/domain/api/common';
-import type { Estimate, EstimateRequest, FareBreakdown, FareOption } from '@ride-hailing/domain/api/pricing';
-import { estimateRange, fareLines, type FareLines } from '@ride-hailing/domain/fare';
+import type { Estimate, EstimateRequest, FareOption } from '@ride-hailing/domain/api/pricing';
+import { estimateRange, fareLines } from '@ride-hailing/domain/fare';
 import { toMajor } from '@ride-hailing/domain/money';
+import { breakdownOf } from '@ride-hailing/domain/receipt';
 import { cityOfTrip } from '@ride-hailing/domain/service-area';
 import { QUOTE_LIFE_MS } from '@ride-hailing/domain/timings';
-import type { Currency } from '@ride-hailing/domain/vocabulary';
 import type { CityRow } from '../areas/tables';
 import { isoTime } from '../platform/clock';
 import type { PricingContext } from './context';
@@ -20,17 +20,6 @@ export async function labelled(
   { lat, lng, label }: PlaceInput,
 ): Promise<Place> {
   return { lat, lng, label: label || (await ctx.atlas.describe(city, { lat, lng }, 'fr')) };
-}
-
-export function breakdownView(lines: FareLines, currency: Currency): FareBreakdown {
-  return {
-    base: toMajor(lines.baseMinor, currency),
-    distance: toMajor(lines.distanceMinor, currency),
-    time: toMajor(lines.timeMinor, currency),
-    minimumTopUp: toMajor(lines.minimumTopUpMinor, currency),
-    capSaving: toMajor(lines.capSavingMinor, currency),
-    fare: toMajor(lines.fareMinor, currency),
-  };
 }
 
 export async function estimateFares(
@@ -66,7 +55,7 @@ export async function estimateFares(
       pickupEtaS: await pickupEtaS(ctx, city, riderId, pickup, kind),
       capacity,
       rates: ratesView(tariff),
-      lines: breakdownView(fareLines(tariff, route, highMinor), city.currency),
+      lines: breakdownOf(fareLines(tariff, route, highMinor), city.currency),
     };
   }
 

@@ -1,38 +1,15 @@
-import type { Receipt, Ride } from '@ride-hailing/domain/api/rides';
+import type { Ride } from '@ride-hailing/domain/api/rides';
 import { coinParts, sharePerPerson } from '@ride-hailing/domain/cash';
-import type { FareLines } from '@ride-hailing/domain/fare';
 import { toMajor } from '@ride-hailing/domain/money';
+import { receiptOf } from '@ride-hailing/domain/receipt';
 import { cancellerOf } from '@ride-hailing/domain/ride-rules';
 import type { Role } from '@ride-hailing/domain/vocabulary';
 import { isoTime } from '../platform/clock';
-import { breakdownView } from '../pricing/estimate-fares';
 import { ratesView } from '../pricing/tariff-book';
 import type { RideRow } from './tables';
 
-const NO_FARE: FareLines = {
-  baseMinor: 0,
-  distanceMinor: 0,
-  timeMinor: 0,
-  minimumTopUpMinor: 0,
-  capSavingMinor: 0,
-  fareMinor: 0,
-};
-
 export function awaitsCash(ride: RideRow): boolean {
   return ride.paymentType === 'CASH' && ride.paymentStatus === 'PENDING';
-}
-
-function receiptOf({ bill, lines, feeMinor, tariff: { currency } }: RideRow): Receipt | null {
-  return (
-    bill && {
-      ...breakdownView(lines ?? NO_FARE, currency),
-      cancellationFee: toMajor(feeMinor, currency),
-      carriedDebt: toMajor(bill.carriedDebtMinor, currency),
-      credit: toMajor(bill.creditMinor, currency),
-      rounding: toMajor(bill.roundingMinor, currency),
-      total: toMajor(bill.totalMinor, currency),
-    }
-  );
 }
 
 function partsUnlikeShare(ride: RideRow, shareMinor: number | null): number[] | null {
@@ -81,7 +58,7 @@ export function rideView(ride: RideRow, viewer: Role | 'OPERATIONS'): Ride {
     estimateHigh: major(ride.estimateHighMinor),
     finalFare: ride.lines && major(ride.lines.fareMinor),
     cancellationFee: major(ride.feeMinor),
-    receipt: receiptOf(ride),
+    receipt: ride.bill && receiptOf(ride.lines, ride.feeMinor, ride.bill, currency),
     paymentMethodId: ride.paymentMethodId,
     paymentType: ride.paymentType,
     card: forRider ? ride.card : null,

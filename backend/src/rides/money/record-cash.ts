@@ -1,7 +1,6 @@
-import { creditAllowance } from '@ride-hailing/domain/cash';
+import { creditAllowance, lateCashDeadline } from '@ride-hailing/domain/cash';
 import { readAmount } from '@ride-hailing/domain/money';
 import { Refusal } from '@ride-hailing/domain/refusal';
-import { LATE_CASH_MS } from '@ride-hailing/domain/timings';
 import { amountIn, balancesOf } from '../../ledger/balances';
 import { driverAccount, platformAccount, riderAccount } from '../../ledger/post';
 import { riderEntriesOn } from '../../ledger/rider-entries';
@@ -47,9 +46,8 @@ export function enterCash(
 }
 
 function takesLateCash(ride: RideRow, now: number): boolean {
-  const switched =
-    ride.status === 'COMPLETED' && ride.paymentStatus === 'CARRIED' && ride.outstandingMinor > 0;
-  return switched && now - ride.endedAt! <= LATE_CASH_MS;
+  const deadline = lateCashDeadline({ ...ride, outstanding: ride.outstandingMinor });
+  return deadline !== null && now <= deadline;
 }
 
 function repeatsStatement(ride: RideRow, receivedMinor: number, isOpen: boolean): boolean {

@@ -1,8 +1,8 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
+import { lateCashDeadline } from '@ride-hailing/domain/cash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/format';
-import { lateCashDeadline } from '../../services/driver/cash-to-collect';
 import { dismissRide } from '../../store/ride';
 import { Button } from '../kit/Button';
 import { Divider } from '../kit/Card';

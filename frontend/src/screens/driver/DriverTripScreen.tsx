@@ -1,4 +1,5 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
+import { lateCashDeadline } from '@ride-hailing/domain/cash';
 import { isActive } from '@ride-hailing/domain/ride-rules';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -7,7 +8,7 @@ import { RideOutcome } from '../../components/driver/RideOutcome';
 import { TripUnderWay } from '../../components/driver/TripUnderWay';
 import { UnsentEnd } from '../../components/driver/UnsentEnd';
 import { useHasPassed } from '../../hooks/use-server-time';
-import { cashToCollect, lateCashDeadline } from '../../services/driver/cash-to-collect';
+import { cashToCollect } from '../../services/driver/cash-to-collect';
 import { end } from '../../services/driver/trip-steps';
 import { useOpenOffer } from '../../store/driver';
 import { useCurrentRide } from '../../store/ride';

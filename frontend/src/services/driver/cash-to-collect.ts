@@ -1,4 +1,5 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
+import { lateCashDeadline } from '@ride-hailing/domain/cash';
 import { LATE_CASH_MS } from '@ride-hailing/domain/timings';
 import { useUnpaidRides } from '../../store/driver';
 import { roleIn, seenVersion, showRide, useRideStore } from '../../store/ride';
@@ -6,12 +7,6 @@ import { fetchRide } from '../api/rides';
 import { serverNow } from '../server-clock';
 import { onServerEvent, onSocketConnect } from '../socket';
 import { stopAll } from '../stop-all';
-
-/** Until when the driver may take the cash of a rider who switched to it after the trip, or null. */
-export function lateCashDeadline(ride: Ride): number | null {
-  const isCarried = ride.status === 'COMPLETED' && ride.paymentStatus === 'CARRIED' && ride.outstanding > 0;
-  return isCarried && ride.endedAt ? Date.parse(ride.endedAt) + LATE_CASH_MS : null;
-}
 
 /** What the driver is to collect and answer for now, or null. */
 export function cashToCollect(ride: Ride): number | null {

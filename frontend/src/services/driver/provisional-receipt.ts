@@ -4,7 +4,8 @@ import { billFor } from '@ride-hailing/domain/cash';
 import { fareLines } from '@ride-hailing/domain/fare';
 import { metresBetween } from '@ride-hailing/domain/geo';
 import { meterTrace } from '@ride-hailing/domain/meter/meter-trace';
-import { toMajor, toMinor } from '@ride-hailing/domain/money';
+import { toMinor } from '@ride-hailing/domain/money';
+import { receiptOf } from '@ride-hailing/domain/receipt';
 import { SECOND_MS } from '@ride-hailing/domain/timings';
 
 const MOST_WINDING = 2;
@@ -26,7 +27,6 @@ export function billProvisionally(
 ): Ride & { receipt: Receipt } {
   const { currency, rates, standing } = ride;
   const minor = (amount = 0): number => toMinor(amount, currency);
-  const major = (amountMinor: number): number => toMajor(amountMinor, currency);
 
   const startedAt = ride.startedAt ? Date.parse(ride.startedAt) : endedAt;
   const distanceM = meteredDistanceM(ride, fixes);
@@ -52,18 +52,6 @@ export function billProvisionally(
     status: 'COMPLETED',
     actualDistanceM: distanceM,
     actualDurationS: durationS,
-    receipt: {
-      base: major(lines.baseMinor),
-      distance: major(lines.distanceMinor),
-      time: major(lines.timeMinor),
-      minimumTopUp: major(lines.minimumTopUpMinor),
-      capSaving: major(lines.capSavingMinor),
-      fare: major(lines.fareMinor),
-      cancellationFee: 0,
-      carriedDebt: major(bill.carriedDebtMinor),
-      credit: major(bill.creditMinor),
-      rounding: major(bill.roundingMinor),
-      total: major(bill.totalMinor),
-    },
+    receipt: receiptOf(lines, 0, bill, currency),
   };
 }
