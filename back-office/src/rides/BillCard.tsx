@@ -63,7 +63,7 @@ function DecisionDialog({
       act={({ received, note }) =>
         request(Ride, `/rides/${ride.id}/payment`, {
           method: 'POST',
-          body: { action, received, note: note || undefined },
+          body: { action, received, note: note || undefined, version: ride.version },
         })
       }
       onClose={onClose}
@@ -76,7 +76,8 @@ function DecisionDialog({
 
 export function BillCard({ ride }: { ride: RideFile }): ReactNode {
   const { t } = useTranslation();
-  const [decision, decide] = useState<Decision>();
+  // The dialog keeps the ride as it was when it opened, so that what is confirmed is what was read.
+  const [decision, decide] = useState<{ action: Decision; ride: RideFile }>();
   const { currency, receipt, tariff } = ride;
   const amount = (value: number | null | undefined): string | null =>
     value == null ? null : money(value, currency);
@@ -119,12 +120,12 @@ export function BillCard({ ride }: { ride: RideFile }): ReactNode {
       />
       <div className="buttons">
         {decisionsOn(ride).map((action) => (
-          <button key={action} onClick={() => decide(action)}>
+          <button key={action} onClick={() => decide({ action, ride })}>
             {t(`decide.actions.${action}`)}
           </button>
         ))}
       </div>
-      {decision && <DecisionDialog ride={ride} action={decision} onClose={() => decide(undefined)} />}
+      {decision && <DecisionDialog {...decision} onClose={() => decide(undefined)} />}
     </Card>
   );
 }

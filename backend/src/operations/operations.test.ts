@@ -99,6 +99,20 @@ test.each(['settlement', 'waiver', 'correction'])('a %s clears a short payment o
   );
 });
 
+test('a waiver decided before the rider paid refunds nothing', async () => {
+  const [rider, driver] = [await newRider(server), await newDriver(server)];
+  const { id, cashDue } = await finish(server, driver, await started(rider, driver), 400);
+  const unpaid = (await driver.post(`/rides/${id}/cash`, { received: cashDue - 2 })).body;
+  const paid = (await rider.post(`/rides/${id}/pay`, { paymentMethodId: await addCard(rider) })).body;
+  const waive = (version: number) =>
+    ops(server, 'POST', `/ops/rides/${id}/payment`, { action: 'WAIVE', version });
+
+  expect((await waive(unpaid.version)).body.code).toBe('WRONG_RIDE_STATUS');
+  expect((await rider.get('/account')).balances).toEqual([{ currency: 'EUR', amount: 0 }]);
+  // The second is a retry after a lost reply.
+  expect([(await waive(paid.version)).status, (await waive(paid.version)).status]).toEqual([200, 200]);
+});
+
 describe("a driver's photo", () => {
   const PNG = PICTURES['image/png'];
 

@@ -71,9 +71,11 @@ export const SettlementInput = z.object({
 });
 
 const note = text(500).optional();
+/** The ride's version that the decision was made on. */
+const version = z.int().optional();
 export const PaymentDecisionInput = z.discriminatedUnion('action', [
-  z.object({ action: z.enum(['WAIVE', 'UPHOLD']), note }),
-  z.object({ action: z.literal('CORRECT'), received: Amount, note }),
+  z.object({ action: z.enum(['WAIVE', 'UPHOLD']), note, version }),
+  z.object({ action: z.literal('CORRECT'), received: Amount, note, version }),
 ]);
 
 export const PAGE_SIZE = 50;

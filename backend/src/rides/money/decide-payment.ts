@@ -9,7 +9,7 @@ import { saveRide } from '../store/save-ride';
 import type { RideRow } from '../tables';
 import { moveMoney, type MoneyChange } from './move-money';
 
-export type PaymentDecision = { note?: string } & (
+export type PaymentDecision = { note?: string; version?: number } & (
   | { action: 'WAIVE' | 'UPHOLD' }
   /** `received` is all the cash that the driver really took, in major units. */
   | { action: 'CORRECT'; received: number }
@@ -75,6 +75,8 @@ export async function decidePayment(
     return ride.disputeStatus === 'OPEN' ? saveRide(ctx, tx, ride, closed, event) : ride;
   }
 
+  // A waiver meant for a remainder would refund the whole fare if the rider has paid since.
+  if ((decision.version ?? ride.version) !== ride.version) throw new Refusal('WRONG_RIDE_STATUS');
   if (ride.paymentStatus === 'NONE' || ride.paymentStatus === 'WAIVED')
     throw refuse('This ride has nothing to pay.');
   if (ride.paymentStatus === 'PENDING')
