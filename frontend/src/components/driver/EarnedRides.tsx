@@ -6,6 +6,7 @@ import { EmptyState } from '../kit/EmptyState';
 import { ListRow } from '../kit/ListRow';
 import { Section } from '../kit/Section';
 import { Text } from '../kit/Text';
+import { typeName } from '../payments/method-text';
 import { noonOf } from './noon-of';
 
 export function EarnedRides({ rides }: Pick<Earnings, 'rides'>): ReactElement {
@@ -23,14 +24,13 @@ export function EarnedRides({ rides }: Pick<Earnings, 'rides'>): ReactElement {
   return (
     <Section title={t('driver.earnings.rides')}>
       {rides.map(({ id, date, endedAt, destinationLabel, paymentType, net, currency }) => {
-        const isCash = paymentType === 'CASH';
         const when = `${format.weekday(noonOf(date))} ${format.time(endedAt)}`;
         return (
           <ListRow
             key={id}
-            icon={isCash ? 'cash-outline' : 'card-outline'}
+            icon={paymentType === 'CASH' ? 'cash-outline' : 'card-outline'}
             title={destinationLabel || t('common.tabs.ride')}
-            subtitle={`${when} · ${t(isCash ? 'common.cash' : 'common.card')}`}
+            subtitle={`${when} · ${typeName(paymentType)}`}
             trailing={
               <Text variant="strong" numeric>
                 {format.money(net, currency)}

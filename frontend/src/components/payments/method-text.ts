@@ -1,7 +1,12 @@
 import type { PaymentMethod } from '@ride-hailing/domain/api/payments';
 import { hasExpired } from '@ride-hailing/domain/card-expiry';
+import type { PaymentType } from '@ride-hailing/domain/vocabulary';
 import { i18n } from '../../i18n/i18n';
 import { serverNow } from '../../services/server-clock';
+
+export function typeName(type: PaymentType): string {
+  return i18n.t(type === 'CASH' ? 'common.cash' : 'common.card');
+}
 
 export function maskedNumber({ last4 }: Pick<PaymentMethod, 'last4'>): string {
   return `••••\u00a0${last4}`;
@@ -9,12 +14,12 @@ export function maskedNumber({ last4 }: Pick<PaymentMethod, 'last4'>): string {
 
 /** `Visa •••• 4242`. */
 export function cardName({ brand, last4 }: Pick<PaymentMethod, 'brand' | 'last4'>): string {
-  const name = brand ?? i18n.t('common.card');
+  const name = brand ?? typeName('CARD');
   return `${name.charAt(0).toUpperCase()}${name.slice(1)} ${maskedNumber({ last4 })}`;
 }
 
 export function methodName(method: Pick<PaymentMethod, 'type' | 'brand' | 'last4'>): string {
-  return method.type === 'CASH' ? i18n.t('common.cash') : cardName(method);
+  return method.type === 'CASH' ? typeName('CASH') : cardName(method);
 }
 
 export function isExpiredCard({ expMonth, expYear }: PaymentMethod): boolean {

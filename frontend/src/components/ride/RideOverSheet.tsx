@@ -11,9 +11,11 @@ import { Notice } from '../kit/Notice';
 import { Sheet } from '../kit/Sheet';
 import { Row, Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
+import { mustSettle } from './payment-state';
 import { PaymentCard } from './PaymentCard';
 import type { RideSheetProps } from './ride-sheet-props';
 import { RouteSummary } from './RouteSummary';
+import { SettleButton } from './SettleButton';
 import { openFareOptionsFor, useRebooking } from './use-rebooking';
 
 /** A ride that ended without a trip: nobody took it, or it was cancelled. */
@@ -40,11 +42,8 @@ export function RideOverSheet({ ride, onHeightChange }: RideSheetProps): ReactEl
           })}
         />
       )}
-      {ride.paymentStatus === 'UNPAID' && (
-        <Button
-          label={t('summary.payment.settle', { amount: format.money(ride.outstanding, ride.currency) })}
-          onPress={() => leaveRideFor('UnpaidRide', { rideId: ride.id })}
-        />
+      {mustSettle(ride) && (
+        <SettleButton ride={ride} onPress={() => leaveRideFor('UnpaidRide', { rideId: ride.id })} />
       )}
       {ride.cancelledBy !== 'RIDER' && (
         <Button

@@ -20,6 +20,8 @@ import { showToast } from '../kit/Toast';
 import { CardSheet } from '../payments/CardSheet';
 import { isExpiredCard, methodName } from '../payments/method-text';
 import { useCardAcceptance } from '../payments/use-card-acceptance';
+import { paymentName } from './payment-name';
+import { awaitsBank } from './payment-state';
 import { PaymentDispute } from './PaymentDispute';
 
 interface SettleRideProps {
@@ -33,12 +35,14 @@ export function SettleRide({ ride, methods, onLeave }: SettleRideProps): ReactEl
   const { t } = useTranslation();
   const amount = useFormat().money(ride.outstanding, ride.currency);
   const isOffline = useIsOffline();
+  const isCharging = awaitsBank(ride);
   const { acceptsCards } = useCardAcceptance(ride.cityId);
   const [chosenId, setChosenId] = useState(ride.paymentMethodId);
   const [isAdding, setIsAdding] = useState(false);
   const cards = methods.filter((method) => acceptsCards && method.type === 'CARD' && !isExpiredCard(method));
   const card = cards.find(({ id }) => id === chosenId) ?? cards[0];
   const cash = ride.canSwitchToCash ? methods.find((method) => method.type === 'CASH') : undefined;
+  const cause = ride.paymentType === 'CARD' ? 'summary.unpaid.cardFailed' : 'summary.unpaid.cashShort';
 
   const payment = useMutation({
     mutationFn: (method: PaymentMethod) => payRide(ride.id, method.id),
@@ -52,13 +56,13 @@ export function SettleRide({ ride, methods, onLeave }: SettleRideProps): ReactEl
   const payWith = (method: PaymentMethod): Pick<ButtonProps, 'onPress' | 'busy' | 'disabled'> => ({
     onPress: () => payment.mutate(method),
     busy: payment.isPending && payment.variables.id === method.id,
-    disabled: isOffline || payment.isPending,
+    disabled: isOffline || isCharging || payment.isPending,
   });
 
   const footer = (
     <>
-      {payment.error && <Notice tone="red" message={errorText(payment.error)} />}
-      {payment.data?.paymentStatus === 'UNPAID' && (
+      {!isCharging && payment.error && <Notice tone="red" message={errorText(payment.error)} />}
+      {!isCharging && payment.data?.paymentStatus === 'UNPAID' && (
         <Notice tone="red" message={t('summary.unpaid.failedAgain')} />
       )}
       {card && (
@@ -81,16 +85,16 @@ export function SettleRide({ ride, methods, onLeave }: SettleRideProps): ReactEl
 
   return (
     <Screen title={t('summary.unpaid.title')} onBack={onLeave} footer={footer}>
-      <Card tone="red">
+      <Card tone={isCharging ? 'neutral' : 'red'}>
         <Stack gap="none">
-          <Text variant="strong" color="red" centered>
-            {t(ride.paymentType === 'CARD' ? 'summary.unpaid.cardFailed' : 'summary.unpaid.cashShort')}
+          <Text aria-live="polite" variant="strong" color={isCharging ? 'ink' : 'red'} centered>
+            {t(isCharging ? 'summary.card.pending' : cause)}
           </Text>
           <Text variant="figure" numeric centered>
             {amount}
           </Text>
           <Text variant="caption" color="secondary" centered>
-            {t('summary.unpaid.blocks')}
+            {isCharging ? paymentName(ride) : t('summary.unpaid.blocks')}
           </Text>
         </Stack>
       </Card>

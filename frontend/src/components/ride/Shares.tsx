@@ -11,8 +11,14 @@ import { Row, Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
 import { showErrorToast, showToast } from '../kit/Toast';
 
+interface SharesProps {
+  ride: Ride;
+  /** The coins add up to `cashDue`, so they are left out under any other figure. */
+  withCoins: boolean;
+}
+
 /** Each person's share of a split fare: in coins for cash, or as a message to send after paying by card. */
-export function Shares({ ride }: { ride: Ride }): ReactElement | null {
+export function Shares({ ride, withCoins }: SharesProps): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const { splitCount, sharePerPerson, finalFare, cashParts } = ride;
@@ -39,7 +45,7 @@ export function Shares({ ride }: { ride: Ride }): ReactElement | null {
       {ride.paymentType === 'CARD' && (
         <Button label={t('summary.card.send')} icon="share-social" variant="muted" compact onPress={send} />
       )}
-      {cashParts && (
+      {withCoins && cashParts && (
         <>
           <Text variant="label" color="secondary" centered>
             {t('summary.cash.parts')}

@@ -1,10 +1,12 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
 import { i18n } from '../../i18n/i18n';
-import { cardName } from '../payments/method-text';
+import { cardName, typeName } from '../payments/method-text';
 
-export function paymentName({ paymentType, card }: Ride): string {
-  if (paymentType === 'CASH') return i18n.t('common.cash');
-  return card ? cardName(card) : i18n.t('common.card');
+/** `Cash + Visa •••• 4242` when a card takes what the cash left short. */
+export function paymentName({ paymentType, card, cashReceived }: Ride): string {
+  if (paymentType === 'CASH') return typeName('CASH');
+  const name = card ? cardName(card) : typeName('CARD');
+  return cashReceived ? `${typeName('CASH')} + ${name}` : name;
 }
 
 /** `Cash · Paid`. Cash that is yet to be handed over has no status, and a switch to cash already names it. */

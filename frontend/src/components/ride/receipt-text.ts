@@ -7,6 +7,7 @@ import { receiptRows } from './receipt-rows';
 /** The receipt as plain text, with the same lines as on screen. */
 export function receiptText(ride: Ride, receipt: Receipt, t: TFunction, format: Formatters): string {
   const line = (label: string, value: string): string => t('summary.receipt.line', { label, value });
+  const money = (amount: number): string => format.money(amount, ride.currency);
   return [
     `${t('common.appName')} · ${t('summary.receipt.title')}`,
     `${format.dateTime(ride.endedAt ?? ride.createdAt)} · ${t(`common.kinds.${ride.kind}`)}`,
@@ -15,11 +16,10 @@ export function receiptText(ride: Ride, receipt: Receipt, t: TFunction, format: 
     line(t('booking.pickup'), ride.pickup.label),
     line(t('booking.destination'), ride.destination.label),
     '',
-    ...receiptRows(ride, receipt, t, format).map((row) =>
-      line(row.label, format.money(row.amount, ride.currency)),
-    ),
+    ...receiptRows(ride, receipt, t, format).map((row) => line(row.label, money(row.amount))),
     '',
     line(t('summary.receipt.payment'), paymentLine(ride)),
+    ...(ride.cashReceived ? [line(t('summary.receipt.cashReceived'), money(ride.cashReceived))] : []),
     '',
   ].join('\n');
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/format';
 import { Row, Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
+import { typeName } from '../payments/method-text';
 import { RouteSummary } from '../ride/RouteSummary';
 import { TripStatus } from './TripStatus';
 
@@ -26,7 +27,7 @@ export function TripOutline({ ride, lines }: { ride: Ride; lines: number }): Rea
       <Row spread>
         <TripStatus ride={ride} />
         <Text variant="caption" color="secondary">
-          {t(`common.kinds.${ride.kind}`)} · {t(ride.paymentType === 'CASH' ? 'common.cash' : 'common.card')}
+          {t(`common.kinds.${ride.kind}`)} · {typeName(ride.paymentType)}
         </Text>
       </Row>
     </>

@@ -1,9 +1,9 @@
 export const en = {
   title: 'Trip summary',
+  total: 'Trip total',
   demoPace: 'The demo drives faster than a real car, so the fare is billed at the quoted pace.',
   cash: {
     due: 'Amount to hand over',
-    paid: 'Amount paid',
     covered: 'Your credit covers this ride.',
     awaited: 'Your driver will confirm the cash.',
     recorded: 'Your driver recorded {{amount}}.',
@@ -24,6 +24,7 @@ export const en = {
     WAIVED: 'Waived',
     left: '{{amount}} is still to pay.',
     carried: 'Hand {{amount}} to your driver now, or it is added to your next ride, in cash.',
+    carriedOver: '{{amount}} is carried over to your next ride, to pay in cash.',
     settle: 'Settle {{amount}}',
   },
   split: { each: '{{amount}} each', between: 'Split between {{people}}' },
@@ -41,6 +42,7 @@ export const en = {
     rounding: 'Rounded down for cash',
     total: 'Total',
     payment: 'Payment',
+    cashReceived: 'Cash received',
     reference: 'Reference',
     line: '{{label}}: {{value}}',
     share: 'Share receipt',
@@ -77,10 +79,10 @@ export const en = {
 
 export const fr: typeof en = {
   title: 'Fin de course',
+  total: 'Total de la course',
   demoPace: 'La démo roule plus vite qu’une vraie voiture\u00a0: la course est facturée à l’allure estimée.',
   cash: {
     due: 'Montant à remettre',
-    paid: 'Montant payé',
     covered: 'Votre avoir couvre cette course.',
     awaited: 'Votre chauffeur va confirmer le paiement.',
     recorded: 'Votre chauffeur a déclaré {{amount}}.',
@@ -102,6 +104,7 @@ export const fr: typeof en = {
     left: 'Il reste {{amount}} à payer.',
     carried:
       'Remettez {{amount}} à votre chauffeur, ou réglez cette somme en espèces à votre prochaine course.',
+    carriedOver: 'La somme de {{amount}} est reportée sur votre prochaine course, en espèces.',
     settle: 'Régler {{amount}}',
   },
   split: { each: '{{amount}} par personne', between: 'Partagé entre {{people}} personnes' },
@@ -119,6 +122,7 @@ export const fr: typeof en = {
     rounding: 'Arrondi pour les espèces',
     total: 'Total',
     payment: 'Paiement',
+    cashReceived: 'Espèces reçues',
     reference: 'Référence',
     line: '{{label}}\u00a0: {{value}}',
     share: 'Partager le reçu',

@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/kit/Button';
 import { Card } from '../../components/kit/Card';
 import { LoadFailure } from '../../components/kit/EmptyState';
 import { ListRow } from '../../components/kit/ListRow';
 import { Screen } from '../../components/kit/Screen';
 import { Skeleton } from '../../components/kit/Skeleton';
 import { RideMap } from '../../components/map/RideMap';
+import { mustSettle } from '../../components/ride/payment-state';
 import { PaymentCard } from '../../components/ride/PaymentCard';
 import { PaymentDispute } from '../../components/ride/PaymentDispute';
 import { ReceiptLines } from '../../components/ride/ReceiptLines';
+import { SettleButton } from '../../components/ride/SettleButton';
 import { ShareReceiptButton } from '../../components/ride/ShareReceiptButton';
 import { TripActions } from '../../components/trips/TripActions';
 import { TripOutline } from '../../components/trips/TripOutline';
 import { useRide } from '../../hooks/server-data';
-import { useFormat } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { radius } from '../../theme/theme';
 
@@ -23,7 +23,6 @@ const MAP_HEIGHT = 200;
 
 export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'>): ReactElement {
   const { t } = useTranslation();
-  const { money } = useFormat();
   const { data: ride, error, refetch } = useRide(route.params.rideId);
   const header = { title: t('trips.detail.title'), onBack: navigation.goBack };
 
@@ -44,11 +43,8 @@ export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'
     <Screen
       {...header}
       footer={
-        ride.paymentStatus === 'UNPAID' ? (
-          <Button
-            label={t('summary.payment.settle', { amount: money(ride.outstanding, ride.currency) })}
-            onPress={() => navigation.navigate('UnpaidRide', { rideId: ride.id })}
-          />
+        mustSettle(ride) ? (
+          <SettleButton ride={ride} onPress={() => navigation.navigate('UnpaidRide', { rideId: ride.id })} />
         ) : (
           ride.receipt && <ShareReceiptButton ride={ride} />
         )
@@ -63,7 +59,7 @@ export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'
         />
       </View>
       <TripOutline ride={ride} lines={4} />
-      <PaymentCard ride={ride} isPast />
+      <PaymentCard ride={ride} />
       {ride.receipt && (
         <Card>
           <ReceiptLines ride={ride} />

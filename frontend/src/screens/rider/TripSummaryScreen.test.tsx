@@ -1,11 +1,12 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
+import { LATE_CASH_MS } from '@ride-hailing/domain/timings';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { Share } from 'react-native';
 import { App } from '../../App';
 import { BY_CARD, cardEnding, CASH, completedAt, startedAt } from '../../testing/samples';
-import { freshPhone, launch, tap, type RiderServer } from '../../testing/scripted-phone';
+import { freshPhone, launch, skipMs, tap, type RiderServer } from '../../testing/scripted-phone';
 import { UNREACHABLE } from '../../testing/scripted-server';
 
 jest.mock('socket.io-client', () => jest.requireActual('../../testing/local-socket'));
@@ -148,16 +149,31 @@ test('a short payment that the driver recorded can be disputed', async () => {
   expect(screen.queryByText('Settle €4.00')).toBeNull();
 });
 
-test('after a short payment is switched to cash, only what is left is to hand over', async () => {
-  await arriveWith({
-    ...completedAt(0),
-    paymentStatus: 'CARRIED',
-    cashReceived: 6,
-    cashDue: 4,
-    outstanding: 4,
+describe('after €6 in cash on a fare of €10', () => {
+  const short = (): Ride => ({ ...completedAt(server.now()), cashReceived: 6, cashDue: 4, outstanding: 4 });
+  const HEADLINE = /^(Amount to hand over|Card receipt|Trip total)$/;
+  const paymentCard = () => screen.getByText(HEADLINE).parent!.parent!.parent!;
+
+  test('a switch to cash asks for what is left, until the driver can no longer take it', async () => {
+    await arriveWith({ ...short(), paymentStatus: 'CARRIED' });
+    expect(paymentCard()).toHaveTextContent(/^Amount to hand over€4.00.*Hand €4.00 to your driver/);
+
+    await skipMs(LATE_CASH_MS);
+    expect(paymentCard()).toHaveTextContent(/^Trip total€10.00.*€4.00 is carried over to your next ride/);
   });
-  expect(screen.getByText('€4.00')).toBeVisible();
-  expect(screen.getByText(/^Your driver recorded €6.00. Hand €4.00 to your driver/)).toBeVisible();
+
+  test.each<[string, Partial<Ride>]>([
+    ['Cash · Paid', { paymentStatus: 'PAID', cashReceived: 10 }],
+    ['Cash · Waived', { paymentStatus: 'WAIVED' }],
+    ['Cash + Visa •••• 0341 · Paid', { ...BY_CARD, paymentStatus: 'PAID', cashDue: 0 }],
+  ])('"%s" stands under the total, and the shared receipt names the cash', async (line, outcome) => {
+    const write = jest.spyOn(File.prototype, 'write');
+    const { cashReceived } = await arriveWith({ ...short(), outstanding: 0, ...outcome });
+    expect(paymentCard()).toHaveTextContent(`Trip total€10.00${line}`, { exact: false });
+
+    await tap('Share receipt');
+    expect(write).toHaveBeenLastCalledWith(expect.stringContaining(`Cash received: €${cashReceived}.00`));
+  });
 });
 
 describe('a failed card', () => {
@@ -168,8 +184,9 @@ describe('a failed card', () => {
   };
 
   beforeEach(() => {
+    const endedAt = new Date(server.now()).toISOString();
     server.on('POST /rides/ride/pay', ({ body }) =>
-      server.store({ ...failed, ...OUTCOMES[String(body.paymentMethodId)] }),
+      server.store({ ...failed, endedAt, ...OUTCOMES[String(body.paymentMethodId)] }),
     );
   });
 
@@ -181,6 +198,20 @@ describe('a failed card', () => {
     await tap(/4242/, 'radio');
     await tap('Pay €10.00');
     expect(screen.getByText('Visa •••• 4242 · Paid')).toBeVisible();
+  });
+
+  test('waits for a slow bank, and then tells of its refusal', async () => {
+    let answer = (_ride: Ride) => {};
+    server.on('POST /rides/ride/pay', () => new Promise((resolve) => (answer = resolve)));
+    await arriveWith(failed);
+    await tap('Retry payment');
+    await server.publish({ ...failed, version: 6, paymentStatus: 'PENDING' });
+    expect(screen.getByText(/^Waiting for your bank/)).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Switch to cash' })).toBeDisabled();
+
+    answer({ ...failed, version: 7 });
+    await server.publish({ ...failed, version: 7 });
+    expect(screen.getByText(/^The payment failed again/)).toBeVisible();
   });
 
   test('can be switched to cash', async () => {

@@ -9,15 +9,16 @@ import { Notice } from '../../components/kit/Notice';
 import { Screen } from '../../components/kit/Screen';
 import { Text } from '../../components/kit/Text';
 import { showToast } from '../../components/kit/Toast';
+import { mustSettle } from '../../components/ride/payment-state';
 import { PaymentCard } from '../../components/ride/PaymentCard';
 import { PaymentDispute } from '../../components/ride/PaymentDispute';
 import { RatingForm, type RatingDraft } from '../../components/ride/RatingForm';
 import { ReceiptLines } from '../../components/ride/ReceiptLines';
 import { RouteSummary } from '../../components/ride/RouteSummary';
+import { SettleButton } from '../../components/ride/SettleButton';
 import { ShareReceiptButton } from '../../components/ride/ShareReceiptButton';
 import { useConfig } from '../../hooks/server-data';
 import { errorText } from '../../i18n/error-text';
-import { useFormat } from '../../i18n/format';
 import { rateRide } from '../../services/api/rides';
 import { dismissRide, useCurrentRide } from '../../store/ride';
 
@@ -28,12 +29,11 @@ export function TripSummaryScreen(): ReactElement | null {
 
 function Summary({ ride }: { ride: Ride }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const navigation = useNavigation();
   const isDemo = Boolean(useConfig().data?.demo);
   const [draft, setDraft] = useState<RatingDraft>({ stars: 0, comment: '' });
-  const mustSettle = ride.paymentStatus === 'UNPAID' && ride.disputeStatus !== 'OPEN';
-  const hasCardFailed = mustSettle && ride.paymentType === 'CARD';
+  const owes = mustSettle(ride);
+  const hasCardFailed = owes && ride.paymentType === 'CARD';
 
   useEffect(() => {
     if (hasCardFailed) navigation.navigate('UnpaidRide', { rideId: ride.id });
@@ -51,16 +51,13 @@ function Summary({ ride }: { ride: Ride }): ReactElement {
     <>
       {!ride.rating && <RatingForm draft={draft} onChange={setDraft} />}
       {rating.error && <Notice tone="red" message={errorText(rating.error)} />}
-      {mustSettle && (
-        <Button
-          label={t('summary.payment.settle', { amount: format.money(ride.outstanding, ride.currency) })}
-          onPress={() => navigation.navigate('UnpaidRide', { rideId: ride.id })}
-        />
+      {owes && (
+        <SettleButton ride={ride} onPress={() => navigation.navigate('UnpaidRide', { rideId: ride.id })} />
       )}
       <Button
         label={t('common.done')}
-        variant={mustSettle ? 'muted' : 'primary'}
-        compact={mustSettle}
+        variant={owes ? 'muted' : 'primary'}
+        compact={owes}
         busy={rating.isPending}
         onPress={draft.stars > 0 ? rating.mutate : dismissRide}
       />

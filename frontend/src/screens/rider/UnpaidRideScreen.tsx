@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, LoadFailure } from '../../components/kit/EmptyState';
 import { Screen } from '../../components/kit/Screen';
 import { Skeleton } from '../../components/kit/Skeleton';
+import { awaitsBank } from '../../components/ride/payment-state';
 import { SettleRide } from '../../components/ride/SettleRide';
 import { usePaymentMethods, useRide } from '../../hooks/server-data';
 import type { ScreenProps } from '../../navigation/routes';
@@ -13,7 +14,8 @@ export function UnpaidRideScreen({ navigation, route }: ScreenProps<'UnpaidRide'
   const methods = usePaymentMethods();
   const error = ride.error ?? methods.error;
 
-  if (ride.data?.paymentStatus === 'UNPAID' && methods.data) {
+  // A card that is being tried may yet be declined.
+  if (ride.data && methods.data && (ride.data.paymentStatus === 'UNPAID' || awaitsBank(ride.data))) {
     return <SettleRide ride={ride.data} methods={methods.data} onLeave={navigation.goBack} />;
   }
   return (

@@ -79,7 +79,7 @@ describe('Trips', () => {
     localSocket.refusalOf = () => 'websocket error';
     await openTrips();
     await tap(/Orly/);
-    for (const text of ['Offline', 'Amount paid', 'Final fare']) expect(screen.getByText(text)).toBeVisible();
+    for (const text of ['Offline', 'Trip total', 'Final fare']) expect(screen.getByText(text)).toBeVisible();
   });
 
   test('a trip leaves the list only once the server has deleted it', async () => {
