@@ -7,7 +7,10 @@ export interface SensorReading extends Fix {
 export interface SensorListener {
   onReading: (fix: SensorReading) => void;
   onRefused: () => void;
+  /** The watch goes on, and may find a position again. */
   onNoSignal: () => void;
+  /** The watch is over. */
+  onLost: () => void;
 }
 
 /** What phones and browsers both report. */

@@ -1,11 +1,19 @@
-import { Accuracy, requestForegroundPermissionsAsync, watchPositionAsync } from 'expo-location';
+import {
+  Accuracy,
+  hasServicesEnabledAsync,
+  requestForegroundPermissionsAsync,
+  watchPositionAsync,
+} from 'expo-location';
 import { readingOf, type SensorListener } from './location-reading';
 
-/** Asks for permission and, once it is given, reports positions until the app closes. */
-export async function watchSensor(listener: SensorListener): Promise<void> {
-  const { granted } = await requestForegroundPermissionsAsync();
-  if (!granted) return listener.onRefused();
-  await watchPositionAsync({ accuracy: Accuracy.High, timeInterval: 1000, distanceInterval: 0 }, (location) =>
-    listener.onReading(readingOf(location)),
+/** Reports positions until the app closes. Without `mayAsk`, it opens none of the phone's dialogs. */
+export async function watchSensor(listener: SensorListener, mayAsk: boolean): Promise<void> {
+  if (mayAsk && !(await requestForegroundPermissionsAsync()).granted) return listener.onRefused();
+  if (!mayAsk && !(await hasServicesEnabledAsync())) return listener.onLost();
+  await watchPositionAsync(
+    { accuracy: Accuracy.High, timeInterval: 1000, distanceInterval: 0, mayShowUserSettingsDialog: mayAsk },
+    (location) => listener.onReading(readingOf(location)),
+    // An iPhone ends the watch at its first error, as when location is switched off.
+    listener.onLost,
   );
 }

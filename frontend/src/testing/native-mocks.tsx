@@ -46,12 +46,14 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(async () => null),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  dismissAllNotificationsAsync: jest.fn(async () => undefined),
   scheduleNotificationAsync: jest.fn(async () => 'notification'),
 }));
 
 // The phone stands at the Hôtel de Ville in Paris.
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
+  hasServicesEnabledAsync: jest.fn(async () => true),
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
   watchPositionAsync: jest.fn(async (_options: object, report: (location: object) => void) => {
     const coords = { latitude: 48.8566, longitude: 2.3522, accuracy: 5, heading: 0, speed: 0 };

@@ -5,12 +5,14 @@ import { goOnline } from '../../services/driver/availability';
 import { useDriver, useSilence } from '../../store/driver';
 import { Notice } from '../kit/Notice';
 import { showErrorToast } from '../kit/Toast';
+import { useLocationRemedy } from './use-location-remedy';
 
 /** Says when riders cannot see this phone: another took over, or its positions are not getting through. */
 export function DutyNotices(): ReactElement | null {
   const { t } = useTranslation();
   const isDisplaced = useDriver((state) => state.stoppedBy === 'ONLINE_ELSEWHERE');
   const silence = useSilence((state) => state.cause);
+  const remedy = useLocationRemedy();
   const takeOver = useMutation({ mutationFn: goOnline, onError: showErrorToast });
 
   if (isDisplaced) {
@@ -23,5 +25,12 @@ export function DutyNotices(): ReactElement | null {
     );
   }
   if (!silence) return null;
-  return <Notice tone="red" title={t('driver.notices.silent')} message={t(`driver.notices.${silence}`)} />;
+  return (
+    <Notice
+      tone="red"
+      title={t('driver.notices.silent')}
+      message={t(`driver.notices.${silence}`)}
+      action={silence === 'location' ? remedy : undefined}
+    />
+  );
 }

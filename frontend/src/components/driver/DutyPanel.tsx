@@ -7,13 +7,13 @@ import { useFormat } from '../../i18n/format';
 import { goOffline, goOnline } from '../../services/driver/availability';
 import { haptic } from '../../services/haptics';
 import { useDriver } from '../../store/driver';
-import { turnLocationOn } from '../booking/LocationStrip';
 import { Notice } from '../kit/Notice';
 import { Row, Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
 import { showErrorToast } from '../kit/Toast';
 import { OnlineToggle } from './OnlineToggle';
 import { useDutyBlock } from './use-duty-block';
+import { useLocationRemedy } from './use-location-remedy';
 
 /** Today's earnings beside the online toggle, and the reason when it cannot be used. */
 export function DutyPanel({ homeCurrency }: { homeCurrency?: Currency }): ReactElement {
@@ -21,6 +21,7 @@ export function DutyPanel({ homeCurrency }: { homeCurrency?: Currency }): ReactE
   const online = useDriver((state) => state.online);
   const reason = useDutyBlock();
   const block = online ? null : reason;
+  const remedy = useLocationRemedy();
   const begin = useMutation({
     mutationFn: goOnline,
     onSuccess: () => haptic('success'),
@@ -35,11 +36,7 @@ export function DutyPanel({ homeCurrency }: { homeCurrency?: Currency }): ReactE
           tone={block === 'SUSPENDED' ? 'red' : 'amber'}
           title={t(`driver.blocked.${block}.title`)}
           message={t(`driver.blocked.${block}.message`)}
-          action={
-            block === 'refused'
-              ? { label: t('driver.home.allowLocation'), onPress: turnLocationOn }
-              : undefined
-          }
+          action={block === 'refused' || block === 'locating' ? remedy : undefined}
         />
       )}
       <Row gap="lg">

@@ -1,7 +1,8 @@
 import type { OnlineRequest } from '@ride-hailing/domain/api/events';
 import { HOUR_MS, MINUTE_MS, PING_INTERVAL_MS } from '@ride-hailing/domain/timings';
 import { act, screen } from '@testing-library/react-native';
-import { Vibration } from 'react-native';
+import { watchPositionAsync } from 'expo-location';
+import { Platform, Vibration } from 'react-native';
 import { App } from '../../App';
 import { useDeviceLocation } from '../../store/device-location';
 import { DRIVER, driverPhone, forDriver, OFFER, pings, received, sense } from '../../testing/driver-phone';
@@ -41,6 +42,16 @@ describe('going online', () => {
     expect(screen.getByRole('switch', { name: 'Go online' })).toBeDisabled();
   });
 
+  test('a sensor that would not start can be tried again', async () => {
+    useDeviceLocation.setState({ access: 'asking', fix: null });
+    jest.mocked(watchPositionAsync).mockRejectedValueOnce(new Error('Location is off'));
+    await launch(<App />);
+    expect(screen.getByRole('switch', { name: 'Go online' })).toBeDisabled();
+
+    await tap('Retry');
+    expect(screen.getByRole('switch', { name: 'Go online' })).toBeEnabled();
+  });
+
   test('a reconnect resumes, and gives way to another phone', async () => {
     await openOnline();
     localSocket.acknowledge = () => ({ ok: false, code: 'ONLINE_ELSEWHERE' });
@@ -74,7 +85,10 @@ describe('pings', () => {
     async (minutes) => {
       server.aheadMs = minutes * MINUTE_MS;
       await openOnline();
-      await passMs(MINUTE_MS);
+      for (let third = 0; third < 3; third++) {
+        if (Platform.OS === 'android') sense(PICKUP);
+        await passMs(MINUTE_MS / 3);
+      }
 
       expect(pings()).toHaveLength(15);
       expect(Math.abs(server.now() - pings().at(-1)!.ts)).toBeLessThan(PING_INTERVAL_MS);
@@ -101,6 +115,23 @@ describe('pings', () => {
 
     expect(pings()).toHaveLength(1);
     expect(screen.getByText('Your position is not getting through')).toBeVisible();
+  });
+
+  test('a silent sensor at rest is believed on an iPhone, and only for a while on Android', async () => {
+    await openOnline();
+    await passMs(MINUTE_MS);
+
+    expect(pings()).toHaveLength(Platform.OS === 'android' ? 7 : 15);
+  });
+
+  test('the reading of a parked car is dropped once the sensor has failed', async () => {
+    await openOnline();
+    await passMs(2 * PING_INTERVAL_MS);
+    act(() => void useDeviceLocation.setState({ access: 'no-signal' }));
+    await passMs(4 * PING_INTERVAL_MS);
+
+    expect(pings()).toHaveLength(2);
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
   });
 
   test('after minutes in another app, the place where it was left is not sent', async () => {
