@@ -1,6 +1,6 @@
 import type { RefusalBody } from '@ride-hailing/domain/refusal';
 import { SERVER_TIME_HEADER } from '@ride-hailing/domain/api/headers';
-import { REQUEST_TIMEOUT_MS } from '@ride-hailing/domain/timings';
+import { MINUTE_MS, REQUEST_TIMEOUT_MS } from '@ride-hailing/domain/timings';
 import { AxiosError, create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 import { useConnection } from '../store/connection';
 import { ApiError, isUnanswered } from './api-error';
@@ -13,6 +13,17 @@ export const httpClient = create({
   validateStatus: null,
   transitional: { clarifyTimeoutError: true },
 });
+
+/** A poor 2G uplink, of 16 kbit/s. */
+const SLOWEST_BYTES_PER_MS = 2;
+/** The server waits no longer for a body. */
+const LONGEST_UPLOAD_MS = 2 * MINUTE_MS;
+
+/** The time-out of a call whose body can be large. */
+export function uploadTimeoutMs(body: object): number {
+  const sendingMs = Math.round(JSON.stringify(body).length / SLOWEST_BYTES_PER_MS);
+  return REQUEST_TIMEOUT_MS + Math.min(sendingMs, LONGEST_UPLOAD_MS);
+}
 
 /** One HTTP exchange, which also tells the server's time and whether it can be reached. */
 export async function exchange<Reply>(request: AxiosRequestConfig): Promise<Reply> {

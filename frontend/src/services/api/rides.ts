@@ -13,8 +13,9 @@ import type {
 import { applyRide } from '../apply-ride';
 import { refreshQueries } from '../query-client';
 import { get, post, remove, signedCall } from '../signed-call';
+import { uploadTimeoutMs } from '../transport';
 
-// Every reply that is a ride goes through `applyRide`, so screens follow the store and not the reply.
+// A call about one ride passes its reply to `applyRide`. The history does not, and the resync does so for the active ride.
 function step(rideId: string, name: string, body?: object): Promise<Ride> {
   return post<Ride>(`/rides/${rideId}/${name}`, body).then(applyRide);
 }
@@ -67,7 +68,8 @@ export function startTrip(rideId: string, fix?: Fix): Promise<Ride> {
 }
 
 export function endTrip(rideId: string, request: EndRequest = {}): Promise<Ride> {
-  return step(rideId, 'end', request);
+  const [url, timeout] = [`/rides/${rideId}/end`, uploadTimeoutMs(request)];
+  return signedCall<Ride>({ method: 'POST', url, data: request, timeout }).then(applyRide);
 }
 
 export function stateCash(rideId: string, received: number): Promise<Ride> {
