@@ -4,7 +4,7 @@ import { takePosition } from '../store/live-position';
 import { fetchAccount } from './api/accounts';
 import { applyRide } from './apply-ride';
 import { createLocalPushGateway } from './push-gateway';
-import { refreshQueries } from './query-client';
+import { QUERY_KEYS, queryClient, refreshQueries } from './query-client';
 import { createResyncer } from './resync';
 import { runRideAlerts } from './ride-alerts';
 import { onServerEvent, onSocketConnect } from './socket';
@@ -15,7 +15,10 @@ import { stopAll } from './stop-all';
 export function runLiveSession(): () => void {
   const resync = createResyncer();
   const foreground = AppState.addEventListener('change', (state) => {
-    if (state === 'active') resync.request();
+    if (state !== 'active') return;
+    resync.request();
+    // Tells a tab whether its tokens are still this person's. As a query, it shares the call of a screen that asks too.
+    void queryClient.prefetchQuery({ queryKey: QUERY_KEYS.account, queryFn: fetchAccount, staleTime: 0 });
   });
   const stops = [
     onServerEvent('ride:status', applyRide),

@@ -32,3 +32,7 @@ export async function showNotification({ rideId, status, title, body }: PushMess
     trigger: { channelId: CHANNEL },
   });
 }
+
+export async function clearNotifications(): Promise<void> {
+  await Notifications.dismissAllNotificationsAsync();
+}

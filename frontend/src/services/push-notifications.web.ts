@@ -5,3 +5,5 @@ export async function allowNotifications(): Promise<boolean> {
 }
 
 export async function showNotification(): Promise<void> {}
+
+export async function clearNotifications(): Promise<void> {}

@@ -1,17 +1,33 @@
-import type { SignedIn } from '@ride-hailing/domain/api/accounts';
+import type { SignedIn, User } from '@ride-hailing/domain/api/accounts';
 import { useSession } from '../store/session';
 import { clearSessionStores } from '../store/session-stores';
+import { clearNotifications } from './push-notifications';
 import { clearPersonalQueries } from './query-client';
+import { forgetSharedFiles } from './shared-files';
 import { writeTokens } from './token-storage';
 
 export async function beginSession({ user, ...tokens }: SignedIn): Promise<void> {
   await writeTokens(tokens);
+  enterAs(user);
+}
+
+/** Forgets the person on this phone, and their tokens. The socket closes with the session store. */
+export async function endSession(): Promise<void> {
+  await Promise.allSettled([writeTokens(null), forgetPerson()]);
+}
+
+/** A browser's tabs share their tokens, so one that slept can wake with those of whoever has signed in since. */
+export async function handSessionTo(user: User): Promise<void> {
+  await forgetPerson();
+  enterAs(user);
+}
+
+function enterAs(user: User): void {
   useSession.setState({ user, mode: user.driverStatus === 'VERIFIED' ? user.lastMode : 'RIDER' });
 }
 
-/** Forgets the person on this phone: tokens, stores and caches. The socket closes with the session store. */
-export async function endSession(): Promise<void> {
-  const cleared = Promise.allSettled([writeTokens(null), clearSessionStores()]);
+async function forgetPerson(): Promise<void> {
+  const cleared = Promise.allSettled([clearSessionStores(), forgetSharedFiles(), clearNotifications()]);
   clearPersonalQueries();
   await cleared;
 }

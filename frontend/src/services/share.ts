@@ -1,5 +1,3 @@
-import { File, Paths } from 'expo-file-system';
-import * as Sharing from 'expo-sharing';
 import { Share } from 'react-native';
 
 /** `copied` is a browser without a share sheet; the caller should say so. */
@@ -9,10 +7,4 @@ export type ShareOutcome = 'shared' | 'copied' | 'dismissed';
 export async function shareText(message: string): Promise<ShareOutcome> {
   const { action } = await Share.share({ message });
   return action === Share.dismissedAction ? 'dismissed' : 'shared';
-}
-
-export async function shareTextFile(name: string, text: string): Promise<void> {
-  const file = new File(Paths.cache, name);
-  file.write(text);
-  await Sharing.shareAsync(file.uri, { mimeType: 'text/plain', UTI: 'public.plain-text' });
 }

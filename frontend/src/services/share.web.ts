@@ -12,10 +12,3 @@ export async function shareText(text: string): Promise<ShareOutcome> {
     return 'copied';
   }
 }
-
-export async function shareTextFile(name: string, text: string): Promise<void> {
-  const link = document.createElement('a');
-  link.href = `data:text/plain;charset=utf-8,${encodeURIComponent(text)}`;
-  link.download = name;
-  link.click();
-}

@@ -2,7 +2,7 @@ import type { Ride } from '@ride-hailing/domain/api/rides';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/format';
-import { shareTextFile } from '../../services/share';
+import { shareTextFile } from '../../services/shared-files';
 import { Button, type ButtonProps } from '../kit/Button';
 import { showErrorToast } from '../kit/Toast';
 import { receiptText } from './receipt-text';

@@ -10,16 +10,6 @@ import { freshPhone, launch, skipMs, tap, type RiderServer } from '../../testing
 import { UNREACHABLE } from '../../testing/scripted-server';
 
 jest.mock('socket.io-client', () => jest.requireActual('../../testing/local-socket'));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: class {
-    uri: string;
-    constructor(folder: string, name: string) {
-      this.uri = `${folder}/${name}`;
-    }
-    write() {}
-  },
-}));
 
 let server: RiderServer;
 

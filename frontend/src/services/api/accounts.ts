@@ -8,7 +8,7 @@ import type {
 } from '@ride-hailing/domain/api/accounts';
 import type { Role } from '@ride-hailing/domain/vocabulary';
 import { updateUser, useSession } from '../../store/session';
-import { beginSession, endSession } from '../session-life';
+import { beginSession, endSession, handSessionTo } from '../session-life';
 import { get, post, remove, signedCall } from '../signed-call';
 import { exchange } from '../transport';
 
@@ -29,8 +29,13 @@ export async function signOut(): Promise<void> {
   await endSession();
 }
 
-export function fetchAccount(): Promise<User> {
-  return get<User>('/account').then(updateUser);
+export async function fetchAccount(): Promise<User> {
+  const askerId = useSession.getState().user?.id;
+  const user = await get<User>('/account');
+  // A reply that outlived its session is also someone else's, but says nothing of the tokens held now.
+  const isSameSession = askerId !== undefined && askerId === useSession.getState().user?.id;
+  if (isSameSession && user.id !== askerId) await handSessionTo(user);
+  return updateUser(user);
 }
 
 export function changeAccount(data: AccountChange): Promise<User> {
