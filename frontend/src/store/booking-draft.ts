@@ -56,10 +56,10 @@ export function swapEnds(pickup: PlaceInput | null): void {
   }));
 }
 
-/** A new search from Home: the last destination goes, and only a pickup that the rider chose stays. */
+/** A new search from Home: the last destination, note and split go. A pickup stays if the rider chose it. */
 export function abandonTrip(): void {
   if (useBookingDraft.getState().pickupIsDevice) followDevice();
-  useBookingDraft.setState({ destination: null });
+  useBookingDraft.setState({ destination: null, pickupNote: '', splitCount: 1 });
 }
 
 /** Fills the draft from an earlier ride, to book it again. */

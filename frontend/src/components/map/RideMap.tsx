@@ -18,6 +18,7 @@ import { MovingCar, type CarTone } from './MovingCar';
 import { RouteLine } from './RouteLine';
 import { SearchRings } from './SearchRings';
 import { useCamera } from './use-camera';
+import { useUnreportedMove } from './use-unreported-move';
 import { WalkLine } from './WalkLine';
 
 export interface RideMapProps {
@@ -39,7 +40,7 @@ export interface RideMapProps {
   interactive?: boolean;
   /** The person began to move the map. */
   onGesture?: () => void;
-  /** The map came to rest with this point at its centre. */
+  /** For a map whose `focus` is one point: it came to rest with this point at its centre. */
   onSettle?: (centre: Point) => void;
 }
 
@@ -68,6 +69,11 @@ export function RideMap(props: RideMapProps): ReactElement {
     viewport: [size.width, size.height, inset.top, inset.bottom].join(),
     reducedMotion: useReducedMotion(),
   });
+  const hasLeftFocus = useUnreportedMove(focus[0]);
+  const onGesture = (): void => {
+    setFollowing(false);
+    props.onGesture?.();
+  };
 
   return (
     <View
@@ -78,11 +84,12 @@ export function RideMap(props: RideMapProps): ReactElement {
       <MapFailureBoundary inset={inset}>
         <MapSurface
           {...{ cameraRef, firstFrame, inset, margin, interactive, onReady }}
-          onGesture={() => {
-            setFollowing(false);
-            props.onGesture?.();
+          onGesture={onGesture}
+          onSettle={({ lat, lng }) => {
+            if (!props.onSettle) return;
+            if (hasLeftFocus({ lat, lng })) onGesture();
+            props.onSettle({ lat, lng });
           }}
-          onSettle={({ lat, lng }) => props.onSettle?.({ lat, lng })}
         >
           {outline && <MapLine points={outline} colour={colors.onTrip} width={2} dashed />}
           {car ? <MovingCar {...car} route={path} /> : path && <RouteLine points={path.points} />}

@@ -1,6 +1,7 @@
 import { movedBy, type Point } from '@ride-hailing/domain/geo';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { App } from '../../App';
+import { useBookingDraft } from '../../store/booking-draft';
 import { useDeviceLocation } from '../../store/device-location';
 import { DESTINATION, estimateOf, foundPlace, PICKUP } from '../../testing/samples';
 import { freshPhone, launch, passMs, tap, type RiderServer } from '../../testing/scripted-phone';
@@ -96,6 +97,31 @@ test('a dropped pin takes its address from the server', async () => {
     ...LOUVRE,
     label: '99 Rue de Rivoli',
   });
+});
+
+test('a double tap moves the pin although no gesture is reported, and the first fit does not', async () => {
+  await launch(<App />);
+  await tap('Where to?');
+  await tap('Set on map');
+  const map = screen.UNSAFE_getAllByType('MapView' as never).at(-1)!;
+  const restAt = ({ lat, lng }: Point) =>
+    act(async () => map.props.onRegionChangeComplete({ latitude: lat, longitude: lng }));
+  await restAt(DESTINATION);
+  await restAt(movedBy(PICKUP, 2, 0));
+  expect(screen.queryByRole('button', { name: /centre/i })).toBeNull();
+
+  await restAt(LOUVRE);
+  expect(screen.getByRole('button', { name: /centre/i })).toBeVisible();
+  await tap('Confirm destination');
+  expect(server.callsTo('POST /estimates')[0]?.body.destination).toMatchObject({ lat: LOUVRE.lat });
+});
+
+test('a new search from Home drops the last note and split', async () => {
+  await launch(<App />);
+  act(() => useBookingDraft.setState({ pickupNote: 'Blue gate', splitCount: 3 }));
+  await tap('Where to?');
+
+  expect(useBookingDraft.getState()).toMatchObject({ pickupNote: '', splitCount: 1 });
 });
 
 test('search tells no result from no connection', async () => {
