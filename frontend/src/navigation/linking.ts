@@ -8,7 +8,12 @@ export function linkingOptions(): LinkingOptions<Routes> {
     prefixes: [createURL('/')],
     config: {
       initialRouteName: 'Tabs',
-      screens: { TripDetail: 'trips/:rideId', PaymentMethods: 'payment-methods', Referral: 'referral' },
+      screens: {
+        // Any other word could name another of the API's routes, as `active` does.
+        TripDetail: 'trips/:rideId([0-9a-f-]{36})',
+        PaymentMethods: 'payment-methods',
+        Referral: 'referral',
+      },
     },
   };
 }

@@ -10,7 +10,7 @@ import { chooseLanguage } from '../i18n/language';
 import { endSession } from '../services/session-life';
 import { useSession } from '../store/session';
 import { DRIVER, driverPhone } from '../testing/driver-phone';
-import { PARIS, RIDER } from '../testing/samples';
+import { completedAt, PARIS, RIDER } from '../testing/samples';
 import { freshPhone, kill, launch, passMs, tap, type RiderServer } from '../testing/scripted-phone';
 
 jest.mock('socket.io-client', () => jest.requireActual('../testing/local-socket'));
@@ -194,6 +194,16 @@ describe('Account', () => {
     expectOnScreen('Your code');
     await tap('Back');
     expectTab('Ride');
+  });
+
+  test.each([
+    ['0198a3c2-7b1e-7000-8000-0123456789ab', 'Final fare'],
+    ['active', 'Where to?'],
+  ])('a link to the trip "%s" shows "%s"', async (tripId, text) => {
+    server.store({ ...completedAt(0), id: '0198a3c2-7b1e-7000-8000-0123456789ab', paymentStatus: 'PAID' });
+    jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(`ridehailing://trips/${tripId}`);
+    await launch(<App />);
+    expectOnScreen(text);
   });
 
   test('a refused deletion says why and keeps the session; an accepted one ends it', async () => {
