@@ -3,15 +3,12 @@ import type { SharedTrip } from '@ride-hailing/domain/api/rides';
 import { formatDuration } from '@ride-hailing/domain/duration-format';
 import { FIX_STALE_MS } from '@ride-hailing/domain/timings';
 import { io } from 'socket.io-client';
+import { mapLoader } from './map-loader';
 import { language, texts } from './texts';
-import type * as MapCode from './trip-map';
-
-/** Built apart, so that this file shares nothing with it and stays one request. */
-const MAP_CODE = '/share-page/trip-map.js';
 
 const token = location.pathname.split('/').at(-1);
 const page = document.body.dataset;
-let map: Promise<MapCode.TripMap | undefined> | undefined;
+const loadMap = mapLoader(document.getElementById('map')!, (url) => import(url));
 
 function write(id: string, text: string): void {
   const element = document.getElementById(id)!;
@@ -31,10 +28,7 @@ function show(trip: SharedTrip, serverNow: number): void {
   else enter('live', `${texts.eta} ${formatDuration(etaS)}`);
   write('plate', trip.plate ?? '');
   // The plate and the minutes are still of use where the map cannot be drawn.
-  map ??= import(MAP_CODE)
-    .then(({ openTripMap }: typeof MapCode) => openTripMap(document.getElementById('map')!))
-    .catch(() => undefined);
-  void map.then((draw) => draw?.(trip));
+  void loadMap().then((draw) => draw?.(trip));
 }
 
 /** Spares the wait for the socket's first message, which also covers for this call if it fails. */
