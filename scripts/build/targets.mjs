@@ -8,15 +8,16 @@ const COMMON_INPUTS = ['package-lock.json', 'tsconfig.base.json', 'domain/src/**
 /**
  * @param {string} name The page's folder.
  * @param {string} title
- * @param {...string} entries
+ * @param {string[]} entries
+ * @param {string[]} [borrowed] What it bundles from other folders.
  * @returns {import('./stale.mjs').Target}
  */
-function pageTarget(name, title, ...entries) {
+function pageTarget(name, title, entries, borrowed = []) {
   return {
     name,
     title,
     root: ROOT,
-    inputs: [...COMMON_INPUTS, `${name}/**`, 'frontend/src/components/map/cars/*'],
+    inputs: [...COMMON_INPUTS, `${name}/**`, ...borrowed],
     output: `${name}/dist`,
     buildInto: (folder) => buildPage(name, entries, folder),
   };
@@ -32,8 +33,13 @@ export const TARGETS = [
     output: 'backend/dist/server',
     buildInto: buildServer,
   },
-  pageTarget('share-page', 'the shared-trip page', 'main.ts', 'trip-map.ts'),
-  pageTarget('back-office', 'the back office', 'main.tsx'),
+  pageTarget(
+    'share-page',
+    'the shared-trip page',
+    ['main.ts', 'trip-map.ts'],
+    ['frontend/src/components/map/cars/*'],
+  ),
+  pageTarget('back-office', 'the back office', ['main.tsx']),
   {
     name: 'web',
     title: 'the web app (about a minute the first time)',

@@ -1,5 +1,4 @@
 import type { Estimate, FareOption } from '@ride-hailing/domain/api/pricing';
-import { SECOND_MS } from '@ride-hailing/domain/timings';
 import type { ServiceKind } from '@ride-hailing/domain/vocabulary';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,17 +9,13 @@ import { ChoiceCard } from '../kit/ChoiceCard';
 import { Icon } from '../kit/Icon';
 import { Row, Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
+import { arrivalOf } from './arrival-of';
 
 const PICTURES: Record<ServiceKind, ImageRequireSource> = {
   VTC: require('./vehicles/private-hire.png'),
   LVC: require('./vehicles/private-hire.png'),
   TAXI: require('./vehicles/taxi.png'),
 };
-
-/** Unknown while no driver is near. */
-export function arrivalOf({ pickupEtaS }: FareOption, { durationS }: Estimate, now: number): number | null {
-  return pickupEtaS === null ? null : now + (pickupEtaS + durationS) * SECOND_MS;
-}
 
 interface FareCardProps {
   option: FareOption;

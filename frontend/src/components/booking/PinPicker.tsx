@@ -14,7 +14,7 @@ import { MapOverlay } from '../kit/MapOverlay';
 import { Sheet } from '../kit/Sheet';
 import { Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
-import { EndDot } from '../map/EndPin';
+import { EndDot } from '../map/EndDot';
 import { RideMap } from '../map/RideMap';
 import { usePointLabel } from './use-point-label';
 import { useServedCities } from './use-served-cities';

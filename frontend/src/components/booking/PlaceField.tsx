@@ -6,7 +6,7 @@ import type { TripEnd } from '../../store/booking-draft';
 import { space } from '../../theme/theme';
 import { Field, type FieldProps } from '../kit/Field';
 import { IconButton } from '../kit/IconButton';
-import { EndDot } from '../map/EndPin';
+import { EndDot } from '../map/EndDot';
 
 export interface PlaceFieldProps extends Pick<FieldProps, 'ref' | 'autoFocus' | 'onFocus'> {
   end: TripEnd;

@@ -4,24 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import type { TripEnd } from '../../store/booking-draft';
 import { colors, floating, radius, space } from '../../theme/theme';
 import { Text } from '../kit/Text';
+import { EndDot } from './EndDot';
 import { LAYERS } from './layers';
 import { MapPin } from './MapSurface';
 
 export interface MarkedPoint extends Point {
   /** A few characters above the dot, such as "4 min". */
   bubble?: string | null;
-}
-
-/** A green dot for the pickup and an ink square for the destination, here and beside addresses. */
-export function EndDot({ end, size = 18 }: { end: TripEnd; size?: number }): ReactElement {
-  const isPickup = end === 'pickup';
-  const shape = {
-    width: size,
-    height: size,
-    borderWidth: size / 3,
-    borderRadius: isPickup ? size / 2 : size / 5,
-  };
-  return <View style={[styles.dot, shape, { borderColor: isPickup ? colors.actionPressed : colors.ink }]} />;
 }
 
 export function EndPin({ end, at }: { end: TripEnd; at: MarkedPoint }): ReactElement {
@@ -68,5 +57,4 @@ const styles = StyleSheet.create({
   stem: { width: 2, height: 20, backgroundColor: colors.ink },
   rim: { ...floating, padding: 2, borderRadius: radius.round, backgroundColor: colors.surface },
   squareRim: { borderRadius: 6 },
-  dot: { backgroundColor: colors.surface },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, space, typography } from '../../theme/theme';
 import { Row, Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
-import { EndDot } from '../map/EndPin';
+import { EndDot } from '../map/EndDot';
 
 interface RouteSummaryProps {
   pickup: { label: string };

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@ride-hailing/domain/timings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { arrivalOf } from '../../components/booking/FareCard';
+import { arrivalOf } from '../../components/booking/arrival-of';
 import { FareList } from '../../components/booking/FareList';
 import { NoFare } from '../../components/booking/NoFare';
 import { RequestFooter } from '../../components/booking/RequestFooter';

@@ -1,0 +1,7 @@
+import type { Estimate, FareOption } from '@ride-hailing/domain/api/pricing';
+import { SECOND_MS } from '@ride-hailing/domain/timings';
+
+/** Unknown while no driver is near. */
+export function arrivalOf({ pickupEtaS }: FareOption, { durationS }: Estimate, now: number): number | null {
+  return pickupEtaS === null ? null : now + (pickupEtaS + durationS) * SECOND_MS;
+}
