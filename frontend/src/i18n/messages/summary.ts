@@ -99,7 +99,7 @@ export const fr: typeof en = {
     PENDING: 'En attente',
     PAID: 'Payé',
     UNPAID: 'Impayé',
-    CARRIED: 'À régler en espèces',
+    CARRIED: 'Passé en espèces',
     WAIVED: 'Offert',
     left: 'Il reste {{amount}} à payer.',
     carried:
