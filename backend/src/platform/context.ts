@@ -5,9 +5,9 @@ import type { Database } from './database/database';
 import type { Jobs } from './jobs';
 import type { Log } from './log';
 import type { Counters } from './rate-limits';
-import type { Realtime } from './realtime';
 import type { RedisLink } from './redis/link';
 import type { Settings } from './settings';
+import type { Realtime } from './socket-types';
 
 /** What exists before anyone can be signed in. */
 export interface NodeContext {

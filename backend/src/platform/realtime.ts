@@ -1,19 +1,14 @@
 import type { Server as HttpServer } from 'node:http';
-import type { ClientEvents, ServerEvents } from '@ride-hailing/domain/api/events';
+import type { ClientEvents } from '@ride-hailing/domain/api/events';
 import { Refusal } from '@ride-hailing/domain/refusal';
-import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
+import { Server, type Socket } from 'socket.io';
 import type { z } from 'zod';
 import type { NodeContext } from './context';
 import { refusalFor } from './failure';
-import type { Authenticate, Identity } from './identity';
+import type { Authenticate } from './identity';
 import { callsByUser, spend } from './rate-limits';
 import { shareRooms } from './redis/rooms';
-
-/** What clients send is unchecked until a schema has read it. */
-type UncheckedEvents = Record<keyof ClientEvents, (...sent: unknown[]) => void>;
-
-export type Realtime = Server<UncheckedEvents, ServerEvents, DefaultEventsMap, Identity>;
-export type UserSocket = Socket<UncheckedEvents, ServerEvents, DefaultEventsMap, Identity>;
+import type { Realtime, UserSocket } from './socket-types';
 
 const MAX_MESSAGE_BYTES = 8192;
 const MAX_SOCKETS_PER_USER = 10;

@@ -2,7 +2,7 @@ import { Histogram } from 'prom-client';
 import type { Duty } from '../fleet/context';
 import { driverPhoneRoom } from '../fleet/drivers';
 import type { Identity } from '../platform/identity';
-import type { UserSocket } from '../platform/realtime';
+import type { UserSocket } from '../platform/socket-types';
 import type { RideNews, RidesContext } from '../rides/context';
 import { DriverPhone } from './driver-phone';
 

@@ -1,15 +1,8 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
-import type { RideStatus } from '@ride-hailing/domain/vocabulary';
 import { i18n } from '../i18n/i18n';
 import { roleIn, useRideStore } from '../store/ride';
+import type { PushMessage } from './push-message';
 import { allowNotifications, showNotification } from './push-notifications';
-
-export interface PushMessage {
-  rideId: string;
-  status: RideStatus;
-  title: string;
-  body?: string;
-}
 
 export interface PushGateway {
   /** Resolves to this phone's address for pushes, or to null if the person refused them. */

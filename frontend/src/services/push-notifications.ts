@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import type { PushMessage } from './push-gateway';
+import type { PushMessage } from './push-message';
 
 const CHANNEL = 'rides';
 

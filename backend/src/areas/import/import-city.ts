@@ -1,24 +1,11 @@
 import { readFile, stat } from 'node:fs/promises';
 import { extname } from 'node:path';
-import type { Circle } from '@ride-hailing/domain/service-area';
 import { cityDataFolder, readCircles, type ImportKind } from '../city-data-folder';
 import { readPlacesCsv } from '../places/places-csv';
 import { ImportError } from './import-error';
 import { importExtract } from './import-extract';
+import type { ImportJob, ImportRequest } from './import-job';
 import { publish, savePlaces } from './publish';
-
-export interface ImportRequest {
-  dataDir: string;
-  cityId: string;
-  file: string;
-  /** Receives progress and skipped rows, a line at a time. */
-  report(line: string): void;
-}
-
-export interface ImportJob extends ImportRequest {
-  city: Circle;
-  allCities: Circle[];
-}
 
 const KIND_OF_EXTENSION: Partial<Record<string, ImportKind>> = {
   '.pbf': 'osm',
