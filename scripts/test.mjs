@@ -1,5 +1,7 @@
 // Runs every check and test, and goes on after a failure so that one run shows them all.
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
 import { installIfStale } from './install.mjs';
 
 installIfStale();
@@ -10,41 +12,54 @@ const { installedChromium } = await import('../e2e/support/chromium.mjs');
 const ON_POSTGRES =
   'accounts backup dispatch erasure operations retention rides sharing stored-data tracking';
 const ON_TWO_NODES = 'platform/redis dispatch/races';
+const PHONE_EXPORT = '-p ios -p android --no-bytecode --no-minify --output-dir dist/phones';
 
 const outcomes = { passed: [], failed: [], skipped: [] };
 
-function check(name, command, env = {}) {
-  console.log(`\n== ${name}`);
+async function check(name, command, env = {}) {
   const offline = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-  const { status } = spawnSync(command, {
+  const child = spawn(command, {
     shell: true,
-    stdio: 'inherit',
+    stdio: ['ignore', 'pipe', 'pipe'],
     env: { ...process.env, ...offline, ...env },
   });
+  console.log(`[${name}] ${command}`);
+  for (const input of [child.stdout, child.stderr])
+    createInterface({ input }).on('line', (line) => console.log(`[${name}] ${line}`));
+  const [status] = await once(child, 'close');
   outcomes[status === 0 ? 'passed' : 'failed'].push(name);
 }
 
-check('Formatting', 'prettier --check .');
-check('Lint', 'eslint .');
-check('Types', 'tsc -p . && tsc -p frontend && tsc -p share-page && tsc -p back-office');
-check('Build', 'node scripts/build.mjs');
-check('Rules and API on the embedded database', 'vitest run');
+async function checkServer(built) {
+  await check('Formatting', 'prettier --check .');
+  await check('Lint', 'eslint .');
+  await check('Types', 'tsc -p . && tsc -p frontend && tsc -p share-page && tsc -p back-office');
+  await built;
+  await check('Rules and API', 'vitest run');
 
-const [postgres, redis] = [await startPostgres(), await startRedis()];
-const TEST_DATABASE_URL = postgres?.url;
-const leftOut = outcomes[process.env.CI ? 'failed' : 'skipped'];
-if (postgres) check('API on PostgreSQL', `vitest run ${ON_POSTGRES}`, { TEST_DATABASE_URL });
-else leftOut.push('API on PostgreSQL, which is not installed');
-if (postgres && redis)
-  check('Two nodes', `vitest run ${ON_TWO_NODES}`, { TEST_DATABASE_URL, TEST_REDIS_URL: redis.url });
-else leftOut.push('Two nodes, which need PostgreSQL and Redis');
-postgres?.stop();
-await redis?.stop();
+  const [postgres, redis] = [await startPostgres(), await startRedis()];
+  const TEST_DATABASE_URL = postgres?.url;
+  const leftOut = outcomes[process.env.CI ? 'failed' : 'skipped'];
+  if (postgres) await check('PostgreSQL', `vitest run ${ON_POSTGRES}`, { TEST_DATABASE_URL });
+  else leftOut.push('PostgreSQL, which is not installed');
+  if (postgres && redis)
+    await check('Two nodes', `vitest run ${ON_TWO_NODES}`, { TEST_DATABASE_URL, TEST_REDIS_URL: redis.url });
+  else leftOut.push('Two nodes, which need PostgreSQL and Redis');
+  postgres?.stop();
+  await redis?.stop();
+}
 
-check('App under the iOS and Android presets', 'npm test -w frontend');
-check('Phone bundles', 'cd frontend && expo export -p ios -p android --no-bytecode --output-dir dist/phones');
-if (!installedChromium()) check('Getting a browser', 'playwright install chromium');
-check('App in the browser', 'playwright test');
+async function checkApp(built) {
+  await built;
+  await check('iOS and Android', 'npm test -w frontend');
+  await check('Phone bundles', `cd frontend && expo export ${PHONE_EXPORT}`);
+  if (!installedChromium()) await check('Getting a browser', 'playwright install chromium');
+  await check('Browser', 'playwright test');
+}
+
+// Side by side, because on two cores each tool keeps to one.
+const built = check('Build', 'node scripts/build.mjs');
+await Promise.all([checkServer(built), checkApp(built)]);
 
 console.log();
 for (const name of outcomes.skipped) console.log(`Left out: ${name}`);
