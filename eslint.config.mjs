@@ -33,6 +33,8 @@ export default defineConfig(
     files: ['frontend/**'],
     extends: [expo],
     settings: { 'import/resolver': { typescript: { project: 'frontend' } } },
+    // It parses every imported library to find what tsc already checks.
+    rules: { 'import/namespace': 'off' },
   },
   {
     ignores: ['frontend/**'],

@@ -57,7 +57,7 @@ async function checkApp(built) {
   await check('Browser', 'playwright test');
 }
 
-// Side by side, because on two cores each tool keeps to one.
+// Side by side, since each tool leaves a core idle for much of its run.
 const built = check('Build', 'node scripts/build.mjs');
 await Promise.all([checkServer(built), checkApp(built)]);
 
