@@ -6,6 +6,7 @@ import { SERVICE_KINDS, type ServiceKind } from '@ride-hailing/domain/vocabulary
 import type { Clock } from '../platform/clock';
 import { outage } from '../platform/outage';
 import type { RedisLink } from '../platform/redis/link';
+import { writeAll } from '../platform/redis/write-all';
 import { POSITION_LIFE_MS, type NearbyDriver, type NearbyQuery, type PositionIndex } from './position-index';
 
 /** A search costs by the drivers in its circle, so it widens. The last allows for Redis's slightly larger Earth. */
@@ -23,8 +24,11 @@ export function createRedisIndex(redis: RedisLink, clock: Clock): PositionIndex 
   const waiting = new Map<string, { position: Position; kinds: readonly ServiceKind[] }>();
 
   redis.inEachBatch((batch) => {
-    for (const [driverId, { position }] of waiting)
-      batch.set(positionKey(driverId), JSON.stringify(position), 'PX', POSITION_LIFE_MS);
+    const moved = [...waiting].map(([driverId, { position }]): [string, Position] => [
+      positionKey(driverId),
+      position,
+    ]);
+    writeAll(batch, 'set', moved, POSITION_LIFE_MS);
     for (const kind of SERVICE_KINDS) {
       const members: (string | number)[] = [];
       for (const [driverId, { position, kinds }] of waiting)

@@ -21,7 +21,9 @@ export function userRoom(userId: string): string {
 /** One person's sockets on this node, oldest first. */
 export function socketsOf(io: Realtime, userId: string): UserSocket[] {
   const socketIds = io.sockets.adapter.rooms.get(userRoom(userId)) ?? [];
-  return [...socketIds].flatMap((socketId) => io.sockets.sockets.get(socketId) ?? []);
+  return [...socketIds]
+    .map((socketId) => io.sockets.sockets.get(socketId))
+    .filter((socket) => socket !== undefined);
 }
 
 /** As for HTTP, only the nearest proxy is believed. */

@@ -5,11 +5,11 @@ import type { Histogram } from 'prom-client';
 import { z } from 'zod';
 import type { Duty } from '../fleet/context';
 import type { MoveDriver } from '../fleet/position-index';
-import { userRoom } from '../platform/realtime';
-import type { Realtime, UserSocket } from '../platform/socket-types';
+import type { UserSocket } from '../platform/socket-types';
 import type { RideNews, RidesContext } from '../rides/context';
 import { packFix } from '../rides/trace/traces';
 import { PhoneClock } from './phone-clock';
+import type { Relay } from './relay';
 
 /** A trace keeps about one fix a second, however often a phone sends them. */
 const TRACE_SPACING_MS = 900;
@@ -23,7 +23,7 @@ export class DriverPhone {
   private readonly position: Position = { lat: NaN, lng: NaN, heading: 0, ts: -Infinity };
   private ride?: RideNews;
   /** The ride, while it is under way. */
-  private trip?: { rideId: string; rider?: ReturnType<Realtime['to']> };
+  private trip?: RideNews;
   private tracedAt = 0;
   private move?: MoveDriver;
   private minuteEndsAt = 0;
@@ -32,6 +32,7 @@ export class DriverPhone {
   constructor(
     private readonly ctx: RidesContext,
     private readonly pingAges: Histogram,
+    private readonly relayTo: Relay,
     readonly socket: UserSocket,
     private duty: Duty,
   ) {}
@@ -83,10 +84,8 @@ export class DriverPhone {
     if (known && news.version <= known.version) return;
     if (!known && this.isBusy() && !isUnderWay(news.status)) return;
     const wasBusy = this.isBusy();
-    const { rideId, riderId, status } = (this.ride = news);
-    this.trip = isUnderWay(status)
-      ? { rideId, rider: riderId ? this.ctx.io.to(userRoom(riderId)) : undefined }
-      : undefined;
+    this.ride = news;
+    this.trip = isUnderWay(news.status) ? news : undefined;
     if (wasBusy !== this.isBusy()) this.list();
     if (!known) this.relay();
   }
@@ -115,6 +114,6 @@ export class DriverPhone {
   }
 
   private relay(): void {
-    if (this.hasPosition()) this.trip?.rider?.emit('driver:location', this.position);
+    if (this.trip?.riderId && this.hasPosition()) this.relayTo(this.trip.riderId, this.position);
   }
 }

@@ -5,6 +5,7 @@ import type { Identity } from '../platform/identity';
 import type { UserSocket } from '../platform/socket-types';
 import type { RideNews, RidesContext } from '../rides/context';
 import { DriverPhone } from './driver-phone';
+import { openRelay } from './relay';
 
 export interface DriverPhones {
   /** Undefined unless this socket is its driver's one phone. */
@@ -18,6 +19,7 @@ export interface DriverPhones {
 /** The drivers' phones on this node, kept in step with their rides and their duty. */
 export function keepDriverPhones(ctx: RidesContext): DriverPhones {
   const phones = new Map<string, DriverPhone>();
+  const relay = openRelay(ctx);
   const pingAges = new Histogram({
     name: 'driver_ping_age_seconds',
     help: "From a fix's reading on the phone to its arrival here",
@@ -42,7 +44,7 @@ export function keepDriverPhones(ctx: RidesContext): DriverPhones {
     const { userId } = socket.data;
     if (!socket.connected || phoneOf(socket)) return;
     release(userId);
-    const phone = new DriverPhone(ctx, pingAges, socket, duty);
+    const phone = new DriverPhone(ctx, pingAges, relay, socket, duty);
     phones.set(userId, phone);
     void socket.join(driverPhoneRoom(userId));
     socket.on('driver:location', (sent) => phone.hear(sent));

@@ -1,6 +1,7 @@
 import { HOUR_MS, LONGEST_TRIP_MS } from '@ride-hailing/domain/timings';
 import { outage } from '../../platform/outage';
 import { repliesTo, type RedisLink } from '../../platform/redis/link';
+import { writeAll } from '../../platform/redis/write-all';
 import type { StoredFix } from '../tables';
 import type { TraceBuffer } from './trace-buffer';
 
@@ -19,10 +20,13 @@ export function createRedisTraceBuffer(redis: RedisLink): TraceBuffer {
   let unstored = new Set<string>();
 
   redis.inEachBatch((batch) => {
-    for (const [rideId, fix] of unsent) {
-      batch.sadd(keyOf(rideId), JSON.stringify(fix)).pexpire(keyOf(rideId), FIX_LIFE_MS);
-      unstored.add(rideId);
-    }
+    writeAll(
+      batch,
+      'sadd',
+      unsent.map(([rideId, fix]) => [keyOf(rideId), fix]),
+      FIX_LIFE_MS,
+    );
+    for (const [rideId] of unsent) unstored.add(rideId);
     unsent = [];
   });
 
