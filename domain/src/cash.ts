@@ -1,6 +1,6 @@
 import { CURRENCY_RULES, roundDownTo } from './money';
 import { LATE_CASH_MS } from './timings';
-import type { Currency, PaymentStatus, RideStatus } from './vocabulary';
+import type { Currency, PaymentStatus, PaymentType, RideStatus } from './vocabulary';
 
 export const MAX_SPLIT = 4;
 /** Change that a driver could not give becomes credit up to this many minimum fares… */
@@ -60,6 +60,11 @@ export function coinParts(
 export function creditAllowance(minimumFareMinor: number, driverBalanceMinor: number): number {
   const owesTooMuch = -driverBalanceMinor > DRIVER_DEBT_MINIMUM_FARES * minimumFareMinor;
   return owesTooMuch ? 0 : CREDIT_MINIMUM_FARES * minimumFareMinor;
+}
+
+/** Whether the driver has yet to state the cash received. */
+export function awaitsCash(ride: { paymentType: PaymentType; paymentStatus: PaymentStatus }): boolean {
+  return ride.paymentType === 'CASH' && ride.paymentStatus === 'PENDING';
 }
 
 /** What the server's row and the API's ride have in common. */

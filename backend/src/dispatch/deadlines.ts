@@ -1,3 +1,4 @@
+import { awaitsCash } from '@ride-hailing/domain/cash';
 import { isBeforePickup, offerDeadline } from '@ride-hailing/domain/ride-rules';
 import { DRIVER_VANISHED_MS, SECOND_MS } from '@ride-hailing/domain/timings';
 import { and, lte, sql } from 'drizzle-orm';
@@ -6,7 +7,6 @@ import { statement, value } from '../platform/database/statement';
 import type { RidesContext } from '../rides/context';
 import { enterCash } from '../rides/money/record-cash';
 import { openOfferOf } from '../rides/offers';
-import { awaitsCash } from '../rides/ride-view';
 import { approachOf, lastFixOn } from '../rides/steps/approach-of';
 import { cancelFreely } from '../rides/steps/cancel-ride';
 import { endOpenTrip } from '../rides/steps/end-trip';

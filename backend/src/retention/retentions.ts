@@ -10,7 +10,7 @@ import { isUnsettled } from '../rides/money/standing';
 import { HAS_OPEN_DISPUTE, HAS_OPEN_FLAGS, rides, rideTraces } from '../rides/tables';
 import { shareLinks } from '../sharing/tables';
 
-/** How long some rows are kept. `only` repeats the condition of the index that finds them. */
+/** How long some rows are kept. `only` narrows them, and must repeat the condition of the index that finds them. */
 export interface Retention {
   since: PgColumn;
   lifeMs: number;

@@ -8,10 +8,6 @@ import { isoTime } from '../platform/clock';
 import { ratesView } from '../pricing/tariff-book';
 import type { RideRow } from './tables';
 
-export function awaitsCash(ride: RideRow): boolean {
-  return ride.paymentType === 'CASH' && ride.paymentStatus === 'PENDING';
-}
-
 function partsUnlikeShare(ride: RideRow, shareMinor: number | null): number[] | null {
   if (shareMinor === null || !ride.cashDueMinor || ride.splitCount === 1) return null;
   const parts = coinParts(

@@ -22,8 +22,6 @@ export class DriverPhone {
   private readonly clock = new PhoneClock();
   private readonly position: Position = { lat: NaN, lng: NaN, heading: 0, ts: -Infinity };
   private ride?: RideNews;
-  /** The ride, while it is under way. */
-  private trip?: RideNews;
   private tracedAt = 0;
   private move?: MoveDriver;
   private minuteEndsAt = 0;
@@ -53,7 +51,7 @@ export class DriverPhone {
   ping(fix: Fix): void {
     // A receiver with no signal reports (0, 0).
     if (fix.lat === 0 && fix.lng === 0) return;
-    const { trip } = this;
+    const trip = this.trip();
     if (!trip && !this.duty.online) return;
     const now = this.ctx.clock.now();
     if (this.isFlooding(now)) return;
@@ -85,7 +83,6 @@ export class DriverPhone {
     if (!known && this.isBusy() && !isUnderWay(news.status)) return;
     const wasBusy = this.isBusy();
     this.ride = news;
-    this.trip = isUnderWay(news.status) ? news : undefined;
     if (wasBusy !== this.isBusy()) this.list();
     if (!known) this.relay();
   }
@@ -99,8 +96,12 @@ export class DriverPhone {
     return ++this.pingsThisMinute > MAX_PINGS_PER_MINUTE;
   }
 
+  private trip(): RideNews | undefined {
+    return this.ride && isUnderWay(this.ride.status) ? this.ride : undefined;
+  }
+
   private isBusy(): boolean {
-    return this.ride !== undefined && (isUnderWay(this.ride.status) || this.ride.collecting);
+    return this.trip() !== undefined || this.ride?.collecting === true;
   }
 
   private hasPosition(): boolean {
@@ -114,6 +115,7 @@ export class DriverPhone {
   }
 
   private relay(): void {
-    if (this.trip?.riderId && this.hasPosition()) this.relayTo(this.trip.riderId, this.position);
+    const riderId = this.trip()?.riderId;
+    if (riderId && this.hasPosition()) this.relayTo(riderId, this.position);
   }
 }

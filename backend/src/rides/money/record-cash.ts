@@ -1,4 +1,4 @@
-import { creditAllowance, lateCashDeadline } from '@ride-hailing/domain/cash';
+import { awaitsCash, creditAllowance, lateCashDeadline } from '@ride-hailing/domain/cash';
 import { readAmount } from '@ride-hailing/domain/money';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { amountIn, balancesOf } from '../../ledger/balances';
@@ -6,7 +6,6 @@ import { driverAccount, platformAccount, riderAccount } from '../../ledger/post'
 import { riderEntriesOn } from '../../ledger/rider-entries';
 import type { Transaction } from '../../platform/database/database';
 import type { RideEvent, RidesContext } from '../context';
-import { awaitsCash } from '../ride-view';
 import { lockRide, rideOf } from '../store/find-ride';
 import { freeSeat } from '../store/seats';
 import type { RideRow } from '../tables';

@@ -1,4 +1,5 @@
 import type { EndRequest } from '@ride-hailing/domain/api/rides';
+import { awaitsCash } from '@ride-hailing/domain/cash';
 import { driverNet, fareLines, type TripSize } from '@ride-hailing/domain/fare';
 import { found, Refusal } from '@ride-hailing/domain/refusal';
 import { riderMayEndAt } from '@ride-hailing/domain/ride-rules';
@@ -9,7 +10,6 @@ import { qualifyReferral } from '../../referrals/rewards';
 import type { RideEvent, RidesContext } from '../context';
 import { billRide, type Billed } from '../money/bill-ride';
 import { collectCharge } from '../money/collect-charge';
-import { awaitsCash } from '../ride-view';
 import { findRide, lockRide, rideOf } from '../store/find-ride';
 import { changeSeat, freeAllSeats, freeSeat } from '../store/seats';
 import type { RideRow } from '../tables';

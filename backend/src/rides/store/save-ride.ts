@@ -1,3 +1,4 @@
+import { awaitsCash } from '@ride-hailing/domain/cash';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { canBecome, isActive } from '@ride-hailing/domain/ride-rules';
 import { eq, getTableColumns } from 'drizzle-orm';
@@ -5,7 +6,7 @@ import type { Orm, Transaction } from '../../platform/database/database';
 import { statement, value, valuesFor } from '../../platform/database/statement';
 import { userRoom } from '../../platform/realtime';
 import type { RideEvent, RideNews, RidesContext } from '../context';
-import { awaitsCash, rideView } from '../ride-view';
+import { rideView } from '../ride-view';
 import { rideEvents, rides, type RideRow } from '../tables';
 
 export type RideChanges = Partial<Omit<RideRow, 'id' | 'version'>>;

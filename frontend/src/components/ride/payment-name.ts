@@ -1,4 +1,5 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
+import { awaitsCash } from '@ride-hailing/domain/cash';
 import { i18n } from '../../i18n/i18n';
 import { cardName, typeName } from '../payments/method-text';
 
@@ -11,9 +12,8 @@ export function paymentName({ paymentType, card, cashReceived }: Ride): string {
 
 /** `Cash · Paid`. Cash that is yet to be handed over has no status, and a switch to cash already names it. */
 export function paymentLine(ride: Ride): string {
-  const { paymentStatus, paymentType } = ride;
-  if (paymentStatus === 'NONE' || (paymentType === 'CASH' && paymentStatus === 'PENDING'))
-    return paymentName(ride);
+  const { paymentStatus } = ride;
+  if (paymentStatus === 'NONE' || awaitsCash(ride)) return paymentName(ride);
   const status = i18n.t(`summary.payment.${paymentStatus}`);
   return paymentStatus === 'CARRIED' ? status : `${paymentName(ride)} · ${status}`;
 }

@@ -31,7 +31,7 @@ export function TripList({ history, isRefreshing, onRefresh }: TripListProps): R
       keyExtractor={(ride) => ride.id}
       renderItem={({ item: ride }) => (
         <Card style={styles.card} onPress={() => navigation.navigate('TripDetail', { rideId: ride.id })}>
-          <TripOutline ride={ride} lines={1} />
+          <TripOutline ride={ride} />
         </Card>
       )}
       CellRendererComponent={ListCell}

@@ -8,8 +8,8 @@ import { typeName } from '../payments/method-text';
 import { RouteSummary } from '../ride/RouteSummary';
 import { TripStatus } from './TripStatus';
 
-/** A past trip's date, fare, route and status. `lines` is the most that each address may take. */
-export function TripOutline({ ride, lines }: { ride: Ride; lines: number }): ReactElement {
+/** A past trip's date, fare, route and status. In a trip's detail, addresses wrap and the receipt gives the fare. */
+export function TripOutline({ ride, inDetail = false }: { ride: Ride; inDetail?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { dateTime, money } = useFormat();
   const amount = ride.finalFare ?? ride.cancellationFee;
@@ -19,11 +19,13 @@ export function TripOutline({ ride, lines }: { ride: Ride; lines: number }): Rea
         <Stack grow>
           <Text variant="captionStrong">{dateTime(ride.createdAt)}</Text>
         </Stack>
-        <Text variant={amount ? 'strong' : 'caption'} color={amount ? 'ink' : 'secondary'} numeric>
-          {amount ? money(amount, ride.currency) : t('trips.noCharge')}
-        </Text>
+        {!(inDetail && ride.receipt) && (
+          <Text variant={amount ? 'strong' : 'caption'} color={amount ? 'ink' : 'secondary'} numeric>
+            {amount ? money(amount, ride.currency) : t('trips.noCharge')}
+          </Text>
+        )}
       </Row>
-      <RouteSummary pickup={ride.pickup} destination={ride.destination} lines={lines} />
+      <RouteSummary pickup={ride.pickup} destination={ride.destination} lines={inDetail ? 4 : 1} />
       <Row spread>
         <TripStatus ride={ride} />
         <Text variant="caption" color="secondary">

@@ -58,7 +58,7 @@ export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'
           interactive={false}
         />
       </View>
-      <TripOutline ride={ride} lines={4} />
+      <TripOutline ride={ride} inDetail />
       <PaymentCard ride={ride} />
       {ride.receipt && (
         <Card>

@@ -1,5 +1,5 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
-import { lateCashDeadline } from '@ride-hailing/domain/cash';
+import { awaitsCash, lateCashDeadline } from '@ride-hailing/domain/cash';
 import { LATE_CASH_MS } from '@ride-hailing/domain/timings';
 import { useUnpaidRides } from '../../store/driver';
 import { roleIn, seenVersion, showRide, useRideStore } from '../../store/ride';
@@ -11,9 +11,8 @@ import { stopAll } from '../stop-all';
 /** What the driver is to collect and answer for now, or null. */
 export function cashToCollect(ride: Ride): number | null {
   if (ride.status !== 'COMPLETED') return null;
-  const isAwaited = ride.paymentType === 'CASH' && ride.paymentStatus === 'PENDING';
   const isLate = serverNow() < (lateCashDeadline(ride) ?? 0);
-  return isAwaited || (isLate && ride.cashDue) ? ride.cashDue : null;
+  return awaitsCash(ride) || (isLate && ride.cashDue) ? ride.cashDue : null;
 }
 
 function showIfCashIsDue(ride: Ride): void {
