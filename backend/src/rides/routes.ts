@@ -17,7 +17,7 @@ import {
 import type { RouteShorthandOptions } from 'fastify';
 import type { z } from 'zod';
 import { TRACE_BODY_LIMIT_BYTES, type Http } from '../platform/http/create-http';
-import { activeRideOf } from './active-ride';
+import { activeRideReader } from './active-ride';
 import type { RidesContext } from './context';
 import { hideRide, historyOf } from './history';
 import { disputeRide } from './money/dispute-ride';
@@ -99,10 +99,11 @@ export function registerRideRoutes(app: Http, ctx: RidesContext): void {
     ({ identity, query }) => historyOf(ctx.db, identity.userId, query.cursor),
   );
 
+  const activeRideOf = activeRideReader(ctx.db);
   app.get(
     '/rides/active',
     { schema: { summary: "The caller's active ride, in either role", tags, response: { 200: ActiveRide } } },
-    ({ identity }) => activeRideOf(ctx.db, identity.userId),
+    ({ identity }) => activeRideOf(identity.userId),
   );
 
   app.get(

@@ -24,7 +24,7 @@ export function trackDrivers(ctx: RidesContext): void {
   const seatedRideOf = readTogether(ctx.db, selectSeatedRides);
 
   async function catchUp(socket: UserSocket): Promise<void> {
-    const ride = await seatedRideOf(socket.data.userId);
+    const [ride] = await seatedRideOf(socket.data.userId);
     if (ride?.seatRole === 'RIDER') {
       const position = ride.driverId && (await ctx.positions.get(ride.driverId));
       if (position) socket.emit('driver:location', position);
@@ -63,7 +63,7 @@ export function trackDrivers(ctx: RidesContext): void {
 
   const returning = new WeakMap<UserSocket, Duty>();
   checkHandshakes(ctx, ctx.io, async (socket: UserSocket) => {
-    const driver = await driverOf(socket.data.userId);
+    const [driver] = await driverOf(socket.data.userId);
     if (driver?.phoneSessionId === socket.data.sessionId) returning.set(socket, dutyOf(driver));
   });
 

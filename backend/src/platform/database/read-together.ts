@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import DataLoader from 'dataloader';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Executor } from './database';
@@ -10,23 +11,25 @@ const MOST_IN_BATCH = 200;
 export const GIVEN_IDS: SQL = sql`(select string_to_array(${value('ids')}, ',')::uuid[])::uuid[]`;
 
 /**
- * Reads one person's row with a statement over `GIVEN_IDS`. A lone read leaves at once; when a whole city reconnects,
- * its phones share queries.
+ * Reads one person's rows with a statement over `GIVEN_IDS`. A lone read leaves at once. When a whole city reconnects,
+ * its phones share queries, which leaves the connections free for rides and deadlines.
  */
 export function readTogether<Row extends { userId: string }>(
   executor: Executor,
   select: (executor: Executor, values: Values) => Promise<Row[]>,
-): (userId: string) => Promise<Row | undefined> {
-  let nextBatchAt = 0;
-  async function readBatch(userIds: readonly string[]): Promise<(Row | undefined)[]> {
-    nextBatchAt = performance.now() + BATCH_PAUSE_MS;
-    const rows = new Map((await select(executor, { ids: userIds.join() })).map((row) => [row.userId, row]));
-    return userIds.map((userId) => rows.get(userId));
+): (userId: string) => Promise<Row[]> {
+  let lastBatch: Promise<unknown> = Promise.resolve();
+  async function readBatch(userIds: readonly string[]): Promise<Row[][]> {
+    const reading = select(executor, { ids: userIds.join() });
+    lastBatch = Promise.allSettled([reading, userIds.length > 1 && setTimeout(BATCH_PAUSE_MS)]);
+    const rows = new Map(userIds.map((userId): [string, Row[]] => [userId, []]));
+    for (const row of await reading) rows.get(row.userId)!.push(row);
+    return userIds.map((userId) => rows.get(userId)!);
   }
   const loader = new DataLoader(readBatch, {
     cache: false,
     maxBatchSize: MOST_IN_BATCH,
-    batchScheduleFn: (read) => setTimeout(read, Math.max(0, nextBatchAt - performance.now())),
+    batchScheduleFn: (read) => void lastBatch.then(() => setImmediate(read)),
   });
   return (userId) => loader.load(userId);
 }
