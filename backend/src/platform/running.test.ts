@@ -29,7 +29,7 @@ test('metrics count matches, searches that found nobody, capped fares and pings'
       'rides_ended_total{city="paris",status="NO_DRIVER"} 1',
       'rides_ended_total{city="paris",status="COMPLETED"} 1',
       'rides_capped_total{city="paris"} 1',
-      'driver_ping_age_seconds_bucket{le="0.25"} 62',
+      'driver_ping_age_seconds_bucket{le="0.25"} 21',
       'connected_sockets 2',
       expect.stringMatching(/^nodejs_eventloop_lag_p99_seconds \d/),
     ]),

@@ -29,10 +29,19 @@ export async function openPace(ctx: PlatformContext): Promise<Pace> {
     return new Map(rows.map((row) => [row.cityId, row.pace]));
   });
   const paceOf = (city: CityRow): CityPace => copy.current().get(city.id) ?? STARTING_PACE;
+
+  // Reading a time zone is slow, and a quote asks for it with each ETA.
+  const hours = new Map<string, { minute: number; hour: number }>();
+  function hourIn({ timeZone }: CityRow): number {
+    const minute = Math.floor(ctx.clock.now() / MINUTE_MS);
+    if (hours.get(timeZone)?.minute !== minute)
+      hours.set(timeZone, { minute, hour: hourOfWeek(timeZone, minute * MINUTE_MS) });
+    return hours.get(timeZone)!.hour;
+  }
+
   return {
     detourFactor: (city) => paceOf(city).detourFactor,
-    durationS: (city, distanceM) =>
-      expectedDurationS(paceOf(city), distanceM, hourOfWeek(city.timeZone, ctx.clock.now())),
+    durationS: (city, distanceM) => expectedDurationS(paceOf(city), distanceM, hourIn(city)),
     announceEdit: copy.announceEdit,
   };
 }

@@ -56,7 +56,7 @@ export class DriverPhone {
     const now = this.ctx.clock.now();
     if (this.isFlooding(now)) return;
     const ts = this.clock.serverTimeOf(fix.ts, now);
-    this.pingAges.observe((now - ts) / SECOND_MS);
+    if (this.pingsThisMinute === 1) this.pingAges.observe((now - ts) / SECOND_MS);
     if (trip && Math.abs(ts - this.tracedAt) >= TRACE_SPACING_MS) {
       this.tracedAt = ts;
       this.ctx.traces.add(trip.rideId, packFix(fix, ts));

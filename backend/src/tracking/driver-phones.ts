@@ -22,7 +22,7 @@ export function keepDriverPhones(ctx: RidesContext): DriverPhones {
   const relay = openRelay(ctx);
   const pingAges = new Histogram({
     name: 'driver_ping_age_seconds',
-    help: "From a fix's reading on the phone to its arrival here",
+    help: "From a fix's reading on the phone to its arrival here, for one ping a minute from each driver",
     buckets: [0.25, 1, 4, 10, 30],
     registers: [ctx.metrics],
   });
