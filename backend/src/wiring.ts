@@ -136,7 +136,7 @@ export async function buildServer(parts: ServerParts): Promise<RideServer> {
     atlas: await openAtlas({ ...platform, cities }, { imports }),
     tariffs: await openTariffBook(platform),
     pace: await openPace(platform),
-    positions: redis ? createRedisIndex(redis, clock) : createMemoryIndex(node),
+    positions: redis ? createRedisIndex(redis, node) : createMemoryIndex(node),
     traces: redis ? createRedisTraceBuffer(redis) : createMemoryTraceBuffer(),
     countRide: createRideMetrics(node.metrics),
     measureTrip: demo?.measureTrip ?? measureByMeter,

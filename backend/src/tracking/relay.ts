@@ -5,21 +5,25 @@ import { socketsOf } from '../platform/realtime';
 type Move = [riderId: string, position: Position];
 export type Relay = (...move: Move) => void;
 
-/** Shows riders their cars. Other nodes hear in batches: a message for each ping would cost more than all the rest. */
+/** Shows riders their cars. */
 export function openRelay({ io, bus, redis }: PlatformContext): Relay {
-  const relayHere: Relay = (riderId, position) => {
-    for (const socket of socketsOf(io, riderId)) socket.emit('driver:location', position);
-  };
+  function relayHere(...[riderId, position]: Move): boolean {
+    const sockets = socketsOf(io, riderId);
+    for (const socket of sockets) socket.emit('driver:location', position);
+    return sockets.length > 0;
+  }
   if (!redis) return relayHere;
 
   const waiting: Move[] = [];
-  redis.inEachBatch(() => waiting.length > 0 && bus.publish('cars-moved', waiting.splice(0)));
+  const tellOtherNodes = (): unknown => waiting.length > 0 && bus.publish('cars-moved', waiting.splice(0));
+  redis.inEachBatch(tellOtherNodes);
   bus.subscribe('cars-moved', (moves, isOwn) => {
     if (!isOwn) for (const move of moves) relayHere(...move);
   });
-  return (riderId, position) => {
-    relayHere(riderId, position);
-    waiting.push([riderId, position]);
+  return (...move) => {
+    waiting.push(move);
+    // A rider who is here seldom has a second socket elsewhere, so that one waits for the next message.
+    if (!relayHere(...move)) tellOtherNodes();
   };
 }
 

@@ -1,6 +1,7 @@
 import pg from 'pg';
 import type { Log } from '../log';
 import { outage } from '../outage';
+import { writeTogether } from '../write-together';
 import type { Connection, Driver } from './driver';
 import { watchPostgres } from './postgres-watch';
 
@@ -46,9 +47,7 @@ export function connectPostgres(url: string, log: Log): Driver {
     let broken = false;
     return {
       query(query) {
-        // Queries sent in one turn share a packet, which saves a wake-up on both sides for each.
-        stream.cork();
-        process.nextTick(() => stream.uncork());
+        writeTogether(stream);
         const noteAnswer = watch.expectAnswer();
         return client.query(query as pg.QueryConfig).then(
           (result) => {

@@ -6,6 +6,7 @@ import type { Log } from '../log';
 import { outage } from '../outage';
 import type { Settings } from '../settings';
 import { StartError } from '../start-error';
+import { writeTogether } from '../write-together';
 
 const BATCH_PAUSE_MS = 50;
 const HEARTBEAT_PAUSE_MS = SECOND_MS;
@@ -86,7 +87,10 @@ export async function connectRedis(
     commands,
     subscriber,
     prefix,
-    publish: (channel, message) => void commands.publish(channel, message).catch(() => undefined),
+    publish(channel, message) {
+      writeTogether(commands.stream);
+      commands.publish(channel, message).catch(() => undefined);
+    },
     isUp: () => isUp,
     onChange: (listener) => void listeners.push(listener),
     inEachBatch: (fill) => void fills.push(fill),

@@ -10,7 +10,9 @@ export function shareRooms(io: Server, redis: RedisLink): void {
     on: () => undefined,
     off: () => undefined,
   };
-  io.adapter(createAdapter(publisher, redis.subscriber, { key: `${redis.prefix}rooms` }));
+  // No event is binary, and JSON is quicker than the default MessagePack.
+  const parser = { encode: JSON.stringify, decode: JSON.parse };
+  io.adapter(createAdapter(publisher, redis.subscriber, { key: `${redis.prefix}rooms`, parser }));
   redis.onChange((isUp) => {
     if (!isUp) for (const socket of io.sockets.sockets.values()) socket.conn.close(true);
   });

@@ -5,8 +5,9 @@ export interface TraceBuffer {
   add(rideId: string, fix: StoredFix): void;
   /** A ride's fixes that may not be stored yet. */
   peek(rideId: string): Promise<StoredFix[]>;
-  /** Hands every waiting fix to `store`, and drops them only once it has succeeded. */
-  flush(store: (batches: Map<string, StoredFix[]>) => Promise<void>): Promise<void>;
+  waitingRides(): string[];
+  /** Hands these rides' waiting fixes to `store`, and drops them only once it has succeeded. */
+  flush(rideIds: string[], store: (batches: Map<string, StoredFix[]>) => Promise<void>): Promise<void>;
 }
 
 /** Ten minutes at one fix a second: room for the database to be away for a while. */
@@ -14,16 +15,17 @@ const MAX_BUFFERED_FIXES = 600;
 
 export function createMemoryTraceBuffer(): TraceBuffer {
   const waiting = new Map<string, StoredFix[]>();
+  const fixesOf = (rideId: string): StoredFix[] => [...(waiting.get(rideId) ?? [])];
   return {
     add(rideId, fix) {
       const fixes = waiting.get(rideId);
       if (!fixes) waiting.set(rideId, [fix]);
       else if (fixes.length < MAX_BUFFERED_FIXES) fixes.push(fix);
     },
-    peek: async (rideId) => [...(waiting.get(rideId) ?? [])],
-    async flush(store) {
-      const batches = new Map([...waiting].map(([rideId, fixes]) => [rideId, [...fixes]]));
-      if (batches.size === 0) return;
+    peek: async (rideId) => fixesOf(rideId),
+    waitingRides: () => [...waiting.keys()],
+    async flush(rideIds, store) {
+      const batches = new Map(rideIds.map((rideId) => [rideId, fixesOf(rideId)]));
       await store(batches);
       for (const [rideId, stored] of batches) {
         const later = waiting.get(rideId)?.slice(stored.length) ?? [];

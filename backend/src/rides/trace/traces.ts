@@ -45,12 +45,10 @@ export async function traceOf(ctx: RidesContext, rideId: string): Promise<Fix[]>
     .map(([ts, lat, lng, accuracy]) => ({ ts, lat, lng, accuracy }));
 }
 
-export function flushTraces(ctx: RidesContext): Promise<void> {
-  return ctx.traces.flush(async (batches) => {
-    const all = [...batches];
-    for (let from = 0; from < all.length; from += RIDES_PER_WRITE)
-      await storeFixes(ctx.db, new Map(all.slice(from, from + RIDES_PER_WRITE)));
-  });
+export async function flushTraces({ traces, db }: RidesContext): Promise<void> {
+  const rideIds = traces.waitingRides();
+  while (rideIds.length > 0)
+    await traces.flush(rideIds.splice(0, RIDES_PER_WRITE), (batches) => storeFixes(db, batches));
 }
 
 export function keepStoringTraces(ctx: RidesContext): void {
