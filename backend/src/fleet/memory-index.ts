@@ -47,8 +47,10 @@ export function createMemoryIndex({ clock, jobs }: Pick<PlatformContext, 'clock'
   }
 
   function place(driverId: string, position: Position, kinds: readonly ServiceKind[]): MoveDriver {
-    const entry: Entry = { driverId, position, kinds, cell: NO_CELL };
+    const entry = entries.get(driverId) ?? { driverId, position, kinds, cell: NO_CELL };
     function move(): void {
+      entry.position = position;
+      entry.kinds = kinds;
       const cell = cellAt(position.lat, position.lng);
       if (cell === entry.cell) return;
       if (entry.cell !== NO_CELL) leaveCell(entry);

@@ -1,7 +1,8 @@
 import type { Position } from '@ride-hailing/domain/api/common';
 import type { ServiceKind } from '@ride-hailing/domain/vocabulary';
 import type { NodeContext } from '../platform/context';
-import { repliesTo, type RedisLink } from '../platform/redis/link';
+import { outage } from '../platform/outage';
+import type { RedisLink } from '../platform/redis/link';
 import { createMemoryIndex } from './memory-index';
 import { POSITION_LIFE_MS, type PositionIndex } from './position-index';
 
@@ -12,17 +13,18 @@ export function createRedisIndex(
   redis: RedisLink,
   { clock, jobs, bus }: Pick<NodeContext, 'clock' | 'jobs' | 'bus'>,
 ): PositionIndex {
+  const { commands, prefix } = redis;
   const copy = createMemoryIndex({ clock, jobs });
   const waiting = new Map<string, Placing>();
   let loading: Promise<void> | undefined;
 
   // Redis 7 cannot expire a hash's fields, so each span of time has a hash of its own.
-  const keyAt = (time: number): string => `${redis.prefix}positions:${Math.floor(time / POSITION_LIFE_MS)}`;
+  const keyAt = (time: number): string => `${prefix}positions:${Math.floor(time / POSITION_LIFE_MS)}`;
   const liveKeys = (): string[] => [keyAt(clock.now() - POSITION_LIFE_MS), keyAt(clock.now())];
 
   async function load(): Promise<void> {
-    const reads = redis.commands.pipeline(liveKeys().map((key) => ['hvals', key]));
-    for (const stored of (await repliesTo<string[][]>(reads)).flat()) {
+    const spans = await Promise.all(liveKeys().map((key) => commands.hvals(key))).catch(outage);
+    for (const stored of spans.flat()) {
       const [driverId, position, kinds] = JSON.parse(stored) as Placing;
       if (position.ts >= ((await copy.get(driverId))?.ts ?? 0)) copy.place(driverId, position, kinds);
     }
@@ -36,13 +38,13 @@ export function createRedisIndex(
   }
   redis.onChange(() => (loading = undefined));
 
-  redis.inEachBatch((batch) => {
+  redis.inEachBatch(async () => {
     if (waiting.size === 0) return;
     const [key, placings] = [keyAt(clock.now()), [...waiting.values()]];
     waiting.clear();
     const fields = placings.flatMap((placing) => [placing[0], JSON.stringify(placing)]);
-    batch.call('hset', [key, ...fields]).pexpire(key, POSITION_LIFE_MS);
     bus.publish('drivers-placed', placings);
+    await Promise.all([commands.call('hset', [key, ...fields]), commands.pexpire(key, POSITION_LIFE_MS)]);
   });
   bus.subscribe('drivers-placed', (placings, isOwn) => {
     if (!isOwn) for (const placing of placings) copy.place(...placing);
@@ -50,7 +52,7 @@ export function createRedisIndex(
   bus.subscribe('position-forgotten', ({ driverId }) => {
     waiting.delete(driverId);
     copy.forget(driverId);
-    void Promise.allSettled(liveKeys().map((key) => redis.commands.hdel(key, driverId)));
+    void Promise.allSettled(liveKeys().map((key) => commands.hdel(key, driverId)));
   });
 
   return {

@@ -1,14 +1,13 @@
 import { createHmac } from 'node:crypto';
 import { SECOND_MS } from '@ride-hailing/domain/timings';
-import { Redis, type ChainableCommander } from 'ioredis';
+import { Redis } from 'ioredis';
 import type { Jobs } from '../jobs';
 import type { Log } from '../log';
-import { outage } from '../outage';
 import type { Settings } from '../settings';
 import { StartError } from '../start-error';
 import { writeTogether } from '../write-together';
 
-const BATCH_PAUSE_MS = 50;
+const BATCH_PAUSE_MS = 250;
 const HEARTBEAT_PAUSE_MS = SECOND_MS;
 const SILENCE_MS = 3 * SECOND_MS;
 const RETRY_MS = 250;
@@ -24,17 +23,11 @@ export interface RedisLink {
   publish(channel: string, message: string | Buffer): void;
   isUp(): boolean;
   onChange(listener: (isUp: boolean) => void): void;
-  /** Pings are written together, at a tenth of the cost of a round trip each. `fill` adds what is waiting. */
-  inEachBatch(fill: (batch: ChainableCommander) => void): void;
+  /** Pings are written together, at a tenth of the cost of a round trip each. `send` writes what is waiting. */
+  inEachBatch(send: () => unknown): void;
   /** Sends the batch ahead of its time. It never fails: the next ping replaces a lost one. */
   sendBatch(): Promise<void>;
   close(): Promise<void>;
-}
-
-/** The replies to a pipeline or a transaction, or the refusal for an outage. */
-export async function repliesTo<Replies extends unknown[]>(batch: ChainableCommander): Promise<Replies> {
-  const replies = (await batch.exec().catch(outage)) ?? [];
-  return replies.map(([error, reply]) => (error ? outage(error) : reply)) as Replies;
 }
 
 export async function connectRedis(
@@ -71,11 +64,10 @@ export async function connectRedis(
   }
   for (const connection of connections) connection.on('ready', noteStatus).on('close', noteStatus);
 
-  const fills: ((batch: ChainableCommander) => void)[] = [];
+  const senders: (() => unknown)[] = [];
   async function sendBatch(): Promise<void> {
-    const batch = commands.pipeline();
-    for (const fill of fills) fill(batch);
-    if (batch.length > 0) await Promise.allSettled([batch.exec()]);
+    writeTogether(commands.stream);
+    await Promise.allSettled(senders.map((send) => send()));
   }
   jobs.every('send a batch to Redis', BATCH_PAUSE_MS, sendBatch);
   // A connection that only listens would never notice that Redis has gone silent.
@@ -93,7 +85,7 @@ export async function connectRedis(
     },
     isUp: () => isUp,
     onChange: (listener) => void listeners.push(listener),
-    inEachBatch: (fill) => void fills.push(fill),
+    inEachBatch: (send) => void senders.push(send),
     sendBatch,
     async close() {
       await sendBatch();

@@ -65,6 +65,7 @@ describe.runIf(process.env.TEST_REDIS_URL)('two nodes', () => {
   test('a rider with a socket on each node follows the car on both', async () => {
     const [rider, driver] = [await newRider(server), await newDriver(server)];
     await accepted(rider, driver);
+    await server.settle();
     const token = await rider.token();
     const latitudes: number[] = [];
     const sockets = await onEachNode(async ({ url }) => {
