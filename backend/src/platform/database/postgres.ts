@@ -7,6 +7,8 @@ import { watchPostgres } from './postgres-watch';
 
 const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 3000;
+/** Sooner than a firewall forgets an idle connection; the system would wait two hours. */
+const KEEP_ALIVE_MS = 30_000;
 /** Frees the locks of a node that vanished inside a transaction. */
 const IDLE_TRANSACTION_MS = 15_000;
 /** Connection, resource and shutdown errors: the query was not at fault. */
@@ -20,6 +22,7 @@ export function connectPostgres(url: string, log: Log): Driver {
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
     pipeline: true,
   });
   // A lost connection also fails its queries, which is where it is handled.

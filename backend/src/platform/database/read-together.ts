@@ -1,4 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
 import DataLoader from 'dataloader';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Executor } from './database';
@@ -18,18 +17,20 @@ export function readTogether<Row extends { userId: string }>(
   executor: Executor,
   select: (executor: Executor, values: Values) => Promise<Row[]>,
 ): (userId: string) => Promise<Row[]> {
-  let lastBatch: Promise<unknown> = Promise.resolve();
+  let [running, wasShared] = [0, false];
   async function readBatch(userIds: readonly string[]): Promise<Row[][]> {
-    const reading = select(executor, { ids: userIds.join() });
-    lastBatch = Promise.allSettled([reading, userIds.length > 1 && setTimeout(BATCH_PAUSE_MS)]);
+    running++;
+    wasShared = userIds.length > 1;
+    const found = await select(executor, { ids: userIds.join() }).finally(() => running--);
     const rows = new Map(userIds.map((userId): [string, Row[]] => [userId, []]));
-    for (const row of await reading) rows.get(row.userId)!.push(row);
+    for (const row of found) rows.get(row.userId)!.push(row);
     return userIds.map((userId) => rows.get(userId)!);
   }
   const loader = new DataLoader(readBatch, {
     cache: false,
     maxBatchSize: MOST_IN_BATCH,
-    batchScheduleFn: (read) => void lastBatch.then(() => setImmediate(read)),
+    batchScheduleFn: (read) =>
+      running > 0 || wasShared ? setTimeout(read, BATCH_PAUSE_MS) : setImmediate(read),
   });
   return (userId) => loader.load(userId);
 }
