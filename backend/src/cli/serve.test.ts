@@ -135,3 +135,9 @@ test('a backup of a folder with no database is refused, and makes none', async (
   expect(await command.run(['backup', backupFile], { DATA_DIR })).toMatchObject(refusal('no database'));
   expect([existsSync(DATA_DIR), readFileSync(backupFile, 'utf8')]).toEqual([false, 'earlier']);
 });
+
+test('a demo that is given an address warns that anyone there can sign in', async () => {
+  const given = ['demo', '--memory', '--drivers', '0', '--host', '127.0.0.1'];
+  const demo = await command.start(given, { DATA_DIR: path.join(scratch, 'open-demo') });
+  expect((await demo.stop()).printed).toContain('open to everyone on the network of 127.0.0.1');
+});
