@@ -11,6 +11,7 @@ export async function startNodes(parts: ServerParts) {
     ctx: nodes[0]!.ctx,
     app: nodes[0]!.app,
     urls,
+    contexts: nodes.map(({ ctx }) => ctx),
     nextUrl: () => urls[turn++ % urls.length]!,
     /** Resolves once each node has heard, and acted on, all that the other has said. */
     async settle() {

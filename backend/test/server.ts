@@ -85,6 +85,7 @@ export async function startServer(options: ServerOptions = {}) {
     /** With TEST_REDIS_URL there are two nodes, which take turns. */
     nextUrl: () => server.nextUrl(),
     settle: () => server.settle(),
+    contexts: () => server.contexts,
     ctx: server.ctx,
     app: server.app,
     opsToken,

@@ -30,7 +30,8 @@ export function createRedisIndex(
     }
   }
 
-  function loaded(): Promise<void> {
+  async function loaded(): Promise<void> {
+    if (!redis.isUp()) outage('Redis');
     return (loading ??= load().catch((error: unknown) => {
       loading = undefined;
       throw error;

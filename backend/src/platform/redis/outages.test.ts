@@ -2,9 +2,12 @@ import { afterEach, describe, expect, test, vi } from 'vitest';
 import { cableTo } from '../../../test/cable';
 import { call, newDriver, newRider, ops, PARIS } from '../../../test/people';
 import { reconnect } from '../../../test/reconnect';
-import { finish, request, started } from '../../../test/rides';
+import { finish, northOf, request, started } from '../../../test/rides';
 import { startServer, type TestServer } from '../../../test/server';
+import { createRedisIndex } from '../../fleet/redis-index';
+import { createLocalBus } from '../bus';
 import { createLog } from '../log';
+import { openNode } from '../open-node';
 
 const { TEST_DATABASE_URL, TEST_REDIS_URL } = process.env;
 const PATIENCE = { timeout: 30_000 };
@@ -80,13 +83,37 @@ describe.runIf(TEST_REDIS_URL)('when a store goes away', () => {
       expect((await staying.get('/fare-rules?cityId=paris'))[0].perKm).toBe(3);
   });
 
+  test('nodes that were cut off refuse to place a driver, then read the moves that they missed', async () => {
+    const { Redis } = await startOnCables();
+    const driver = await newDriver(server);
+    const whereabouts = () => Promise.all(server.contexts().map(({ positions }) => positions.get(driver.id)));
+    await whereabouts();
+    const third = await openNode({
+      ...server.ctx,
+      settings: { ...server.ctx.settings, redisUrl: TEST_REDIS_URL },
+    });
+    Redis.set('pulled');
+    await expect.poll(() => statusesOf(null, '/health'), PATIENCE).toEqual([503, 503]);
+    await expect(whereabouts()).rejects.toMatchObject({ code: 'SERVICE_UNAVAILABLE' });
+
+    const moved = { ...northOf(PARIS, 500), heading: 0, ts: server.clock.now() };
+    createRedisIndex(third.redis!, third).place(driver.id, moved, []);
+    await third.redis!.commands.ping();
+    await third.redis!.close();
+    Redis.set('plugged');
+    await healed();
+    expect(await whereabouts()).toEqual([moved, moved]);
+  });
+
   test('a Redis that comes back empty learns of drivers from their next ping', async () => {
     await startOnCables();
-    const [rider, driver] = [await newRider(server), await newDriver(server)];
-    const { commands, prefix } = server.ctx.redis!;
-    await commands.del(await commands.keys(`${prefix}*`));
+    const driver = await newDriver(server);
+    const redis = server.ctx.redis!;
+    const stored = () => createRedisIndex(redis, { ...server.ctx, bus: createLocalBus() }).get(driver.id);
+    await server.settle();
+    await redis.commands.del(await redis.commands.keys(`${redis.prefix}*`));
+    expect(await stored()).toBeNull();
     await driver.ping(PARIS);
-    await request(rider);
-    expect(await driver.heard('ride:request')).toHaveLength(1);
+    expect(await stored()).toMatchObject({ lat: PARIS.lat });
   });
 });

@@ -5,7 +5,7 @@ import { describe, expect, test } from 'vitest';
 import { diceFrom } from '../../../../domain/test/dice';
 import { sharedServer } from '../../../test/each-test';
 import { call, newDriver, newRider, ops, PARIS } from '../../../test/people';
-import { accepted, northOf, request } from '../../../test/rides';
+import { accepted, northOf } from '../../../test/rides';
 import { createMemoryIndex } from '../../fleet/memory-index';
 import { POSITION_LIFE_MS } from '../../fleet/position-index';
 import { createRedisIndex } from '../../fleet/redis-index';
@@ -62,7 +62,7 @@ describe.runIf(process.env.TEST_REDIS_URL)('two nodes', () => {
   /** The index of a node that starts now, and so has heard nothing. */
   const newcomer = () => createRedisIndex(server.ctx.redis!, { ...server.ctx, bus: createLocalBus() });
 
-  test('a rider with a socket on each node follows the car on both', async () => {
+  test('a rider with a socket on each node sees the car move on both within 50 ms', async () => {
     const [rider, driver] = [await newRider(server), await newDriver(server)];
     await accepted(rider, driver);
     await server.settle();
@@ -74,7 +74,9 @@ describe.runIf(process.env.TEST_REDIS_URL)('two nodes', () => {
       return socket.on('driver:location', ({ lat }) => latitudes.push(lat));
     });
     const { lat } = northOf(PARIS, 100);
-    await driver.ping({ ...PARIS, lat });
+    driver.socket.emit('driver:location', { ...PARIS, lat, ts: server.clock.now() });
+    await expect.poll(() => latitudes).toEqual([lat]);
+    await server.advance(50);
     await expect.poll(() => latitudes).toEqual([lat, lat]);
     for (const socket of sockets) socket.close();
   });
@@ -87,7 +89,7 @@ describe.runIf(process.env.TEST_REDIS_URL)('two nodes', () => {
     expect(await newcomer().get(silent.id)).toMatchObject({ lat: PARIS.lat });
   });
 
-  test('an old node and a new one name the same nearest drivers as memory, among stale, busy and excepted ones', async () => {
+  test('both, and a new node, name the same nearest drivers as memory, among stale, busy and excepted ones', async () => {
     const [dice, indexes] = [diceFrom(5), [server.ctx.positions, createMemoryIndex(server.ctx)]];
     const somewhere = (spanM: number) =>
       movedBy(PARIS, dice.between(-spanM, spanM), dice.between(-spanM, spanM));
@@ -101,8 +103,9 @@ describe.runIf(process.env.TEST_REDIS_URL)('two nodes', () => {
       }
       const except = new Set([`driver ${step}`, `driver ${step + 1}`]);
       const query = { point: somewhere(step * 40), kind: 'VTC' as const, limit: 1 + (step % 16), except };
-      const [shared, local] = await Promise.all(indexes.map((index) => index.nearest(query)));
-      expect(shared).toEqual(local);
+      const local = await indexes[1]!.nearest(query);
+      await server.settle();
+      for (const { positions } of server.contexts()) expect(await positions.nearest(query)).toEqual(local);
       if (step % 30 === 0) expect(await newcomer().nearest(query)).toEqual(local);
     }
   });
