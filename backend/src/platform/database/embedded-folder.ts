@@ -7,7 +7,7 @@ import { createJobs } from '../jobs';
 import type { Log } from '../log';
 import { StartError } from '../start-error';
 import type { Driver } from './driver';
-import { embeddedDriver } from './embedded';
+import { driverOver } from './embedded';
 import { hasSpace, NEEDED_SPACE_MB, openFolderEngine } from './folder-engine';
 import { syncPath, syncTree } from './synced-files';
 
@@ -42,7 +42,7 @@ export async function openEmbeddedFolder(dataDir: string, clock: Clock, log: Log
   }
   const folder = embeddedFolderIn(dataDir);
   if (!fs.existsSync(folder)) await createFolder(folder, log);
-  const driver = embeddedDriver(await openFolderEngine(folder, log));
+  const driver = driverOver(await openFolderEngine(folder, log));
 
   const upkeep = createJobs(clock, log);
   upkeep.every('vacuum and checkpoint', UPKEEP_PAUSE_MS, async () => {
