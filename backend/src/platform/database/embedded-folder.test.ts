@@ -14,7 +14,7 @@ const driver = await openEmbeddedFolder(dataDir, clock, log);
 const db = createDatabase(driver);
 const run = (text: string) => db.query({ text });
 await run('create table notes (id int)');
-afterAll(() => driver.close().then(() => fs.rmSync(dataDir, { recursive: true })));
+afterAll(() => fs.rmSync(dataDir, { recursive: true }));
 
 test('a commit is synced to disk', async () => {
   const sync = vi.spyOn(fs, 'fsyncSync');
@@ -62,4 +62,9 @@ test('data from a newer release is refused', async () => {
   await migrateDatabase(db);
   await run("insert into drizzle.__drizzle_migrations (hash, created_at) values ('later', 9999999999999)");
   await expect(migrateDatabase(db)).rejects.toThrow('newer release');
+});
+
+test('a query that comes after the close does not open the folder again', async () => {
+  await driver.close();
+  await expect(run('select 1')).rejects.toMatchObject({ code: 'SERVICE_UNAVAILABLE' });
 });
