@@ -10,7 +10,7 @@ const MOST_IN_BATCH = 200;
 export const GIVEN_IDS: SQL = sql`(select string_to_array(${value('ids')}, ',')::uuid[])::uuid[]`;
 
 /**
- * Reads one person's rows with a statement over `GIVEN_IDS`. A lone read leaves at once. When a whole city reconnects,
+ * Reads one person's rows with a statement over `GIVEN_IDS`. Lone reads leave at once. When a whole city reconnects,
  * its phones share queries, which leaves the connections free for rides and deadlines.
  */
 export function readTogether<Row extends { userId: string }>(
@@ -29,8 +29,11 @@ export function readTogether<Row extends { userId: string }>(
   const loader = new DataLoader(readBatch, {
     cache: false,
     maxBatchSize: MOST_IN_BATCH,
+    // A slow database gets fewer and larger batches.
     batchScheduleFn: (read) =>
-      running > 0 || wasShared ? setTimeout(read, BATCH_PAUSE_MS) : setImmediate(read),
+      running > 0 || wasShared
+        ? setTimeout(read, BATCH_PAUSE_MS * Math.max(1, running ** 2))
+        : setImmediate(read),
   });
   return (userId) => loader.load(userId);
 }
