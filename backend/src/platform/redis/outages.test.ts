@@ -105,6 +105,14 @@ describe.runIf(TEST_REDIS_URL)('when a store goes away', () => {
     expect(await whereabouts()).toEqual([moved, moved]);
   });
 
+  test('a node that can ask Redis but not hear it refuses to place a driver', async () => {
+    await startOnCables();
+    const { redis, positions } = server.ctx;
+    redis!.subscriber.disconnect();
+    await expect.poll(redis!.isUp).toBe(false);
+    await expect(positions.get('a driver')).rejects.toMatchObject({ code: 'SERVICE_UNAVAILABLE' });
+  });
+
   test('a Redis that comes back empty learns of drivers from their next ping', async () => {
     await startOnCables();
     const driver = await newDriver(server);
