@@ -1,6 +1,8 @@
 import type { Server as HttpServer } from 'node:http';
+import { setImmediate } from 'node:timers/promises';
 import type { ClientEvents } from '@ride-hailing/domain/api/events';
 import { Refusal } from '@ride-hailing/domain/refusal';
+import pLimit from 'p-limit';
 import { Server, type Socket } from 'socket.io';
 import type { z } from 'zod';
 import type { NodeContext } from './context';
@@ -12,6 +14,14 @@ import type { Realtime, UserSocket } from './socket-types';
 
 const MAX_MESSAGE_BYTES = 8192;
 const MAX_SOCKETS_PER_USER = 10;
+const HANDSHAKE_STEPS_PER_TURN = 64;
+
+const paced = pLimit(HANDSHAKE_STEPS_PER_TURN);
+
+/** When a whole city reconnects, deadlines and rides get the thread between every few handshakes. */
+function takeTurn(): Promise<void> {
+  return paced(() => setImmediate());
+}
 
 /** Every socket of one person. */
 export function userRoom(userId: string): string {
@@ -39,18 +49,23 @@ export function checkHandshakes<Caller>(
   check: (socket: Caller) => Promise<void>,
 ): void {
   namespace.use((socket, next) => {
-    check(socket).then(
-      () => next(),
-      (error: unknown) => {
-        const { code, body } = refusalFor(error, log);
-        next(Object.assign(new Error(code), { data: body }));
-      },
-    );
+    takeTurn()
+      .then(() => check(socket))
+      .then(
+        () => next(),
+        (error: unknown) => {
+          const { code, body } = refusalFor(error, log);
+          next(Object.assign(new Error(code), { data: body }));
+        },
+      );
   });
 }
 
 export function createRealtime(node: NodeContext, server: HttpServer, authenticate: Authenticate): Realtime {
   const io: Realtime = new Server(server, { serveClient: false, maxHttpBufferSize: MAX_MESSAGE_BYTES });
+  io.engine.use((_request: unknown, _response: unknown, next: () => void) => void takeTurn().then(next));
+  // Nothing else listens to a link that is waiting for its turn, and a reset would end the process.
+  server.on('upgrade', (_request, link) => link.on('error', () => undefined));
   if (node.redis) shareRooms(io, node.redis);
   checkHandshakes(node, io, async (socket) => {
     const { token } = socket.handshake.auth;

@@ -109,3 +109,15 @@ test('an account gets 30 card tries an hour', async () => {
     codes.push((await rider.post('/payment-methods', card)).body.code);
   expect(codes).toEqual([...Array(30).fill('CARD_REFUSED'), 'TOO_MANY_REQUESTS']);
 });
+
+test('a link that breaks while its handshake waits for a turn harms nobody', async () => {
+  const broken = new Promise((resolve) =>
+    server.app.server.once('upgrade', (_request, link) => {
+      link.destroy(new Error('read ECONNRESET')).once('close', resolve);
+    }),
+  );
+  const phone = io(server.url, { transports: ['websocket'], forceNew: true, reconnection: false });
+  await broken;
+  phone.close();
+  expect((await newRider(server)).socket.connected).toBe(true);
+});
