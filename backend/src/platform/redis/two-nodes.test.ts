@@ -83,7 +83,9 @@ describe.runIf(process.env.TEST_REDIS_URL)('two nodes', () => {
 
   test('a new node knows a silent driver for as long as any rule asks, and not a deleted one', async () => {
     const [silent, leaving] = [await newDriver(server), await newDriver(server)];
-    await leaving.send('DELETE', '/account');
+    await server.settle();
+    expect(await newcomer().get(leaving.id)).toMatchObject({ lat: PARIS.lat });
+    expect((await leaving.send('DELETE', '/account')).status).toBe(200);
     expect(await newcomer().get(leaving.id)).toBeNull();
     await server.advance(POSITION_LIFE_MS);
     expect(await newcomer().get(silent.id)).toMatchObject({ lat: PARIS.lat });
