@@ -2,7 +2,7 @@ import type { Ride } from '@ride-hailing/domain/api/rides';
 import { metresBetween } from '@ride-hailing/domain/geo';
 import { AT_PICKUP_M } from '@ride-hailing/domain/ride-rules';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/format';
 import { arrive, start } from '../../services/driver/trip-steps';
@@ -24,13 +24,12 @@ interface NextStepButtonProps {
 /** "Arrived", "Start trip" or "End trip". Key it by the ride's status. */
 export function NextStepButton({ ride, isEnding, onEnd }: NextStepButtonProps): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const [isSettled, setSettled] = useState(false);
-  const [farM, setFarM] = useState<number | null>(null);
+  const [isAsking, setIsAsking] = useState(false);
   const isApproaching = ride.status === 'ACCEPTED';
   const step = useMutation({
     mutationFn: () => (isApproaching ? arrive : start)(ride.id),
-    onMutate: () => setFarM(null),
+    onMutate: () => setIsAsking(false),
     onSuccess: () => haptic('tick'),
     onError: showErrorToast,
   });
@@ -44,8 +43,7 @@ export function NextStepButton({ ride, isEnding, onEnd }: NextStepButtonProps): 
   }
 
   const stepIfNear = (): void => {
-    const distanceM = metresBetween(OWN_CAR.read() ?? ride.pickup, ride.pickup);
-    if (distanceM > AT_PICKUP_M) setFarM(distanceM);
+    if (metresToPickup(ride) > AT_PICKUP_M) setIsAsking(true);
     else step.mutate();
   };
   return (
@@ -56,16 +54,37 @@ export function NextStepButton({ ride, isEnding, onEnd }: NextStepButtonProps): 
         busy={step.isPending}
         onPress={stepIfNear}
       />
-      {farM !== null && (
-        <Dialog
-          title={t('driver.trip.farTitle', { distance: format.distance(farM) })}
-          message={t('driver.trip.farMessage')}
-          confirmLabel={t('driver.trip.farConfirm')}
-          cancelLabel={t('driver.trip.notYet')}
-          onConfirm={step.mutate}
-          onCancel={() => setFarM(null)}
-        />
-      )}
+      {isAsking && <FarQuestion ride={ride} onConfirm={step.mutate} onCancel={() => setIsAsking(false)} />}
     </>
+  );
+}
+
+function metresToPickup({ pickup }: Ride): number {
+  return metresBetween(OWN_CAR.read() ?? pickup, pickup);
+}
+
+interface FarQuestionProps {
+  ride: Ride;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** Its distance follows the car, and it closes once the car is there. */
+function FarQuestion({ ride, onConfirm, onCancel }: FarQuestionProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const distanceM = useSyncExternalStore(OWN_CAR.subscribe, () => metresToPickup(ride));
+  useEffect(() => {
+    if (distanceM <= AT_PICKUP_M) onCancel();
+  }, [distanceM, onCancel]);
+  return (
+    <Dialog
+      title={t('driver.trip.farTitle', { distance: format.distance(distanceM) })}
+      message={t('driver.trip.farMessage')}
+      confirmLabel={t('driver.trip.farConfirm')}
+      cancelLabel={t('driver.trip.notYet')}
+      onConfirm={onConfirm}
+      onCancel={onCancel}
+    />
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useJustChanged } from '../../hooks/use-just-changed';
 import { colors, floating, radius, space } from '../../theme/theme';
 import { Appear } from './Appear';
 import { Button } from './Button';
@@ -27,6 +28,7 @@ export interface DialogProps {
 export function Dialog(props: DialogProps): ReactElement {
   const { title, message, children, confirmLabel, onConfirm, onCancel, destructive, busy, error } = props;
   const { t } = useTranslation();
+  const isUnread = useJustChanged(confirmLabel);
   return (
     <Overlay label={title} onClose={onCancel} placement="center">
       <Appear fromY={space.xxl} style={styles.dialog}>
@@ -34,13 +36,19 @@ export function Dialog(props: DialogProps): ReactElement {
           <Text role="heading" variant="title">
             {title}
           </Text>
-          {message ? <Text color="secondary">{message}</Text> : null}
+          {message ? (
+            <Text color="secondary" aria-live="polite">
+              {message}
+            </Text>
+          ) : null}
           {children}
           {error ? <Notice tone="red" message={error} /> : null}
         </ScrollView>
         <Stack gap="sm">
           <Button
+            key={confirmLabel}
             label={confirmLabel}
+            disabled={isUnread}
             onPress={onConfirm}
             variant={destructive ? 'danger' : 'primary'}
             busy={busy}

@@ -20,7 +20,7 @@ export function CancelRide({ ride }: { ride: Ride }): ReactElement {
   const format = useFormat();
   const now = useServerNow();
   const isOffline = useIsOffline();
-  const [asked, setAsked] = useState<CancelTerms | null>(null);
+  const [isAsking, setIsAsking] = useState(false);
   const terms = cancelTerms(ride, useLivePosition.getState().position, now);
   const freeLeftMs = Date.parse(ride.acceptedAt ?? ride.createdAt) + FREE_CANCELLATION_MS - now;
   return (
@@ -30,21 +30,20 @@ export function CancelRide({ ride }: { ride: Ride }): ReactElement {
         variant="danger"
         compact
         disabled={isOffline}
-        onPress={() => setAsked(terms)}
+        onPress={() => setIsAsking(true)}
       />
       <Text variant="label" color="secondary" centered numeric>
         {terms === 'free'
           ? t('ride.cancel.freeFor', { time: format.timer(freeLeftMs / SECOND_MS) })
           : t(`ride.cancel.${terms}`, { amount: format.money(ride.rates.minimumFare, ride.currency) })}
       </Text>
-      {asked && <CancelQuestion ride={ride} terms={asked} onClose={() => setAsked(null)} />}
+      {isAsking && <CancelQuestion ride={ride} terms={terms} onClose={() => setIsAsking(false)} />}
     </>
   );
 }
 
 interface CancelQuestionProps {
   ride: Ride;
-  /** As they stood when the question opened, so that the button never turns into a fee under a finger. */
   terms: CancelTerms;
   onClose: () => void;
 }
@@ -52,11 +51,16 @@ interface CancelQuestionProps {
 function CancelQuestion({ ride, terms, onClose }: CancelQuestionProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const [fee, setFee] = useState(terms === 'fee' ? ride.rates.minimumFare : undefined);
   const { mutate, isPending, error } = useCancellation(ride.id);
+  // The server's word outranks this phone's reckoning, until that reckoning moves on.
+  const [demanded, setDemanded] = useState<{ fee: number; despite: CancelTerms } | null>(null);
+  const reckonedFee = terms === 'fee' ? ride.rates.minimumFare : undefined;
+  const fee = demanded?.despite === terms ? demanded.fee : reckonedFee;
   const amount = format.money(fee ?? 0, ride.currency);
   const askAgainWithFee = (refusal: Error): void => {
-    if (refusal instanceof ApiError && refusal.details.fee !== undefined) setFee(refusal.details.fee);
+    if (refusal instanceof ApiError && refusal.details.fee !== undefined) {
+      setDemanded({ fee: refusal.details.fee, despite: terms });
+    }
   };
   return (
     <Dialog

@@ -1,8 +1,10 @@
 import type { PlaceInput } from '@ride-hailing/domain/api/common';
 import type { DestinationPreview, Ride } from '@ride-hailing/domain/api/rides';
+import { MINUTE_MS } from '@ride-hailing/domain/timings';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useJustChanged } from '../../hooks/use-just-changed';
 import { errorText } from '../../i18n/error-text';
 import { useFormat } from '../../i18n/format';
 import { failedWith, isUnanswered } from '../../services/api-error';
@@ -34,8 +36,13 @@ export function DestinationPreviewSheet(props: DestinationPreviewSheetProps): Re
     queryKey: ['destination-preview', ride.id, ride.startedAt, destination],
     queryFn: ({ signal }) => previewDestination(ride.id, destination, signal),
     gcTime: 0,
+    // A quote lapses, and a trip under way keeps adding to its fare.
+    refetchInterval: MINUTE_MS,
     staleTime: Infinity,
   });
+  const isUnread = useJustChanged(
+    preview.data ? `${ride.startedAt} ${preview.data.estimateHigh}` : undefined,
+  );
   const isOutdated = (error: unknown): boolean => failedWith(error, 'QUOTE_EXPIRED', 'WRONG_RIDE_STATUS');
   const change = useMutation({
     mutationFn: () =>
@@ -56,7 +63,7 @@ export function DestinationPreviewSheet(props: DestinationPreviewSheetProps): Re
         <>
           <Button
             label={t('ride.change.confirm')}
-            disabled={!preview.isSuccess || isOffline}
+            disabled={!preview.isSuccess || isUnread || isOffline}
             busy={change.isPending}
             onPress={change.mutate}
           />

@@ -44,9 +44,10 @@ describe('before the trip', () => {
     await show(ride);
     expect(screen.getByText('Blue gate')).toBeVisible();
     const here = movedBy(PICKUP, 350, 90);
-    sense(here);
+    sense(movedBy(PICKUP, 600, 90));
 
     await tap('Arrived');
+    sense(here);
     expect(screen.getByText('You are 350 m from the pickup')).toBeVisible();
     await tap('Continue anyway');
     // The second half of a double tap.
