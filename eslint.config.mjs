@@ -44,5 +44,7 @@ export default defineConfig(
     },
   },
   { files: ['back-office/**'], extends: [reactHooks.configs.flat.recommended] },
+  // tsc would catch these, but tests are not type-checked.
+  { rules: { 'no-dupe-keys': 'error', 'no-duplicate-case': 'error' } },
   importOrder,
 );

@@ -19,7 +19,7 @@ import type { CardVault } from './payments/card-vault';
 import { registerPaymentRoutes } from './payments/routes';
 import type { Clock } from './platform/clock';
 import { createDatabase } from './platform/database/database';
-import type { Driver } from './platform/database/driver';
+import type { ConnectionPool } from './platform/database/pool';
 import { migrateDatabase } from './platform/database/migrate';
 import { PUBLIC } from './platform/http/access';
 import { createHttp, type Http } from './platform/http/create-http';
@@ -59,7 +59,7 @@ export interface ServerParts {
   settings: Settings;
   clock: Clock;
   log: Log;
-  driver: Driver;
+  pool: ConnectionPool;
   sendSms: SendSms;
   vault?: CardVault;
   /** Whether to read the city data imported into the data folder. */
@@ -117,8 +117,8 @@ async function registerRoutes(app: Http, ctx: ServerContext, demo: ServerParts['
 }
 
 export async function buildServer(parts: ServerParts): Promise<RideServer> {
-  const { settings, clock, log, driver, sendSms, vault, imports, demo } = parts;
-  const db = createDatabase(driver);
+  const { settings, clock, log, pool, sendSms, vault, imports, demo } = parts;
+  const db = createDatabase(pool);
   await migrateDatabase(db);
   const node = await openNode({ settings, clock, log, db });
   const { redis } = node;
@@ -161,7 +161,7 @@ export async function buildServer(parts: ServerParts): Promise<RideServer> {
       await ctx.jobs.stop();
       await ctx.jobs.start('store traces', () => flushTraces(ctx));
       await redis?.close();
-      await driver.close();
+      await pool.close();
     },
   };
 }

@@ -7,7 +7,7 @@ import { SEED_CITIES } from '../src/areas/seed-cities';
 import { cities } from '../src/areas/tables';
 import { systemClock as clock } from '../src/platform/clock';
 import { createDatabase } from '../src/platform/database/database';
-import { embeddedDriver } from '../src/platform/database/embedded';
+import { embeddedPool } from '../src/platform/database/embedded';
 import { migrateDatabase } from '../src/platform/database/migrate';
 import { createHttp } from '../src/platform/http/create-http';
 import { createLog } from '../src/platform/log';
@@ -24,8 +24,8 @@ export interface AreasServer {
 
 /** The areas alone, on an empty database, with any bearer token taken for a signed-in user. */
 export async function startAreasServer(dataDir: string, { imports = true } = {}): Promise<AreasServer> {
-  const driver = embeddedDriver(await emptyPglite());
-  const [db, log] = [createDatabase(driver), createLog('error')];
+  const pool = embeddedPool(await emptyPglite());
+  const [db, log] = [createDatabase(pool), createLog('error')];
   await migrateDatabase(db);
   const settings = { dataDir, opsToken: 'unused' } as Settings;
   const ctx = (await openNode({ settings, clock, log, db })) as AreasContext;
@@ -43,7 +43,7 @@ export async function startAreasServer(dataDir: string, { imports = true } = {})
     async close() {
       await app.close();
       await ctx.jobs.stop();
-      await driver.close();
+      await pool.close();
     },
   };
 }

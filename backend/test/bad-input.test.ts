@@ -96,10 +96,12 @@ function overHttp(route: Route): Send {
   };
 }
 
-test.each(Object.entries(SCENES))('%s', { timeout }, async (name, stage) => {
+test.each(Object.entries(SCENES))('%s', { timeout }, async (name, stages) => {
   const route = routesOf(server).find((route) => route.name === name)!;
-  const unspoiled = await spoilEachField(name, stage, overHttp(route), route);
-  expect(await overHttp(route)(unspoiled)).toBeNull();
+  for (const stage of [stages].flat()) {
+    const unspoiled = await spoilEachField(name, stage, overHttp(route), route);
+    expect(await overHttp(route)(unspoiled)).toBeNull();
+  }
 });
 
 test('a route without a scene is sent the fields that its schemas declare', { timeout }, async () => {

@@ -1,11 +1,11 @@
 import { Refusal } from '@ride-hailing/domain/refusal';
-import type { Connection, Driver } from '../src/platform/database/driver';
+import type { Connection, ConnectionPool } from '../src/platform/database/pool';
 
 /**
  * One server's line to the database. Cutting it is what a kill looks like from the database: the open transaction is
  * rolled back and nothing more arrives, not even what a shutdown would save.
  */
-export function lifelineTo(database: Driver, onCut: () => void) {
+export function lifelineTo(database: ConnectionPool, onCut: () => void) {
   let queriesLeft = Infinity;
   let sent: string[] | undefined;
   const refuse = () => Promise.reject(new Refusal('SERVICE_UNAVAILABLE'));
@@ -28,7 +28,7 @@ export function lifelineTo(database: Driver, onCut: () => void) {
   }
 
   return {
-    driver: { ...database, acquire, close: async () => undefined },
+    pool: { ...database, acquire, close: async () => undefined },
     /** Lets this many more queries through. The last one runs, but its answer is lost. */
     cutAfter(queries: number) {
       queriesLeft = queries;

@@ -6,8 +6,8 @@ import pg from 'pg';
 import type { SendSms } from '../src/accounts/sms';
 import type { CardVault } from '../src/payments/card-vault';
 import { testVault } from '../src/payments/test-vault';
-import type { Driver } from '../src/platform/database/driver';
-import { embeddedDriver } from '../src/platform/database/embedded';
+import type { ConnectionPool } from '../src/platform/database/pool';
+import { embeddedPool } from '../src/platform/database/embedded';
 import { connectPostgres } from '../src/platform/database/postgres';
 import { createLog, type Log } from '../src/platform/log';
 import type { Settings } from '../src/platform/settings';
@@ -29,8 +29,8 @@ export async function freshPostgresUrl() {
 }
 
 /** An empty database: on PostgreSQL when TEST_DATABASE_URL is set, otherwise in memory. */
-export async function freshDriver() {
-  if (!process.env.TEST_DATABASE_URL) return embeddedDriver(await emptyPglite());
+export async function freshPool() {
+  if (!process.env.TEST_DATABASE_URL) return embeddedPool(await emptyPglite());
   return connectPostgres(await freshPostgresUrl(), log);
 }
 
@@ -38,7 +38,7 @@ interface ServerOptions {
   vault?: CardVault | null;
   log?: Log;
   /** A database that already holds data. */
-  driver?: Driver;
+  pool?: ConnectionPool;
   settings?: Partial<Settings>;
   /** Stands between the server and the phone: a text arrives once this resolves. */
   sendSms?: SendSms;
@@ -49,12 +49,12 @@ export async function startServer(options: ServerOptions = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'ride-hailing-'));
   const texts = new Map<string, string>();
   const [opsToken, authSecret] = [randomUUID(), randomUUID()];
-  const driver = options.driver ?? (await freshDriver());
+  const pool = options.pool ?? (await freshPool());
   let lifeline!: ReturnType<typeof lifelineTo>;
   const build = () => {
     // A killed server logs nothing.
     const ownLog = (options.log ?? log).child({});
-    lifeline = lifelineTo(driver, () => (ownLog.level = 'silent'));
+    lifeline = lifelineTo(pool, () => (ownLog.level = 'silent'));
     return startNodes({
       settings: {
         host: '127.0.0.1',
@@ -70,7 +70,7 @@ export async function startServer(options: ServerOptions = {}) {
       clock,
       log: ownLog,
       // The database outlives a restart.
-      driver: lifeline.driver,
+      pool: lifeline.pool,
       async sendSms(message) {
         await options.sendSms?.(message);
         texts.set(message.to, message.text);
@@ -107,7 +107,7 @@ export async function startServer(options: ServerOptions = {}) {
     },
     async close() {
       await server.close();
-      await driver.close();
+      await pool.close();
       await rm(dataDir, { recursive: true });
     },
   };

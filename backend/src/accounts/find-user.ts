@@ -1,16 +1,13 @@
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { eq } from 'drizzle-orm';
 import type { Executor } from '../platform/database/database';
-import { statement, value } from '../platform/database/statement';
+import { statement } from '../platform/database/statement';
 import { users, type UserRow } from './tables';
 
 export type LivingUser = UserRow & { phone: string; referralCode: string };
 
-const selectUser = statement((orm) =>
-  orm
-    .select()
-    .from(users)
-    .where(eq(users.id, value('userId'))),
+const selectUser = statement({ userId: users.id }, (orm, { userId }) =>
+  orm.select().from(users).where(eq(users.id, userId)),
 );
 
 /** The caller's account, which a request already in flight may find deleted. */

@@ -5,12 +5,12 @@ import { PassThrough, Writable } from 'node:stream';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { emptyPglite } from '../../test/empty-pglite';
-import { freshDriver, startServer } from '../../test/server';
+import { freshPool, startServer } from '../../test/server';
 import { playStory } from '../../test/stored-data/story';
 import { cityDataFolder, importsIn, PLACES_FILE } from '../areas/city-data-folder';
 import { importCity } from '../areas/import/import-city';
 import { createDatabase, type Database } from '../platform/database/database';
-import { embeddedDriver } from '../platform/database/embedded';
+import { embeddedPool } from '../platform/database/embedded';
 import { migrateDatabase, releaseMigrations, schemaVersion } from '../platform/database/migrate';
 import { textEntry, writeArchive } from './archive';
 import { restoreBackup } from './restore-backup';
@@ -18,9 +18,9 @@ import { saveFile } from './save-file';
 import { writeBackup, type Store } from './write-backup';
 
 // The source is always embedded. With TEST_DATABASE_URL the target is PostgreSQL, which is then backed up in its turn.
-const server = await startServer({ driver: embeddedDriver(await emptyPglite()) });
+const server = await startServer({ pool: embeddedPool(await emptyPglite()) });
 const source: Store = { db: server.ctx.db, dataDir: server.ctx.settings.dataDir, isDemo: false };
-const targetDriver = await freshDriver();
+const targetDriver = await freshPool();
 const scratch = fs.mkdtempSync(path.join(tmpdir(), 'ride-hailing-'));
 const target: Store = {
   db: createDatabase(targetDriver),

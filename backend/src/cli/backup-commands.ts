@@ -18,8 +18,8 @@ import { runningServerAddress } from './server-address';
 
 async function withStore<Result>(isDemo: boolean, work: (store: Store) => Promise<Result>): Promise<Result> {
   const [dataDir, databaseUrl] = [dataFolder(isDemo), environmentFor(isDemo).DATABASE_URL];
-  const driver = await openDatabase({ dataDir, databaseUrl }, createLog('silent'));
-  return work({ db: createDatabase(driver), dataDir, isDemo }).finally(driver.close);
+  const pool = await openDatabase({ dataDir, databaseUrl }, createLog('silent'));
+  return work({ db: createDatabase(pool), dataDir, isDemo }).finally(pool.close);
 }
 
 /** A fault of the disk, the network or the database needs its cause and its outcome, and no stack. */

@@ -1,5 +1,5 @@
 import { systemClock } from '../platform/clock';
-import type { Driver } from '../platform/database/driver';
+import type { ConnectionPool } from '../platform/database/pool';
 import { connectPostgres } from '../platform/database/postgres';
 import type { Log } from '../platform/log';
 import type { Settings } from '../platform/settings';
@@ -8,7 +8,7 @@ import type { Settings } from '../platform/settings';
 export async function openDatabase(
   { databaseUrl, dataDir }: Pick<Settings, 'databaseUrl' | 'dataDir'>,
   log: Log,
-): Promise<Driver> {
+): Promise<ConnectionPool> {
   if (databaseUrl) return connectPostgres(databaseUrl, log);
   const { openEmbeddedFolder } = await import('../platform/database/embedded-folder');
   return openEmbeddedFolder(dataDir, systemClock, log);

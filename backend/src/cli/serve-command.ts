@@ -18,9 +18,9 @@ export async function serveCommand(): Promise<void> {
     throw new StartError(`CARD_VAULT: ${error.message}`);
   });
   const log = createLog('info', bufferedStdout());
-  const driver = await openDatabase(settings, log);
+  const pool = await openDatabase(settings, log);
   const sendSms = smsWebhook(settings.smsWebhookUrl);
-  const { server, url } = await launch({ settings, clock, log, driver, sendSms, vault, imports: true });
+  const { server, url } = await launch({ settings, clock, log, pool, sendSms, vault, imports: true });
   stopOnSignal(server.close);
 
   console.log(`App: ${url}/app\n${backOfficeLine(url, settings)}`);

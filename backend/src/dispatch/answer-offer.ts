@@ -7,7 +7,7 @@ import { livingUser } from '../accounts/find-user';
 import { photoUrlOf } from '../fleet/drivers';
 import { drivers } from '../fleet/tables';
 import type { Transaction } from '../platform/database/database';
-import { statement, value } from '../platform/database/statement';
+import { statement } from '../platform/database/statement';
 import { planRoute, straightRoute } from '../pricing/plan-route';
 import type { RidesContext } from '../rides/context';
 import { closeOffer, readOfferId } from '../rides/offers';
@@ -18,12 +18,8 @@ import type { RideOffer, RideRow } from '../rides/tables';
 import { continueSearch } from './continue-search';
 
 // Shared, so that a suspension and an acceptance cannot both go through.
-const holdDriver = statement((orm) =>
-  orm
-    .select()
-    .from(drivers)
-    .where(eq(drivers.userId, value('driverId')))
-    .for('share'),
+const holdDriver = statement({ driverId: drivers.userId }, (orm, { driverId }) =>
+  orm.select().from(drivers).where(eq(drivers.userId, driverId)).for('share'),
 );
 
 async function lockOffer(

@@ -3,7 +3,7 @@ import { isBeforePickup, offerDeadline } from '@ride-hailing/domain/ride-rules';
 import { DRIVER_VANISHED_MS, SECOND_MS } from '@ride-hailing/domain/timings';
 import { and, lte, sql } from 'drizzle-orm';
 import pMap from 'p-map';
-import { statement, value } from '../platform/database/statement';
+import { statement } from '../platform/database/statement';
 import type { RidesContext } from '../rides/context';
 import { enterCash } from '../rides/money/record-cash';
 import { openOfferOf } from '../rides/offers';
@@ -22,7 +22,7 @@ const BATCH = 1000;
 const PARALLEL_RIDES = 4;
 
 const { id, riderId, pickup, kind, offers, createdAt, dueAt } = rides;
-const selectSearches = statement((orm) =>
+const selectSearches = statement({}, (orm) =>
   orm
     .select({ id, riderId, pickup, kind, offers, createdAt, dueAt })
     .from(rides)
@@ -30,11 +30,11 @@ const selectSearches = statement((orm) =>
     .orderBy(dueAt)
     .limit(BATCH),
 );
-const selectOverdue = statement((orm) =>
+const selectOverdue = statement({ now: dueAt }, (orm, { now }) =>
   orm
     .select()
     .from(rides)
-    .where(and(lte(dueAt, value('now', dueAt)), sql`${rides.status} <> 'REQUESTED'`))
+    .where(and(lte(dueAt, now), sql`${rides.status} <> 'REQUESTED'`))
     .orderBy(dueAt)
     .limit(BATCH),
 );
@@ -83,7 +83,7 @@ export function keepDeadlines(ctx: RidesContext): void {
       if (ctx.redis?.isUp() !== false) await pMap(await select(), tendOne, { concurrency: PARALLEL_RIDES });
     });
   }
-  sweep('tend searches', SEARCH_PAUSE_MS, () => selectSearches(ctx.db), tendSearch);
+  sweep('tend searches', SEARCH_PAUSE_MS, () => selectSearches(ctx.db, {}), tendSearch);
   sweep(
     'tend overdue rides',
     OVERDUE_PAUSE_MS,

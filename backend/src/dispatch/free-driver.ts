@@ -2,8 +2,8 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { NearbyDriver } from '../fleet/position-index';
 import { drivers } from '../fleet/tables';
 import type { Executor, Transaction } from '../platform/database/database';
-import { GIVEN_IDS } from '../platform/database/read-together';
-import { statement, value } from '../platform/database/statement';
+import { ID_LIST, idArray } from '../platform/database/read-together';
+import { statement } from '../platform/database/statement';
 import type { RidesContext } from '../rides/context';
 import { seats, type RideRow } from '../rides/tables';
 
@@ -13,17 +13,19 @@ const MAX_ROUNDS = 10;
 export type Search = Pick<RideRow, 'id' | 'riderId' | 'pickup' | 'kind' | 'offers'>;
 
 // Scalar subqueries leave the planner only the primary keys, whatever its statistics say, and let it keep one plan.
-const FIRST_FREE: SQL = sql`(
-  select id from unnest(${GIVEN_IDS}) with ordinality as near(id, place)
+const firstFreeOf = (ids: SQL): SQL => sql`(
+  select id from unnest(${idArray(ids)}) with ordinality as near(id, place)
   where (select online and verification_status = 'VERIFIED' from ${drivers} where user_id = near.id)
     and (select 1 from ${seats} where user_id = near.id) is null
   order by place limit 1) as free`;
 
-const selectFirstFree = statement((orm) => orm.select({ driverId: sql<string>`id` }).from(FIRST_FREE));
-const seatFirstFree = statement((orm) =>
+const selectFirstFree = statement({ ids: ID_LIST }, (orm, { ids }) =>
+  orm.select({ driverId: sql<string>`id` }).from(firstFreeOf(ids)),
+);
+const seatFirstFree = statement({ ids: ID_LIST, rideId: seats.rideId }, (orm, { ids, rideId }) =>
   orm
     .insert(seats)
-    .select(sql`select id, ${value('rideId')}::uuid, 'OFFERED' from ${FIRST_FREE}`)
+    .select(sql`select id, ${rideId}::uuid, 'OFFERED' from ${firstFreeOf(ids)}`)
     .onConflictDoNothing()
     .returning({ driverId: seats.userId }),
 );
@@ -32,19 +34,19 @@ const seatFirstFree = statement((orm) =>
 async function nearestFree(
   ctx: RidesContext,
   { riderId, offers, pickup: point, kind }: Search,
-  pick: (ids: string) => Promise<string | undefined>,
+  pick: (ids: string[]) => Promise<string | undefined>,
 ): Promise<NearbyDriver | undefined> {
   const except = new Set([riderId!, ...offers.map((offer) => offer.driverId)]);
   for (let round = 0, limit = FIRST_ROUND_CANDIDATES; round < MAX_ROUNDS; round++, limit *= 2) {
     const near = await ctx.positions.nearest({ point, kind, limit, except });
-    const picked = near.length > 0 && (await pick(near.map(({ driverId }) => driverId).join()));
+    const picked = near.length > 0 && (await pick(near.map(({ driverId }) => driverId)));
     if (picked || near.length < limit) return near.find(({ driverId }) => driverId === picked);
     for (const { driverId } of near) except.add(driverId);
   }
   return undefined;
 }
 
-async function firstFree(executor: Executor, ids: string): Promise<string | undefined> {
+async function firstFree(executor: Executor, ids: string[]): Promise<string | undefined> {
   return (await selectFirstFree(executor, { ids }))[0]?.driverId;
 }
 
@@ -60,7 +62,7 @@ export function seatNearestDriver(
 ): Promise<NearbyDriver | undefined> {
   return nearestFree(ctx, search, async (ids) => {
     // The seat is missed when another search takes that driver first, and the next in the list may be free.
-    for (let tries = ids.split(',').length; tries > 0; tries--) {
+    for (let tries = ids.length; tries > 0; tries--) {
       const [seated] = await seatFirstFree(tx, { ids, rideId: search.id });
       if (seated || !(await firstFree(tx, ids))) return seated?.driverId;
     }

@@ -2,7 +2,6 @@ import type { RideRequest } from '@ride-hailing/domain/api/rides';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { and, eq } from 'drizzle-orm';
 import { brokenUniqueness } from '../platform/database/database';
-import { newId } from '../platform/ids';
 import { openQuote } from '../pricing/quote';
 import { announceOffer } from '../rides/announce-offer';
 import type { RidesContext } from '../rides/context';
@@ -19,18 +18,8 @@ type KeyedRequest = RideRequest & { idempotencyKey: string | null };
 function book(ctx: RidesContext, riderId: string, request: KeyedRequest): Promise<RideRow> {
   return ctx.db.transaction(async (tx) => {
     const quote = openQuote(ctx, riderId, request.quoteId);
-    const search = {
-      id: newId(),
-      riderId,
-      pickup: quote.pickup,
-      kind: quote.kind,
-      offers: [],
-      createdAt: ctx.clock.now(),
-    };
-    // The checks and the driver's seat share a round trip. Neither may still be running when a refusal rolls back.
-    const both = [draftRide(ctx, tx, search, quote, request), offerNext(ctx, tx, search)] as const;
-    await Promise.allSettled(both);
-    const ride = Object.assign(...(await Promise.all(both)));
+    const draft = await draftRide(ctx, tx, riderId, quote, request);
+    const ride = { ...draft, ...(await offerNext(ctx, tx, draft)) };
     announceOffer(ctx, tx, ride);
     insertRide(ctx, tx, ride);
     return ride;

@@ -2,20 +2,20 @@ import type { Driver } from '@ride-hailing/domain/api/drivers';
 import { sql } from 'drizzle-orm';
 import { isoTime } from '../platform/clock';
 import type { Executor } from '../platform/database/database';
-import { GIVEN_IDS } from '../platform/database/read-together';
+import { ID_LIST, idArray } from '../platform/database/read-together';
 import { statement } from '../platform/database/statement';
 import type { Duty, FleetContext } from './context';
 import { drivers, type DriverRow } from './tables';
 
-export const selectDrivers = statement((orm) =>
+export const selectDrivers = statement({ ids: ID_LIST }, (orm, { ids }) =>
   orm
     .select()
     .from(drivers)
-    .where(sql`${drivers.userId} = any(${GIVEN_IDS})`),
+    .where(sql`${drivers.userId} = any(${idArray(ids)})`),
 );
 
 export async function findDriver(executor: Executor, userId: string): Promise<DriverRow | undefined> {
-  return (await selectDrivers(executor, { ids: userId }))[0];
+  return (await selectDrivers(executor, { ids: [userId] }))[0];
 }
 
 export function dutyOf(driver: Pick<DriverRow, 'online' | 'verificationStatus' | 'kinds'>): Duty {

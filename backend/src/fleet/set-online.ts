@@ -2,34 +2,34 @@ import type { OnlineRequest } from '@ride-hailing/domain/api/events';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../platform/database/database';
-import { statement, value } from '../platform/database/statement';
+import { plain, statement } from '../platform/database/statement';
 import type { Identity } from '../platform/identity';
 import type { FleetContext } from './context';
 import { dutyOf, findDriver } from './drivers';
 import { drivers } from './tables';
 
 const duty = { online: drivers.online, verificationStatus: drivers.verificationStatus, kinds: drivers.kinds };
-const thisDriver = eq(drivers.userId, value('userId'));
+const PHONE = { userId: drivers.userId, sessionId: drivers.phoneSessionId };
 
-const goOnline = statement((orm) =>
+const goOnline = statement({ ...PHONE, resume: plain<boolean>() }, (orm, { userId, sessionId, resume }) =>
   orm
     .update(drivers)
-    .set({ online: true, phoneSessionId: value('sessionId') })
+    .set({ online: true, phoneSessionId: sessionId })
     .where(
       and(
-        thisDriver,
+        eq(drivers.userId, userId),
         eq(drivers.verificationStatus, 'VERIFIED'),
-        sql`(not ${value('resume')}::boolean or coalesce(${drivers.phoneSessionId} = ${value('sessionId')}, true))`,
+        sql`(not ${resume}::boolean or coalesce(${drivers.phoneSessionId} = ${sessionId}, true))`,
       ),
     )
     .returning(duty),
 );
 
-const goOffline = statement((orm) =>
+const goOffline = statement(PHONE, (orm, { userId, sessionId }) =>
   orm
     .update(drivers)
     .set({ online: false })
-    .where(and(thisDriver, eq(drivers.phoneSessionId, value('sessionId'))))
+    .where(and(eq(drivers.userId, userId), eq(drivers.phoneSessionId, sessionId)))
     .returning(duty),
 );
 

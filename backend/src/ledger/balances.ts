@@ -1,14 +1,14 @@
 import type { Currency, Role } from '@ride-hailing/domain/vocabulary';
 import { and, eq } from 'drizzle-orm';
 import type { Executor } from '../platform/database/database';
-import { statement, value } from '../platform/database/statement';
+import { statement } from '../platform/database/statement';
 import { balances, type BalanceRow } from './tables';
 
-const selectBalances = statement((orm) =>
+const selectBalances = statement({ userId: balances.userId, role: balances.role }, (orm, { userId, role }) =>
   orm
     .select()
     .from(balances)
-    .where(and(eq(balances.userId, value('userId')), eq(balances.role, value('role'))))
+    .where(and(eq(balances.userId, userId), eq(balances.role, role)))
     .orderBy(balances.currency),
 );
 

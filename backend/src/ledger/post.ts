@@ -1,7 +1,7 @@
 import type { Currency, Role } from '@ride-hailing/domain/vocabulary';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../platform/database/database';
-import { statement, value } from '../platform/database/statement';
+import { json, statement } from '../platform/database/statement';
 import { balances, ledgerEntries, type EntryReason, type PlatformAccount } from './tables';
 
 export type Account = { holder: Role; userId: string } | { holder: PlatformAccount; userId?: undefined };
@@ -36,32 +36,38 @@ interface Line {
 }
 
 const LINE_COLUMNS = sql.raw('line(holder text, user_id uuid, reason text, amount bigint, held bigint)');
-const lines = sql`jsonb_to_recordset(${value('lines')}::text::jsonb) as ${LINE_COLUMNS}`;
-const currency = sql`${value('currency')}::text`;
+const rowsOf = (lines: SQL): SQL => sql`jsonb_to_recordset(${lines}::text::jsonb) as ${LINE_COLUMNS}`;
 
 // One statement writes entries and balances. Balances are locked in one order, so two postings cannot deadlock.
-const writeLines = statement((orm) =>
-  orm
-    .with(
-      orm.$with('entered', {}).as(
-        sql`insert into ${ledgerEntries} (at, holder, user_id, currency, amount_minor, reason, ride_id)
-            select ${value('at', ledgerEntries.at)}::timestamptz, holder, user_id, ${currency}, amount, reason,
-              ${value('rideId')}::uuid
-            from ${lines} where amount <> 0`,
-      ),
-    )
-    .insert(balances)
-    .select(
-      sql`select user_id, holder, ${currency}, sum(amount), sum(held) from ${lines}
+const writeLines = statement(
+  {
+    at: ledgerEntries.at,
+    rideId: ledgerEntries.rideId,
+    currency: ledgerEntries.currency,
+    lines: json<Line[]>(),
+  },
+  (orm, { at, rideId, currency, lines }) =>
+    orm
+      .with(
+        orm.$with('entered', {}).as(
+          sql`insert into ${ledgerEntries} (at, holder, user_id, currency, amount_minor, reason, ride_id)
+            select ${at}::timestamptz, holder, user_id, ${currency}::text, amount, reason,
+              ${rideId}::uuid
+            from ${rowsOf(lines)} where amount <> 0`,
+        ),
+      )
+      .insert(balances)
+      .select(
+        sql`select user_id, holder, ${currency}::text, sum(amount), sum(held) from ${rowsOf(lines)}
           where user_id is not null group by user_id, holder order by user_id, holder`,
-    )
-    .onConflictDoUpdate({
-      target: [balances.userId, balances.role, balances.currency],
-      set: {
-        amountMinor: sql`${balances.amountMinor} + excluded.amount_minor`,
-        heldMinor: sql`${balances.heldMinor} + excluded.held_minor`,
-      },
-    }),
+      )
+      .onConflictDoUpdate({
+        target: [balances.userId, balances.role, balances.currency],
+        set: {
+          amountMinor: sql`${balances.amountMinor} + excluded.amount_minor`,
+          heldMinor: sql`${balances.heldMinor} + excluded.held_minor`,
+        },
+      }),
 );
 
 /** The only way that money moves. */
@@ -85,6 +91,5 @@ export function post(tx: Transaction, { at, currency, rideId, transfers, hold }:
   if (hold?.changeMinor) {
     merged.set('hold', { holder: 'DRIVER', user_id: hold.driverId, amount: 0, held: hold.changeMinor });
   }
-  if (merged.size > 0)
-    tx.queue(writeLines(tx, { at, currency, rideId, lines: JSON.stringify([...merged.values()]) }));
+  if (merged.size > 0) tx.queue(writeLines.with({ at, currency, rideId, lines: [...merged.values()] }));
 }

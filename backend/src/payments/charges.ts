@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@ride-hailing/domain/timings';
 import { and, eq, getTableColumns, lte } from 'drizzle-orm';
 import type { Transaction } from '../platform/database/database';
-import { statement, valuesFor } from '../platform/database/statement';
+import { statement } from '../platform/database/statement';
 import { newId } from '../platform/ids';
 import { askVault, VAULT_TIMEOUT_MS } from './ask-vault';
 import type { PaymentsContext } from './context';
@@ -12,7 +12,7 @@ export type ChargeOutcome = 'SUCCEEDED' | 'DECLINED';
 const FIRST_RETRY_MS = 2 * VAULT_TIMEOUT_MS;
 const RETRY_BATCH = 50;
 
-const insertCharge = statement((orm) => orm.insert(charges).values(valuesFor(getTableColumns(charges))));
+const insertCharge = statement(getTableColumns(charges), (orm, charge) => orm.insert(charges).values(charge));
 
 /** Stores the attempt with the change that calls for it, so that no crash can lose it. */
 export function openCharge(
@@ -27,7 +27,7 @@ export function openCharge(
     createdAt: now,
     retryAt: now + FIRST_RETRY_MS,
   };
-  tx.queue(insertCharge(tx, charge));
+  tx.queue(insertCharge.with(charge));
   return charge;
 }
 

@@ -4,19 +4,15 @@ import { found, Refusal } from '@ride-hailing/domain/refusal';
 import { eq } from 'drizzle-orm';
 import type { CityRow } from '../areas/tables';
 import type { Executor, Transaction } from '../platform/database/database';
-import { statement, value } from '../platform/database/statement';
+import { statement } from '../platform/database/statement';
 import type { PaymentsContext } from './context';
 import { lockPayer } from './payer-lock';
 import { cards, type CardRow } from './tables';
 
 const NO_CARD = { brand: null, last4: null, expMonth: null, expYear: null, providerRef: null };
 
-const selectCards = statement((orm) =>
-  orm
-    .select()
-    .from(cards)
-    .where(eq(cards.userId, value('userId')))
-    .orderBy(cards.id),
+const selectCards = statement({ userId: cards.userId }, (orm, { userId }) =>
+  orm.select().from(cards).where(eq(cards.userId, userId)).orderBy(cards.id),
 );
 
 export function cardsOf(executor: Executor, userId: string): Promise<CardRow[]> {

@@ -5,20 +5,19 @@ import { livingUser } from '../accounts/find-user';
 import type { CityRow } from '../areas/tables';
 import { platformAccount, post, riderAccount } from '../ledger/post';
 import type { Executor, Transaction } from '../platform/database/database';
-import { statement, value, valuesFor } from '../platform/database/statement';
+import { statement } from '../platform/database/statement';
 import { referrals } from './tables';
 
 const { rewardMinor, currency, qualifiedAt, qualifyingRideId, awaitedRideId } = referrals;
 
-const qualify = statement((orm) =>
-  orm
-    .update(referrals)
-    .set({
-      ...valuesFor({ rewardMinor, currency, qualifiedAt, qualifyingRideId, awaitedRideId }),
-      status: 'QUALIFIED',
-    })
-    .where(and(eq(referrals.refereeId, value('refereeId')), eq(referrals.status, 'PENDING')))
-    .returning({ referrerId: referrals.referrerId }),
+const qualify = statement(
+  { refereeId: referrals.refereeId, rewardMinor, currency, qualifiedAt, qualifyingRideId, awaitedRideId },
+  (orm, { refereeId, ...reward }) =>
+    orm
+      .update(referrals)
+      .set({ ...reward, status: 'QUALIFIED' })
+      .where(and(eq(referrals.refereeId, refereeId), eq(referrals.status, 'PENDING')))
+      .returning({ referrerId: referrals.referrerId }),
 );
 
 /** Counts a referee's first completed ride, and returns their referrer if this was it. */

@@ -1,14 +1,14 @@
 import type { ActiveRide } from '@ride-hailing/domain/api/rides';
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { Executor } from '../platform/database/database';
-import { GIVEN_IDS, readTogether } from '../platform/database/read-together';
+import { ID_LIST, idArray, readTogether } from '../platform/database/read-together';
 import { statement } from '../platform/database/statement';
 import { blocksRequests, isUnsettled } from './money/standing';
 import { rideView } from './ride-view';
 import { rides, seats, type SeatRole } from './tables';
 
 // Every reconnection asks for this, so the ride that a person is busy with and those that they owe come in one query.
-const selectOpen = statement((orm) =>
+const selectOpen = statement({ ids: ID_LIST }, (orm, { ids }) =>
   orm
     .select({
       ...getTableColumns(rides),
@@ -17,9 +17,9 @@ const selectOpen = statement((orm) =>
     })
     .from(rides)
     .innerJoin(
-      sql`(select user_id, ride_id, role from ${seats} where user_id = any(${GIVEN_IDS})
+      sql`(select user_id, ride_id, role from ${seats} where user_id = any(${idArray(ids)})
            union all
-           select payer_id, id, null from ${rides} where payer_id = any(${GIVEN_IDS}) and ${isUnsettled}) as own`,
+           select payer_id, id, null from ${rides} where payer_id = any(${idArray(ids)}) and ${isUnsettled}) as own`,
       sql`${rides.id} = own.ride_id`,
     )
     .orderBy(rides.createdAt),

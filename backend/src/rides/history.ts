@@ -4,7 +4,7 @@ import { isActive } from '@ride-hailing/domain/ride-rules';
 import { and, desc, eq, lt, not } from 'drizzle-orm';
 import { MAX } from 'uuid';
 import type { Executor } from '../platform/database/database';
-import { statement, value } from '../platform/database/statement';
+import { statement } from '../platform/database/statement';
 import type { RidesContext } from './context';
 import { rideView } from './ride-view';
 import { lockRide, rideOf } from './store/find-ride';
@@ -13,11 +13,11 @@ import { rides } from './tables';
 
 const PAGE_SIZE = 20;
 
-const selectPage = statement((orm) =>
+const selectPage = statement({ riderId: rides.riderId, cursor: rides.id }, (orm, { riderId, cursor }) =>
   orm
     .select()
     .from(rides)
-    .where(and(eq(rides.riderId, value('riderId')), lt(rides.id, value('cursor')), not(rides.hiddenForRider)))
+    .where(and(eq(rides.riderId, riderId), lt(rides.id, cursor), not(rides.hiddenForRider)))
     .orderBy(desc(rides.id))
     .limit(PAGE_SIZE + 1),
 );

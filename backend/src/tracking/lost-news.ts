@@ -1,16 +1,16 @@
 import { MINUTE_MS } from '@ride-hailing/domain/timings';
 import { getTableColumns, sql } from 'drizzle-orm';
-import { statement, value } from '../platform/database/statement';
+import { json, statement } from '../platform/database/statement';
 import type { RideNews, RidesContext } from '../rides/context';
 import { announceRide } from '../rides/store/save-ride';
 import { rides } from '../rides/tables';
 
-const selectNewer = statement((orm) =>
+const selectNewer = statement({ versions: json<Record<string, number>>() }, (orm, { versions }) =>
   orm
     .select(getTableColumns(rides))
     .from(rides)
     .innerJoin(
-      sql`jsonb_each_text(${value('versions')}::text::jsonb) as heard`,
+      sql`jsonb_each_text(${versions}::text::jsonb) as heard`,
       sql`${rides.id} = heard.key::uuid and ${rides.version} > heard.value::integer`,
     ),
 );
@@ -20,7 +20,7 @@ export function keepRepeatingLostNews(ctx: RidesContext, followedRides: () => Ri
   ctx.jobs.every('repeat lost news', MINUTE_MS, async () => {
     const heard = followedRides().map(({ rideId, version }) => [rideId, version]);
     if (heard.length === 0) return;
-    for (const ride of await selectNewer(ctx.db, { versions: JSON.stringify(Object.fromEntries(heard)) }))
+    for (const ride of await selectNewer(ctx.db, { versions: Object.fromEntries(heard) }))
       announceRide(ctx, ride);
   });
 }

@@ -5,19 +5,19 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { restoreBackup } from '../../src/backup/restore-backup';
 import { createDatabase } from '../../src/platform/database/database';
 import { call, newRider } from '../people';
-import { freshDriver, startServer } from '../server';
+import { freshPool, startServer } from '../server';
 import { FRIEND_NAME, PHONES } from './story';
 
 const releases = readdirSync(import.meta.dirname).filter((name) => name.endsWith('.tar.gz'));
 
 // A released file is never written again: if this fails, a migration is missing or wrong.
 test.each(releases)('the data of %s is still understood, and its ride goes on', async (name) => {
-  const [driver, dataDir] = [await freshDriver(), mkdtempSync(path.join(tmpdir(), 'ride-hailing-'))];
-  const store = { db: createDatabase(driver), dataDir, isDemo: false };
+  const [pool, dataDir] = [await freshPool(), mkdtempSync(path.join(tmpdir(), 'ride-hailing-'))];
+  const store = { db: createDatabase(pool), dataDir, isDemo: false };
   const { createdAt } = await restoreBackup(store, path.join(import.meta.dirname, name));
   rmSync(dataDir, { recursive: true });
   vi.setSystemTime(createdAt);
-  const server = await startServer({ driver }).finally(vi.useRealTimers);
+  const server = await startServer({ pool }).finally(vi.useRealTimers);
   onTestFinished(server.close);
 
   const friend = await newRider(server, PHONES.friend);

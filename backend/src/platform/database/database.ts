@@ -1,6 +1,6 @@
 import { drizzle, type PgRemoteDatabase } from 'drizzle-orm/pg-proxy';
 import { rootCause } from '../log';
-import type { Connection, Driver, RunQuery } from './driver';
+import type { Connection, ConnectionPool, Query, RunQuery } from './pool';
 
 export type Orm = PgRemoteDatabase;
 
@@ -11,8 +11,8 @@ export interface Executor {
 }
 
 export interface Transaction extends Executor {
-  /** Sends a write without waiting for it. If it fails, so does the transaction. */
-  queue(write: Promise<unknown>): void;
+  /** Sends a write, such as `statement.with(values)`, without waiting for it. If it fails, so does the transaction. */
+  queue(write: Query): void;
   afterCommit(announce: () => void): void;
 }
 
@@ -63,7 +63,8 @@ class OpenTransaction implements Transaction {
     return (this.lazyOrm ??= ormOver(this.query));
   }
 
-  queue(write: Promise<unknown>): void {
+  queue(query: Query): void {
+    const write = this.query(query);
     // The failure is thrown when the transaction ends; until then it must not count as unhandled.
     write.catch(() => undefined);
     this.writes.push(write);
@@ -74,14 +75,17 @@ class OpenTransaction implements Transaction {
   }
 }
 
-async function transact<Result>(driver: Driver, work: (tx: Transaction) => Promise<Result>): Promise<Result> {
-  const connection = await driver.acquire();
+async function transact<Result>(
+  pool: ConnectionPool,
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const connection = await pool.acquire();
   const tx = new OpenTransaction(connection);
   let result: Result;
   try {
-    tx.queue(tx.query({ text: 'begin' }));
+    tx.queue({ text: 'begin' });
     result = await work(tx);
-    if (!driver.pipelined) await Promise.all(tx.writes);
+    if (!pool.pipelined) await Promise.all(tx.writes);
     await Promise.all([...tx.writes, tx.query({ text: 'commit' })]);
   } catch (error) {
     await Promise.allSettled([tx.query({ text: 'rollback' })]);
@@ -95,24 +99,24 @@ async function transact<Result>(driver: Driver, work: (tx: Transaction) => Promi
   return result;
 }
 
-export function createDatabase(driver: Driver): Database {
+export function createDatabase(pool: ConnectionPool): Database {
   const query: RunQuery = async (statement) => {
-    const connection = await driver.acquire();
+    const connection = await pool.acquire();
     return connection.query(statement).finally(connection.release);
   };
   return {
     query,
     orm: ormOver(query),
     async inOneSession(work) {
-      if (driver.hasOneSession) return work(createDatabase(driver));
-      const connection = await driver.acquire();
+      if (pool.hasOneSession) return work(createDatabase(pool));
+      const connection = await pool.acquire();
       const acquire = async (): Promise<Connection> => ({ ...connection, release: () => undefined });
-      return work(createDatabase({ ...driver, acquire })).finally(connection.release);
+      return work(createDatabase({ ...pool, acquire })).finally(connection.release);
     },
     async transaction(work) {
       for (let attempt = 1; ; attempt++) {
         try {
-          return await transact(driver, work);
+          return await transact(pool, work);
         } catch (error) {
           if (attempt === MAX_ATTEMPTS || postgresError(error).code !== DEADLOCK) throw error;
         }

@@ -10,8 +10,8 @@ import { migrateDatabase } from './migrate';
 
 const [clock, log] = [testClock(), createLog('silent')];
 const dataDir = fs.mkdtempSync(path.join(tmpdir(), 'ride-hailing-'));
-const driver = await openEmbeddedFolder(dataDir, clock, log);
-const db = createDatabase(driver);
+const pool = await openEmbeddedFolder(dataDir, clock, log);
+const db = createDatabase(pool);
 const run = (text: string) => db.query({ text });
 await run('create table notes (id int)');
 afterAll(() => fs.rmSync(dataDir, { recursive: true }));
@@ -65,6 +65,6 @@ test('data from a newer release is refused', async () => {
 });
 
 test('a query that comes after the close does not open the folder again', async () => {
-  await driver.close();
+  await pool.close();
   await expect(run('select 1')).rejects.toMatchObject({ code: 'SERVICE_UNAVAILABLE' });
 });

@@ -2,7 +2,7 @@ import pg from 'pg';
 import type { Log } from '../log';
 import { outage } from '../outage';
 import { writeTogether } from '../write-together';
-import type { Connection, Driver } from './driver';
+import type { Connection, ConnectionPool } from './pool';
 import { watchPostgres } from './postgres-watch';
 
 const POOL_SIZE = 10;
@@ -14,7 +14,7 @@ const IDLE_TRANSACTION_MS = 15_000;
 /** Connection, resource and shutdown errors: the query was not at fault. */
 const OUTAGE_CODE = /^(08|53|57)/;
 
-export function connectPostgres(url: string, log: Log): Driver {
+export function connectPostgres(url: string, log: Log): ConnectionPool {
   const pool = new pg.Pool({
     connectionString: url,
     max: POOL_SIZE,

@@ -3,17 +3,17 @@ import type { Currency } from '@ride-hailing/domain/vocabulary';
 import { and, eq, sql } from 'drizzle-orm';
 import { amountIn, balancesOf } from '../../ledger/balances';
 import type { Executor } from '../../platform/database/database';
-import { statement, value } from '../../platform/database/statement';
+import { statement } from '../../platform/database/statement';
 import { rides, type RideRow } from '../tables';
 
 /** Written as the index `rides_unsettled` is, so that a prepared plan can use it. */
 export const isUnsettled = sql`${rides.paymentStatus} in ('PENDING', 'UNPAID', 'CARRIED')`;
 
-const selectUnsettled = statement((orm) =>
+const selectUnsettled = statement({ payerId: rides.payerId }, (orm, { payerId }) =>
   orm
     .select()
     .from(rides)
-    .where(and(eq(rides.payerId, value('payerId')), isUnsettled))
+    .where(and(eq(rides.payerId, payerId), isUnsettled))
     .orderBy(rides.createdAt),
 );
 

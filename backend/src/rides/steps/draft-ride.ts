@@ -5,6 +5,7 @@ import { livingUser } from '../../accounts/find-user';
 import { cardNamed, checkCardUsable } from '../../payments/methods';
 import { lockPayer } from '../../payments/payer-lock';
 import type { Transaction } from '../../platform/database/database';
+import { newId } from '../../platform/ids';
 import type { Quote } from '../../pricing/quote';
 import type { RidesContext } from '../context';
 import { paidWith } from '../money/pay-ride';
@@ -58,10 +59,11 @@ export function termsOf({ destination, route, tariff }: Quote): QuotedTerms {
 export async function draftRide(
   ctx: RidesContext,
   tx: Transaction,
-  { id, riderId, createdAt }: { id: string; riderId: string; createdAt: number },
+  riderId: string,
   quote: Quote,
   request: RideRequest & { idempotencyKey: string | null },
 ): Promise<RideRow> {
+  const [id, createdAt] = [newId(), ctx.clock.now()];
   const city = ctx.cities.get(quote.cityId);
 
   lockPayer(tx, riderId);

@@ -1,21 +1,23 @@
 import { found, Refusal } from '@ride-hailing/domain/refusal';
 import type { Role } from '@ride-hailing/domain/vocabulary';
-import { and, eq } from 'drizzle-orm';
-import { holdingPayerLock } from '../../payments/payer-lock';
+import { eq } from 'drizzle-orm';
+import { payerLock } from '../../payments/payer-lock';
 import type { Executor, Transaction } from '../../platform/database/database';
-import { statement, value } from '../../platform/database/statement';
+import { statement } from '../../platform/database/statement';
 import { isId } from '../../platform/ids';
 import type { Party } from '../context';
 import { rides, type RideRow } from '../tables';
 
-const thisRide = eq(rides.id, value('id'));
-const selectRide = statement((orm) => orm.select().from(rides).where(thisRide));
-const selectRideLocked = statement((orm) =>
+const BY_ID = { id: rides.id };
+const selectRide = statement(BY_ID, (orm, { id }) => orm.select().from(rides).where(eq(rides.id, id)));
+const lockPayerOfRide = statement(BY_ID, (orm, { id }) =>
   orm
-    .select()
+    .select({ locked: payerLock(rides.payerId) })
     .from(rides)
-    .where(and(thisRide, holdingPayerLock(rides.payerId)))
-    .for('update'),
+    .where(eq(rides.id, id)),
+);
+const selectRideLocked = statement(BY_ID, (orm, { id }) =>
+  orm.select().from(rides).where(eq(rides.id, id)).for('update'),
 );
 
 export async function findRide(executor: Executor, id: string): Promise<RideRow | undefined> {
@@ -24,7 +26,9 @@ export async function findRide(executor: Executor, id: string): Promise<RideRow 
 
 /** Locks the ride's payer and then its row, until the transaction ends. Every change starts here. */
 export async function lockRide(tx: Transaction, id: string): Promise<RideRow | undefined> {
-  return isId(id) ? (await selectRideLocked(tx, { id }))[0] : undefined;
+  if (!isId(id)) return undefined;
+  tx.queue(lockPayerOfRide.with({ id }));
+  return (await selectRideLocked(tx, { id }))[0];
 }
 
 export function roleOn(ride: RideRow, userId: string): Role | undefined {

@@ -1,9 +1,9 @@
 import { awaitsCash } from '@ride-hailing/domain/cash';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { canBecome, isActive } from '@ride-hailing/domain/ride-rules';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { Orm, Transaction } from '../../platform/database/database';
-import { statement, value, valuesFor } from '../../platform/database/statement';
+import { statement, type Statement } from '../../platform/database/statement';
 import { userRoom } from '../../platform/realtime';
 import type { RideEvent, RideNews, RidesContext } from '../context';
 import { rideView } from '../ride-view';
@@ -11,29 +11,35 @@ import { rideEvents, rides, type RideRow } from '../tables';
 
 export type RideChanges = Partial<Omit<RideRow, 'id' | 'version'>>;
 
-const COLUMNS = getTableColumns(rides);
+type EventValues = Omit<typeof rideEvents.$inferSelect, 'rideId' | 'version'>;
+type Update = Statement<Partial<RideRow & EventValues> & Pick<RideRow, 'id'>, never>;
+
+const { at, actor, type, note } = getTableColumns(rideEvents);
+const INPUTS = { ...getTableColumns(rides), at, actor, type, note };
+type Given = Record<keyof typeof INPUTS, SQL>;
 
 /** The event is written by the same statement as the change. */
-function withEvent(orm: Orm): ReturnType<Orm['with']> {
-  const event = { ...valuesFor(getTableColumns(rideEvents)), rideId: value('id') };
+function withEvent(orm: Orm, { id, version, at, actor, type, note }: Given): ReturnType<Orm['with']> {
+  const event = { rideId: id, version, at, actor, type, note };
   return orm.with(orm.$with('logged').as(orm.insert(rideEvents).values(event)));
 }
 
-const insertRow = statement((orm) => withEvent(orm).insert(rides).values(valuesFor(COLUMNS)));
+const insertRow = statement(INPUTS, (orm, given) => withEvent(orm, given).insert(rides).values(given));
 
 /** One statement for each set of columns that some step changes: a few dozen in all. */
-const updates = new Map<string, typeof insertRow>();
+const updates = new Map<string, Update>();
 
-function updateOf(keys: string[]): typeof insertRow {
+function updateOf(changes: Partial<RideRow>): Update {
+  const keys = Object.keys(changes) as (keyof RideRow)[];
   const shape = keys.join();
   let update = updates.get(shape);
   if (!update) {
-    update = statement((orm) =>
-      (keys.includes('version') ? withEvent(orm) : orm)
+    update = statement(INPUTS, (orm, given) =>
+      (keys.includes('version') ? withEvent(orm, given) : orm)
         .update(rides)
-        .set(valuesFor(COLUMNS, keys))
-        .where(eq(rides.id, value('id'))),
-    );
+        .set(Object.fromEntries(keys.map((key) => [key, given[key]])))
+        .where(eq(rides.id, given.id)),
+    ) as Update;
     updates.set(shape, update);
   }
   return update;
@@ -50,12 +56,12 @@ export function announceRide(ctx: RidesContext, ride: RideRow): void {
   if (ride.driverId) ctx.io.to(userRoom(ride.driverId)).emit('ride:status', rideView(ride, 'DRIVER'));
 }
 
-function eventValues(ctx: RidesContext, { actor, type, note }: RideEvent): Record<string, unknown> {
+function eventValues(ctx: RidesContext, { actor, type, note }: RideEvent): EventValues {
   return { at: ctx.clock.now(), actor, type, note: note ?? null };
 }
 
 export function insertRide(ctx: RidesContext, tx: Transaction, ride: RideRow): void {
-  tx.queue(insertRow(tx, { ...ride, ...eventValues(ctx, { actor: 'RIDER', type: 'REQUESTED' }) }));
+  tx.queue(insertRow.with({ ...ride, ...eventValues(ctx, { actor: 'RIDER', type: 'REQUESTED' }) }));
   tx.afterCommit(() => announceRide(ctx, ride));
 }
 
@@ -72,7 +78,7 @@ export function saveRide(
   const parting =
     changes.status && !isActive(changes.status) ? { riderContact: null, driverContact: null } : {};
   const written = { ...changes, ...parting, version: ride.version + 1 };
-  tx.queue(updateOf(Object.keys(written))(tx, { ...written, id: ride.id, ...eventValues(ctx, event) }));
+  tx.queue(updateOf(written).with({ ...written, id: ride.id, ...eventValues(ctx, event) }));
   const saved = { ...ride, ...written };
   tx.afterCommit(() => announceRide(ctx, saved));
   if (changes.status) tx.afterCommit(() => ctx.countRide(saved));
@@ -81,6 +87,6 @@ export function saveRide(
 
 /** Changes what neither phone sees, such as a deadline, on a locked ride. */
 export function noteOnRide(tx: Transaction, ride: RideRow, changes: RideChanges): RideRow {
-  tx.queue(updateOf(Object.keys(changes))(tx, { ...changes, id: ride.id }));
+  tx.queue(updateOf(changes).with({ ...changes, id: ride.id }));
   return { ...ride, ...changes };
 }

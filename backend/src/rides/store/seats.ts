@@ -1,34 +1,32 @@
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../platform/database/database';
-import { GIVEN_IDS } from '../../platform/database/read-together';
-import { statement, value, valuesFor } from '../../platform/database/statement';
+import { ID_LIST, idArray } from '../../platform/database/read-together';
+import { statement } from '../../platform/database/statement';
 import { rides, seats, type RideRow, type SeatRole } from '../tables';
 import { lockRide } from './find-ride';
 
-const onRide = eq(seats.rideId, value('rideId'));
-const thisSeat = and(onRide, eq(seats.userId, value('userId')));
+const SEAT = getTableColumns(seats);
+const isSeat = ({ rideId, userId }: Record<'rideId' | 'userId', SQL>): SQL | undefined =>
+  and(eq(seats.rideId, rideId), eq(seats.userId, userId));
 
-const insertSeat = statement((orm) =>
-  orm
-    .insert(seats)
-    .values(valuesFor(getTableColumns(seats)))
-    .onConflictDoNothing()
-    .returning({ userId: seats.userId }),
+const insertSeat = statement(SEAT, (orm, seat) =>
+  orm.insert(seats).values(seat).onConflictDoNothing().returning({ userId: seats.userId }),
 );
-const updateSeat = statement((orm) =>
-  orm
-    .update(seats)
-    .set({ role: value('role') })
-    .where(thisSeat),
+const updateSeat = statement(SEAT, (orm, seat) =>
+  orm.update(seats).set({ role: seat.role }).where(isSeat(seat)),
 );
-const deleteSeat = statement((orm) => orm.delete(seats).where(thisSeat));
-const deleteSeats = statement((orm) => orm.delete(seats).where(onRide));
-export const selectSeatedRides = statement((orm) =>
+const deleteSeat = statement({ userId: seats.userId, rideId: seats.rideId }, (orm, seat) =>
+  orm.delete(seats).where(isSeat(seat)),
+);
+const deleteSeats = statement({ rideId: seats.rideId }, (orm, { rideId }) =>
+  orm.delete(seats).where(eq(seats.rideId, rideId)),
+);
+export const selectSeatedRides = statement({ ids: ID_LIST }, (orm, { ids }) =>
   orm
     .select({ ...getTableColumns(rides), seatRole: seats.role, userId: seats.userId })
     .from(seats)
     .innerJoin(rides, eq(rides.id, seats.rideId))
-    .where(sql`${seats.userId} = any(${GIVEN_IDS})`),
+    .where(sql`${seats.userId} = any(${idArray(ids)})`),
 );
 
 /** False if the person is busy. */
@@ -37,22 +35,22 @@ export async function seatRider(tx: Transaction, userId: string, rideId: string)
 }
 
 export function changeSeat(tx: Transaction, userId: string, rideId: string, role: SeatRole): void {
-  tx.queue(updateSeat(tx, { userId, rideId, role }));
+  tx.queue(updateSeat.with({ userId, rideId, role }));
 }
 
 export function freeSeat(tx: Transaction, userId: string, rideId: string): void {
-  tx.queue(deleteSeat(tx, { userId, rideId }));
+  tx.queue(deleteSeat.with({ userId, rideId }));
 }
 
 export function freeAllSeats(tx: Transaction, rideId: string): void {
-  tx.queue(deleteSeats(tx, { rideId }));
+  tx.queue(deleteSeats.with({ rideId }));
 }
 
 export type SeatedRide = RideRow & { seatRole: SeatRole };
 
 /** The ride that a person is busy with, if any. */
 export async function seatedRide(executor: Executor, userId: string): Promise<SeatedRide | undefined> {
-  return (await selectSeatedRides(executor, { ids: userId }))[0];
+  return (await selectSeatedRides(executor, { ids: [userId] }))[0];
 }
 
 /** Locks the ride on which a person has that seat, if any. It may have moved on while the lock was awaited. */

@@ -2,7 +2,7 @@ import type { Fix } from '@ride-hailing/domain/api/common';
 import { eq, sql } from 'drizzle-orm';
 import { drivers } from '../../fleet/tables';
 import type { Executor } from '../../platform/database/database';
-import { statement, value } from '../../platform/database/statement';
+import { json, statement } from '../../platform/database/statement';
 import type { RidesContext } from '../context';
 import { rides, rideTraces, type StoredFix } from '../tables';
 
@@ -11,19 +11,16 @@ const FLUSH_PAUSE_MS = 10_000;
 const RIDES_PER_WRITE = 200;
 
 // Fixes still waiting when their ride's rider or driver deletes their account are not stored.
-const insertBatches = statement((orm) =>
+const insertBatches = statement({ batches: json<Record<string, StoredFix[]>>() }, (orm, { batches }) =>
   orm.insert(rideTraces).select(
     sql`select ${rides.id}, batch.value, ${rides.createdAt}
-        from jsonb_each(${value('batches')}::text::jsonb) as batch
+        from jsonb_each(${batches}::text::jsonb) as batch
         join ${rides} on ${rides.id} = batch.key::uuid
         where ${rides.riderId} is not null and (select true from ${drivers} where ${drivers.userId} = ${rides.driverId})`,
   ),
 );
-const selectBatches = statement((orm) =>
-  orm
-    .select({ fixes: rideTraces.fixes })
-    .from(rideTraces)
-    .where(eq(rideTraces.rideId, value('rideId'))),
+const selectBatches = statement({ rideId: rideTraces.rideId }, (orm, { rideId }) =>
+  orm.select({ fixes: rideTraces.fixes }).from(rideTraces).where(eq(rideTraces.rideId, rideId)),
 );
 
 export function packFix({ lat, lng, accuracy }: Fix, ts: number): StoredFix {
@@ -31,7 +28,7 @@ export function packFix({ lat, lng, accuracy }: Fix, ts: number): StoredFix {
 }
 
 export async function storeFixes(executor: Executor, batches: Map<string, StoredFix[]>): Promise<void> {
-  await insertBatches(executor, { batches: JSON.stringify(Object.fromEntries(batches)) });
+  await insertBatches(executor, { batches: Object.fromEntries(batches) });
 }
 
 /** A ride's fixes in time order, from acceptance on, stored or not. */

@@ -16,7 +16,7 @@ export interface Connection {
 }
 
 /** PostgreSQL, embedded or on a server. */
-export interface Driver {
+export interface ConnectionPool {
   acquire(): Promise<Connection>;
   /** Whether every query sent reaches the database, so that COMMIT can follow writes without waiting for them. */
   pipelined: boolean;
