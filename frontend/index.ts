@@ -1,3 +1,4 @@
+import './src/services/launch-crashes';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { App } from './src/App';

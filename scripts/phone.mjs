@@ -19,11 +19,15 @@ if (others.length > 0)
   console.log(`Using ${address}. If the phone cannot reach it: npm run phone -- ${others.join(' or ')}`);
 
 installIfStale();
+console.log(
+  'The QR code opens in a development build, not in Expo Go. To install one, plug the phone in and run, in frontend/:\n' +
+    '  npx expo run:android --device --no-bundler   or   npx expo run:ios --device --no-bundler',
+);
 const app = path.join(ROOT, 'frontend');
 const expo = createRequire(path.join(app, 'package.json')).resolve('expo/bin/cli');
 
 process.exitCode = await runBeside([path.join(ROOT, 'scripts/cli.mjs'), 'demo', '--host', address], (url) =>
-  spawn(process.execPath, [expo, 'start', '--offline'], {
+  spawn(process.execPath, [expo, 'start', '--dev-client', '--offline'], {
     cwd: app,
     stdio: 'inherit',
     env: {

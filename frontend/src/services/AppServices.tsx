@@ -5,6 +5,7 @@ import { useSession } from '../store/session';
 import { restoreSavedStores } from '../store/session-stores';
 import { watchConnectivity } from './connectivity';
 import { startCrashReports } from './crash-reports';
+import { rememberDsn } from './launch-crashes';
 import { runLiveSession } from './live-session';
 import { keepQueriesSaved, queryClient } from './query-client';
 
@@ -35,6 +36,7 @@ export function AppServices({ children }: PropsWithChildren): ReactElement | nul
 function CrashReports(): null {
   const dsn = useConfig().data?.sentryDsn;
   useEffect(() => {
+    if (dsn !== undefined) rememberDsn(dsn);
     if (dsn) startCrashReports(dsn);
   }, [dsn]);
   return null;

@@ -21,7 +21,7 @@ async function postThroughNode(url: unknown, options?: RequestInit): Promise<Res
   return { status: reply.statusCode, headers: { get: () => null } } as unknown as Response;
 }
 
-test('with a DSN, a crash reaches Sentry with the user id and no phone number; without one, nothing does', async () => {
+test('a crash waits for the DSN, and reaches Sentry with the user id and no phone number', async () => {
   // The SDK starts timers that would outlive the test.
   jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
   const receiver = createServer().listen(0, '127.0.0.1');
@@ -29,9 +29,8 @@ test('with a DSN, a crash reaches Sentry with the user id and no phone number; w
   const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(postThroughNode);
   useSession.setState({ user: RIDER });
 
-  reportCrash(new Error('before any DSN'));
-  startCrashReports(`http://key@127.0.0.1:${(receiver.address() as AddressInfo).port}/1`);
   reportCrash(new Error(`Could not call ${RIDER.phone} or 06 98 76 54 32`));
+  startCrashReports(`http://key@127.0.0.1:${(receiver.address() as AddressInfo).port}/1`);
 
   const [incoming, response] = await once(receiver, 'request');
   const envelope = await text(incoming);

@@ -18,8 +18,16 @@ function identify(): void {
   Sentry.setUser(id ? { id } : null);
 }
 
+let isOpen = false;
+
+function report(error: unknown): void {
+  Sentry.captureException(error);
+}
+
 /** Reports crashes with the user's id and nothing else about them. Returns the way to report a caught error. */
 export function openSentry(dsn: string): (error: unknown) => void {
+  if (isOpen) return report;
+  isOpen = true;
   Sentry.init({
     dsn,
     sendDefaultPii: false,
@@ -31,5 +39,5 @@ export function openSentry(dsn: string): (error: unknown) => void {
   });
   identify();
   useSession.subscribe(identify);
-  return (error) => void Sentry.captureException(error);
+  return report;
 }

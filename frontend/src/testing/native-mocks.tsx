@@ -29,6 +29,7 @@ jest.mock('expo-secure-store', () => {
   const keychain = new Map<string, string>();
   return {
     AFTER_FIRST_UNLOCK: 'after-first-unlock',
+    getItem: (key: string): string | null => keychain.get(key) ?? null,
     getItemAsync: jest.fn(async (key: string) => keychain.get(key) ?? null),
     setItemAsync: jest.fn(async (key: string, value: string) => void keychain.set(key, value)),
     deleteItemAsync: jest.fn(async (key: string) => void keychain.delete(key)),
