@@ -32,9 +32,11 @@ const REFUSALS = {
   WRONG_RIDE_STATUS: [409, 'The ride is not at a step that allows this.'],
   CANCELLATION_FEE_APPLIES: [409, 'Cancelling now costs a fee. Send acceptFee to agree.'],
   TOO_EARLY_TO_CANCEL: [409, 'A no-show can be cancelled 5 minutes after arriving.'],
+  NOT_AT_PICKUP: [409, 'A no-show needs the car to have been at the pickup.'],
   TOO_EARLY_TO_END: [409, 'Only the driver can end the trip at this point.'],
   OFFER_GONE: [409, 'The request is no longer available.'],
   ONLINE_ELSEWHERE: [409, 'This driver went online on another phone.'],
+  LOCATION_TOO_VAGUE: [409, 'Going online needs a position good to 200 m.'],
 
   INTERNAL_ERROR: [500, 'Something went wrong on the server.'],
   SMS_UNAVAILABLE: [503, 'The code could not be sent. Try again shortly.'],

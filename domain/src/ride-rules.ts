@@ -1,3 +1,4 @@
+import type { Fix } from './api/common';
 import {
   DRIVER_LATE_MS,
   DRIVER_SILENT_MS,
@@ -13,6 +14,13 @@ import type { CancelCause, Canceller, RideStatus } from './vocabulary';
 export const MATCH_RADIUS_M = 5000;
 /** Within this distance a driver counts as being at the pickup. */
 export const AT_PICKUP_M = 200;
+
+export const VAGUEST_FIX_M = 200;
+
+/** Such a fix does not say in which street the car is. */
+export function isVague({ accuracy }: Pick<Fix, 'accuracy'>): boolean {
+  return typeof accuracy === 'number' && (accuracy < 0 || accuracy > VAGUEST_FIX_M);
+}
 
 const NEXT_STATUSES: Record<RideStatus, readonly RideStatus[]> = {
   REQUESTED: ['ACCEPTED', 'CANCELLED', 'NO_DRIVER'],

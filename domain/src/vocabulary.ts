@@ -49,7 +49,10 @@ export type CancelCause = (typeof CANCEL_CAUSES)[number];
 export const RIDE_FLAGS = [
   'ARRIVED_FAR',
   'STARTED_FAR',
+  'STARTED_OFFLINE',
   'NO_TRACE',
+  'FIXES_DISCARDED',
+  'SHOWN_FARE_LOWER',
   'NEVER_ENDED',
   'ENDED_BY_RIDER',
   'ENDED_BY_OPERATIONS',

@@ -48,6 +48,10 @@ export const en = {
     ARRIVED_FAR: 'The driver tapped Arrived far from the pickup.',
     STARTED_FAR: 'The trip started far from the pickup.',
     NO_TRACE: 'Too few GPS positions came, so the route was billed.',
+    STARTED_OFFLINE: 'Start reached the server over 10 minutes after the time that the driver’s phone gave.',
+    FIXES_DISCARDED: 'The meter left out many GPS positions, so the distance may be short.',
+    SHOWN_FARE_LOWER:
+      'With no signal, the driver’s phone showed a fare well under the meter’s. The lower one was billed.',
     NEVER_ENDED: 'Nobody ended the trip, so the server did.',
     ENDED_BY_RIDER: 'The rider ended the trip.',
     ENDED_BY_OPERATIONS: 'Operations ended the trip.',
@@ -160,6 +164,12 @@ export const fr: typeof en = {
     ARRIVED_FAR: 'Le chauffeur a signalé son arrivée loin du point de départ.',
     STARTED_FAR: 'La course a démarré loin du point de départ.',
     NO_TRACE: 'Trop peu de positions GPS\u00a0: l’itinéraire a été facturé.',
+    STARTED_OFFLINE:
+      'Le départ a été reçu plus de 10 minutes après l’heure donnée par le téléphone du chauffeur.',
+    FIXES_DISCARDED:
+      'Le compteur a écarté beaucoup de positions GPS\u00a0: la distance est peut-être sous-estimée.',
+    SHOWN_FARE_LOWER:
+      'Sans réseau, le téléphone du chauffeur a affiché un prix bien inférieur à celui du compteur. Le plus bas a été facturé.',
     NEVER_ENDED: 'Personne n’a terminé la course\u00a0: le serveur l’a fait.',
     ENDED_BY_RIDER: 'Le passager a terminé la course.',
     ENDED_BY_OPERATIONS: 'L’exploitation a terminé la course.',

@@ -12,6 +12,7 @@ import {
   Rating,
   Ride,
   RidePage,
+  StartRequest,
   StepRequest,
 } from '@ride-hailing/domain/api/rides';
 import type { RouteShorthandOptions } from 'fastify';
@@ -24,7 +25,7 @@ import { disputeRide } from './money/dispute-ride';
 import { payRide } from './money/pay-ride';
 import { recordCash } from './money/record-cash';
 import { rideView } from './ride-view';
-import { advanceRide, ARRIVE, START } from './steps/advance-ride';
+import { markArrived, startTrip } from './steps/advance-ride';
 import { cancelRide } from './steps/cancel-ride';
 import { changeDestination, previewDestination } from './steps/change-destination';
 import { endTrip } from './steps/end-trip';
@@ -57,12 +58,8 @@ function registerSteps(app: Http, ctx: RidesContext): void {
     );
   }
 
-  step('arrive', 'The driver is at the pickup', StepRequest, (_, driverId, id, { fix }) =>
-    advanceRide(ctx, driverId, id, ARRIVE, fix),
-  );
-  step('start', 'Start the trip', StepRequest, (_, driverId, id, { fix }) =>
-    advanceRide(ctx, driverId, id, START, fix),
-  );
+  step('arrive', 'The driver is at the pickup', StepRequest, markArrived);
+  step('start', 'Start the trip', StartRequest, startTrip);
   step('end', 'End the trip', EndRequest, endTrip, {
     bodyLimit: TRACE_BODY_LIMIT_BYTES,
     preParsing: (request) => guardTraceUpload(ctx, request),

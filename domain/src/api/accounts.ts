@@ -14,6 +14,8 @@ export const CodeRequest = z.object({
 });
 export type CodeRequest = z.infer<typeof CodeRequest>;
 
+const MAX_PUSH_TOKEN_LENGTH = 1024;
+
 export const CodeSent = z.object({
   phone: z.string(),
   resendInS: z.int(),
@@ -56,6 +58,13 @@ export const AccountChange = z.object({
   lastMode: z.string().max(10).toUpperCase().pipe(z.enum(ROLES)).optional(),
 });
 export type AccountChange = z.infer<typeof AccountChange>;
+
+/** How to reach the phone of this session when the app is closed. */
+export const Device = z.object({
+  pushToken: text(MAX_PUSH_TOKEN_LENGTH).min(1).nullable(),
+  language: z.enum(LANGUAGES),
+});
+export type Device = z.infer<typeof Device>;
 
 export const Referrals = z.object({ code: z.string(), friendsWhoRode: z.int(), totals: z.array(Money) });
 export type Referrals = z.infer<typeof Referrals>;

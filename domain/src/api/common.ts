@@ -50,11 +50,11 @@ export type Place = z.infer<typeof Place>;
 export const PlaceInput = Point.extend({ label: text(MAX_LABEL_LENGTH).optional() });
 export type PlaceInput = z.infer<typeof PlaceInput>;
 
-/** A GPS reading. `ts` is in ms since the epoch; phones report an unknown heading as null or -1. */
+/** A GPS reading. `ts` is in ms since the epoch. A negative heading is unknown, and a negative accuracy marks a bad fix. */
 export const Fix = Point.extend({
   ts: z.number().min(0).max(8.64e15),
-  heading: z.number().min(-1).max(360).nullish(),
-  accuracy: z.number().min(0).nullish(),
+  heading: z.number().nullish(),
+  accuracy: z.number().nullish(),
 });
 export type Fix = z.infer<typeof Fix>;
 

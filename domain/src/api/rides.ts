@@ -152,7 +152,19 @@ export const DestinationPreview = Route.extend({
 export type DestinationPreview = z.infer<typeof DestinationPreview>;
 
 export const StepRequest = z.object({ fix: Fix.optional() });
-export const EndRequest = z.object({ endedAt: Instant.optional(), fixes: Trace.optional() });
+export const StartRequest = StepRequest.extend({
+  /** When Start was tapped. `fix` is from that moment too. */
+  startedAt: Instant.optional(),
+  /** When Arrived was tapped, if that never reached the server. */
+  arrivedAt: Instant.optional(),
+});
+export type StartRequest = z.infer<typeof StartRequest>;
+export const EndRequest = z.object({
+  endedAt: Instant.optional(),
+  fixes: Trace.optional(),
+  /** The fare that the driver's phone showed while it had no link. A cash ride is billed no more. */
+  shownFare: Amount.optional(),
+});
 export type EndRequest = z.infer<typeof EndRequest>;
 export const CashStatement = z.object({ received: Amount });
 export const PayRequest = z.object({ paymentMethodId: text(100) });

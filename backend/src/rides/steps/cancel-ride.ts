@@ -4,7 +4,6 @@ import { driverNet } from '@ride-hailing/domain/fare';
 import { toMajor } from '@ride-hailing/domain/money';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { driverSharesFee, isBeforePickup, riderCancelCause } from '@ride-hailing/domain/ride-rules';
-import { NO_SHOW_WAIT_MS } from '@ride-hailing/domain/timings';
 import type { CancelCause } from '@ride-hailing/domain/vocabulary';
 import type { Transaction } from '../../platform/database/database';
 import type { RideEvent, RidesContext } from '../context';
@@ -15,7 +14,9 @@ import { findRide, lockRide, rideOf } from '../store/find-ride';
 import { saveRide, type RideChanges } from '../store/save-ride';
 import { freeAllSeats } from '../store/seats';
 import type { RideRow } from '../tables';
+import { traceOf } from '../trace/traces';
 import { approachOf, lastFixOn } from './approach-of';
+import { checkNoShow } from './no-show';
 
 type Canceller = Omit<RideEvent, 'type'>;
 
@@ -37,10 +38,9 @@ export function cancelFreely(
   return saveRide(ctx, tx, ride, release(ctx, tx, ride, cause), { ...by, type: `CANCELLED_${cause}` });
 }
 
-function driverCause(ride: RideRow, reason: string | undefined, now: number): CancelCause {
+function driverCause(ride: RideRow, reason: string | undefined, fixes: Fix[], now: number): CancelCause {
   if (reason === 'BREAKDOWN') return 'BREAKDOWN';
-  if (ride.arrivedAt === null || now - ride.arrivedAt < NO_SHOW_WAIT_MS)
-    throw new Refusal('TOO_EARLY_TO_CANCEL');
+  checkNoShow(ride, fixes, now);
   return 'NO_SHOW';
 }
 
@@ -73,13 +73,15 @@ export async function cancelRide(
   rideId: string,
   request: CancelRequest,
 ): Promise<RideRow> {
-  const lastFix = await lastFixOn(ctx, rideOf({ userId }, await findRide(ctx.db, rideId)));
+  const seen = rideOf({ userId }, await findRide(ctx.db, rideId));
+  const lastFix = await lastFixOn(ctx, seen);
+  const trace = userId === seen.driverId ? await traceOf(ctx, rideId) : [];
   const billed = await ctx.db.transaction(async (tx) => {
     const ride = rideOf({ userId }, await lockRide(tx, rideId));
     if (userId === ride.riderId) return cancelAsRider(ctx, tx, ride, request, lastFix);
     if (ride.status === 'CANCELLED') return { ride };
     if (!isBeforePickup(ride.status)) throw new Refusal('WRONG_RIDE_STATUS');
-    const cause = driverCause(ride, request.reason, ctx.clock.now());
+    const cause = driverCause(ride, request.reason, lastFix ? [lastFix, ...trace] : trace, ctx.clock.now());
     return { ride: cancelFreely(ctx, tx, ride, cause, { actor: 'DRIVER', note: request.reason }) };
   });
   return collectCharge(ctx, billed);

@@ -1,8 +1,10 @@
 import type { EndRequest } from '@ride-hailing/domain/api/rides';
 import { awaitsCash } from '@ride-hailing/domain/cash';
-import { driverNet, fareLines, type TripSize } from '@ride-hailing/domain/fare';
+import type { TripSize } from '@ride-hailing/domain/fare';
+import { toMinor } from '@ride-hailing/domain/money';
 import { found, Refusal } from '@ride-hailing/domain/refusal';
 import { riderMayEndAt } from '@ride-hailing/domain/ride-rules';
+import { settleFare, type SettledFare } from '@ride-hailing/domain/shown-fare';
 import { CASH_ANSWER_MS } from '@ride-hailing/domain/timings';
 import type { RideFlag } from '@ride-hailing/domain/vocabulary';
 import type { Transaction } from '../../platform/database/database';
@@ -16,7 +18,12 @@ import type { RideRow } from '../tables';
 import { tripEndedByDriver, tripLeftOpen } from '../trace/driven-trip';
 import { packFix, storeFixes } from '../trace/traces';
 
-type MeasuredTrip = TripSize & { endedAt: number; flags: RideFlag[] };
+type MeasuredTrip = TripSize & {
+  endedAt: number;
+  flags: RideFlag[];
+  /** In major units: what the driver's phone showed the rider. */
+  shownFare?: number;
+};
 type Alongside = (tx: Transaction) => Promise<unknown>;
 
 const FLAG_FOR_ENDER = {
@@ -24,6 +31,13 @@ const FLAG_FOR_ENDER = {
   RIDER: 'ENDED_BY_RIDER',
   OPERATIONS: 'ENDED_BY_OPERATIONS',
 } as const;
+
+function fareOf(ride: RideRow, trip: MeasuredTrip, actor: RideEvent['actor']): SettledFare {
+  const uncapped = ride.destinationChanged && actor !== 'SYSTEM';
+  const isPromised = trip.shownFare !== undefined && ride.paymentType === 'CASH';
+  const shownMinor = isPromised ? toMinor(trip.shownFare!, ride.tariff.currency) : undefined;
+  return settleFare(ride.tariff, trip, uncapped ? null : ride.estimateHighMinor, shownMinor);
+}
 
 async function complete(
   ctx: RidesContext,
@@ -33,8 +47,7 @@ async function complete(
   event: RideEvent,
 ): Promise<Billed> {
   const now = ctx.clock.now();
-  const uncapped = ride.destinationChanged && event.actor !== 'SYSTEM';
-  const lines = fareLines(ride.tariff, trip, uncapped ? null : ride.estimateHighMinor);
+  const { lines, driverNetMinor, isFarUnderMeter } = fareOf(ride, trip, event.actor);
   const city = ctx.cities.get(ride.cityId);
   const referrerId = await qualifyReferral(tx, now, { id: ride.id, refereeId: ride.riderId!, city });
 
@@ -42,7 +55,7 @@ async function complete(
     ctx,
     tx,
     ride,
-    { reason: 'FARE', amountMinor: lines.fareMinor, driverNetMinor: driverNet(ride.tariff, lines.fareMinor) },
+    { reason: 'FARE', amountMinor: lines.fareMinor, driverNetMinor },
     {
       status: 'COMPLETED',
       endedAt: trip.endedAt,
@@ -54,6 +67,7 @@ async function complete(
       flags: [
         ...ride.flags,
         ...trip.flags,
+        ...(isFarUnderMeter ? ['SHOWN_FARE_LOWER' as const] : []),
         ...(referrerId === ride.driverId ? ['REFERRER_DROVE' as const] : []),
       ],
     },
@@ -90,17 +104,32 @@ function isOver(ride: RideRow): boolean {
   return ride.status === 'COMPLETED';
 }
 
-/** Ends a trip in its driver's place, at its last movement. `alongside` writes in the same transaction. */
+async function measureOpenTrip(ctx: RidesContext, ride: RideRow, asOf?: number): Promise<MeasuredTrip> {
+  const driven = await tripLeftOpen(ctx, ride, asOf);
+  return { ...(await ctx.measureTrip(ctx, driven)), endedAt: driven.endedAt };
+}
+
+/** What operations would bill by ending a trip at `asOf`. */
+export async function previewOpenTrip(
+  ctx: RidesContext,
+  ride: RideRow,
+  asOf: number,
+): Promise<MeasuredTrip & SettledFare> {
+  if (isOver(ride)) throw new Refusal('WRONG_RIDE_STATUS');
+  const trip = await measureOpenTrip(ctx, ride, asOf);
+  return { ...trip, ...fareOf(ride, trip, 'OPERATIONS') };
+}
+
+/** Ends a trip in its driver's place, at its last movement up to `asOf`. `alongside` writes in the same transaction. */
 export async function endOpenTrip(
   ctx: RidesContext,
   ride: RideRow,
-  { actor, note }: { actor: keyof typeof FLAG_FOR_ENDER; note?: string },
+  { actor, note, asOf }: { actor: keyof typeof FLAG_FOR_ENDER; note?: string; asOf?: number },
   alongside?: Alongside,
 ): Promise<RideRow> {
   if (isOver(ride)) return ride;
-  const driven = await tripLeftOpen(ctx, ride);
-  const size = await ctx.measureTrip(ctx, driven);
-  const trip = { ...size, endedAt: driven.endedAt, flags: [...size.flags, FLAG_FOR_ENDER[actor]] };
+  const measured = await measureOpenTrip(ctx, ride, asOf);
+  const trip = { ...measured, flags: [...measured.flags, FLAG_FOR_ENDER[actor]] };
   return finish(ctx, ride.id, trip, { actor, type: 'COMPLETED', note }, alongside);
 }
 
@@ -119,7 +148,11 @@ export async function endTrip(
   }
 
   const { fillers, ...driven } = await tripEndedByDriver(ctx, ride, request);
-  const trip = { ...(await ctx.measureTrip(ctx, driven)), endedAt: driven.endedAt };
+  const trip = {
+    ...(await ctx.measureTrip(ctx, driven)),
+    endedAt: driven.endedAt,
+    shownFare: request.shownFare,
+  };
   const storeFillers: Alongside = (tx) =>
     storeFixes(tx, new Map([[ride.id, fillers.map((fix) => packFix(fix, fix.ts))]]));
   return finish(

@@ -2,6 +2,7 @@ import type { Fix } from '@ride-hailing/domain/api/common';
 import type { EndRequest } from '@ride-hailing/domain/api/rides';
 import type { Point } from '@ride-hailing/domain/geo';
 import { meterTrace } from '@ride-hailing/domain/meter/meter-trace';
+import { isVague } from '@ride-hailing/domain/ride-rules';
 import { cityHolds } from '@ride-hailing/domain/service-area';
 import { clamp } from '@ride-hailing/domain/statistics';
 import { FIX_STALE_MS, PING_INTERVAL_MS } from '@ride-hailing/domain/timings';
@@ -38,13 +39,14 @@ async function liveFixes(ctx: RidesContext, ride: RideRow): Promise<Fix[]> {
 async function endPointOf(
   ctx: RidesContext,
   ride: RideRow,
-  fromPhone: readonly Fix[],
+  fixes: readonly Fix[],
   endedAt: number,
 ): Promise<Point> {
   const city = ctx.cities.get(ride.cityId);
   const position = await ctx.positions.get(ride.driverId!);
-  const isUsable = (fix: Fix): boolean => cityHolds(city, fix) && fix.ts > endedAt - FIX_STALE_MS;
-  return fromPhone.findLast(isUsable) ?? (position && isUsable(position) ? position : ride.destination);
+  const isUsable = (fix: Fix): boolean =>
+    cityHolds(city, fix) && !isVague(fix) && fix.ts > endedAt - FIX_STALE_MS;
+  return fixes.findLast(isUsable) ?? (position && isUsable(position) ? position : ride.destination);
 }
 
 /** The trip as its driver ended it, with the fixes that only their phone had. */
@@ -57,7 +59,9 @@ export async function tripEndedByDriver(
   const live = await liveFixes(ctx, ride);
   const now = ctx.clock.now();
   const tappedAt = request.endedAt ? Date.parse(request.endedAt) : now;
-  const endedAt = Math.round(clamp(tappedAt, Math.min(live.at(-1)?.ts ?? startedAt, now), now));
+  const heardUntil = live.at(-1)?.ts ?? startedAt;
+  // That is later than now only if the clock was set back.
+  const endedAt = Math.round(clamp(tappedAt, heardUntil, Math.max(heardUntil, now)));
   const fromPhone = (request.fixes ?? []).toSorted(byTime);
   const fillers = gapFillers(live, fromPhone, startedAt, endedAt);
   const endPoint = await endPointOf(ctx, ride, fromPhone, endedAt);
@@ -65,10 +69,14 @@ export async function tripEndedByDriver(
 }
 
 /** A trip that its driver never ended stops at its last movement, so the time since is not billed. */
-export async function tripLeftOpen(ctx: RidesContext, ride: RideRow): Promise<DrivenTrip> {
+export async function tripLeftOpen(
+  ctx: RidesContext,
+  ride: RideRow,
+  asOf = ctx.clock.now(),
+): Promise<DrivenTrip> {
   const startedAt = ride.startedAt!;
-  const live = await liveFixes(ctx, ride);
+  const live = (await liveFixes(ctx, ride)).filter(({ ts }) => ts <= Math.max(asOf, startedAt));
   const endedAt = Math.round(meterTrace(live).lastMovedAt ?? startedAt);
   const fixes = live.filter(({ ts }) => ts <= endedAt + FIX_STALE_MS);
-  return { ride, startedAt, endedAt, fixes, endPoint: await endPointOf(ctx, ride, [], ctx.clock.now()) };
+  return { ride, startedAt, endedAt, fixes, endPoint: await endPointOf(ctx, ride, live, asOf) };
 }

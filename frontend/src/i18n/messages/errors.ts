@@ -39,10 +39,12 @@ export const en: Record<ErrorCode, string> = {
   RIDE_ALREADY_ACTIVE: 'You already have a ride under way.',
   WRONG_RIDE_STATUS: "The ride has moved on, so this isn't possible now.",
   CANCELLATION_FEE_APPLIES: 'Cancelling now costs a fee.',
-  TOO_EARLY_TO_CANCEL: 'You can cancel 5 minutes after arriving.',
+  TOO_EARLY_TO_CANCEL: 'You can cancel after waiting 5 minutes at the pickup.',
+  NOT_AT_PICKUP: "Your car hasn't been at the pickup. Drive there and wait 5 minutes, or call the rider.",
   TOO_EARLY_TO_END: 'Only your driver can end the trip for now.',
   OFFER_GONE: 'This request is no longer available.',
   ONLINE_ELSEWHERE: 'You went online on another phone.',
+  LOCATION_TOO_VAGUE: 'Your position is too vague. Turn on precise location, or move into the open.',
 
   INTERNAL_ERROR: 'Something went wrong on our side. Try again.',
   SMS_UNAVAILABLE: "We couldn't send the code. Try again shortly.",
@@ -85,10 +87,13 @@ export const fr: typeof en = {
   RIDE_ALREADY_ACTIVE: 'Vous avez déjà une course en cours.',
   WRONG_RIDE_STATUS: 'La course a changé d’étape, ce n’est plus possible.',
   CANCELLATION_FEE_APPLIES: 'Annuler maintenant entraîne des frais.',
-  TOO_EARLY_TO_CANCEL: 'Vous pourrez annuler 5 minutes après votre arrivée.',
+  TOO_EARLY_TO_CANCEL: 'Vous pourrez annuler après 5 minutes d’attente au point de départ.',
+  NOT_AT_PICKUP: 'Vous n’êtes pas allé au point de départ. Attendez-y 5 minutes, ou appelez le passager.',
   TOO_EARLY_TO_END: 'Pour l’instant, seul votre chauffeur peut terminer la course.',
   OFFER_GONE: 'Cette demande n’est plus disponible.',
   ONLINE_ELSEWHERE: 'Vous êtes en ligne sur un autre téléphone.',
+  LOCATION_TOO_VAGUE:
+    'Votre position est trop imprécise. Activez la position exacte, ou placez-vous à découvert.',
 
   INTERNAL_ERROR: 'Un problème est survenu de notre côté. Réessayez.',
   SMS_UNAVAILABLE: 'Le code n’a pas pu être envoyé. Réessayez dans un instant.',

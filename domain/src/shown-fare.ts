@@ -1,0 +1,39 @@
+import { driverNet, fareLines, type FareLines, type Tariff, type TripSize } from './fare';
+import { CURRENCY_RULES, roundDownTo } from './money';
+
+/** A shown fare under this share of the meter's is for operations to look at. */
+const LARGE_DIFFERENCE_SHARE = 0.9;
+/** However little was shown, commission is due on this share of the meter's fare. */
+const LEAST_COMMISSIONED_SHARE = 2 / 3;
+
+export interface SettledFare {
+  lines: FareLines;
+  driverNetMinor: number;
+  isFarUnderMeter: boolean;
+}
+
+/**
+ * The fare of a trip whose rider may already have been shown one, and pays no more. Only the driver's phone vouches
+ * for that figure, so it cannot go under the shortest trip's, and understating it further saves no commission.
+ */
+export function settleFare(
+  tariff: Tariff,
+  trip: TripSize,
+  capMinor: number | null,
+  shownMinor = Infinity,
+): SettledFare {
+  const { unitMinor } = CURRENCY_RULES[tariff.currency];
+  const meteredMinor = fareLines(tariff, trip, capMinor).fareMinor;
+  const leastMinor = fareLines(tariff, { ...trip, distanceM: 0, durationS: 0 }, capMinor).fareMinor;
+  const fareMinor = Math.max(leastMinor, roundDownTo(Math.min(meteredMinor, shownMinor), unitMinor));
+  const commissionedMinor = Math.max(
+    fareMinor,
+    roundDownTo(Math.floor(meteredMinor * LEAST_COMMISSIONED_SHARE), unitMinor),
+  );
+  const commissionMinor = commissionedMinor - driverNet(tariff, commissionedMinor);
+  return {
+    lines: fareLines(tariff, trip, fareMinor),
+    driverNetMinor: Math.max(0, fareMinor - commissionMinor),
+    isFarUnderMeter: fareMinor < meteredMinor * LARGE_DIFFERENCE_SHARE,
+  };
+}
