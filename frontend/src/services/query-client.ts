@@ -4,6 +4,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { SESSION_KEY_PREFIX } from '../store/session-stores';
+import { readCache, SAVED_QUERIES, writeCache } from './saved-queries';
 
 export const QUERY_KEYS = {
   config: ['config'],
@@ -19,15 +20,6 @@ export const QUERY_KEYS = {
   earnings: ['earnings'],
 } as const;
 
-/** What can be read without signal, also after a restart. */
-const SAVED_KEYS = [
-  QUERY_KEYS.config,
-  QUERY_KEYS.cities,
-  QUERY_KEYS.paymentMethods,
-  QUERY_KEYS.history,
-  QUERY_KEYS.driver,
-];
-
 // "always" makes a call fail at once without signal. The default would hold it and send it later.
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -35,7 +27,7 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always', retry: false },
   },
 });
-SAVED_KEYS.forEach((key) => queryClient.setQueryDefaults(key, { gcTime: Infinity }));
+Object.keys(SAVED_QUERIES).forEach((name) => queryClient.setQueryDefaults([name], { gcTime: Infinity }));
 // Many screens read these and they seldom change, so they are loaded at each launch and then hourly.
 [QUERY_KEYS.config, QUERY_KEYS.cities].forEach((key) =>
   queryClient.setQueryDefaults(key, { gcTime: Infinity, staleTime: HOUR_MS }),
@@ -43,7 +35,7 @@ SAVED_KEYS.forEach((key) => queryClient.setQueryDefaults(key, { gcTime: Infinity
 
 // A refetch that failed keeps its data, and that is the copy most worth saving.
 function isSaved(query: Query): boolean {
-  return query.state.data !== undefined && SAVED_KEYS.some(([name]) => name === query.queryKey[0]);
+  return query.state.data !== undefined && String(query.queryKey[0]) in SAVED_QUERIES;
 }
 
 /** Android cannot read back a value of over 2 MB, which a long history would reach. */
@@ -58,7 +50,12 @@ function withFirstPages(data: Partial<InfiniteData<unknown>>): unknown {
 export function keepQueriesSaved(): [stop: () => void, restored: Promise<void>] {
   const [stop, restored] = persistQueryClient({
     queryClient,
-    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: `${SESSION_KEY_PREFIX}queries` }),
+    persister: createAsyncStoragePersister({
+      storage: AsyncStorage,
+      key: `${SESSION_KEY_PREFIX}queries`,
+      serialize: writeCache,
+      deserialize: readCache,
+    }),
     maxAge: 90 * DAY_MS,
     dehydrateOptions: {
       shouldDehydrateQuery: isSaved,

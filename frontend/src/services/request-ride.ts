@@ -1,6 +1,6 @@
 import type { Ride, RideRequest } from '@ride-hailing/domain/api/rides';
 import { isActive } from '@ride-hailing/domain/ride-rules';
-import { showRide, useRideStore } from '../store/ride';
+import { useRideStore } from '../store/ride';
 import { failedWith, isUnanswered } from './api-error';
 import { createRide } from './api/rides';
 import { resyncRide } from './resync';
@@ -17,7 +17,6 @@ export async function requestRide(request: RideRequest): Promise<Ride> {
   try {
     const ride = await createRide(request, key);
     useRideStore.setState({ unanswered: null });
-    showRide(ride);
     return ride;
   } catch (error) {
     if (!isUnanswered(error)) useRideStore.setState({ unanswered: null });

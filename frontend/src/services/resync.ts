@@ -1,5 +1,5 @@
 import { isOffline } from '../store/connection';
-import { roleIn, seenVersion, showRide, useRideStore } from '../store/ride';
+import { dispatchRide, useRideStore } from '../store/ride';
 import { failedWith } from './api-error';
 import { fetchActiveRide, fetchRide } from './api/rides';
 import { applyRide } from './apply-ride';
@@ -47,7 +47,7 @@ async function refreshShownRide(): Promise<void> {
     await fetchRide(rideId);
   } catch (error) {
     if (!failedWith(error, 'NOT_FOUND')) throw error;
-    if (useRideStore.getState().ride?.id === rideId) useRideStore.setState({ ride: null });
+    dispatchRide({ type: 'notFound', rideId });
   }
 }
 
@@ -55,9 +55,5 @@ async function refreshShownRide(): Promise<void> {
 async function adoptServersRide(): Promise<void> {
   const { ride, awaitingPayment } = await fetchActiveRide();
   if (ride) applyRide(ride);
-  if (!awaitingPayment) return;
-  // A driver must answer for the cash. A rider who has left the summary is not sent back to it.
-  const isNew = seenVersion(awaitingPayment.id) === undefined;
-  const isNewest = applyRide(awaitingPayment) === awaitingPayment;
-  if (isNewest && (isNew || roleIn(awaitingPayment) === 'DRIVER')) showRide(awaitingPayment);
+  if (awaitingPayment) applyRide(awaitingPayment, 'awaitingPayment');
 }

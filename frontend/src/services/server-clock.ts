@@ -1,7 +1,8 @@
+import { number } from 'superstruct';
 import { createSavedStore } from '../store/session-stores';
 
 // Saved, so that an app reopened without signal still counts from the server's time.
-const clock = createSavedStore('clock', { offsetMs: 0 });
+const clock = createSavedStore('clock', { offsetMs: 0 }, { offsetMs: number() });
 
 /** The server's time in ms since the epoch. Every countdown and time stamp uses it, since phone clocks are often wrong. */
 export function serverNow(): number {

@@ -1,9 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Fix } from '@ride-hailing/domain/api/common';
 import type { Point } from '@ride-hailing/domain/geo';
+import { nullable, number, type } from 'superstruct';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 import type { SensorReading } from '../services/location-reading';
+import { POINT } from './saved-format';
+import { savedAs } from './session-stores';
 
 export interface DeviceLocation {
   /** `no-signal`: not refused, but location is switched off or finds nothing. */
@@ -16,8 +18,9 @@ export interface DeviceLocation {
 
 export const useDeviceLocation = create<DeviceLocation>()(
   persist((): DeviceLocation => ({ access: 'asking', fix: null, standIn: null }), {
-    name: 'stand-in',
-    storage: createJSONStorage(() => AsyncStorage),
+    ...savedAs<DeviceLocation, Pick<DeviceLocation, 'standIn'>>('stand-in', {
+      standIn: nullable(type({ ...POINT, ts: number() })),
+    }),
     partialize: ({ standIn }) => ({ standIn }),
   }),
 );

@@ -1,10 +1,12 @@
 import type { Offer } from '@ride-hailing/domain/api/drivers';
 import type { Ride } from '@ride-hailing/domain/api/rides';
 import { isUnderWay } from '@ride-hailing/domain/ride-rules';
+import { array, boolean, enums, nullable, number, string, type } from 'superstruct';
 import { roleIn, useRideStore } from './ride';
 import { createSavedStore, createSessionStore } from './session-stores';
 
-export type StopCause = 'ONLINE_ELSEWHERE' | 'DRIVER_NOT_VERIFIED';
+const STOP_CAUSES = ['ONLINE_ELSEWHERE', 'DRIVER_NOT_VERIFIED'] as const;
+export type StopCause = (typeof STOP_CAUSES)[number];
 
 interface DriverState {
   /** What the driver chose. After a lost connection or a restart, the app goes online again by itself. */
@@ -15,11 +17,11 @@ interface DriverState {
   stoppedBy: StopCause | null;
 }
 
-export const useDriver = createSavedStore<DriverState>('driver', {
-  online: false,
-  activeAt: 0,
-  stoppedBy: null,
-});
+export const useDriver = createSavedStore<DriverState>(
+  'driver',
+  { online: false, activeAt: 0, stoppedBy: null },
+  { online: boolean(), activeAt: number(), stoppedBy: nullable(enums(STOP_CAUSES)) },
+);
 
 export interface OpenOffer extends Offer {
   /** On `performance.now()`, which no setting of the phone's clock can move. */
@@ -35,9 +37,11 @@ export function useOpenOffer(): OpenOffer | null {
 }
 
 /** Rides that ended unpaid, each until its rider can no longer switch to cash and hand it over. */
-export const useUnpaidRides = createSavedStore<{ rides: { id: string; until: number }[] }>('unpaid-rides', {
-  rides: [],
-});
+export const useUnpaidRides = createSavedStore<{ rides: { id: string; until: number }[] }>(
+  'unpaid-rides',
+  { rides: [] },
+  { rides: array(type({ id: string(), until: number() })) },
+);
 
 export type SilenceCause = 'connection' | 'location';
 

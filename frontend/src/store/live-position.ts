@@ -1,4 +1,6 @@
 import type { Position } from '@ride-hailing/domain/api/common';
+import { nullable, number, type } from 'superstruct';
+import { POINT } from './saved-format';
 import { createSavedStore } from './session-stores';
 
 interface LivePositionState {
@@ -7,7 +9,11 @@ interface LivePositionState {
 }
 
 /** Apart from the ride, so that a ping re-renders only what shows it. */
-export const useLivePosition = createSavedStore<LivePositionState>('driver-position', { position: null });
+export const useLivePosition = createSavedStore<LivePositionState>(
+  'driver-position',
+  { position: null },
+  { position: nullable(type({ ...POINT, heading: number(), ts: number() })) },
+);
 
 export function takePosition(position: Position): void {
   const held = useLivePosition.getState().position;

@@ -1,25 +1,31 @@
 import type { Ride, RideRequest } from '@ride-hailing/domain/api/rides';
 import { isActive } from '@ride-hailing/domain/ride-rules';
 import type { Role } from '@ride-hailing/domain/vocabulary';
+import { array, nullable, number, string, tuple, type } from 'superstruct';
+import { migrateRide, type RideOfVersion0 } from './migrate-ride';
+import { reduceRide, versionSeen, type RideEvent, type ShownRide } from './ride-reducer';
+import { SAVED_RIDE } from './saved-format';
 import { useSession } from './session';
 import { createSavedStore } from './session-stores';
 
-const REMEMBERED_RIDES = 20;
-
-interface RideState {
-  /** The ride on screen, in either role: active, or over and not yet dismissed. */
-  ride: Ride | null;
-  /** The highest version seen of the latest rides, so that a late copy cannot bring a dismissed one back. */
-  versions: [rideId: string, version: number][];
+interface RideState extends ShownRide {
   /** A booking that was sent and has had no verdict. */
   unanswered: { key: string; request: RideRequest } | null;
 }
 
-export const useRideStore = createSavedStore<RideState>('ride', {
-  ride: null,
-  versions: [],
-  unanswered: null,
-});
+const REQUEST = type({ quoteId: string(), paymentMethodId: string(), splitCount: number() });
+
+/** `ride` and `versions` change only through `dispatchRide`. */
+export const useRideStore = createSavedStore<RideState>(
+  'ride',
+  { ride: null, versions: [], unanswered: null },
+  {
+    ride: nullable(SAVED_RIDE),
+    versions: array(tuple([string(), number()])),
+    unanswered: nullable(type({ key: string(), request: REQUEST })),
+  },
+  (saved: { ride: RideOfVersion0 | null }) => ({ ...saved, ride: saved.ride && migrateRide(saved.ride) }),
+);
 
 export function useCurrentRide(): Ride | null {
   return useRideStore((state) => state.ride);
@@ -33,37 +39,21 @@ export function roleIn(ride: Ride): Role | null {
 }
 
 export function seenVersion(rideId: string): number | undefined {
-  return useRideStore.getState().versions.find(([id]) => id === rideId)?.[1];
+  return versionSeen(useRideStore.getState(), rideId);
 }
 
-/** Records a copy of a ride, and returns false if it is out of date or belongs to an ended session. */
-export function takeRide(copy: Ride): boolean {
-  if (!roleIn(copy) || copy.version < (seenVersion(copy.id) ?? 0)) return false;
-  useRideStore.setState(({ ride, versions, unanswered }) => {
-    const supersedes = isActive(copy.status) && !(ride && isActive(ride.status) && startsLater(ride, copy));
-    const others = versions.filter(([id]) => id !== copy.id);
-    return {
-      ride: copy.id === ride?.id || supersedes ? copy : ride,
-      versions: [[copy.id, copy.version] as [string, number], ...others].slice(0, REMEMBERED_RIDES),
-      unanswered: supersedes ? null : unanswered,
-    };
-  });
+/** Returns false for an event that was ignored, such as an outdated copy. */
+export function dispatchRide(event: RideEvent): boolean {
+  const before = useRideStore.getState();
+  const after = reduceRide(before, event);
+  if (after === before) return false;
+  // An active ride is the verdict on a booking whose reply was lost.
+  const isAnswered = after.ride !== before.ride && after.ride && isActive(after.ride.status);
+  useRideStore.setState(isAnswered ? { ...after, unanswered: null } : after);
   return true;
-}
-
-// A driver may accept a ride that was requested before their last one, so acceptance counts first.
-function startsLater(ride: Ride, other: Ride): boolean {
-  return Date.parse(ride.acceptedAt ?? ride.createdAt) > Date.parse(other.acceptedAt ?? other.createdAt);
-}
-
-/** Puts a ride that is over on screen, unless one is active. */
-export function showRide(finished: Ride): void {
-  const { ride } = useRideStore.getState();
-  if (ride?.id === finished.id || (ride && isActive(ride.status)) || !roleIn(finished)) return;
-  useRideStore.setState({ ride: finished });
 }
 
 /** Leaves the screen of a ride that is over. An active ride cannot be dismissed. */
 export function dismissRide(): void {
-  useRideStore.setState(({ ride }) => ({ ride: ride && isActive(ride.status) ? ride : null }));
+  dispatchRide({ type: 'dismissed' });
 }

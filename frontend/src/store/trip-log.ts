@@ -1,5 +1,7 @@
 import type { Fix } from '@ride-hailing/domain/api/common';
 import { LONGEST_TRIP_MS, PING_INTERVAL_MS } from '@ride-hailing/domain/timings';
+import { array, nullable, number, string, type } from 'superstruct';
+import { POINT } from './saved-format';
 import { createSavedStore } from './session-stores';
 
 const MOST_FIXES = LONGEST_TRIP_MS / PING_INTERVAL_MS;
@@ -14,7 +16,11 @@ interface TripLog {
 
 const EMPTY: TripLog = { rideId: null, fixes: [], endTappedAt: null };
 
-export const useTripLog = createSavedStore('trip-log', EMPTY);
+export const useTripLog = createSavedStore('trip-log', EMPTY, {
+  rideId: nullable(string()),
+  fixes: array(type({ ...POINT, ts: number() })),
+  endTappedAt: nullable(number()),
+});
 
 export function logOf(rideId: string, log: TripLog = useTripLog.getState()): TripLog {
   return log.rideId === rideId ? log : { ...EMPTY, rideId };

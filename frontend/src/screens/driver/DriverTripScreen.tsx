@@ -8,8 +8,9 @@ import { RideOutcome } from '../../components/driver/RideOutcome';
 import { TripUnderWay } from '../../components/driver/TripUnderWay';
 import { UnsentEnd } from '../../components/driver/UnsentEnd';
 import { useHasPassed } from '../../hooks/use-server-time';
-import { cashToCollect } from '../../services/driver/cash-to-collect';
 import { end } from '../../services/driver/trip-steps';
+import { serverNow } from '../../services/server-clock';
+import { cashToCollect } from '../../store/cash-to-collect';
 import { useOpenOffer } from '../../store/driver';
 import { useCurrentRide } from '../../store/ride';
 import { logOf, useTripLog } from '../../store/trip-log';
@@ -43,7 +44,7 @@ function Driving({ ride }: { ride: Ride }): ReactElement {
 function Finished({ ride }: { ride: Ride }): ReactElement {
   const offer = useOpenOffer();
   const isTooLate = useHasPassed(lateCashDeadline(ride));
-  const due = isTooLate ? null : cashToCollect(ride);
+  const due = isTooLate ? null : cashToCollect(ride, serverNow());
   // The driver is free again, and must not miss a request behind the last ride's screen.
   if (offer) return <DriverHomeScreen />;
   return due === null ? <RideOutcome ride={ride} /> : <CashPrompt key={due} ride={ride} due={due} />;

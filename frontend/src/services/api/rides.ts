@@ -23,7 +23,9 @@ function step(rideId: string, name: string, body?: object): Promise<Ride> {
 /** Screens book through `requestRide`, which looks after the key. */
 export function createRide(data: RideRequest, idempotencyKey: string): Promise<Ride> {
   const headers = { 'Idempotency-Key': idempotencyKey };
-  return signedCall<Ride>({ method: 'POST', url: '/rides', data, headers }).then(applyRide);
+  return signedCall<Ride>({ method: 'POST', url: '/rides', data, headers }).then((ride) =>
+    applyRide(ride, 'booking'),
+  );
 }
 
 export function fetchRide(rideId: string): Promise<Ride> {

@@ -1,0 +1,62 @@
+import type { Ride } from '@ride-hailing/domain/api/rides';
+
+/** What release 1.0.0 saved of a ride. A field that `Ride` gains fails to compile below until it is worked out from these. */
+export type RideOfVersion0 = Pick<
+  Ride,
+  | 'id'
+  | 'version'
+  | 'riderId'
+  | 'driverId'
+  | 'cityId'
+  | 'kind'
+  | 'status'
+  | 'pickup'
+  | 'pickupNote'
+  | 'destination'
+  | 'destinationChanged'
+  | 'distanceM'
+  | 'durationS'
+  | 'polyline'
+  | 'approximate'
+  | 'approach'
+  | 'actualDistanceM'
+  | 'actualDurationS'
+  | 'currency'
+  | 'rates'
+  | 'cashStep'
+  | 'estimateLow'
+  | 'estimateHigh'
+  | 'finalFare'
+  | 'cancellationFee'
+  | 'receipt'
+  | 'paymentMethodId'
+  | 'paymentType'
+  | 'card'
+  | 'paymentStatus'
+  | 'splitCount'
+  | 'sharePerPerson'
+  | 'cashDue'
+  | 'cashParts'
+  | 'cashReceived'
+  | 'outstanding'
+  | 'canSwitchToCash'
+  | 'disputeStatus'
+  | 'createdAt'
+  | 'acceptedAt'
+  | 'arrivedAt'
+  | 'startedAt'
+  | 'endedAt'
+  | 'cancelledBy'
+  | 'cancelCause'
+  | 'hiddenForRider'
+  | 'driver'
+  | 'rating'
+  | 'rider'
+  | 'driverNet'
+  | 'standing'
+>;
+
+/** Good enough to show and to end a trip without signal. The server's copy replaces it at the first contact. */
+export function migrateRide(saved: RideOfVersion0): Ride {
+  return saved;
+}
