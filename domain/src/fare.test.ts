@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { anyAmount, anyTariff, anyTrip } from '../test/any-money';
 import { cases, tariffs } from '../test/money-cases.json';
 import { billFor, sharePerPerson } from './cash';
-import { capUndercutsMinimum, driverNet, estimateRange, fareLines, type Tariff } from './fare';
+import { capUndercutsMinimum, driverNet, estimateRange, fareFor, type Tariff } from './fare';
 import { CURRENCY_RULES, toMajor, toMinor } from './money';
 import { CURRENCIES, type Currency } from './vocabulary';
 
@@ -24,7 +24,7 @@ describe('worked cases', () => {
     const currency = worked.tariff as Currency;
     const tariff = tariffIn(currency);
     const { lowMinor, highMinor } = estimateRange(tariff, worked);
-    const { fareMinor } = fareLines(tariff, worked, highMinor);
+    const { fareMinor } = fareFor(tariff, worked, highMinor);
     const netMinor = driverNet(tariff, fareMinor);
     const stepMinor = toMinor(tariffs[currency].cashStep, currency);
     const major = (amountMinor: number) => toMajor(amountMinor, currency);
@@ -40,12 +40,13 @@ describe('worked cases', () => {
   });
 
   it('shows what the cap saved on a trip three times as long', () => {
-    expect(fareLines(tariffIn('EUR'), { distanceM: 15_000, durationS: 1800 }, 1150)).toEqual({
-      baseMinor: 200,
-      distanceMinor: 1500,
-      timeMinor: 900,
-      minimumTopUpMinor: 0,
-      capSavingMinor: 1450,
+    expect(fareFor(tariffIn('EUR'), { distanceM: 15_000, durationS: 1800 }, 1150)).toEqual({
+      lines: [
+        { kind: 'BASE', amountMinor: 200 },
+        { kind: 'DISTANCE', amountMinor: 1500 },
+        { kind: 'TIME', amountMinor: 900 },
+        { kind: 'CAP_SAVING', amountMinor: -1450 },
+      ],
       fareMinor: 1150,
     });
   });
@@ -60,13 +61,15 @@ describe.each(CURRENCIES)('any fare in %s', (currency) => {
   const { unitMinor, rangeStepMinor } = CURRENCY_RULES[currency];
   const tariffs = anyTariff(currency);
 
-  it('has whole, non-negative lines that add up to it', () => {
+  it('has whole lines that add up to it, of which only the cap takes off', () => {
     fc.assert(
       fc.property(tariffs, anyTrip, fc.option(anyAmount(currency)), (tariff, trip, capMinor) => {
-        const lines = fareLines(tariff, trip, capMinor);
-        const meteredMinor = lines.baseMinor + lines.distanceMinor + lines.timeMinor;
-        expect(meteredMinor + lines.minimumTopUpMinor - lines.capSavingMinor).toBe(lines.fareMinor);
-        expect(Object.values(lines).filter((line) => line < 0 || line % unitMinor !== 0)).toEqual([]);
+        const { lines, fareMinor } = fareFor(tariff, trip, capMinor);
+        expect(lines.reduce((sum, line) => sum + line.amountMinor, 0)).toBe(fareMinor);
+        for (const { kind, amountMinor } of lines) {
+          expect(Math.abs(amountMinor % unitMinor)).toBe(0);
+          expect(amountMinor < 0).toBe(kind === 'CAP_SAVING');
+        }
       }),
     );
   });
@@ -78,9 +81,7 @@ describe.each(CURRENCIES)('any fare in %s', (currency) => {
         const timeMinor = (tariff.perMinMinor * trip.durationS) / 60;
         const rawMinor = Math.max(tariff.minimumMinor, tariff.baseMinor + distanceMinor + timeMinor);
         const { lowMinor, highMinor } = estimateRange(tariff, trip);
-        expect(Math.abs(fareLines(tariff, trip, null).fareMinor - rawMinor)).toBeLessThan(
-          unitMinor / 2 + 1e-6,
-        );
+        expect(Math.abs(fareFor(tariff, trip, null).fareMinor - rawMinor)).toBeLessThan(unitMinor / 2 + 1e-6);
         expect(Math.abs(lowMinor - rawMinor * 0.9)).toBeLessThan(rangeStepMinor / 2 + 1e-6);
         expect(Math.abs(highMinor - rawMinor * 1.15)).toBeLessThan(rangeStepMinor / 2 + 1e-6);
         expect([lowMinor % rangeStepMinor, highMinor % rangeStepMinor]).toEqual([0, 0]);
@@ -93,7 +94,7 @@ describe.each(CURRENCIES)('any fare in %s', (currency) => {
       fc.property(tariffs, anyTrip, anyTrip, (tariff, quoted, driven) => {
         fc.pre(!capUndercutsMinimum(tariff));
         const { highMinor } = estimateRange(tariff, quoted);
-        const { fareMinor } = fareLines(tariff, driven, highMinor);
+        const { fareMinor } = fareFor(tariff, driven, highMinor);
         expect(fareMinor).toBeLessThanOrEqual(highMinor);
         expect(fareMinor).toBeGreaterThanOrEqual(tariff.minimumMinor);
       }),
@@ -107,7 +108,7 @@ describe.each(CURRENCIES)('any fare in %s', (currency) => {
           distanceM: trip.distanceM + more.distanceM,
           durationS: trip.durationS + more.durationS,
         };
-        const fareOf = (driven: typeof trip) => fareLines(tariff, driven, null).fareMinor;
+        const fareOf = (driven: typeof trip) => fareFor(tariff, driven, null).fareMinor;
         expect(fareOf(longer)).toBeGreaterThanOrEqual(fareOf(trip));
       }),
     );

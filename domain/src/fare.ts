@@ -1,3 +1,5 @@
+import type { FareLineKind } from './line-kinds';
+import { linesOf, type Line } from './lines';
 import { BASIS_POINTS, CURRENCY_RULES, roundFraction } from './money';
 import type { Currency } from './vocabulary';
 
@@ -20,13 +22,11 @@ export interface FareRange {
   highMinor: number;
 }
 
-/** base + distance + time + minimumTopUp − capSaving = fare, exactly. */
-export interface FareLines {
-  baseMinor: number;
-  distanceMinor: number;
-  timeMinor: number;
-  minimumTopUpMinor: number;
-  capSavingMinor: number;
+export type FareLine = Line<FareLineKind>;
+
+/** The lines add up to the fare, exactly. */
+export interface Fare {
+  lines: FareLine[];
   fareMinor: number;
 }
 
@@ -64,7 +64,7 @@ export function haveSameRange(one: QuotedRange, other: QuotedRange): boolean {
 }
 
 /** The fare for a trip as driven. `capMinor` is null once the destination was changed during the trip. */
-export function fareLines(tariff: Tariff, trip: TripSize, capMinor: number | null): FareLines {
+export function fareFor(tariff: Tariff, trip: TripSize, capMinor: number | null): Fare {
   const ticks = ticksOf(tariff, trip);
   const round = (amount: bigint): number =>
     roundFraction(amount, TICKS, CURRENCY_RULES[tariff.currency].unitMinor);
@@ -76,14 +76,13 @@ export function fareLines(tariff: Tariff, trip: TripSize, capMinor: number | nul
     round(ticks.raw),
   ];
   const fareMinor = Math.min(raw, capMinor ?? raw);
-  return {
-    baseMinor: base,
-    distanceMinor: withDistance - base,
-    timeMinor: metered - withDistance,
-    minimumTopUpMinor: raw - metered,
-    capSavingMinor: raw - fareMinor,
-    fareMinor,
-  };
+  const lines: FareLine[] = [
+    { kind: 'BASE', amountMinor: base },
+    { kind: 'DISTANCE', amountMinor: withDistance - base },
+    { kind: 'TIME', amountMinor: metered - withDistance },
+    ...linesOf<FareLineKind>({ MINIMUM_TOP_UP: raw - metered, CAP_SAVING: fareMinor - raw }),
+  ];
+  return { lines, fareMinor };
 }
 
 /** The commission is the rest, so the two always add up. */

@@ -1,39 +1,38 @@
 import type { FareBreakdown } from './api/pricing';
 import type { Receipt } from './api/rides';
 import type { Bill } from './cash';
-import type { FareLines } from './fare';
+import type { Fare } from './fare';
+import type { AdjustmentKind, FareLineKind } from './line-kinds';
+import { amountOf, inMajorUnits, linesOf } from './lines';
 import { toMajor } from './money';
 import type { Currency } from './vocabulary';
 
-const NO_FARE: FareLines = {
-  baseMinor: 0,
-  distanceMinor: 0,
-  timeMinor: 0,
-  minimumTopUpMinor: 0,
-  capSavingMinor: 0,
-  fareMinor: 0,
-};
+const NO_FARE: Fare = { lines: [], fareMinor: 0 };
 
-export function breakdownOf(lines: FareLines, currency: Currency): FareBreakdown {
+export function breakdownOf({ lines, fareMinor }: Fare, currency: Currency): FareBreakdown {
+  const sizeOf = (kind: FareLineKind): number => toMajor(Math.abs(amountOf(lines, kind)), currency);
   return {
-    base: toMajor(lines.baseMinor, currency),
-    distance: toMajor(lines.distanceMinor, currency),
-    time: toMajor(lines.timeMinor, currency),
-    minimumTopUp: toMajor(lines.minimumTopUpMinor, currency),
-    capSaving: toMajor(lines.capSavingMinor, currency),
-    fare: toMajor(lines.fareMinor, currency),
+    items: inMajorUnits(lines, currency),
+    base: sizeOf('BASE'),
+    distance: sizeOf('DISTANCE'),
+    time: sizeOf('TIME'),
+    minimumTopUp: sizeOf('MINIMUM_TOP_UP'),
+    capSaving: sizeOf('CAP_SAVING'),
+    fare: toMajor(fareMinor, currency),
   };
 }
 
-/** A bill in major units. A cancelled ride has a fee and no `lines`. */
-export function receiptOf(
-  lines: FareLines | null,
-  feeMinor: number,
-  bill: Bill,
-  currency: Currency,
-): Receipt {
+/** A bill in major units. A cancelled ride has a fee and no `fare`. */
+export function receiptOf(fare: Fare | null, feeMinor: number, bill: Bill, currency: Currency): Receipt {
+  const adjustments = linesOf<AdjustmentKind>({
+    CANCELLATION_FEE: feeMinor,
+    CARRIED_DEBT: bill.carriedDebtMinor,
+    CREDIT: -bill.creditMinor,
+    ROUNDING: -bill.roundingMinor,
+  });
   return {
-    ...breakdownOf(lines ?? NO_FARE, currency),
+    ...breakdownOf(fare ?? NO_FARE, currency),
+    adjustments: inMajorUnits(adjustments, currency),
     cancellationFee: toMajor(feeMinor, currency),
     carriedDebt: toMajor(bill.carriedDebtMinor, currency),
     credit: toMajor(bill.creditMinor, currency),

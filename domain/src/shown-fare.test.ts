@@ -22,8 +22,8 @@ test.each([
 ])(
   'a shown fare of %s bills %d, with %d of commission',
   (shownMinor, fareMinor, commissionMinor, isFlagged) => {
-    const { lines, driverNetMinor, isFarUnderMeter } = settleFare(TARIFF, TRIP, null, shownMinor);
-    expect([lines.fareMinor, fareMinor - driverNetMinor, isFarUnderMeter]).toEqual([
+    const { fare, driverNetMinor, isFarUnderMeter } = settleFare(TARIFF, TRIP, null, shownMinor);
+    expect([fare.fareMinor, fareMinor - driverNetMinor, isFarUnderMeter]).toEqual([
       fareMinor,
       commissionMinor,
       isFlagged,

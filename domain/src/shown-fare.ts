@@ -1,4 +1,4 @@
-import { driverNet, fareLines, type FareLines, type Tariff, type TripSize } from './fare';
+import { driverNet, fareFor, type Fare, type Tariff, type TripSize } from './fare';
 import { CURRENCY_RULES, roundDownTo } from './money';
 
 /** A shown fare under this share of the meter's is for operations to look at. */
@@ -7,7 +7,7 @@ const LARGE_DIFFERENCE_SHARE = 0.9;
 const LEAST_COMMISSIONED_SHARE = 2 / 3;
 
 export interface SettledFare {
-  lines: FareLines;
+  fare: Fare;
   driverNetMinor: number;
   isFarUnderMeter: boolean;
 }
@@ -23,8 +23,8 @@ export function settleFare(
   shownMinor = Infinity,
 ): SettledFare {
   const { unitMinor } = CURRENCY_RULES[tariff.currency];
-  const meteredMinor = fareLines(tariff, trip, capMinor).fareMinor;
-  const leastMinor = fareLines(tariff, { ...trip, distanceM: 0, durationS: 0 }, capMinor).fareMinor;
+  const meteredMinor = fareFor(tariff, trip, capMinor).fareMinor;
+  const leastMinor = fareFor(tariff, { ...trip, distanceM: 0, durationS: 0 }, capMinor).fareMinor;
   const fareMinor = Math.max(leastMinor, roundDownTo(Math.min(meteredMinor, shownMinor), unitMinor));
   const commissionedMinor = Math.max(
     fareMinor,
@@ -32,7 +32,7 @@ export function settleFare(
   );
   const commissionMinor = commissionedMinor - driverNet(tariff, commissionedMinor);
   return {
-    lines: fareLines(tariff, trip, fareMinor),
+    fare: fareFor(tariff, trip, fareMinor),
     driverNetMinor: Math.max(0, fareMinor - commissionMinor),
     isFarUnderMeter: fareMinor < meteredMinor * LARGE_DIFFERENCE_SHARE,
   };

@@ -1,4 +1,4 @@
-import { estimateRange, fareLines, type Tariff } from '../src/fare';
+import { estimateRange, fareFor, type Tariff } from '../src/fare';
 import { expectedDurationS, HOURS_PER_WEEK, type CityPace } from '../src/pace';
 import type { PastTrip } from '../src/pace-learning';
 import { diceFrom, type Dice } from './dice';
@@ -62,7 +62,7 @@ export function quoteOutcomes(
       distanceM,
       durationS: expectedDurationS(pace, distanceM, trip.hourOfWeek),
     });
-    const { fareMinor } = fareLines(tariff, trip, null);
+    const { fareMinor } = fareFor(tariff, trip, null);
     if (fareMinor > range.highMinor) return 'capped';
     return fareMinor < range.lowMinor ? 'under' : 'in range';
   });

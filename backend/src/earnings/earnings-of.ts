@@ -19,7 +19,7 @@ const LISTED_RIDES = 50;
 const dateOf = (time: Date): string => lightFormat(time, 'yyyy-MM-dd');
 
 function totalOf(currency: Currency, paid: RideRow[]): EarningsTotal {
-  const grossMinor = paid.reduce((total, ride) => total + (ride.lines?.fareMinor ?? ride.feeMinor), 0);
+  const grossMinor = paid.reduce((total, ride) => total + (ride.fare?.fareMinor ?? ride.feeMinor), 0);
   const netMinor = paid.reduce((total, ride) => total + (ride.driverNetMinor ?? 0), 0);
   const major = (amountMinor: number): number => toMajor(amountMinor, currency);
   return {

@@ -1,6 +1,6 @@
 import type { Place, PlaceInput } from '@ride-hailing/domain/api/common';
 import type { Estimate, EstimateRequest, FareOption } from '@ride-hailing/domain/api/pricing';
-import { estimateRange, fareLines } from '@ride-hailing/domain/fare';
+import { estimateRange, fareFor } from '@ride-hailing/domain/fare';
 import { toMajor } from '@ride-hailing/domain/money';
 import { breakdownOf } from '@ride-hailing/domain/receipt';
 import { cityOfTrip } from '@ride-hailing/domain/service-area';
@@ -55,7 +55,7 @@ export async function estimateFares(
       pickupEtaS: await pickupEtaS(ctx, city, riderId, pickup, kind),
       capacity,
       rates: ratesView(tariff),
-      lines: breakdownOf(fareLines(tariff, route, highMinor), city.currency),
+      lines: breakdownOf(fareFor(tariff, route, highMinor), city.currency),
     };
   }
 

@@ -1,6 +1,6 @@
 import type { FarePreview, FarePreviewRequest } from '@ride-hailing/domain/api/pricing';
 import { sharePerPerson } from '@ride-hailing/domain/cash';
-import { driverNet, estimateRange, fareLines } from '@ride-hailing/domain/fare';
+import { driverNet, estimateRange, fareFor } from '@ride-hailing/domain/fare';
 import { roundDownTo, toMajor } from '@ride-hailing/domain/money';
 import { found } from '@ride-hailing/domain/refusal';
 import type { z } from 'zod';
@@ -16,7 +16,7 @@ export function previewFare(ctx: PricingContext, trip: z.output<typeof FarePrevi
     : found(ctx.tariffs.rulesOf(city.id).find(({ kind }) => kind === trip.kind));
   const tariff = tariffOf(city, rule);
   const { lowMinor, highMinor } = estimateRange(tariff, trip);
-  const { fareMinor } = fareLines(tariff, trip, highMinor);
+  const { fareMinor } = fareFor(tariff, trip, highMinor);
   const netMinor = driverNet(tariff, fareMinor);
   const major = (amountMinor: number): number => toMajor(amountMinor, city.currency);
   return {

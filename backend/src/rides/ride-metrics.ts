@@ -27,9 +27,9 @@ export function createRideMetrics(metrics: Registry): CountRide {
     labelNames: ['city'],
     registers,
   });
-  return ({ cityId: city, status, createdAt, acceptedAt, lines }) => {
+  return ({ cityId: city, status, createdAt, acceptedAt, fare }) => {
     if (status === 'ACCEPTED') timeToMatch.observe({ city }, (acceptedAt! - createdAt) / SECOND_MS);
     if (!isActive(status)) ended.inc({ city, status });
-    if (lines?.capSavingMinor) capped.inc({ city });
+    if (fare?.lines.some(({ kind }) => kind === 'CAP_SAVING')) capped.inc({ city });
   };
 }

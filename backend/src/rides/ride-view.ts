@@ -25,7 +25,7 @@ export function rideView(ride: RideRow, viewer: Role | 'OPERATIONS'): Ride {
   const major = (amountMinor: number): number => toMajor(amountMinor, currency);
   const majorOrNull = (amountMinor: number | null): number | null =>
     amountMinor === null ? null : major(amountMinor);
-  const shareMinor = ride.lines && sharePerPerson(ride.lines.fareMinor, ride.splitCount, currency);
+  const shareMinor = ride.fare && sharePerPerson(ride.fare.fareMinor, ride.splitCount, currency);
   const forRider = viewer !== 'DRIVER';
 
   const view: Ride = {
@@ -52,9 +52,9 @@ export function rideView(ride: RideRow, viewer: Role | 'OPERATIONS'): Ride {
     cashStep: major(ride.cashStepMinor),
     estimateLow: major(ride.estimateLowMinor),
     estimateHigh: major(ride.estimateHighMinor),
-    finalFare: ride.lines && major(ride.lines.fareMinor),
+    finalFare: ride.fare && major(ride.fare.fareMinor),
     cancellationFee: major(ride.feeMinor),
-    receipt: ride.bill && receiptOf(ride.lines, ride.feeMinor, ride.bill, currency),
+    receipt: ride.bill && receiptOf(ride.fare, ride.feeMinor, ride.bill, currency),
     paymentMethodId: ride.paymentMethodId,
     paymentType: ride.paymentType,
     card: forRider ? ride.card : null,

@@ -2,7 +2,7 @@ import type { Route } from '@ride-hailing/domain/api/areas';
 import type { Place } from '@ride-hailing/domain/api/common';
 import type { DriverContact, Rating, RiderContact } from '@ride-hailing/domain/api/rides';
 import type { Bill, Standing } from '@ride-hailing/domain/cash';
-import type { FareLines, Tariff } from '@ride-hailing/domain/fare';
+import type { Fare, Tariff } from '@ride-hailing/domain/fare';
 import type { Point } from '@ride-hailing/domain/geo';
 import type {
   CancelCause,
@@ -80,7 +80,7 @@ export const rides = pgTable(
     estimateHighMinor: minor().notNull(),
     /** The rider's credit and carried debt at the request. */
     standing: jsonb().$type<Standing>().notNull(),
-    lines: jsonb().$type<FareLines>(),
+    fare: jsonb().$type<Fare>(),
     feeMinor: minor().notNull(),
     driverNetMinor: minor(),
     bill: jsonb().$type<Bill>(),

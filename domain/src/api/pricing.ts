@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_SPLIT } from '../cash';
+import { FARE_LINE_KINDS } from '../line-kinds';
 import { Route } from './areas';
 import {
   Amount,
@@ -37,8 +38,13 @@ export const Rates = z.object({
 });
 export type Rates = z.infer<typeof Rates>;
 
-/** base + distance + time + minimumTopUp − capSaving = fare. */
+/** What is taken off is negative. */
+export const FareItem = z.object({ kind: z.enum(FARE_LINE_KINDS), amount: z.number() });
+export type FareItem = z.infer<typeof FareItem>;
+
 export const FareBreakdown = z.object({
+  /** In the order to show them. They add up to `fare`; the named amounts below repeat some of them, unsigned. */
+  items: z.array(FareItem),
   base: z.number(),
   distance: z.number(),
   time: z.number(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ADJUSTMENT_KINDS } from '../line-kinds';
 import { MAX_COMMENT_LENGTH, MAX_DISPUTE_NOTE_LENGTH, MAX_PICKUP_NOTE_LENGTH } from '../text-limits';
 import {
   CANCEL_CAUSES,
@@ -29,6 +30,8 @@ import { FareBreakdown, QuoteId, Rates, SplitCount } from './pricing';
 
 /** fare + cancellationFee + carriedDebt − credit − rounding = total. */
 export const Receipt = FareBreakdown.extend({
+  /** Those of the four amounts below that are not zero, signed. */
+  adjustments: z.array(z.object({ kind: z.enum(ADJUSTMENT_KINDS), amount: z.number() })),
   cancellationFee: z.number(),
   carriedDebt: z.number(),
   credit: z.number(),

@@ -1,4 +1,6 @@
-import type { Ride } from '@ride-hailing/domain/api/rides';
+import type { Receipt, Ride } from '@ride-hailing/domain/api/rides';
+
+export type ReceiptOfVersion0 = Omit<Receipt, 'items' | 'adjustments'>;
 
 /** What release 1.0.0 saved of a ride. A field that `Ride` gains fails to compile below until it is worked out from these. */
 export type RideOfVersion0 = Pick<
@@ -28,7 +30,6 @@ export type RideOfVersion0 = Pick<
   | 'estimateHigh'
   | 'finalFare'
   | 'cancellationFee'
-  | 'receipt'
   | 'paymentMethodId'
   | 'paymentType'
   | 'card'
@@ -54,9 +55,38 @@ export type RideOfVersion0 = Pick<
   | 'rider'
   | 'driverNet'
   | 'standing'
->;
+> & { receipt: ReceiptOfVersion0 | null };
+
+function unlessZero<Kind extends string>(
+  amounts: Partial<Record<Kind, number>>,
+): { kind: Kind; amount: number }[] {
+  return (Object.entries(amounts) as [Kind, number][]).flatMap(([kind, amount]) =>
+    amount ? { kind, amount } : [],
+  );
+}
+
+export function migrateReceipt(saved: ReceiptOfVersion0): Receipt {
+  const { base, distance, time, minimumTopUp, capSaving, cancellationFee, carriedDebt, credit, rounding } =
+    saved;
+  return {
+    ...saved,
+    items: unlessZero({
+      BASE: base,
+      DISTANCE: distance,
+      TIME: time,
+      MINIMUM_TOP_UP: minimumTopUp,
+      CAP_SAVING: -capSaving,
+    }),
+    adjustments: unlessZero({
+      CANCELLATION_FEE: cancellationFee,
+      CARRIED_DEBT: carriedDebt,
+      CREDIT: -credit,
+      ROUNDING: -rounding,
+    }),
+  };
+}
 
 /** Good enough to show and to end a trip without signal. The server's copy replaces it at the first contact. */
 export function migrateRide(saved: RideOfVersion0): Ride {
-  return saved;
+  return { ...saved, receipt: saved.receipt && migrateReceipt(saved.receipt) };
 }

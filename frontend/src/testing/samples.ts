@@ -3,13 +3,15 @@ import type { City, FoundPlace } from '@ride-hailing/domain/api/areas';
 import type { Place } from '@ride-hailing/domain/api/common';
 import type { PaymentMethod } from '@ride-hailing/domain/api/payments';
 import type { Estimate } from '@ride-hailing/domain/api/pricing';
-import type { Receipt, Ride } from '@ride-hailing/domain/api/rides';
+import type { Ride } from '@ride-hailing/domain/api/rides';
 import { movedBy } from '@ride-hailing/domain/geo';
 import { encodePolyline } from '@ride-hailing/domain/path';
+import { migrateReceipt, type ReceiptOfVersion0 } from '../store/migrate-ride';
 
 const START = '2027-01-06T10:00:00.000Z';
 const RATES = { baseFare: 2, perKm: 1, perMin: 0.3, minimumFare: 7 };
 const LINES = { base: 2, distance: 5, time: 3, minimumTopUp: 0, capSaving: 0, fare: 10 };
+const BILL = { ...LINES, cancellationFee: 0, carriedDebt: 0, credit: 0, rounding: 0, total: 10 };
 
 export const PICKUP = { lat: 48.8566, lng: 2.3522, label: 'Hôtel de Ville' };
 export const DESTINATION = { ...movedBy(PICKUP, 5000, 0), label: 'Porte de la Chapelle' };
@@ -94,7 +96,7 @@ export function estimateOf(estimateLow: number, estimateHigh: number): Estimate 
     pickupEtaS: null,
     capacity: 4,
     rates: RATES,
-    lines: LINES,
+    lines: migrateReceipt(BILL),
   };
   const expiresAt = '2099-01-01T00:00:00.000Z';
   return { ...ROUTE, cityId: 'paris', currency: 'EUR', expiresAt, options: [{ ...option, kind: 'VTC' }] };
@@ -177,16 +179,8 @@ export function startedAt(now: number): Ride {
 }
 
 /** Billed €10.00 unless `lines` say otherwise, with the cash not yet stated. */
-export function completedAt(now: number, lines: Partial<Receipt> = {}): Ride {
-  const receipt = {
-    ...LINES,
-    cancellationFee: 0,
-    carriedDebt: 0,
-    credit: 0,
-    rounding: 0,
-    total: 10,
-    ...lines,
-  };
+export function completedAt(now: number, lines: Partial<ReceiptOfVersion0> = {}): Ride {
+  const receipt = migrateReceipt({ ...BILL, ...lines });
   return {
     ...startedAt(now),
     version: 5,

@@ -7,8 +7,8 @@ import type { PricingContext } from '../../pricing/context';
 import { rides } from '../tables';
 import { isCompleted } from './learn-paces';
 
-const isCapped = sql`(${rides.lines}->>'capSavingMinor')::bigint > 0`;
-const isInRange = sql`not ${isCapped} and (${rides.lines}->>'fareMinor')::bigint >= ${rides.estimateLowMinor}`;
+const isCapped = sql`${rides.fare}->'lines' @> '[{"kind": "CAP_SAVING"}]'`;
+const isInRange = sql`not ${isCapped} and (${rides.fare}->>'fareMinor')::bigint >= ${rides.estimateLowMinor}`;
 
 function shareOf(condition: SQL): SQL<number | null> {
   return sql`avg((${condition})::int)::float8`;

@@ -23,7 +23,7 @@ function refuse(message: string): Refusal {
 
 /** The platform pays: it forgives what is owed or, on a paid ride, gives the fare back as credit. */
 function waive(ride: RideRow): Ruling {
-  const amountMinor = ride.outstandingMinor || (ride.lines?.fareMinor ?? ride.feeMinor);
+  const amountMinor = ride.outstandingMinor || (ride.fare?.fareMinor ?? ride.feeMinor);
   return {
     changes: { paymentStatus: 'WAIVED', outstandingMinor: 0 },
     transfers: [

@@ -24,7 +24,7 @@ const NOT_BEGUN = {
   startPoint: null,
   actualDistanceM: null,
   actualDurationS: null,
-  lines: null,
+  fare: null,
   feeMinor: 0,
   driverNetMinor: null,
   bill: null,

@@ -47,7 +47,7 @@ async function complete(
   event: RideEvent,
 ): Promise<Billed> {
   const now = ctx.clock.now();
-  const { lines, driverNetMinor, isFarUnderMeter } = fareOf(ride, trip, event.actor);
+  const { fare, driverNetMinor, isFarUnderMeter } = fareOf(ride, trip, event.actor);
   const city = ctx.cities.get(ride.cityId);
   const referrerId = await qualifyReferral(tx, now, { id: ride.id, refereeId: ride.riderId!, city });
 
@@ -55,14 +55,14 @@ async function complete(
     ctx,
     tx,
     ride,
-    { reason: 'FARE', amountMinor: lines.fareMinor, driverNetMinor },
+    { reason: 'FARE', amountMinor: fare.fareMinor, driverNetMinor },
     {
       status: 'COMPLETED',
       endedAt: trip.endedAt,
       dueAt: now + CASH_ANSWER_MS,
       actualDistanceM: trip.distanceM,
       actualDurationS: trip.durationS,
-      lines,
+      fare,
       rewardPending: referrerId !== undefined,
       flags: [
         ...ride.flags,

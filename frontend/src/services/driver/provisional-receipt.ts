@@ -1,7 +1,7 @@
 import type { Fix } from '@ride-hailing/domain/api/common';
 import type { Receipt, Ride } from '@ride-hailing/domain/api/rides';
 import { billFor } from '@ride-hailing/domain/cash';
-import { fareLines } from '@ride-hailing/domain/fare';
+import { fareFor } from '@ride-hailing/domain/fare';
 import { metresBetween } from '@ride-hailing/domain/geo';
 import { meterTrace } from '@ride-hailing/domain/meter/meter-trace';
 import { toMinor } from '@ride-hailing/domain/money';
@@ -40,9 +40,9 @@ export function billProvisionally(
     commissionBp: 0,
   };
   const capMinor = ride.destinationChanged ? null : minor(ride.estimateHigh);
-  const lines = fareLines(tariff, { distanceM, durationS }, capMinor);
+  const fare = fareFor(tariff, { distanceM, durationS }, capMinor);
   const bill = billFor(
-    lines.fareMinor,
+    fare.fareMinor,
     { creditMinor: minor(standing?.credit), carriedDebtMinor: minor(standing?.carriedDebt) },
     minor(ride.cashStep),
   );
@@ -52,6 +52,6 @@ export function billProvisionally(
     status: 'COMPLETED',
     actualDistanceM: distanceM,
     actualDurationS: durationS,
-    receipt: receiptOf(lines, 0, bill, currency),
+    receipt: receiptOf(fare, 0, bill, currency),
   };
 }
