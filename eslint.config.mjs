@@ -43,6 +43,24 @@ export default defineConfig(
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },
   },
+  {
+    files: ['frontend/src/**'],
+    ignores: ['frontend/src/{services/signed-call.ts,testing/**}', '**/*.test.*'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '/transport$',
+              importNames: ['exchange', 'httpClient'],
+              message: 'signedCall and publicCall check a call against the contract.',
+            },
+          ],
+        },
+      ],
+    },
+  },
   { files: ['back-office/**'], extends: [reactHooks.configs.flat.recommended] },
   // tsc would catch these, but tests are not type-checked.
   { rules: { 'no-dupe-keys': 'error', 'no-duplicate-case': 'error' } },

@@ -1,4 +1,3 @@
-import { PricedCities } from '@ride-hailing/domain/api/operations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -20,7 +19,7 @@ const Credentials = z.object({
 export function SignInForm(): ReactNode {
   const { t } = useTranslation();
   const form = useSavingForm(Credentials, { token: '' }, async ({ token }) => {
-    await request(PricedCities, '/cities', { token });
+    await request('GET /ops/cities', { token });
     keepToken(token);
   });
   return (

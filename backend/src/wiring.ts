@@ -21,8 +21,8 @@ import type { Clock } from './platform/clock';
 import { createDatabase } from './platform/database/database';
 import type { ConnectionPool } from './platform/database/pool';
 import { migrateDatabase } from './platform/database/migrate';
-import { PUBLIC } from './platform/http/access';
 import { createHttp, type Http } from './platform/http/create-http';
+import { serve } from './platform/http/serve';
 import { drainOnClose } from './platform/http/drain';
 import { observeRequests } from './platform/http/observe';
 import { registerPages } from './platform/http/pages';
@@ -82,18 +82,11 @@ async function registerRoutes(app: Http, ctx: ServerContext, demo: ServerParts['
   await registerPages(app);
   observeRequests(app, ctx);
   registerProbes(app, ctx);
-  app.get(
-    '/config',
-    {
-      config: PUBLIC,
-      schema: { summary: 'What the app needs to know of this server', response: { 200: ServiceConfig } },
-    },
-    () => ({
-      cardsEnabled: ctx.vault !== undefined,
-      sentryDsn: ctx.settings.sentryDsn ?? null,
-      demo: demo?.config,
-    }),
-  );
+  serve(app, 'GET /config', () => ({
+    cardsEnabled: ctx.vault !== undefined,
+    sentryDsn: ctx.settings.sentryDsn ?? null,
+    demo: demo?.config,
+  }));
   registerAccountRoutes(app, ctx, {
     describeUser: (userId) => describeUser(ctx.db, userId),
     welcome: (tx, user) => inheritDebts(ctx, tx, user),

@@ -1,3 +1,4 @@
+import { ROUTES } from '@ride-hailing/domain/api/contract';
 import { io } from 'socket.io-client';
 import { beforeAll, expect, test } from 'vitest';
 import { createLog } from '../src/platform/log';
@@ -66,6 +67,11 @@ test('every route but the public ones refuses a dead token and the other kind of
   for (const route of routesOf(server).filter(isPublic))
     expect.soft((await sendTo(server, route, null)).status, route.name).not.toBe(401);
   expect(await writes()).toEqual([]);
+});
+
+test('the server answers every route of the contract, and otherwise only pages', () => {
+  const served = routesOf(server).filter(({ method, schema }) => method !== 'HEAD' && !schema?.hide);
+  expect(served.map(({ name }) => name).sort()).toEqual(Object.keys(ROUTES).sort());
 });
 
 test('a socket needs a live access token', async () => {

@@ -32,7 +32,7 @@ function readMultiple(field: string, amount: number, currency: Currency, stepMin
   const amountMinor = toMinor(amount, currency);
   const isExact = Math.abs(amount - toMajor(amountMinor, currency)) < 1e-9;
   if (!isExact || amountMinor % stepMinor !== 0) {
-    throw invalidField(field, `must be a multiple of ${toMajor(stepMinor, currency)} ${currency}`);
+    throw invalidField(field, { type: 'NOT_A_MULTIPLE', step: toMajor(stepMinor, currency), currency });
   }
   return amountMinor;
 }

@@ -1,3 +1,5 @@
+import { inEnglish, type Reason } from './reasons';
+
 /** Every code that the API can answer with, its HTTP status and its default message. */
 const REFUSALS = {
   INVALID_INPUT: [400, 'The request is malformed.'],
@@ -46,7 +48,7 @@ const REFUSALS = {
 export type RefusalCode = keyof typeof REFUSALS;
 
 export interface RefusalDetails {
-  message?: string;
+  reason?: Reason;
   /** The input field at fault, as a dotted path. */
   field?: string;
   /** With CANCELLATION_FEE_APPLIES, in major units. */
@@ -61,6 +63,10 @@ export interface RefusalDetails {
 
 export type RefusalBody = RefusalDetails & { code: RefusalCode; message: string };
 
+export function isRefusalBody(body: unknown): body is RefusalBody {
+  return typeof body === 'object' && body !== null && 'code' in body && String(body.code) in REFUSALS;
+}
+
 /** An expected "no", which reaches the caller as `{code, message}`. */
 export class Refusal extends Error {
   readonly status: number;
@@ -70,15 +76,18 @@ export class Refusal extends Error {
     readonly code: RefusalCode,
     details: RefusalDetails = {},
   ) {
-    const [status, message] = REFUSALS[code];
-    super(details.message ?? message);
+    const [status, usual] = REFUSALS[code];
+    const { field, reason } = details;
+    const message = reason ? (field ? `${field}: ` : '') + inEnglish(reason) : usual;
+    super(message);
     this.status = status;
     this.body = { code, message, ...details };
   }
 }
 
-export function invalidField(field: string, problem: string): Refusal {
-  return new Refusal('INVALID_INPUT', { field, message: `${field}: ${problem}` });
+export function invalidField(field: string, given: Reason | 'lat and lng go together'): Refusal {
+  const reason: Reason = typeof given === 'string' ? { type: 'HALF_A_POINT' } : given;
+  return new Refusal('INVALID_INPUT', { field, reason });
 }
 
 /** Narrows a look-up's result, or refuses with NOT_FOUND. */

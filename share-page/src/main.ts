@@ -1,3 +1,5 @@
+import { addressOf } from '@ride-hailing/domain/api/address';
+import type { ReplyOf } from '@ride-hailing/domain/api/contract';
 import { SERVER_TIME_HEADER } from '@ride-hailing/domain/api/headers';
 import type { SharedTrip } from '@ride-hailing/domain/api/rides';
 import { formatDuration } from '@ride-hailing/domain/duration-format';
@@ -6,6 +8,7 @@ import { io } from 'socket.io-client';
 import { mapLoader } from './map-loader';
 import { language, texts } from './texts';
 
+const ROUTE = 'GET /share/:token';
 const token = location.pathname.split('/').at(-1);
 const page = document.body.dataset;
 const loadMap = mapLoader(document.getElementById('map')!, (url) => import(url));
@@ -33,8 +36,8 @@ function show(trip: SharedTrip, serverNow: number): void {
 
 /** Spares the wait for the socket's first message, which also covers for this call if it fails. */
 async function showAtOnce(): Promise<void> {
-  const reply = await fetch(`/share/${token}`);
-  const trip = (await reply.json()) as SharedTrip;
+  const reply = await fetch(addressOf(ROUTE, { token }).path);
+  const trip: ReplyOf<typeof ROUTE> = await reply.json();
   if (reply.ok && page.state === 'loading') show(trip, Number(reply.headers.get(SERVER_TIME_HEADER)));
 }
 

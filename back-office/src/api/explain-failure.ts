@@ -1,17 +1,26 @@
-import { Refusal } from '@ride-hailing/domain/refusal';
+import { isStaffReason } from '@ride-hailing/domain/reasons';
+import { Refusal, type RefusalCode } from '@ride-hailing/domain/refusal';
 import { t } from 'i18next';
 import { typedNumber } from '../i18n/format';
-import { REASONS } from './server-reasons';
+import type { en } from '../i18n/problems';
+
+const PROBLEMS: Partial<Record<RefusalCode, keyof typeof en.problems>> = {
+  UNAUTHENTICATED: 'token',
+  NOT_FOUND: 'notFound',
+  INVALID_INPUT: 'invalid',
+  INVALID_PHONE: 'phone',
+  WRONG_RIDE_STATUS: 'rideMovedOn',
+};
 
 export function explainFailure(error: unknown): string {
   if (!(error instanceof Refusal)) return t('problems.noAnswer');
-  if (error.code === 'UNAUTHENTICATED') return t('problems.token');
-  if (error.code === 'NOT_FOUND') return t('problems.notFound');
-  if (error.status >= 500) return t('problems.server');
-  for (const [pattern, problem] of REASONS) {
-    const match = pattern.exec(error.message);
-    if (match)
-      return t(`problems.${problem}`, { value: Number(match[1]) ? typedNumber(Number(match[1])) : match[1] });
+  const { code, reason } = error.body;
+  if (reason && isStaffReason(reason)) {
+    const replace = Object.entries(reason).map(([name, value]) => [
+      name,
+      typeof value === 'number' ? typedNumber(value) : value,
+    ]);
+    return t(`reasons.${reason.type}`, { replace: Object.fromEntries(replace) });
   }
-  return error.message;
+  return t(`problems.${PROBLEMS[code] ?? 'server'}`);
 }

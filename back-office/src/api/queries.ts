@@ -1,4 +1,5 @@
-import { PricedCities, type PricedCity } from '@ride-hailing/domain/api/operations';
+import type { CallOf, OpsRoute, ReplyOf } from '@ride-hailing/domain/api/contract';
+import { type PricedCity } from '@ride-hailing/domain/api/operations';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import {
   MutationCache,
@@ -8,8 +9,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { z } from 'zod';
-import { request, type Query } from './request';
+import { request } from './request';
 
 export const queryClient: QueryClient = new QueryClient({
   defaultOptions: {
@@ -27,15 +27,29 @@ export const queryClient: QueryClient = new QueryClient({
   }),
 });
 
-export function useList<Item>(
-  page: z.ZodType<{ items: Item[]; nextCursor: string | null }>,
-  path: string,
-  query: Query = {},
-  arrange: (items: Item[]) => Item[] = (items) => items,
-): UseInfiniteQueryResult<Item[]> {
+interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+type ListRoute = {
+  [Name in OpsRoute]: [ReplyOf<Name>] extends [never]
+    ? never
+    : ReplyOf<Name> extends Page<unknown>
+      ? Name
+      : never;
+}[OpsRoute];
+type ItemOf<Name extends ListRoute> = ReplyOf<Name> extends Page<infer Item> ? Item : never;
+
+export function useList<Name extends ListRoute>(
+  name: Name,
+  query?: CallOf<Name>['query'],
+  arrange: (items: ItemOf<Name>[]) => ItemOf<Name>[] = (items) => items,
+): UseInfiniteQueryResult<ItemOf<Name>[]> {
+  // The compiler cannot tell of any list route at all what it can of each: that it takes a cursor and gives a page.
+  const readPage = request as (name: Name, call: { query: object }) => Promise<Page<ItemOf<Name>>>;
   return useInfiniteQuery({
-    queryKey: [path, query],
-    queryFn: ({ pageParam: cursor }) => request(page, path, { query: { ...query, cursor } }),
+    queryKey: [name, query],
+    queryFn: ({ pageParam: cursor }) => readPage(name, { query: { ...query, cursor } }),
     initialPageParam: '',
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: ({ pages }) => pages.flatMap(({ items }) => arrange(items)),
@@ -45,6 +59,6 @@ export function useList<Item>(
 export function useCities(): UseQueryResult<PricedCity[]> {
   return useQuery({
     queryKey: ['/cities'],
-    queryFn: async () => (await request(PricedCities, '/cities')).items,
+    queryFn: async () => (await request('GET /ops/cities')).items,
   });
 }

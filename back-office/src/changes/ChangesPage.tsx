@@ -1,4 +1,4 @@
-import { ChangePage, type Change } from '@ride-hailing/domain/api/operations';
+import { type Change } from '@ride-hailing/domain/api/operations';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -58,7 +58,7 @@ function Subject({ action, details, person }: Change): ReactNode {
 
 export function ChangesPage(): ReactNode {
   const { t } = useTranslation();
-  const list = useList(ChangePage, '/changes');
+  const list = useList('GET /ops/changes');
   return (
     <Page title={t('changes.title')} lead={t('changes.lead')}>
       <div className="card">

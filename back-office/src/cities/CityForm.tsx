@@ -32,7 +32,7 @@ const Fields = CityInput.pick({ name: true, currency: true, serviceKinds: true, 
     .string()
     .trim()
     .toUpperCase()
-    .refine(fits(CountryCode), { error: () => t('problems.country') }),
+    .refine(fits(CountryCode), { error: () => t('reasons.UNKNOWN_COUNTRY') }),
   timeZone: z.string().min(1),
   centre: z.object({ lat: decimal(Latitude, SMALL), lng: decimal(Longitude, SMALL) }),
   radiusKm: decimal(CityInput.shape.radiusKm, SMALL),

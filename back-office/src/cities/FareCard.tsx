@@ -45,7 +45,7 @@ export function FareCard({ city, kind }: { city: PricedCity; kind: ServiceKind }
   const form = useSavingForm(
     Fields,
     typed(city.fareRules.find((rule) => rule.kind === kind)),
-    (rule) => request(FareRule, '/fare-rules', { method: 'PUT', body: { ...rule, cityId: city.id, kind } }),
+    (rule) => request('PUT /ops/fare-rules', { body: { ...rule, cityId: city.id, kind } }),
     () => notify(t('saved')),
   );
   const draft = Fields.safeParse(form.methods.watch()).data;

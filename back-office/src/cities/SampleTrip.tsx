@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { PricedCity } from '@ride-hailing/domain/api/operations';
-import { FarePreview, type FarePreviewRequest } from '@ride-hailing/domain/api/pricing';
+import { type FarePreviewRequest } from '@ride-hailing/domain/api/pricing';
 import { formatMoneyRange } from '@ride-hailing/domain/money-format';
 import type { ServiceKind } from '@ride-hailing/domain/vocabulary';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -39,8 +39,7 @@ export function SampleTrip({ city: { id: cityId, currency }, kind, draft }: Samp
   const body = draft && trip && { ...trip, cityId, kind, draft };
   const preview = useQuery({
     queryKey: ['/fare-preview', body],
-    queryFn: () => request(FarePreview, '/fare-preview', { method: 'POST', body }),
-    enabled: body !== undefined,
+    queryFn: body ? () => request('POST /ops/fare-preview', { body }) : skipToken,
     placeholderData: keepPreviousData,
   });
   return (

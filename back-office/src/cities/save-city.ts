@@ -1,15 +1,14 @@
-import { City } from '@ride-hailing/domain/api/areas';
-import { PricedCities, type CityInput, type PricedCity } from '@ride-hailing/domain/api/operations';
-import { found, Refusal } from '@ride-hailing/domain/refusal';
-import { t } from 'i18next';
+import type { City } from '@ride-hailing/domain/api/areas';
+import { type CityInput, type PricedCity } from '@ride-hailing/domain/api/operations';
+import { found, invalidField } from '@ride-hailing/domain/refusal';
 import { request } from '../api/request';
 
 async function storedCity(id: string): Promise<PricedCity | undefined> {
-  return (await request(PricedCities, '/cities')).items.find((city) => city.id === id);
+  return (await request('GET /ops/cities')).items.find((city) => city.id === id);
 }
 
 function putCity(body: CityInput & { id: string }): Promise<City> {
-  return request(City, `/cities/${body.id}`, { method: 'PUT', body });
+  return request('PUT /ops/cities/:id', { params: { id: body.id }, body });
 }
 
 /** Starts from the city as it is now, so that a page left open cannot reopen one that a colleague closed. */
@@ -18,7 +17,6 @@ export async function changeCity(id: string, changes: Partial<CityInput>): Promi
 }
 
 export async function addCity(fields: Omit<CityInput, 'active'> & { id: string }): Promise<City> {
-  if (await storedCity(fields.id))
-    throw new Refusal('INVALID_INPUT', { field: 'id', message: t('problems.cityExists') });
+  if (await storedCity(fields.id)) throw invalidField('id', { type: 'CITY_EXISTS' });
   return putCity({ ...fields, active: false });
 }

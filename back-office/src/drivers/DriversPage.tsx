@@ -1,10 +1,10 @@
-import { DRIVER_FILTERS, DriverPage, MAX_SEARCH_LENGTH } from '@ride-hailing/domain/api/operations';
+import { DRIVER_FILTERS, MAX_SEARCH_LENGTH } from '@ride-hailing/domain/api/operations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link, useSearchParams } from 'wouter';
+import { Link } from 'wouter';
 import { useList } from '../api/queries';
 import { day } from '../i18n/format';
-import { Filters } from '../kit/Filters';
+import { Filters, useFilters } from '../kit/Filters';
 import { Page } from '../kit/layout';
 import { useCityNames } from '../kit/links';
 import { PagedTable } from '../kit/Table';
@@ -12,8 +12,8 @@ import { DriverBadges } from './DriverBadges';
 
 export function DriversPage(): ReactNode {
   const { t } = useTranslation();
-  const query = Object.fromEntries(useSearchParams()[0]);
-  const list = useList(DriverPage, '/drivers', query);
+  const query = useFilters(DRIVER_FILTERS, 'q');
+  const list = useList('GET /ops/drivers', query);
   const nameCity = useCityNames();
   return (
     <Page

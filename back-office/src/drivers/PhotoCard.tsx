@@ -1,6 +1,5 @@
-import { Driver } from '@ride-hailing/domain/api/drivers';
 import { PHOTO_TYPES, type DriverRecord } from '@ride-hailing/domain/api/operations';
-import { Refusal } from '@ride-hailing/domain/refusal';
+import { invalidField } from '@ride-hailing/domain/refusal';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,13 +26,13 @@ async function squareOf(picture: ImageBitmap): Promise<Blob> {
 
 export function PhotoCard({ driver }: { driver: DriverRecord }): ReactNode {
   const { t } = useTranslation();
-  const path = `/drivers/${driver.userId}/photo`;
+  const params = { id: driver.userId };
   const upload = useMutation({
     async mutationFn(file: File) {
       const picture = await createImageBitmap(file).catch(() => {
-        throw new Refusal('INVALID_INPUT', { message: t('problems.photo') });
+        throw invalidField('photo', { type: 'NOT_A_PICTURE' });
       });
-      return request(Driver, path, { method: 'PUT', body: await squareOf(picture) });
+      return request('PUT /ops/drivers/:id/photo', { params, body: await squareOf(picture) });
     },
     onSuccess: () => notify(t('saved')),
   });
@@ -62,7 +61,7 @@ export function PhotoCard({ driver }: { driver: DriverRecord }): ReactNode {
             <ConfirmButton
               {...t('photo.remove', { returnObjects: true })}
               destructive
-              act={() => request(Driver, path, { method: 'DELETE' })}
+              act={() => request('DELETE /ops/drivers/:id/photo', { params })}
             />
           )}
         </div>

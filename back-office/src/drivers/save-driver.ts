@@ -1,5 +1,5 @@
-import { Driver } from '@ride-hailing/domain/api/drivers';
-import { PersonFile, type DriverInput } from '@ride-hailing/domain/api/operations';
+import type { Driver } from '@ride-hailing/domain/api/drivers';
+import type { DriverInput, PersonFile } from '@ride-hailing/domain/api/operations';
 import { found } from '@ride-hailing/domain/refusal';
 import type { z } from 'zod';
 import { request } from '../api/request';
@@ -7,11 +7,11 @@ import { request } from '../api/request';
 type DriverFields = z.input<typeof DriverInput>;
 
 export function readPerson(id: string): Promise<PersonFile> {
-  return request(PersonFile, `/people/${encodeURIComponent(id)}`);
+  return request('GET /ops/people/:id', { params: { id } });
 }
 
 export function putDriver(body: DriverFields): Promise<Driver> {
-  return request(Driver, '/drivers', { method: 'PUT', body });
+  return request('PUT /ops/drivers', { body });
 }
 
 /** Starts from the record as it is now, so that a page left open cannot undo a colleague's suspension. */

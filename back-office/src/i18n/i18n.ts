@@ -5,12 +5,29 @@ import * as common from './common';
 import * as fields from './fields';
 import * as money from './money';
 import * as problems from './problems';
+import * as reasons from './reasons';
 import * as rides from './rides';
 import * as setup from './setup';
 
 const LANGUAGE_KEY = 'back-office-language';
-const en = { ...common.en, ...fields.en, ...money.en, ...problems.en, ...rides.en, ...setup.en };
-const fr = { ...common.fr, ...fields.fr, ...money.fr, ...problems.fr, ...rides.fr, ...setup.fr };
+const en = {
+  ...common.en,
+  ...fields.en,
+  ...money.en,
+  ...problems.en,
+  ...reasons.en,
+  ...rides.en,
+  ...setup.en,
+};
+const fr = {
+  ...common.fr,
+  ...fields.fr,
+  ...money.fr,
+  ...problems.fr,
+  ...reasons.fr,
+  ...rides.fr,
+  ...setup.fr,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

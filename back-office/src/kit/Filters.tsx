@@ -8,6 +8,16 @@ interface FiltersProps {
   search: { name: string; label: string; maxLength: number };
 }
 
+/** What `Filters` put in the address, as a list's query. */
+export function useFilters<Shown extends string, Search extends string>(
+  choices: readonly Shown[],
+  search: Search,
+): { show?: Shown } & Partial<Record<Search, string>> {
+  const [params] = useSearchParams();
+  const typed = { [search]: params.get(search) ?? undefined } as Partial<Record<Search, string>>;
+  return { ...typed, show: choices.find((choice) => choice === params.get('show')) };
+}
+
 /** The choice is kept in the address, as `show`, so that Back and a reload return to the same list. */
 export function Filters({ choices, search }: FiltersProps): ReactNode {
   const { t } = useTranslation();

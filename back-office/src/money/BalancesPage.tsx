@@ -1,4 +1,3 @@
-import { BalancePage } from '@ride-hailing/domain/api/operations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useList } from '../api/queries';
@@ -9,7 +8,7 @@ import { useSettling } from './use-settling';
 
 export function BalancesPage(): ReactNode {
   const { t } = useTranslation();
-  const list = useList(BalancePage, '/balances');
+  const list = useList('GET /ops/balances');
   const settling = useSettling();
   return (
     <Page title={t('balances.title')} lead={t('balances.lead')}>

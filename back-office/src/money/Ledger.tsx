@@ -1,4 +1,4 @@
-import { LedgerPage, PAGE_SIZE, type LedgerEntry } from '@ride-hailing/domain/api/operations';
+import { PAGE_SIZE, type LedgerEntry } from '@ride-hailing/domain/api/operations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useList } from '../api/queries';
@@ -9,9 +9,7 @@ import { PagedTable, type Column } from '../kit/Table';
 
 export function Ledger({ of }: { of: { rideId: string } | { userId: string } }): ReactNode {
   const { t } = useTranslation();
-  const list = useList(LedgerPage, '/ledger', { ...of, limit: String(PAGE_SIZE) }, (entries) =>
-    entries.toReversed(),
-  );
+  const list = useList('GET /ops/ledger', { ...of, limit: PAGE_SIZE }, (entries) => entries.toReversed());
   const ride: Column<LedgerEntry> = {
     title: t('rides.ride'),
     kind: 'short',

@@ -1,4 +1,3 @@
-import { RewardPage } from '@ride-hailing/domain/api/operations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useList } from '../api/queries';
@@ -9,7 +8,7 @@ import { PagedTable } from '../kit/Table';
 
 export function RewardsPage(): ReactNode {
   const { t } = useTranslation();
-  const list = useList(RewardPage, '/rewards');
+  const list = useList('GET /ops/rewards');
   return (
     <Page title={t('rewards.title')} lead={t('rewards.lead')}>
       <div className="card">

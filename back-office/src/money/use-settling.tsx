@@ -1,4 +1,4 @@
-import { Amount, Done } from '@ride-hailing/domain/api/common';
+import { Amount } from '@ride-hailing/domain/api/common';
 import { SettlementInput, type ListedBalance } from '@ride-hailing/domain/api/operations';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,8 +34,7 @@ function SettleDialog({ balance, onClose }: { balance: ListedBalance; onClose():
       start={{ direction: amount < 0 ? 'IN' : 'OUT', amount: due ? typedNumber(due) : '', note: '' }}
       onClose={onClose}
       act={({ direction, amount: paid, note }) =>
-        request(Done, '/settlements', {
-          method: 'POST',
+        request('POST /ops/settlements', {
           headers: { 'idempotency-key': key },
           body: { userId: person.id, role, currency, amount: direction === 'IN' ? paid : -paid, note },
         })

@@ -1,6 +1,5 @@
 import { Amount } from '@ride-hailing/domain/api/common';
 import { SettlementInput, type RideFile } from '@ride-hailing/domain/api/operations';
-import { Ride } from '@ride-hailing/domain/api/rides';
 import { formatMoneyRange } from '@ride-hailing/domain/money-format';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -61,8 +60,8 @@ function DecisionDialog({
       schema={Fields}
       start={{ received: typedNumber(ride.cashReceived ?? 0), note: '' }}
       act={({ received, note }) =>
-        request(Ride, `/rides/${ride.id}/payment`, {
-          method: 'POST',
+        request('POST /ops/rides/:id/payment', {
+          params: { id: ride.id },
           body: { action, received, note: note || undefined, version: ride.version },
         })
       }

@@ -1,5 +1,4 @@
-import { RideFile } from '@ride-hailing/domain/api/operations';
-import { Ride } from '@ride-hailing/domain/api/rides';
+import type { RideFile } from '@ride-hailing/domain/api/operations';
 import { canBecome, isActive } from '@ride-hailing/domain/ride-rules';
 import { SECOND_MS } from '@ride-hailing/domain/timings';
 import { useQuery } from '@tanstack/react-query';
@@ -29,7 +28,7 @@ function StepButton({ ride, step }: { ride: RideFile; step: 'end' | 'cancel' | '
     <ConfirmButton
       {...t(`rides.${step}`, { returnObjects: true })}
       destructive={step !== 'review'}
-      act={() => request(Ride, `/rides/${ride.id}/${step}`, { method: 'POST' })}
+      act={() => request(`POST /ops/rides/:id/${step}`, { params: { id: ride.id } })}
     />
   );
 }
@@ -135,7 +134,7 @@ function RideDetails({ ride }: { ride: RideFile }): ReactNode {
 export function RidePage({ id }: { id: string }): ReactNode {
   const query = useQuery({
     queryKey: ['/rides/:id', id],
-    queryFn: () => request(RideFile, `/rides/${encodeURIComponent(id)}`),
+    queryFn: () => request('GET /ops/rides/:id', { params: { id } }),
     refetchInterval: ({ state: { data } }) =>
       data && (isActive(data.status) || data.paymentStatus === 'PENDING') ? REFRESH_MS : false,
   });

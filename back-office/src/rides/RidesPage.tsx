@@ -1,10 +1,9 @@
-import { ListedRidePage, RIDE_FILTERS } from '@ride-hailing/domain/api/operations';
+import { RIDE_FILTERS } from '@ride-hailing/domain/api/operations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSearchParams } from 'wouter';
 import { useList } from '../api/queries';
 import { moment, money } from '../i18n/format';
-import { Filters } from '../kit/Filters';
+import { Filters, useFilters } from '../kit/Filters';
 import { Page } from '../kit/layout';
 import { RideLink, useCityNames } from '../kit/links';
 import { PagedTable } from '../kit/Table';
@@ -12,8 +11,8 @@ import { RideBadges } from './badges';
 
 export function RidesPage(): ReactNode {
   const { t } = useTranslation();
-  const query = Object.fromEntries(useSearchParams()[0]);
-  const list = useList(ListedRidePage, '/rides', query);
+  const query = useFilters(RIDE_FILTERS, 'phone');
+  const list = useList('GET /ops/rides', query);
   const nameCity = useCityNames();
   return (
     <Page title={t('rides.title')}>

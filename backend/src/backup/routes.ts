@@ -3,9 +3,9 @@ import { Refusal } from '@ride-hailing/domain/refusal';
 import { MINUTE_MS } from '@ride-hailing/domain/timings';
 import type { PlatformContext } from '../platform/context';
 import type { Http } from '../platform/http/create-http';
+import { serve } from '../platform/http/serve';
 import { writeBackup } from './write-backup';
 
-export const BACKUP_ROUTE = '/ops/backup';
 /** A reader that stalls for this long is cut off, so that it cannot block the next backup. */
 const STALL_MS = 10 * MINUTE_MS;
 
@@ -15,14 +15,11 @@ export function registerBackupRoute(app: Http, ctx: PlatformContext, { isDemo }:
   // A shutdown does not wait for a download that could take an hour.
   app.addHook('preClose', async () => void running?.destroy(new Refusal('SERVICE_UNAVAILABLE')));
 
-  app.get(
-    BACKUP_ROUTE,
-    {
-      exposeHeadRoute: false,
-      schema: { summary: 'All stored data, as the .tar.gz file that `restore` reads', tags: ['operations'] },
-    },
+  serve(
+    app,
+    'GET /ops/backup',
     (request, reply) => {
-      if (running) throw new Refusal('TOO_MANY_REQUESTS', { message: 'Another backup is being made.' });
+      if (running) throw new Refusal('TOO_MANY_REQUESTS', { reason: { type: 'BACKUP_RUNNING' } });
       const output = (running = new PassThrough());
       reply.raw.setTimeout(STALL_MS);
       void ctx.jobs.start('send a backup', () =>
@@ -32,5 +29,6 @@ export function registerBackupRoute(app: Http, ctx: PlatformContext, { isDemo }:
       );
       return reply.type('application/gzip').send(output);
     },
+    { exposeHeadRoute: false },
   );
 }

@@ -2,9 +2,9 @@ import fs from 'node:fs';
 import path from 'node:path';
 import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { addressOf } from '@ride-hailing/domain/api/address';
 import { BackupError } from '../backup/backup-error';
 import { restoreBackup } from '../backup/restore-backup';
-import { BACKUP_ROUTE } from '../backup/routes';
 import { saveFile } from '../backup/save-file';
 import { writeBackup, type Store } from '../backup/write-backup';
 import { systemClock } from '../platform/clock';
@@ -36,7 +36,9 @@ async function askServer(url: string, isDemo: boolean, output: Writable): Promis
   const token =
     environmentFor(isDemo).OPS_TOKEN ??
     (fs.existsSync(tokenFile) ? fs.readFileSync(tokenFile, 'utf8').trim() : '');
-  const reply = await fetch(url + BACKUP_ROUTE, { headers: { authorization: `Bearer ${token}` } });
+  const reply = await fetch(url + addressOf('GET /ops/backup').path, {
+    headers: { authorization: `Bearer ${token}` },
+  });
   if (reply.status === 401) throw new BackupError(`OPS_TOKEN: must be that of the server at ${url}.`);
   if (!reply.ok || !reply.body) {
     const { message } = (await reply.json()) as { message: string };

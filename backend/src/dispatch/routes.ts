@@ -1,8 +1,6 @@
-import { IdempotencyKey } from '@ride-hailing/domain/api/common';
 import { OfferAnswer } from '@ride-hailing/domain/api/events';
-import { Ride, RideRequest } from '@ride-hailing/domain/api/rides';
-import { z } from 'zod';
 import type { Http } from '../platform/http/create-http';
+import { serve } from '../platform/http/serve';
 import { answerEvent } from '../platform/realtime';
 import type { RidesContext } from '../rides/context';
 import { rideView } from '../rides/ride-view';
@@ -10,22 +8,10 @@ import { acceptOffer, declineOffer } from './answer-offer';
 import { requestRide } from './request-ride';
 
 export function registerDispatch(app: Http, ctx: RidesContext): void {
-  app.post(
-    '/rides',
-    {
-      schema: {
-        summary: 'Request a ride by its quote',
-        tags: ['rides'],
-        headers: z.looseObject({ 'idempotency-key': IdempotencyKey.optional() }),
-        body: RideRequest,
-        response: { 200: Ride },
-      },
-    },
-    async ({ identity, headers, body }) => {
-      const idempotencyKey = headers['idempotency-key'] ?? null;
-      return rideView(await requestRide(ctx, identity.userId, { ...body, idempotencyKey }), 'RIDER');
-    },
-  );
+  serve(app, 'POST /rides', async ({ identity, headers, body }) => {
+    const idempotencyKey = headers['idempotency-key'] ?? null;
+    return rideView(await requestRide(ctx, identity.userId, { ...body, idempotencyKey }), 'RIDER');
+  });
 
   ctx.io.on('connection', (socket) => {
     const { userId } = socket.data;

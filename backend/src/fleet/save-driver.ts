@@ -16,16 +16,17 @@ export async function saveDriver(
 ): Promise<DriverRow> {
   const [stored] = await tx.orm.select().from(drivers).where(eq(drivers.userId, record.userId)).for('update');
   const city = ctx.cities.all().find(({ id }) => id === record.cityId);
-  if (!city) throw invalidField('cityId', 'is not a known city');
+  if (!city) throw invalidField('cityId', { type: 'UNKNOWN_CITY' });
   const foreignKind = record.kinds.find(
     (kind) => !city.serviceKinds.includes(kind) && !stored?.kinds.includes(kind),
   );
-  if (foreignKind) throw invalidField('kinds', `${foreignKind} is not offered in ${city.name}`);
+  if (foreignKind)
+    throw invalidField('kinds', { type: 'KIND_NOT_OFFERED', kind: foreignKind, city: city.name });
 
   const verified = record.verificationStatus === 'VERIFIED';
   for (const field of ['trainingCompletedAt', 'lastCheckAt'] as const) {
     const date = record[field] === undefined ? stored?.[field] : record[field];
-    if (verified && typeof date !== 'number') throw invalidField(field, 'is needed to verify a driver');
+    if (verified && typeof date !== 'number') throw invalidField(field, { type: 'NEEDED_TO_VERIFY' });
   }
 
   const [saved] = await tx.orm

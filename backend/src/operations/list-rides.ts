@@ -17,7 +17,7 @@ function shown(show: RidesQuery['show']): SQL | undefined {
 
 async function takenBy(executor: Executor, typedPhone: string): Promise<SQL> {
   const number = readMobileNumber(typedPhone);
-  if (!number) throw invalidField('phone', 'is not a mobile number with its country code');
+  if (!number) throw invalidField('phone', { type: 'NOT_A_MOBILE_NUMBER' });
   const [rider] = await executor.orm.select().from(users).where(eq(users.phone, number.e164));
   return eq(rides.riderId, rider?.id ?? NIL);
 }

@@ -15,23 +15,23 @@ export async function saveCity(
   { cashStep, referralReward, ...given }: CityInput,
 ): Promise<CityRow> {
   const { countryCode, currency, serviceKinds } = given;
-  if (!isSupportedCountry(countryCode)) throw invalidField('countryCode', 'is not a country');
+  if (!isSupportedCountry(countryCode)) throw invalidField('countryCode', { type: 'UNKNOWN_COUNTRY' });
   if (!given.timeZone || Number.isNaN(tzOffset(given.timeZone, new Date(0))))
-    throw invalidField('timeZone', 'is not a time zone');
+    throw invalidField('timeZone', { type: 'UNKNOWN_TIME_ZONE' });
   if (serviceKinds.includes('LVC') && countryCode !== LVC_COUNTRY)
-    throw invalidField('serviceKinds', 'LVC exists only in Belgium');
+    throw invalidField('serviceKinds', { type: 'LVC_OUTSIDE_BELGIUM' });
   if (given.cardsAllowed && !CARD_COUNTRIES.includes(countryCode))
-    throw invalidField('cardsAllowed', 'can be true only in France, Belgium and Malta');
+    throw invalidField('cardsAllowed', { type: 'COUNTRY_WITHOUT_CARDS' });
 
   const [stored] = await tx.orm.select().from(cities).where(eq(cities.id, id)).for('update');
   const rules = await tx.orm.select().from(fareRules).where(eq(fareRules.cityId, id));
   if (rules.length > 0 && stored?.currency !== currency)
-    throw invalidField('currency', 'cannot change once the city has fare rules');
+    throw invalidField('currency', { type: 'CURRENCY_IN_USE' });
   const unpriced = serviceKinds.find((kind) => !rules.some((rule) => rule.kind === kind));
-  if (given.active && unpriced) throw invalidField('active', `needs a fare rule for ${unpriced}`);
+  if (given.active && unpriced) throw invalidField('active', { type: 'KIND_UNPRICED', kind: unpriced });
 
   const cashStepMinor = readAmount('cashStep', cashStep, currency);
-  if (cashStepMinor === 0) throw invalidField('cashStep', 'must be above zero');
+  if (cashStepMinor === 0) throw invalidField('cashStep', { type: 'NOT_ABOVE_ZERO' });
   const referralRewardMinor =
     referralReward === undefined
       ? (stored?.referralRewardMinor ?? 0)

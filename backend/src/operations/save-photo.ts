@@ -21,10 +21,9 @@ export interface Photo {
 export function readPhoto(body: unknown): Photo {
   const image = body instanceof Uint8Array ? imageDimensionsFromData(body) : undefined;
   const mediaType = PHOTO_TYPES.find((type) => type === `image/${image?.type}`);
-  if (!image?.width || !image.height || !mediaType)
-    throw invalidField('photo', 'is not a JPEG, PNG or WebP picture');
+  if (!image?.width || !image.height || !mediaType) throw invalidField('photo', { type: 'NOT_A_PICTURE' });
   if (Math.max(image.width, image.height) > MAX_PHOTO_SIDE_PX)
-    throw invalidField('photo', `must be at most ${MAX_PHOTO_SIDE_PX} pixels a side`);
+    throw invalidField('photo', { type: 'PICTURE_TOO_LARGE', mostPx: MAX_PHOTO_SIDE_PX });
   return { mediaType, content: body as Uint8Array };
 }
 

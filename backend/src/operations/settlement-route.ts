@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { DONE, Done, IdempotencyKey } from '@ride-hailing/domain/api/common';
+import { DONE } from '@ride-hailing/domain/api/common';
 import { SettlementInput } from '@ride-hailing/domain/api/operations';
 import { readAmount } from '@ride-hailing/domain/money';
 import { invalidField } from '@ride-hailing/domain/refusal';
@@ -7,12 +7,12 @@ import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Transaction } from '../platform/database/database';
 import type { Http } from '../platform/http/create-http';
+import { serve } from '../platform/http/serve';
 import type { RidesContext } from '../rides/context';
 import { settleBalance } from '../rides/money/settle-balance';
 import { logChange } from './log-change';
 import { personNamed } from './people';
 import { operationsLog } from './tables';
-import { tags } from './tags';
 
 /** A repeat changes nothing. Another sum under the same key is refused, or it would seem paid and not be. */
 async function settleOnce(
@@ -28,22 +28,11 @@ async function settleOnce(
 
   const [first] = await tx.orm.select().from(operationsLog).where(eq(operationsLog.idempotencyKey, key));
   if (!isDeepStrictEqual({ ...first?.details, note: '' }, { ...given, userId, note: '' }))
-    throw invalidField('idempotency-key', 'was used for another settlement');
+    throw invalidField('idempotency-key', { type: 'KEY_REUSED' });
 }
 
 export function registerSettlementRoute(app: Http, ctx: RidesContext): void {
-  app.post(
-    '/ops/settlements',
-    {
-      schema: {
-        summary: 'Add an amount to a balance',
-        tags,
-        headers: z.looseObject({ 'idempotency-key': IdempotencyKey }),
-        body: SettlementInput,
-        response: { 200: Done },
-      },
-    },
-    ({ body, headers }) =>
-      ctx.db.transaction((tx) => settleOnce(ctx, tx, body, headers['idempotency-key'])).then(() => DONE),
+  serve(app, 'POST /ops/settlements', ({ body, headers }) =>
+    ctx.db.transaction((tx) => settleOnce(ctx, tx, body, headers['idempotency-key'])).then(() => DONE),
   );
 }

@@ -24,7 +24,7 @@ export async function addCard(ctx: PaymentsContext, userId: string, typed: NewCa
     : CARD_COUNTRIES.includes(user.countryCode);
   if (!vault || !allowed) throw new Refusal('CARDS_NOT_ALLOWED');
   if (savedCards.length >= MAX_CARDS)
-    throw invalidField('number', `an account holds at most ${MAX_CARDS} cards`);
+    throw invalidField('number', { type: 'TOO_MANY_CARDS', most: MAX_CARDS });
 
   const details = readCard(typed, clock.now());
   await spend(ctx.counters, [{ name: `cards:${userId}`, most: TRIES_PER_HOUR, windowMs: HOUR_MS }]);

@@ -8,7 +8,10 @@ export function refusalFor(error: unknown, log: Pick<Log, 'error'>): Refusal {
   if (cause instanceof Refusal) return cause;
   if (cause instanceof ZodError) {
     const [issue] = cause.issues;
-    return invalidField(issue?.path.join('.') || 'body', issue?.message ?? 'is malformed');
+    return invalidField(issue?.path.join('.') || 'body', {
+      type: 'MALFORMED',
+      problem: issue?.message ?? 'is malformed',
+    });
   }
   log.error({ err: error }, 'unexpected error');
   return new Refusal('INTERNAL_ERROR');

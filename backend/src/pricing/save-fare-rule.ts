@@ -12,10 +12,10 @@ import { fareRuleView, tariffOf } from './tariff-book';
 /** A rule as it would be stored, or a refusal that names the field at fault. */
 export function readFareRule(city: CityRow, given: FareRule): FareRuleRow {
   if (given.kind === 'LVC' && city.countryCode !== LVC_COUNTRY)
-    throw invalidField('kind', 'LVC exists only in Belgium');
+    throw invalidField('kind', { type: 'LVC_OUTSIDE_BELGIUM' });
   const commissionBp = Math.round(given.commissionRate * BASIS_POINTS);
   if (Math.abs(commissionBp / BASIS_POINTS - given.commissionRate) > 1e-9) {
-    throw invalidField('commissionRate', 'must have at most four decimals');
+    throw invalidField('commissionRate', { type: 'RATE_TOO_FINE' });
   }
 
   const rule: FareRuleRow = {
@@ -29,7 +29,7 @@ export function readFareRule(city: CityRow, given: FareRule): FareRuleRow {
     capacity: given.capacity,
   };
   if (capUndercutsMinimum(tariffOf(city, rule))) {
-    throw invalidField('minimumFare', 'is above the rounded top of its own quoted range');
+    throw invalidField('minimumFare', { type: 'MINIMUM_ABOVE_RANGE' });
   }
   return rule;
 }
@@ -37,7 +37,7 @@ export function readFareRule(city: CityRow, given: FareRule): FareRuleRow {
 /** After the commit, await `tariffs.announceEdit()`. */
 export async function saveFareRule(tx: Transaction, given: FareRule): Promise<FareRule> {
   const [city] = await tx.orm.select().from(cities).where(eq(cities.id, given.cityId)).for('share');
-  if (!city) throw invalidField('cityId', 'is not a known city');
+  if (!city) throw invalidField('cityId', { type: 'UNKNOWN_CITY' });
   const rule = readFareRule(city, given);
   await tx.orm
     .insert(fareRules)

@@ -7,6 +7,7 @@ import { findDriver } from '../fleet/drivers';
 import { lockPayer } from '../payments/payer-lock';
 import type { Transaction } from '../platform/database/database';
 import type { Http } from '../platform/http/create-http';
+import { serve } from '../platform/http/serve';
 import { acceptReferralCode } from '../referrals/accept-code';
 import type { RidesContext } from '../rides/context';
 import { rides } from '../rides/tables';
@@ -36,22 +37,8 @@ async function changeAccount(
 }
 
 export function registerProfileRoutes(app: Http, ctx: RidesContext): void {
-  const tags = ['account'];
-  app.get(
-    '/account',
-    { schema: { summary: "The caller's account", tags, response: { 200: User } } },
-    ({ identity }) => describeUser(ctx.db, identity.userId),
-  );
-  app.patch(
-    '/account',
-    {
-      schema: {
-        summary: "Set the name, the mode or a referrer's code",
-        tags,
-        body: AccountChange,
-        response: { 200: User },
-      },
-    },
-    ({ identity, body }) => ctx.db.transaction((tx) => changeAccount(ctx, tx, identity.userId, body)),
+  serve(app, 'GET /account', ({ identity }) => describeUser(ctx.db, identity.userId));
+  serve(app, 'PATCH /account', ({ identity, body }) =>
+    ctx.db.transaction((tx) => changeAccount(ctx, tx, identity.userId, body)),
   );
 }

@@ -67,7 +67,8 @@ function upToFirstFault(fixes: unknown[]): unknown[] {
   return faultAt < 0 ? fixes : fixes.slice(0, faultAt + 1);
 }
 
-export const Trace = z.array(z.unknown()).max(MAX_TRACE_FIXES).transform(upToFirstFault).pipe(z.array(Fix));
+const UncheckedFix = z.unknown() as z.ZodType<unknown, Fix>;
+export const Trace = z.array(UncheckedFix).max(MAX_TRACE_FIXES).transform(upToFirstFault).pipe(z.array(Fix));
 
 export const Position = Point.extend({ heading: z.number(), ts: z.number() });
 export type Position = z.infer<typeof Position>;
@@ -77,8 +78,6 @@ export type Money = z.infer<typeof Money>;
 
 export const Done = z.object({ ok: z.literal(true) });
 export const DONE = { ok: true } as const;
-
-export const RefusalReply = z.looseObject({ code: z.string(), message: z.string() });
 
 export function pageOf<Item extends z.ZodType>(
   item: Item,

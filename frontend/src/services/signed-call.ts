@@ -1,12 +1,15 @@
-import type { AxiosRequestConfig } from 'axios';
+import type { CallArguments, ReplyOf, UserRoute } from '@ride-hailing/domain/api/contract';
 import { failedWith } from './api-error';
 import { currentAccessToken, renewAccessToken } from './token-refresh';
-import { exchange } from './transport';
+import { exchange, type CallOptions } from './transport';
 
 /** A call with the bearer token. A 401 is intercepted here: one refresh, then one more try. */
-export async function signedCall<Reply>(request: AxiosRequestConfig): Promise<Reply> {
-  const sendWith = (token: string): Promise<Reply> =>
-    exchange({ ...request, headers: { ...request.headers, Authorization: `Bearer ${token}` } });
+export async function signedCall<Name extends UserRoute>(
+  name: Name,
+  ...[call]: CallArguments<Name, CallOptions>
+): Promise<ReplyOf<Name>> {
+  const sendWith = (token: string): Promise<ReplyOf<Name>> =>
+    exchange(name, { ...call, headers: { ...call?.headers, Authorization: `Bearer ${token}` } });
   const token = await currentAccessToken();
   try {
     return await sendWith(token);
@@ -14,16 +17,4 @@ export async function signedCall<Reply>(request: AxiosRequestConfig): Promise<Re
     if (!failedWith(error, 'UNAUTHENTICATED')) throw error;
     return sendWith(await renewAccessToken(token));
   }
-}
-
-export function get<Reply>(url: string, params?: object, signal?: AbortSignal): Promise<Reply> {
-  return signedCall({ url, params, signal });
-}
-
-export function post<Reply>(url: string, data: object = {}, signal?: AbortSignal): Promise<Reply> {
-  return signedCall({ method: 'POST', url, data, signal });
-}
-
-export async function remove(url: string): Promise<void> {
-  await signedCall({ method: 'DELETE', url });
 }

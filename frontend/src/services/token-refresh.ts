@@ -2,7 +2,7 @@ import type { Tokens } from '@ride-hailing/domain/api/accounts';
 import { ApiError, failedWith } from './api-error';
 import { endSession } from './session-life';
 import { readTokens, writeTokens } from './token-storage';
-import { exchange } from './transport';
+import { publicCall } from './transport';
 
 let running: Promise<string> | null = null;
 
@@ -28,7 +28,7 @@ async function currentTokens(): Promise<Tokens> {
 async function refresh(refreshToken: string): Promise<string> {
   const isStillHeld = async (): Promise<boolean> => (await readTokens())?.refreshToken === refreshToken;
   try {
-    const tokens = await exchange<Tokens>({ method: 'POST', url: '/auth/refresh', data: { refreshToken } });
+    const tokens = await publicCall('POST /auth/refresh', { body: { refreshToken } });
     if (await isStillHeld()) await writeTokens(tokens);
     return tokens.accessToken;
   } catch (error) {

@@ -1,5 +1,7 @@
-import type { RefusalBody } from '@ride-hailing/domain/refusal';
+import { addressOf, type AnyCall } from '@ride-hailing/domain/api/address';
+import type { CallArguments, PublicRoute, ReplyOf, RouteName } from '@ride-hailing/domain/api/contract';
 import { SERVER_TIME_HEADER } from '@ride-hailing/domain/api/headers';
+import type { RefusalBody } from '@ride-hailing/domain/refusal';
 import { MINUTE_MS, REQUEST_TIMEOUT_MS } from '@ride-hailing/domain/timings';
 import { AxiosError, create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 import { useConnection } from '../store/connection';
@@ -25,12 +27,27 @@ export function uploadTimeoutMs(body: object): number {
   return REQUEST_TIMEOUT_MS + Math.min(sendingMs, LONGEST_UPLOAD_MS);
 }
 
+export type CallOptions = Pick<AxiosRequestConfig, 'signal' | 'timeout'> & AnyCall;
+
 /** One HTTP exchange, which also tells the server's time and whether it can be reached. */
-export async function exchange<Reply>(request: AxiosRequestConfig): Promise<Reply> {
+export async function exchange<Name extends RouteName>(
+  name: Name,
+  call: CallOptions = {},
+): Promise<ReplyOf<Name>> {
+  const { params, query, headers: given, body, ...options } = call;
+  const { method, path } = addressOf(name, params);
+  const request = {
+    ...options,
+    method,
+    url: path,
+    params: query,
+    headers: given,
+    data: body ?? (method === 'POST' ? {} : undefined),
+  };
   if (!useConnection.getState().hasNetwork) throw new ApiError('OFFLINE');
   try {
     const sentAt = Date.now();
-    const { status, headers, data } = await httpClient.request<Reply & Partial<RefusalBody>>(request);
+    const { status, headers, data } = await httpClient.request<ReplyOf<Name> & Partial<RefusalBody>>(request);
     const serverTime = Number(headers[SERVER_TIME_HEADER]);
     // Without that header the reply came from a proxy or a Wi-Fi login page, and is no verdict.
     if (!serverTime) throw new ApiError('OFFLINE');
@@ -46,4 +63,11 @@ export async function exchange<Reply>(request: AxiosRequestConfig): Promise<Repl
     useConnection.setState({ serverAnswers: !isUnanswered(error) });
     throw error;
   }
+}
+
+export function publicCall<Name extends PublicRoute>(
+  name: Name,
+  ...[call]: CallArguments<Name, CallOptions>
+): Promise<ReplyOf<Name>> {
+  return exchange(name, call);
 }

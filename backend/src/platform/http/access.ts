@@ -18,7 +18,7 @@ declare module 'fastify' {
   }
 }
 
-/** The `config` of a route that needs no token. */
+/** The `config` of a route or page that needs no token. */
 export const PUBLIC = { access: 'public' } as const;
 
 /** A route that declares nothing is closed: it needs the operations token under /ops, and a signed-in user elsewhere. */

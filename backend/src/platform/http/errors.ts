@@ -8,10 +8,8 @@ const TOO_LARGE_STATUSES = [413, 414, 431];
 const PARSER_STATUSES: Record<string, number> = { HPE_HEADER_OVERFLOW: 431, ERR_HTTP_REQUEST_TIMEOUT: 408 };
 
 function unreadable(status: number): RefusalBody {
-  const message = TOO_LARGE_STATUSES.includes(status)
-    ? 'The request is too large.'
-    : 'The request cannot be read.';
-  return new Refusal('INVALID_INPUT', { message }).body;
+  const type = TOO_LARGE_STATUSES.includes(status) ? 'TOO_LARGE' : 'UNREADABLE';
+  return new Refusal('INVALID_INPUT', { reason: { type } }).body;
 }
 
 /** Answers what Node's HTTP parser gave up on, such as an oversized address, with a code like any other refusal. */
@@ -27,7 +25,7 @@ function refusalOf(error: FastifyError, request: FastifyRequest): Refusal {
   const [issue] = error.validation ?? [];
   if (issue) {
     const field = issue.instancePath.slice(1).replaceAll('/', '.') || (error.validationContext ?? 'body');
-    return invalidField(field, issue.message ?? 'is malformed');
+    return invalidField(field, { type: 'MALFORMED', problem: issue.message ?? 'is malformed' });
   }
   return refusalFor(error, request.log);
 }

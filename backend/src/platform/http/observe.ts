@@ -1,6 +1,7 @@
 import { collectDefaultMetrics, Gauge, Histogram } from 'prom-client';
 import type { PlatformContext } from '../context';
 import type { Http } from './create-http';
+import { serve } from './serve';
 
 /** One log line and one timing a request. Both name the route's pattern: a URL can hold a token or a position. */
 export function observeRequests(app: Http, { metrics, io }: PlatformContext): void {
@@ -33,9 +34,7 @@ export function observeRequests(app: Http, { metrics, io }: PlatformContext): vo
     done();
   });
 
-  app.get(
-    '/ops/metrics',
-    { schema: { summary: "This node's Prometheus metrics", tags: ['operations'] } },
-    async (_request, reply) => reply.type(metrics.contentType).send(await metrics.metrics()),
+  serve(app, 'GET /ops/metrics', async (_request, reply) =>
+    reply.type(metrics.contentType).send(await metrics.metrics()),
   );
 }

@@ -1,4 +1,5 @@
 import { readAmount } from '@ride-hailing/domain/money';
+import type { Reason } from '@ride-hailing/domain/reasons';
 import { found, Refusal } from '@ride-hailing/domain/refusal';
 import { driverAccount, platformAccount, riderAccount } from '../../ledger/post';
 import { riderEntriesOn } from '../../ledger/rider-entries';
@@ -17,8 +18,8 @@ export type PaymentDecision = { note?: string; version?: number } & (
 
 type Ruling = Pick<MoneyChange, 'changes' | 'transfers'>;
 
-function refuse(message: string): Refusal {
-  return new Refusal('WRONG_RIDE_STATUS', { message });
+function refuse(reason: Reason): Refusal {
+  return new Refusal('WRONG_RIDE_STATUS', { reason });
 }
 
 /** The platform pays: it forgives what is owed or, on a paid ride, gives the fare back as credit. */
@@ -43,8 +44,7 @@ async function overpaidOn(tx: Transaction, ride: RideRow): Promise<number> {
 }
 
 async function correct(tx: Transaction, ride: RideRow, received: number): Promise<Ruling> {
-  if (ride.status !== 'COMPLETED' || !ride.driverId)
-    throw refuse('Only a completed trip has cash to correct.');
+  if (ride.status !== 'COMPLETED' || !ride.driverId) throw refuse({ type: 'NO_CASH_TO_CORRECT' });
   const receivedMinor = readAmount('received', received, ride.tariff.currency);
   const differenceMinor = receivedMinor - (ride.cashReceivedMinor ?? 0);
   // Taking back what became credit leaves no debt on this ride.
@@ -78,11 +78,10 @@ export async function decidePayment(
   // A waiver meant for a remainder would refund the whole fare if the rider has paid since.
   if ((decision.version ?? ride.version) !== ride.version) throw new Refusal('WRONG_RIDE_STATUS');
   if (ride.paymentStatus === 'NONE' || ride.paymentStatus === 'WAIVED')
-    throw refuse('This ride has nothing to pay.');
-  if (ride.paymentStatus === 'PENDING')
-    throw refuse("Wait for the card's outcome or the driver's statement.");
-  if (ride.carriedToRideId) throw refuse(`This debt is on the bill of ride ${ride.carriedToRideId}.`);
-  if (!ride.payerId) throw refuse('The rider has deleted their account.');
+    throw refuse({ type: 'NOTHING_TO_PAY' });
+  if (ride.paymentStatus === 'PENDING') throw refuse({ type: 'PAYMENT_PENDING' });
+  if (ride.carriedToRideId) throw refuse({ type: 'DEBT_CARRIED', rideId: ride.carriedToRideId });
+  if (!ride.payerId) throw refuse({ type: 'RIDER_DELETED' });
   const { changes, transfers } =
     decision.action === 'CORRECT' ? await correct(tx, ride, decision.received) : waive(ride);
   return moveMoney(ctx, tx, ride, { changes: { ...changes, ...closed }, transfers, event });

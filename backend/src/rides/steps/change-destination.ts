@@ -71,14 +71,14 @@ function requoted(
   ride: RideRow,
   { destination, quoteId }: DestinationChange,
 ): RideChanges {
-  if (!quoteId) throw invalidField('quoteId', 'is needed before the trip starts');
+  if (!quoteId) throw invalidField('quoteId', { type: 'QUOTE_NEEDED' });
   const quote = openQuote(ctx, ride.riderId!, quoteId, ride.id);
   const apartM = Math.max(
     metresBetween(quote.pickup, ride.pickup),
     metresBetween(quote.destination, destination),
   );
   if (quote.kind !== ride.kind || quote.cityId !== ride.cityId || apartM >= SAME_PLACE_M) {
-    throw invalidField('quoteId', 'is for another trip');
+    throw invalidField('quoteId', { type: 'QUOTE_OF_OTHER_TRIP' });
   }
   return termsOf(quote);
 }

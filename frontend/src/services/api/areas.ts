@@ -1,22 +1,22 @@
 import type { City, DescribedPoint, FoundPlace, MapSources } from '@ride-hailing/domain/api/areas';
 import type { Point } from '@ride-hailing/domain/geo';
 import type { Language } from '@ride-hailing/domain/vocabulary';
-import { get } from '../signed-call';
-import { exchange } from '../transport';
+import { signedCall } from '../signed-call';
+import { publicCall } from '../transport';
 
 export function fetchCities(): Promise<City[]> {
-  return exchange({ url: '/cities' });
+  return publicCall('GET /cities');
 }
 
 export function searchPlaces(
   query: { q: string } & Partial<Point>,
   signal?: AbortSignal,
 ): Promise<FoundPlace[]> {
-  return get('/places', query, signal);
+  return signedCall('GET /places', { query, signal });
 }
 
 export function fetchSuggestedPlaces(cityId: string): Promise<FoundPlace[]> {
-  return get('/places/suggested', { cityId });
+  return signedCall('GET /places/suggested', { query: { cityId } });
 }
 
 export function describePoint(
@@ -24,9 +24,9 @@ export function describePoint(
   language: Language,
   signal?: AbortSignal,
 ): Promise<DescribedPoint> {
-  return get('/geocode/reverse', { lat: point.lat, lng: point.lng, language }, signal);
+  return signedCall('GET /geocode/reverse', { query: { lat: point.lat, lng: point.lng, language }, signal });
 }
 
 export function fetchMapSources(): Promise<MapSources> {
-  return exchange({ url: '/map/sources' });
+  return publicCall('GET /map/sources');
 }

@@ -1,10 +1,10 @@
 import type { Driver, Earnings } from '@ride-hailing/domain/api/drivers';
-import { get } from '../signed-call';
+import { signedCall } from '../signed-call';
 
 export function fetchDriver(): Promise<Driver> {
-  return get('/driver');
+  return signedCall('GET /driver');
 }
 
 export function fetchEarnings(): Promise<Earnings> {
-  return get('/driver/earnings');
+  return signedCall('GET /driver/earnings');
 }

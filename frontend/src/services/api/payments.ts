@@ -1,28 +1,28 @@
 import type { NewCard, PaymentMethod, RiderStanding } from '@ride-hailing/domain/api/payments';
 import type { Currency } from '@ride-hailing/domain/vocabulary';
 import { refreshQueries } from '../query-client';
-import { get, post, remove } from '../signed-call';
+import { signedCall } from '../signed-call';
 
 export function fetchPaymentMethods(): Promise<PaymentMethod[]> {
-  return get('/payment-methods');
+  return signedCall('GET /payment-methods');
 }
 
 export async function addCard(card: NewCard): Promise<PaymentMethod> {
-  const method = await post<PaymentMethod>('/payment-methods', card);
+  const method = await signedCall('POST /payment-methods', { body: card });
   await refreshQueries('paymentMethods');
   return method;
 }
 
 export async function setFavoriteMethod(methodId: string): Promise<void> {
-  await post(`/payment-methods/${methodId}/favorite`);
+  await signedCall('POST /payment-methods/:id/favorite', { params: { id: methodId } });
   await refreshQueries('paymentMethods');
 }
 
 export async function deleteCard(methodId: string): Promise<void> {
-  await remove(`/payment-methods/${methodId}`);
+  await signedCall('DELETE /payment-methods/:id', { params: { id: methodId } });
   await refreshQueries('paymentMethods');
 }
 
 export function fetchStanding(currency: Currency): Promise<RiderStanding> {
-  return get('/standing', { currency });
+  return signedCall('GET /standing', { query: { currency } });
 }

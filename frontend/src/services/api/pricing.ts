@@ -1,10 +1,10 @@
 import type { Estimate, EstimateRequest, PickupEta, PickupEtaQuery } from '@ride-hailing/domain/api/pricing';
-import { get, post } from '../signed-call';
+import { signedCall } from '../signed-call';
 
 export function fetchEstimate(request: EstimateRequest, signal?: AbortSignal): Promise<Estimate> {
-  return post('/estimates', request, signal);
+  return signedCall('POST /estimates', { body: request, signal });
 }
 
 export function fetchPickupEtas(query: PickupEtaQuery, signal?: AbortSignal): Promise<PickupEta[]> {
-  return get('/pickup-etas', query, signal);
+  return signedCall('GET /pickup-etas', { query, signal });
 }

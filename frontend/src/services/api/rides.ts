@@ -12,41 +12,36 @@ import type {
 } from '@ride-hailing/domain/api/rides';
 import { applyRide } from '../apply-ride';
 import { refreshQueries } from '../query-client';
-import { get, post, remove, signedCall } from '../signed-call';
+import { signedCall } from '../signed-call';
 import { uploadTimeoutMs } from '../transport';
 
 // A call about one ride passes its reply to `applyRide`. The history does not, and the resync does so for the active ride.
-function step(rideId: string, name: string, body?: object): Promise<Ride> {
-  return post<Ride>(`/rides/${rideId}/${name}`, body).then(applyRide);
-}
 
 /** Screens book through `requestRide`, which looks after the key. */
-export function createRide(data: RideRequest, idempotencyKey: string): Promise<Ride> {
-  const headers = { 'Idempotency-Key': idempotencyKey };
-  return signedCall<Ride>({ method: 'POST', url: '/rides', data, headers }).then((ride) =>
-    applyRide(ride, 'booking'),
-  );
+export function createRide(body: RideRequest, idempotencyKey: string): Promise<Ride> {
+  const headers = { 'idempotency-key': idempotencyKey };
+  return signedCall('POST /rides', { body, headers }).then((ride) => applyRide(ride, 'booking'));
 }
 
 export function fetchRide(rideId: string): Promise<Ride> {
-  return get<Ride>(`/rides/${rideId}`).then(applyRide);
+  return signedCall('GET /rides/:id', { params: { id: rideId } }).then(applyRide);
 }
 
 export function fetchActiveRide(): Promise<ActiveRide> {
-  return get('/rides/active');
+  return signedCall('GET /rides/active');
 }
 
 export function fetchHistory(cursor?: string): Promise<RidePage> {
-  return get('/rides', { cursor });
+  return signedCall('GET /rides', { query: { cursor } });
 }
 
 export async function hideRide(rideId: string): Promise<void> {
-  await remove(`/rides/${rideId}`);
+  await signedCall('DELETE /rides/:id', { params: { id: rideId } });
   await refreshQueries('history');
 }
 
 export function cancelRide(rideId: string, request: CancelRequest = {}): Promise<Ride> {
-  return step(rideId, 'cancel', request);
+  return signedCall('POST /rides/:id/cancel', { params: { id: rideId }, body: request }).then(applyRide);
 }
 
 export function previewDestination(
@@ -54,40 +49,48 @@ export function previewDestination(
   destination: PlaceInput,
   signal?: AbortSignal,
 ): Promise<DestinationPreview> {
-  return post(`/rides/${rideId}/destination/preview`, { destination }, signal);
+  return signedCall('POST /rides/:id/destination/preview', {
+    params: { id: rideId },
+    body: { destination },
+    signal,
+  });
 }
 
 export function changeDestination(rideId: string, change: DestinationChange): Promise<Ride> {
-  return step(rideId, 'destination', change);
+  return signedCall('POST /rides/:id/destination', { params: { id: rideId }, body: change }).then(applyRide);
 }
 
 export function markArrived(rideId: string, fix?: Fix): Promise<Ride> {
-  return step(rideId, 'arrive', { fix });
+  return signedCall('POST /rides/:id/arrive', { params: { id: rideId }, body: { fix } }).then(applyRide);
 }
 
 export function startTrip(rideId: string, fix?: Fix): Promise<Ride> {
-  return step(rideId, 'start', { fix });
+  return signedCall('POST /rides/:id/start', { params: { id: rideId }, body: { fix } }).then(applyRide);
 }
 
 export function endTrip(rideId: string, request: EndRequest = {}): Promise<Ride> {
-  const [url, timeout] = [`/rides/${rideId}/end`, uploadTimeoutMs(request)];
-  return signedCall<Ride>({ method: 'POST', url, data: request, timeout }).then(applyRide);
+  const timeout = uploadTimeoutMs(request);
+  return signedCall('POST /rides/:id/end', { params: { id: rideId }, body: request, timeout }).then(
+    applyRide,
+  );
 }
 
 export function stateCash(rideId: string, received: number): Promise<Ride> {
-  return step(rideId, 'cash', { received });
+  return signedCall('POST /rides/:id/cash', { params: { id: rideId }, body: { received } }).then(applyRide);
 }
 
 /** With a card it charges again; with Cash it switches the debt to cash. */
 export function payRide(rideId: string, paymentMethodId: string): Promise<Ride> {
-  return step(rideId, 'pay', { paymentMethodId });
+  return signedCall('POST /rides/:id/pay', { params: { id: rideId }, body: { paymentMethodId } }).then(
+    applyRide,
+  );
 }
 
 export function disputeRide(rideId: string, note: string): Promise<Ride> {
-  return step(rideId, 'dispute', { note });
+  return signedCall('POST /rides/:id/dispute', { params: { id: rideId }, body: { note } }).then(applyRide);
 }
 
 export async function rateRide(rideId: string, rating: Rating): Promise<void> {
-  await post(`/rides/${rideId}/rating`, rating);
+  await signedCall('POST /rides/:id/rating', { params: { id: rideId }, body: rating });
   void refreshQueries('history', 'ride');
 }

@@ -1,10 +1,10 @@
 import type { ServiceConfig } from '@ride-hailing/domain/api/service';
-import { exchange } from '../transport';
+import { publicCall } from '../transport';
 
 export function fetchConfig(): Promise<ServiceConfig> {
-  return exchange({ url: '/config' });
+  return publicCall('GET /config');
 }
 
 export async function checkHealth(): Promise<void> {
-  await exchange({ url: '/health' });
+  await publicCall('GET /health');
 }

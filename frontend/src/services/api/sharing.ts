@@ -1,14 +1,14 @@
 import type { ShareLink } from '@ride-hailing/domain/api/rides';
-import { get, post, remove } from '../signed-call';
+import { signedCall } from '../signed-call';
 
 export async function fetchShareLink(rideId: string): Promise<ShareLink | null> {
-  return (await get<{ link: ShareLink | null }>('/share-links', { rideId })).link;
+  return (await signedCall('GET /share-links', { query: { rideId } })).link;
 }
 
 export function createShareLink(rideId: string): Promise<ShareLink> {
-  return post('/share-links', { rideId });
+  return signedCall('POST /share-links', { body: { rideId } });
 }
 
-export function stopShareLink(linkId: string): Promise<void> {
-  return remove(`/share-links/${linkId}`);
+export async function stopShareLink(linkId: string): Promise<void> {
+  await signedCall('DELETE /share-links/:id', { params: { id: linkId } });
 }

@@ -1,2 +1,0 @@
-/** Where these routes stand in the OpenAPI document. */
-export const tags = ['operations'];

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import * as api from '../areas';
+import { CityId } from '../common';
+import type { RouteSpecs } from '../route';
+
+export const AREA_ROUTES = {
+  'GET /cities': { summary: 'Every city', isPublic: true, reply: z.array(api.City) },
+  'GET /places': {
+    summary: 'Search places in the given city, else in the city at the given point, else in every city',
+    query: api.PlaceQuery,
+    reply: z.array(api.FoundPlace),
+  },
+  'GET /places/suggested': {
+    summary: "A city's best-known places, to suggest before anything is typed",
+    query: z.object({ cityId: CityId }),
+    reply: z.array(api.FoundPlace),
+  },
+  'GET /geocode/reverse': {
+    summary: 'Describe a point in words',
+    query: api.ReverseQuery,
+    reply: api.DescribedPoint,
+  },
+  'GET /map/sources': { summary: "Where the map's tiles are", isPublic: true, reply: api.MapSources },
+  'GET /map/tiles/:z/:x/:y': {
+    summary: 'A Mapbox vector tile, gzipped',
+    isPublic: true,
+    params: api.TileParams,
+  },
+} satisfies RouteSpecs;

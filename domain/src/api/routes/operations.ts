@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import { City } from '../areas';
+import { CityId, Done, IdempotencyKey, IdParams } from '../common';
+import { Driver } from '../drivers';
+import * as api from '../operations';
+import { FareRule } from '../pricing';
+import { Ride } from '../rides';
+import type { RouteSpecs } from '../route';
+
+const onRide = { params: IdParams, reply: Ride };
+const onDriver = { params: IdParams, reply: Driver };
+
+export const OPERATIONS_ROUTES = {
+  'GET /ops/cities': { summary: 'Every city, active or not, with its fare rules', reply: api.PricedCities },
+  'PUT /ops/cities/:id': {
+    summary: 'Add or change a city',
+    params: z.object({ id: CityId }),
+    body: api.CityInput,
+    reply: City,
+  },
+  'PUT /ops/fare-rules': { summary: 'Set a tariff', body: FareRule, reply: FareRule },
+
+  'GET /ops/drivers': { summary: 'Drivers, newest first', query: api.DriversQuery, reply: api.DriverPage },
+  'PUT /ops/drivers': { summary: 'Add or change a driver', body: api.DriverInput, reply: Driver },
+  'PUT /ops/drivers/:id/photo': {
+    ...onDriver,
+    summary: "Set a driver's photo: the body is a JPEG, PNG or WebP file",
+    takesFile: true,
+  },
+  'DELETE /ops/drivers/:id/photo': { ...onDriver, summary: "Remove a driver's photo" },
+  'GET /ops/people/:id': {
+    summary: "A person's balances and driver record",
+    params: IdParams,
+    reply: api.PersonFile,
+  },
+
+  'GET /ops/rides': { summary: 'Rides, newest first', query: api.RidesQuery, reply: api.ListedRidePage },
+  'GET /ops/rides/:id': {
+    summary: 'A ride with its tariff, trace, offers and events',
+    params: IdParams,
+    reply: api.RideFile,
+  },
+  'POST /ops/rides/:id/end': { ...onRide, summary: 'End a stuck trip' },
+  'POST /ops/rides/:id/cancel': { ...onRide, summary: 'Cancel a stuck ride' },
+  'POST /ops/rides/:id/review': { ...onRide, summary: "Mark a ride's flags as reviewed" },
+  'POST /ops/rides/:id/payment': {
+    ...onRide,
+    summary: 'Waive, correct or uphold a payment',
+    body: api.PaymentDecisionInput,
+  },
+
+  'GET /ops/ledger': {
+    summary: "A ride's or a person's latest entries",
+    query: api.LedgerQuery,
+    reply: api.LedgerPage,
+  },
+  'GET /ops/balances': {
+    summary: "Drivers' unsettled balances",
+    query: api.BalancesQuery,
+    reply: api.BalancePage,
+  },
+  'POST /ops/settlements': {
+    summary: 'Add an amount to a balance',
+    headers: z.looseObject({ 'idempotency-key': IdempotencyKey }),
+    body: api.SettlementInput,
+    reply: Done,
+  },
+  'GET /ops/rewards': {
+    summary: 'Referral rewards, newest first',
+    query: api.PageQuery,
+    reply: api.RewardPage,
+  },
+
+  'GET /ops/changes': {
+    summary: 'What operations changed, newest first',
+    query: api.PageQuery,
+    reply: api.ChangePage,
+  },
+  'GET /ops/metrics': { summary: "This node's Prometheus metrics" },
+  'GET /ops/backup': { summary: 'All stored data, as the .tar.gz file that `restore` reads' },
+} satisfies RouteSpecs;

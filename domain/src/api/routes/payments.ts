@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { Done, IdParams } from '../common';
+import * as api from '../payments';
+import type { RouteSpecs } from '../route';
+
+export const PAYMENT_ROUTES = {
+  'GET /payment-methods': { summary: 'Cash and saved cards', reply: z.array(api.PaymentMethod) },
+  'POST /payment-methods': { summary: 'Save a card', body: api.NewCard, reply: api.PaymentMethod },
+  'POST /payment-methods/:id/favorite': { summary: 'Choose the favorite', params: IdParams, reply: Done },
+  'DELETE /payment-methods/:id': { summary: 'Delete a card', params: IdParams, reply: Done },
+  'GET /standing': {
+    summary: "What the rider's past rides mean for the next",
+    query: api.StandingQuery,
+    reply: api.RiderStanding,
+  },
+} satisfies RouteSpecs;
