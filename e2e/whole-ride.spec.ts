@@ -48,13 +48,14 @@ test('a rider and a driver go from sign-up to a paid cash fare', async ({ servic
   await driver.moveTo(GARE_DU_NORD);
   await driver.page.goto(`${service.url}/app`);
   await driver.sees(/· 0\sm$/);
-  await driver.tap('End trip');
+  await driver.doubleTap(driver.control('End trip'), driver.control('Cash collected'));
 
   const due = await eurosAfter(driver, 'Cash to collect');
   expect(await eurosAfter(rider, 'Amount to hand over')).toBe(due);
   expect(Number(due.slice(1))).toBeLessThanOrEqual(Number(ceiling.slice(1)));
   await driver.sees(/^Time \(9\smin\)$/, /^Distance \([2-4]\.\d\skm\)$/);
-  await driver.tap('Cash collected');
+  await rider.sees('Your driver will confirm the cash.');
+  await driver.doubleTap(driver.control('Cash collected'), driver.control('Go offline', 'switch'));
   await rider.sees(`Your driver recorded ${due}.`);
 
   await rider.tap('5 stars', 'radio');
@@ -62,6 +63,7 @@ test('a rider and a driver go from sign-up to a paid cash fare', async ({ servic
   await rider.tap('Trips', 'tab');
   await rider.sees('Gare du Nord', due);
 
+  await driver.sees("You're online");
   await driver.tap('Go offline', 'switch');
   await driver.tap('Earnings', 'tab');
   await driver.sees('Gare du Nord', 'Gross', due);

@@ -5,7 +5,7 @@ function projectFor(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src'],
     testMatch,
-    setupFiles: ['<rootDir>/src/testing/native-mocks.tsx'],
+    setupFiles: ['<rootDir>/src/testing/native-mocks.tsx', '<rootDir>/src/testing/settled-controls.ts'],
     // Metro leaves import() to its own runtime, which Jest does not have.
     transform: {
       '\\.[jt]sx?$': [transformer, { ...babel, plugins: ['@babel/plugin-transform-dynamic-import'] }],

@@ -2,6 +2,7 @@ import { createRequire } from 'node:module';
 import { expect, type Browser, type BrowserContext, type Locator, type Page } from '@playwright/test';
 import type { Point } from '@ride-hailing/domain/geo';
 import type * as Catalogue from '../../frontend/src/i18n/catalogue';
+import { takeOverSettling, whileSettling } from './settling';
 
 // The app's sources are CommonJS to Node, which cannot see their named exports.
 const { messagesIn }: typeof Catalogue = createRequire(import.meta.url)('../../frontend/src/i18n/catalogue');
@@ -22,9 +23,9 @@ function coordinatesOf({ lat, lng }: Point): { latitude: number; longitude: numb
   return { latitude: lat, longitude: lng, accuracy: 4 };
 }
 
-export function newPhoneContext(browser: Browser, options: PhoneOptions): Promise<BrowserContext> {
+export async function newPhoneContext(browser: Browser, options: PhoneOptions): Promise<BrowserContext> {
   const { at, locale = 'en-GB', size = { width: 390, height: 844 } } = options;
-  return browser.newContext({
+  const context = await browser.newContext({
     locale,
     viewport: size,
     deviceScaleFactor: options.pixelRatio,
@@ -34,6 +35,8 @@ export function newPhoneContext(browser: Browser, options: PhoneOptions): Promis
     geolocation: at ? coordinatesOf(at) : undefined,
     permissions: ['clipboard-read', 'clipboard-write', ...(at ? ['geolocation'] : [])],
   });
+  await takeOverSettling(context);
+  return context;
 }
 
 /** The app in a browser of its own, used as a person would: by what the screen says. */
@@ -55,6 +58,16 @@ export class Phone {
 
   tap(name: string | RegExp, role?: Parameters<Page['getByRole']>[0]): Promise<void> {
     return this.control(name, role).first().click();
+  }
+
+  /** Taps a control, and then `next` in the instant that it takes its place, as the second half of a double tap would. */
+  async doubleTap(first: Locator, next: Locator): Promise<void> {
+    await first.click({ trial: true });
+    await whileSettling(this.page, async () => {
+      await first.click();
+      await next.waitFor();
+      await next.tap({ force: true });
+    });
   }
 
   type(label: string, text: string): Promise<void> {

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { noteSceneChange } from '../components/kit/settling';
 import { CodeScreen } from '../screens/auth/CodeScreen';
 import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -80,6 +81,7 @@ export function AppNavigator(): ReactElement {
       theme={THEME}
       linking={linking}
       documentTitle={{ formatter: () => t('common.appName') }}
+      onStateChange={noteSceneChange}
       onReady={hideSplash}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -1,8 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../components/kit/Icon';
+import { Tappable } from '../components/kit/Tappable';
 import { Text } from '../components/kit/Text';
 import type { Messages } from '../i18n/catalogue';
 import { colors, column, radius, space } from '../theme/theme';
@@ -31,7 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           const { label, icon, activeIcon } = TABS[route.name as keyof TabRoutes];
           const isActive = index === state.index;
           return (
-            <Pressable
+            <Tappable
               key={route.key}
               role="tab"
               aria-selected={isActive}
@@ -52,7 +53,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                   </Text>
                 </>
               )}
-            </Pressable>
+            </Tappable>
           );
         })}
       </View>

@@ -1,10 +1,11 @@
 import type { CountryCode } from 'libphonenumber-js/mobile';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, sizes, space } from '../../theme/theme';
 import { ChoiceSheet } from '../kit/ChoiceSheet';
 import { Icon } from '../kit/Icon';
+import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
 import { countryName, diallingCode, flagOf } from './countries';
 
@@ -33,7 +34,7 @@ export function CountryPicker({ countries, country, onChange }: CountryPickerPro
   }));
   return (
     <>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={t('auth.countryButton', {
           country: countryName(country),
@@ -47,7 +48,7 @@ export function CountryPicker({ countries, country, onChange }: CountryPickerPro
           {diallingCode(country)}
         </Text>
         <Icon name="chevron-down" size={16} color="secondary" />
-      </Pressable>
+      </Tappable>
       {isChoosing && (
         <ChoiceSheet
           title={t('auth.chooseCountry')}

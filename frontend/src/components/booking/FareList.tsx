@@ -1,13 +1,14 @@
 import type { Estimate, FareOption } from '@ride-hailing/domain/api/pricing';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/format';
 import { haptic } from '../../services/haptics';
 import { useBookingDraft } from '../../store/booking-draft';
 import { sizes, space } from '../../theme/theme';
 import { Icon } from '../kit/Icon';
 import { Row, Stack } from '../kit/Stack';
+import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
 import { FareCard } from './FareCard';
 import { PriceSheet } from './PriceSheet';
@@ -40,7 +41,7 @@ export function FareList({ estimate, chosen, now }: FareListProps): ReactElement
           />
         ))}
       </Stack>
-      <Pressable
+      <Tappable
         role="button"
         onPress={() => setExplaining(true)}
         style={({ pressed }) => pressed && styles.pressed}
@@ -59,7 +60,7 @@ export function FareList({ estimate, chosen, now }: FareListProps): ReactElement
             <Icon name="information-circle-outline" size={22} color="secondary" />
           </View>
         </Row>
-      </Pressable>
+      </Tappable>
       {explaining && <PriceSheet option={chosen} estimate={estimate} onClose={() => setExplaining(false)} />}
     </Stack>
   );

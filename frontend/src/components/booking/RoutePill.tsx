@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useBookingDraft } from '../../store/booking-draft';
 import { colors, floating, radius, sizes, space } from '../../theme/theme';
 import { Icon } from '../kit/Icon';
+import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
 
 /** "Start → end" over the map; it reopens the search. */
@@ -13,10 +14,10 @@ export function RoutePill({ onPress }: { onPress: () => void }): ReactElement {
   const pickup = draft.pickup?.label ?? t(draft.pickupIsDevice ? 'booking.myLocation' : 'booking.pickup');
   const destination = draft.destination?.label ?? t('booking.destination');
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={t('booking.fares.editRoute', { pickup, destination })}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [styles.pill, pressed && styles.pressed]}
     >
       <Text variant="captionStrong" color="green" numberOfLines={1} style={styles.pickup}>
@@ -26,7 +27,7 @@ export function RoutePill({ onPress }: { onPress: () => void }): ReactElement {
       <Text variant="captionStrong" numberOfLines={1} style={styles.destination}>
         {destination}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 

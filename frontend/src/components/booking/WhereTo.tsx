@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, space } from '../../theme/theme';
 import { Icon } from '../kit/Icon';
+import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
 
 /** Looks like a search field and opens the search. */
 export function WhereTo({ onPress, disabled }: { onPress: () => void; disabled: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Pressable
+    <Tappable
       role="button"
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [styles.field, pressed && styles.pressed]}
     >
       <View style={[styles.disc, disabled && styles.pressed]}>
@@ -21,7 +22,7 @@ export function WhereTo({ onPress, disabled }: { onPress: () => void; disabled: 
       <Text variant="title" color={disabled ? 'secondary' : 'ink'} numberOfLines={1}>
         {t('booking.whereTo')}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -12,9 +12,6 @@ import { Dialog } from '../kit/Dialog';
 import { showErrorToast } from '../kit/Toast';
 import { OWN_CAR } from './own-car';
 
-/** Each step's button takes the place of the last, so a double tap would otherwise take two steps. */
-const SETTLE_MS = 700;
-
 interface NextStepButtonProps {
   ride: Ride;
   isEnding: boolean;
@@ -24,7 +21,6 @@ interface NextStepButtonProps {
 /** "Arrived", "Start trip" or "End trip". Key it by the ride's status. */
 export function NextStepButton({ ride, isEnding, onEnd }: NextStepButtonProps): ReactElement {
   const { t } = useTranslation();
-  const [isSettled, setSettled] = useState(false);
   const [isAsking, setIsAsking] = useState(false);
   const isApproaching = ride.status === 'ACCEPTED';
   const step = useMutation({
@@ -33,13 +29,9 @@ export function NextStepButton({ ride, isEnding, onEnd }: NextStepButtonProps): 
     onSuccess: () => haptic('tick'),
     onError: showErrorToast,
   });
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   if (ride.status === 'IN_PROGRESS') {
-    return <Button label={t('driver.trip.end')} disabled={!isSettled} busy={isEnding} onPress={onEnd} />;
+    return <Button label={t('driver.trip.end')} busy={isEnding} onPress={onEnd} />;
   }
 
   const stepIfNear = (): void => {
@@ -50,7 +42,7 @@ export function NextStepButton({ ride, isEnding, onEnd }: NextStepButtonProps): 
     <>
       <Button
         label={t(isApproaching ? 'driver.trip.arrived' : 'driver.trip.start')}
-        disabled={!isSettled}
+
         busy={step.isPending}
         onPress={stepIfNear}
       />

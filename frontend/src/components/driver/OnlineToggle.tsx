@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radius, space, textColors } from '../../theme/theme';
 import { Icon } from '../kit/Icon';
+import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
 
 const DIAMETER = 124;
@@ -24,13 +25,14 @@ export function OnlineToggle({ state, busy, onPress }: OnlineToggleProps): React
   const { fill, pressed: held, outline, text } = PAINTS[state];
   const label = t(state === 'online' ? 'driver.home.goOffline' : 'driver.home.goOnline');
   return (
-    <Pressable
+    <Tappable
       role="switch"
       aria-label={label}
       aria-checked={state === 'online'}
+      action={label}
       aria-busy={busy}
       disabled={state === 'blocked' || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [styles.disc, { backgroundColor: pressed ? held : fill, borderColor: outline }]}
     >
       {busy ? (
@@ -41,7 +43,7 @@ export function OnlineToggle({ state, busy, onPress }: OnlineToggleProps): React
       <Text variant="strong" color={text} centered maxFontSizeMultiplier={1.15} style={styles.label}>
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -1,9 +1,10 @@
 import type { Currency } from '@ride-hailing/domain/vocabulary';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/format';
 import { colors, radius, space } from '../../theme/theme';
 import { Row } from '../kit/Stack';
+import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
 import { noonOf } from './noon-of';
 
@@ -29,7 +30,7 @@ export function WeekBars({ days, currency, chosenDate, onChoose }: WeekBarsProps
         const height = net > 0 ? Math.max(SHORTEST, (TALLEST * net) / best) : SHORTEST;
         const weekday = format.weekday(noonOf(date));
         return (
-          <Pressable
+          <Tappable
             key={date}
             role="button"
             aria-label={`${weekday}, ${format.money(net, currency)}`}
@@ -42,7 +43,7 @@ export function WeekBars({ days, currency, chosenDate, onChoose }: WeekBarsProps
             <Text variant="label" color={isChosen ? 'ink' : 'secondary'} maxFontSizeMultiplier={1.2}>
               {weekday}
             </Text>
-          </Pressable>
+          </Tappable>
         );
       })}
     </Row>

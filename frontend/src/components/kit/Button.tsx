@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius, sizes, space, textColors, tones, type TextColor } from '../../theme/theme';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface Paint {
@@ -42,12 +43,13 @@ export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, variant = 'primary', icon, compact, disabled, busy, style } = props;
   const paint: Paint = disabled && !busy ? disabledPaint(PAINTS[variant]) : PAINTS[variant];
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
+      action={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.button,
         compact && styles.compact,
@@ -66,7 +68,7 @@ export function Button(props: ButtonProps): ReactElement {
       <Text variant={compact ? 'captionStrong' : 'strong'} color={paint.text} centered style={styles.label}>
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 

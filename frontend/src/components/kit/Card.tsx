@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, floating, radius, space, tones, type Tone } from '../../theme/theme';
+import { Tappable } from './Tappable';
 
 interface CardProps {
   children: ReactNode;
@@ -28,14 +29,14 @@ export function Card({
   ];
   if (!onPress) return <View style={look}>{children}</View>;
   return (
-    <Pressable
+    <Tappable
       role="button"
 
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [look, pressed && styles.pressed]}
     >
       {children}
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, floating, radius, sizes, space, tones, type TextColor } from '../../theme/theme';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface ChipProps {
@@ -21,10 +22,10 @@ interface ChipProps {
 export function Chip(props: ChipProps): ReactElement {
   const { label, onPress, icon, iconColor, trailingIcon, selected, floats, style } = props;
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={props.accessibilityLabel}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.chip,
         floats && styles.floats,
@@ -38,7 +39,7 @@ export function Chip(props: ChipProps): ReactElement {
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={16} color="secondary" />}
-    </Pressable>
+    </Tappable>
   );
 }
 

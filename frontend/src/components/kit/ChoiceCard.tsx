@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius, space, tones } from '../../theme/theme';
 import { Icon } from './Icon';
+import { Tappable } from './Tappable';
 
 interface ChoiceCardProps {
   children: ReactNode;
@@ -16,12 +17,12 @@ interface ChoiceCardProps {
 export function ChoiceCard(props: ChoiceCardProps): ReactElement {
   const { children, selected, onPress, disabled, accessibilityLabel, style } = props;
   return (
-    <Pressable
+    <Tappable
       role="radio"
       aria-checked={selected}
       aria-label={accessibilityLabel}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.card,
         (pressed || disabled) && styles.muted,
@@ -38,7 +39,7 @@ export function ChoiceCard(props: ChoiceCardProps): ReactElement {
           fill={selected ? undefined : colors.idle}
         />
       )}
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, floating, radius, sizes, type TextColor } from '../../theme/theme';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 
 const FILLS = {
   plain: ['transparent', colors.muted],
@@ -27,11 +28,11 @@ export function IconButton(props: IconButtonProps): ReactElement {
   const { icon, label, onPress, variant = 'muted', color, size = sizes.touch, disabled, style } = props;
   const [resting, held] = FILLS[variant];
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.button,
         { width: size, height: size, backgroundColor: pressed ? held : resting },
@@ -41,7 +42,7 @@ export function IconButton(props: IconButtonProps): ReactElement {
       ]}
     >
       <Icon name={icon} size={size / 2} color={color} />
-    </Pressable>
+    </Tappable>
   );
 }
 

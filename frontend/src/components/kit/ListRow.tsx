@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, space, type Tone } from '../../theme/theme';
 import { Icon, IconDisc, type IconName } from './Icon';
 import { Stack } from './Stack';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface ListRowProps {
@@ -46,13 +47,13 @@ export function ListRow(props: ListRowProps): ReactElement {
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Pressable
+    <Tappable
       role="button"
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       {content}
-    </Pressable>
+    </Tappable>
   );
 }
 

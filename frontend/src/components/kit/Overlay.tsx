@@ -1,7 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, type ViewStyle } from 'react-native';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../theme/theme';
+import { noteSceneChange } from './settling';
+import { Tappable } from './Tappable';
 
 interface OverlayProps {
   label: string;
@@ -13,6 +15,7 @@ interface OverlayProps {
 /** Dims the app under a dialog or a modal sheet. Back, Escape and a tap outside all ask to close it. */
 export function Overlay({ label, onClose, placement, children }: OverlayProps): ReactElement {
   const { top } = useSafeAreaInsets();
+  useLayoutEffect(() => noteSceneChange, []);
   return (
     <Modal
       transparent
@@ -26,7 +29,7 @@ export function Overlay({ label, onClose, placement, children }: OverlayProps): 
         style={[styles.scrim, { justifyContent: placement, paddingTop: top + space.lg }]}
       >
         {children}
-        <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.outside} />
+        <Tappable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, space } from '../../theme/theme';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface SegmentedProps<Value> {
@@ -18,7 +19,7 @@ export function Segmented<Value extends string | number>(props: SegmentedProps<V
       {options.map((option) => {
         const chosen = option.value === value;
         return (
-          <Pressable
+          <Tappable
             key={option.value}
             role="radio"
             aria-checked={chosen}
@@ -29,7 +30,7 @@ export function Segmented<Value extends string | number>(props: SegmentedProps<V
             <Text variant="captionStrong" color={chosen ? 'inverse' : 'ink'} numberOfLines={1}>
               {option.label}
             </Text>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radius, sizes } from '../../theme/theme';
+import { Tappable } from './Tappable';
 
 interface SwitchProps {
   label: string;
@@ -11,10 +12,11 @@ interface SwitchProps {
 /** Drawn here because the platform's switch is under 44 points, and half that in a browser. */
 export function Switch({ label, on, onChange }: SwitchProps): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="switch"
       aria-label={label}
       aria-checked={on}
+      action={label}
       onPress={() => onChange(!on)}
       style={styles.target}
     >
@@ -23,7 +25,7 @@ export function Switch({ label, on, onChange }: SwitchProps): ReactElement {
           <View style={[styles.thumb, pressed && styles.stretched]} />
         </View>
       )}
-    </Pressable>
+    </Tappable>
   );
 }
 

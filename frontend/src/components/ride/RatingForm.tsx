@@ -1,12 +1,13 @@
 import { MAX_COMMENT_LENGTH } from '@ride-hailing/domain/text-limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { haptic } from '../../services/haptics';
 import { colors, radius, space } from '../../theme/theme';
 import { Field } from '../kit/Field';
 import { Icon } from '../kit/Icon';
 import { Row, Stack } from '../kit/Stack';
+import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
 
 const SCALE = [1, 2, 3, 4, 5];
@@ -36,7 +37,7 @@ export function RatingForm({ draft, onChange }: RatingFormProps): ReactElement {
       </Text>
       <Row role="radiogroup" aria-label={t('summary.rating.title')} gap="xs" style={styles.scale}>
         {SCALE.map((stars) => (
-          <Pressable
+          <Tappable
             key={stars}
             role="radio"
             aria-checked={stars === draft.stars}
@@ -49,7 +50,7 @@ export function RatingForm({ draft, onChange }: RatingFormProps): ReactElement {
             ) : (
               <Icon name="star-outline" size={36} color="secondary" />
             )}
-          </Pressable>
+          </Tappable>
         ))}
       </Row>
       {draft.stars > 0 && (
