@@ -33,8 +33,24 @@ export default defineConfig(
     files: ['frontend/**'],
     extends: [expo],
     settings: { 'import/resolver': { typescript: { project: 'frontend' } } },
-    // It parses every imported library to find what tsc already checks.
-    rules: { 'import/namespace': 'off' },
+    rules: {
+      // It parses every imported library to find what tsc already checks.
+      'import/namespace': 'off',
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: [
+            'Pressable',
+            'Button',
+            'TouchableOpacity',
+            'TouchableHighlight',
+            'TouchableWithoutFeedback',
+          ],
+          message: 'Use kit/Tappable, which ignores the second half of a double tap.',
+        },
+      ],
+    },
   },
   {
     ignores: ['frontend/**'],
