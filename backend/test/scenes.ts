@@ -70,6 +70,7 @@ export const CALLER_SCENES: Record<string, Stage> = {
   'GET /standing': asRider(() => ({ query: { currency: 'EUR' } })),
   'GET /places': asRider(() => ({ query: { q: 'gare', lat, lng, cityId: 'paris' } })),
   'GET /places/suggested': asRider(() => ({ query: { cityId: 'paris' } })),
+  'GET /places/coverage': asRider(() => ({ query: { cityId: 'paris' } })),
   'GET /pickup-etas': asRider(() => ({ query: { cityId: 'paris', lat, lng } })),
   'GET /geocode/reverse': asRider(() => ({ query: { lat, lng, language: 'fr' } })),
   'GET /route': asRider(() => ({

@@ -1,4 +1,4 @@
-import type { FoundPlace, Route } from '@ride-hailing/domain/api/areas';
+import type { DescribedPoint, FoundPlace, PlaceCoverage, Route } from '@ride-hailing/domain/api/areas';
 import type { Point } from '@ride-hailing/domain/geo';
 import type { Language } from '@ride-hailing/domain/vocabulary';
 import type { PlatformContext } from '../platform/context';
@@ -14,6 +14,9 @@ export interface Atlas {
   map: CityMap;
   search(where: CityRow | CityRow[], text: string, near?: Point): Promise<FoundPlace[]>;
   suggested(city: CityRow): Promise<FoundPlace[]>;
+  coverage(city: CityRow): Promise<PlaceCoverage>;
+  /** What is at a pin: its words, and whether a car could be there. */
+  inspect(city: CityRow, point: Point, language: Language): Promise<DescribedPoint>;
   /** A point in words. */
   describe(city: CityRow, point: Point, language: Language): Promise<string>;
   hasRoads(city: CityRow): boolean;

@@ -5,7 +5,9 @@ import { openCityShelf } from './city-shelf';
 import type { AreasContext, Atlas } from './context';
 import { keepLatest } from './latest';
 import { openCityMap } from './map/city-map';
+import { coverageOf } from './places/coverage';
 import { describePoint } from './places/describe-point';
+import { openWaterOn } from './places/open-water';
 import { suggestedPlaces } from './places/suggested-places';
 import { searchPlaces } from './places/search-places';
 import { routeByRoad } from './roads/road-router';
@@ -36,16 +38,25 @@ export async function openAtlas(
     return folder && existsSync(folder) && hasRouter() ? folder : undefined;
   }
 
+  const map = openCityMap(cities, shelf);
+  const isOpenWater = openWaterOn(map);
+
   return {
-    map: openCityMap(cities, shelf),
+    map,
     async search(where, text, near) {
       return searchPlaces(text, await Promise.all([where].flat().map(shelf.placesOf)), near);
     },
     suggested: async (city) => suggestedPlaces(await shelf.placesOf(city)),
-    async describe(city, point, language) {
-      const { indexes } = await shelf.placesOf(city);
-      return describePoint(indexes, point, language) ?? (language === 'fr' ? city.nameFr : null) ?? city.name;
+    coverage: async (city) => coverageOf(await shelf.placesOf(city)),
+    async inspect(city, point, language) {
+      const { label, by } = describePoint(await shelf.placesOf(city), point, language);
+      // A bridge or a pier has water all round it.
+      const isOnStreet = by === 'address' || by === 'street';
+      const inWater = !isOnStreet && (await isOpenWater(point, { isSurveyed: !!shelf.extractOf(city) }));
+      return { ...point, label, cityId: city.id, approximate: by !== 'address', inWater };
     },
+    describe: async (city, point, language) =>
+      describePoint(await shelf.placesOf(city), point, language).label,
     hasRoads: (city) => graphOf(city) !== undefined,
     async route(city, from, to, detourFactor) {
       const graph = graphOf(city);

@@ -43,11 +43,16 @@ export const PlaceQuery = z.object({
 export const FoundPlace = Place.extend({
   kind: z.enum(PLACE_KINDS),
   cityId: CityId,
+  /** Its town or district, or null where that is not known for sure. */
   district: z.string().nullable(),
-  /** The position is unsurveyed, so the rider should confirm the pin. */
+  /** Not a door, but a street, a town or an unsurveyed place, so the rider confirms the pin. */
   approximate: z.boolean(),
 });
 export type FoundPlace = z.infer<typeof FoundPlace>;
+
+/** How many streets and house numbers a city's imports give its search. The bundled places do not count. */
+export const PlaceCoverage = z.object({ streets: z.int(), houses: z.int() });
+export type PlaceCoverage = z.infer<typeof PlaceCoverage>;
 
 export const ReverseQuery = z.object({
   lat: queryNumber(Latitude),
@@ -55,7 +60,13 @@ export const ReverseQuery = z.object({
   language: z.enum(LANGUAGES).optional(),
 });
 
-export const DescribedPoint = Place.extend({ cityId: CityId.nullable() });
+export const DescribedPoint = Place.extend({
+  cityId: CityId.nullable(),
+  /** The label names a street, a landmark nearby or an area, and not a door. The point is always the one asked for. */
+  approximate: z.boolean(),
+  /** In a sea or lake, and further from its shore than the map can be wrong. */
+  inWater: z.boolean(),
+});
 export type DescribedPoint = z.infer<typeof DescribedPoint>;
 
 export const RouteQuery = z.object({

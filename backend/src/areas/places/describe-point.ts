@@ -3,6 +3,7 @@ import type { Language } from '@ride-hailing/domain/vocabulary';
 import { stringAt } from './packed';
 import type { PlaceGroup } from './place';
 import { placesAround, type PlaceIndex } from './place-index';
+import type { CityPlaces } from './search-places';
 
 const REACH_M: Record<PlaceGroup, number> = { address: 30, street: 60, landmark: 500, area: 3000 };
 /** A house stands back from its own street, but one much further than the nearest street is on another. */
@@ -34,16 +35,20 @@ function near(name: string, language: Language): string {
   return language === 'fr' ? `${name} (à proximité)` : `Near ${name}`;
 }
 
-/** The address, the street, a landmark or the district, whichever is the closest description known. */
+/** The address, the street, a landmark, the district or the city, whichever is the closest description known. */
 export function describePoint(
-  indexes: readonly PlaceIndex[],
+  { city, indexes }: CityPlaces,
   point: Point,
   language: Language,
-): string | undefined {
+): { label: string; by: PlaceGroup } {
   const address = nearestIn(indexes, 'address', point);
   const street = nearestIn(indexes, 'street', point);
-  if (address && address.distanceM <= (street?.distanceM ?? Infinity) + SETBACK_M) return address.name;
-  if (street) return street.name;
+  if (address && address.distanceM <= (street?.distanceM ?? Infinity) + SETBACK_M) {
+    return { label: address.name, by: 'address' };
+  }
+  if (street) return { label: street.name, by: 'street' };
   const landmark = nearestIn(indexes, 'landmark', point);
-  return landmark ? near(landmark.name, language) : nearestIn(indexes, 'area', point)?.name;
+  if (landmark) return { label: near(landmark.name, language), by: 'landmark' };
+  const cityName = (language === 'fr' ? city.nameFr : null) ?? city.name;
+  return { label: nearestIn(indexes, 'area', point)?.name ?? cityName, by: 'area' };
 }

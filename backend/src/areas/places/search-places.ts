@@ -89,7 +89,7 @@ export function foundPlace(place: KnownPlace, { city, indexes }: CityPlaces): Fo
     lng: place.lng,
     cityId: city.id,
     district: groupOf(place.kind) === 'area' ? null : (nearestIn(indexes, 'area', place)?.name ?? null),
-    approximate: place.approximate ?? false,
+    approximate: (place.approximate ?? false) || ['street', 'area'].includes(groupOf(place.kind)),
   };
 }
 

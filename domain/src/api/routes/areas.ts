@@ -15,6 +15,11 @@ export const AREA_ROUTES = {
     query: z.object({ cityId: CityId }),
     reply: z.array(api.FoundPlace),
   },
+  'GET /places/coverage': {
+    summary: "How many imported streets and house numbers a city's search has",
+    query: z.object({ cityId: CityId }),
+    reply: api.PlaceCoverage,
+  },
   'GET /geocode/reverse': {
     summary: 'Describe a point in words',
     query: api.ReverseQuery,
