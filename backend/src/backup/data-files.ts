@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { mkdir, readdir, rename, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { cityDataFolder, importsIn, importsInForceIn } from '../areas/city-data-folder';
+import { cityDataFolder, datasetKey, importsIn, importsInForceIn } from '../areas/city-data-folder';
 import { SECRET_FILES } from '../platform/data-folder';
 import { syncPath, syncTree } from '../platform/database/synced-files';
 import type { AddEntry, Entry } from './archive';
@@ -41,15 +41,14 @@ export async function unpackDataFile(draft: string, { name, body }: Entry): Prom
   await pipeline(body, fs.createWriteStream(file, { mode: 0o600 }));
 }
 
-/** The secrets replace the folder's own. An import that the folder already has for a city stays in force. */
+/** The secrets replace the folder's own. An extract or a list that the folder already has stays in force. */
 export async function moveDataFilesIn(draft: string, dataDir: string): Promise<void> {
   syncTree(draft);
   const root = cityDataFolder(dataDir);
   await mkdir(root, { recursive: true, mode: 0o700 });
-  const present = importsIn(root);
-  for (const { cityId, kind, folder } of importsIn(cityDataFolder(draft))) {
-    if (!present.some((other) => other.cityId === cityId && other.kind === kind))
-      await rename(folder, path.join(root, path.basename(folder)));
+  const present = importsIn(root).map(datasetKey);
+  for (const { folder, ...dataset } of importsIn(cityDataFolder(draft))) {
+    if (!present.includes(datasetKey(dataset))) await rename(folder, path.join(root, path.basename(folder)));
   }
   for (const file of secretsIn(draft)) await rename(file, path.join(dataDir, path.basename(file)));
   for (const folder of [root, dataDir]) syncPath(folder);

@@ -12,7 +12,8 @@ const USAGE = `Usage: ride-hailing COMMAND
   demo [--memory] [--drivers N]   Try it on this machine, with simulated drivers
        [--host ADDRESS]           Open the demo to a network, for a phone to reach it
   serve                           Run the real service; needs SMS_WEBHOOK_URL
-  import CITY FILE [--demo]       Load a city's .osm.pbf extract or .csv of places
+  import CITY FILE [--demo]       Load a city's .osm.pbf extract or list of places; FILE may be a URL
+       [--as NAME]                Name the list, so that it replaces only the list of that name
   backup FILE [--demo]            Save all stored data, also beside a running server
   restore FILE [--demo]           Load a backup into a new DATA_DIR or an empty DATABASE_URL
   --help, --version
@@ -24,6 +25,7 @@ interface Options {
   demo?: boolean;
   drivers?: string;
   host?: string;
+  as?: string;
 }
 
 interface Command {
@@ -49,9 +51,9 @@ const COMMANDS: Record<string, Command> = {
   serve: { operandCount: 0, options: [], run: async () => (await import('./serve-command')).serveCommand() },
   import: {
     operandCount: 2,
-    options: ['demo'],
-    run: async ({ demo = false }, cityId, file) =>
-      (await import('./import-command')).importCommand(dataFolder(demo), cityId, file),
+    options: ['demo', 'as'],
+    run: async ({ demo = false, as: listName }, cityId, file) =>
+      (await import('./import-command')).importCommand({ dataDir: dataFolder(demo), cityId, file, listName }),
   },
   backup: {
     operandCount: 1,
@@ -76,6 +78,7 @@ async function main(): Promise<void> {
       demo: flag,
       drivers: { type: 'string' },
       host: { type: 'string' },
+      as: { type: 'string' },
     },
   });
   if (values.help || values.version) return console.log(values.help ? USAGE : VERSION);

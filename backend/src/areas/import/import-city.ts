@@ -1,18 +1,15 @@
 import { readFile, stat } from 'node:fs/promises';
-import { extname } from 'node:path';
-import { cityDataFolder, readCircles, type ImportKind } from '../city-data-folder';
+import { join } from 'node:path';
+import type { Circle } from '@ride-hailing/domain/service-area';
+import { cityDataFolder, readCircles, saveOrigin, type Dataset, type ImportKind } from '../city-data-folder';
 import { readPlacesCsv } from '../places/places-csv';
 import { ImportError } from './import-error';
 import { importExtract } from './import-extract';
 import type { ImportJob, ImportRequest } from './import-job';
+import { openSource } from './open-source';
 import { publish, savePlaces } from './publish';
 
-const KIND_OF_EXTENSION: Partial<Record<string, ImportKind>> = {
-  '.pbf': 'osm',
-  '.csv': 'csv',
-  '.tsv': 'csv',
-  '.txt': 'csv',
-};
+const LIST_NAME = /^[\w-]{1,40}$/;
 const MOST_CSV_MB = 200;
 
 async function importList({ city, file, report }: ImportJob, folder: string): Promise<void> {
@@ -26,32 +23,59 @@ async function importList({ city, file, report }: ImportJob, folder: string): Pr
   await savePlaces(folder, places);
 }
 
-/** Replaces a city's extract or its list of places. It never opens the database, and a failure changes nothing. */
+const IMPORTERS: Record<ImportKind, (job: ImportJob, folder: string) => Promise<void>> = {
+  osm: importExtract,
+  csv: importList,
+};
+
+function cityNamed(cityId: string, allCities: Circle[]): Circle {
+  const city = allCities.find(({ id }) => id === cityId.toLowerCase());
+  if (city) return city;
+  const known = allCities.map(({ id }) => id).sort();
+  throw new ImportError(
+    `There is no city "${cityId}". Add it in the back office first, or choose one of: ${known.join(', ')}.`,
+  );
+}
+
+function kindOf(fileName: string): ImportKind {
+  if (/\.pbf$/i.test(fileName)) return 'osm';
+  if (/\.(csv|tsv|txt)(\.gz)?$/i.test(fileName)) return 'csv';
+  throw new ImportError(
+    'The file must be an OpenStreetMap extract (.osm.pbf) or a list of places (.csv, .csv.gz or stops.txt).' +
+      (/\.zip$/i.test(fileName) ? ' Unzip it first.' : ''),
+  );
+}
+
+function outcome({ cityId, kind, name }: Dataset, hasReplaced: boolean): string {
+  if (!hasReplaced) return `Imported into ${cityId}${name === undefined ? '' : ` as ${name}`}.`;
+  const replaced = `Imported into ${cityId}, in place of its earlier`;
+  if (kind === 'osm') return `${replaced} extract.`;
+  return name === undefined
+    ? `${replaced} list of places. To keep several lists, give each a name with --as NAME.`
+    : `${replaced} list ${name}.`;
+}
+
+/** Replaces a city's extract or one of its lists. It never opens the database, and a failure changes nothing. */
 export async function importCity(request: ImportRequest): Promise<void> {
-  const { cityId, file, report } = request;
   const root = cityDataFolder(request.dataDir);
   const allCities = await readCircles(root);
-  const city = allCities.find(({ id }) => id === cityId.toLowerCase());
-  if (!city) {
-    const known = allCities
-      .map(({ id }) => id)
-      .sort()
-      .join(', ');
+  const city = cityNamed(request.cityId, allCities);
+  const name = request.listName?.toLowerCase();
+  if (name !== undefined && !LIST_NAME.test(name))
     throw new ImportError(
-      `There is no city "${cityId}". Add it in the back office first, or choose one of: ${known}.`,
+      '--as: a name has 1 to 40 letters without accents, digits, hyphens or underscores.',
     );
-  }
-  if (!(await stat(file).catch(() => undefined))?.isFile())
-    throw new ImportError(`There is no file at ${file}.`);
-  const kind = KIND_OF_EXTENSION[extname(file).toLowerCase()];
-  if (!kind)
-    throw new ImportError('The file must be an OpenStreetMap extract (.osm.pbf) or a list of places (.csv).');
 
-  const [fill, what] = kind === 'osm' ? [importExtract, 'extract'] : [importList, 'list of places'];
-  const replaced = await publish(root, { cityId: city.id, kind }, (folder) =>
-    fill({ ...request, city, allCities }, folder),
-  );
-  report(
-    `Imported into ${city.id}${replaced ? `, in place of its earlier ${what}` : ''}. No restart is needed.`,
-  );
+  const source = await openSource(request);
+  const dataset = { cityId: city.id, kind: kindOf(source.name), name };
+  if (dataset.kind !== 'csv' && name !== undefined)
+    throw new ImportError('--as names a list of places. A city has one extract, which needs no name.');
+
+  const hasReplaced = await publish(root, dataset, async (folder) => {
+    await source.withFile(join(folder, 'download'), (file) =>
+      IMPORTERS[dataset.kind]({ ...request, file, city, allCities }, folder),
+    );
+    await saveOrigin(folder, { file: source.name, importedAt: new Date().toISOString() });
+  });
+  request.report(`${outcome(dataset, hasReplaced)} No restart is needed.`);
 }

@@ -2,7 +2,7 @@ import { mkdir, mkdtemp, readdir, rename, rm, writeFile } from 'node:fs/promises
 import { join } from 'node:path';
 import { serialize } from 'node:v8';
 import { syncPath, syncTree } from '../../platform/database/synced-files';
-import { importsIn, PLACES_FILE, type ImportKind } from '../city-data-folder';
+import { datasetKey, importsIn, PLACES_FILE, type Dataset } from '../city-data-folder';
 import type { KnownPlace } from '../places/place';
 import { indexPlaces } from '../places/place-index';
 
@@ -33,7 +33,7 @@ export function savePlaces(folder: string, places: readonly KnownPlace[]): Promi
 /** Lets `fill` write a new import, then puts it in force with one rename. Returns whether it replaced another. */
 export async function publish(
   root: string,
-  { cityId, kind }: { cityId: string; kind: ImportKind },
+  dataset: Dataset,
   fill: (folder: string) => Promise<void>,
 ): Promise<boolean> {
   await mkdir(root, { recursive: true, mode: 0o700 });
@@ -43,9 +43,9 @@ export async function publish(
   try {
     await fill(draft);
     syncTree(draft);
-    const earlier = importsIn(root).filter((other) => other.cityId === cityId && other.kind === kind);
+    const earlier = importsIn(root).filter((other) => datasetKey(other) === datasetKey(dataset));
     const number = (earlier[0]?.number ?? 0) + 1;
-    await rename(draft, join(root, [cityId, kind, number, draft.slice(prefix.length)].join('.')));
+    await rename(draft, join(root, [datasetKey(dataset), number, draft.slice(prefix.length)].join('.')));
     syncPath(root);
     for (const { folder } of earlier.slice(IMPORTS_KEPT - 1)) await rm(folder, GONE);
     return earlier.length > 0;
