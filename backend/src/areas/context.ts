@@ -4,6 +4,7 @@ import type { Language } from '@ride-hailing/domain/vocabulary';
 import type { PlatformContext } from '../platform/context';
 import type { CityDirectory } from './city-directory';
 import type { CityMap } from './map/city-map';
+import type { Journey } from './roads/journey';
 import type { CityRow } from './tables';
 
 /** A route without its time, which comes from the city's learned pace. */
@@ -21,7 +22,7 @@ export interface Atlas {
   describe(city: CityRow, point: Point, language: Language): Promise<string>;
   hasRoads(city: CityRow): boolean;
   /** By road where it can be; otherwise `straightWay`. */
-  route(city: CityRow, from: Point, to: Point, detourFactor: number): Promise<Way>;
+  route(city: CityRow, journey: Journey, detourFactor: number): Promise<Way>;
 }
 
 export interface AreasContext extends PlatformContext {

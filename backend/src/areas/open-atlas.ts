@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { circleKey, cityDataFolder, ROADS_FOLDER, saveCircles } from './city-data-folder';
-import { openCityShelf } from './city-shelf';
+import { openCityDataCache } from './city-data-cache';
 import type { AreasContext, Atlas } from './context';
 import { keepLatest } from './latest';
 import { openCityMap } from './map/city-map';
@@ -21,7 +21,7 @@ export async function openAtlas(
   { imports }: { imports: boolean },
 ): Promise<Atlas> {
   const root = imports ? cityDataFolder(settings.dataDir) : undefined;
-  const shelf = openCityShelf(cities, root, log);
+  const cityData = openCityDataCache(cities, root, log);
 
   if (root !== undefined) {
     const whenChanged = keepLatest<void>();
@@ -33,35 +33,35 @@ export async function openAtlas(
   }
 
   function graphOf(city: CityRow): string | undefined {
-    const extract = shelf.extractOf(city);
+    const extract = cityData.extractOf(city);
     const folder = extract && join(extract.folder, ROADS_FOLDER);
     return folder && existsSync(folder) && hasRouter() ? folder : undefined;
   }
 
-  const map = openCityMap(cities, shelf);
+  const map = openCityMap(cities, cityData);
   const isOpenWater = openWaterOn(map);
 
   return {
     map,
     async search(where, text, near) {
-      return searchPlaces(text, await Promise.all([where].flat().map(shelf.placesOf)), near);
+      return searchPlaces(text, await Promise.all([where].flat().map(cityData.placesOf)), near);
     },
-    suggested: async (city) => suggestedPlaces(await shelf.placesOf(city)),
-    coverage: async (city) => coverageOf(await shelf.placesOf(city)),
+    suggested: async (city) => suggestedPlaces(await cityData.placesOf(city)),
+    coverage: async (city) => coverageOf(await cityData.placesOf(city)),
     async inspect(city, point, language) {
-      const { label, by } = describePoint(await shelf.placesOf(city), point, language);
+      const { label, by } = describePoint(await cityData.placesOf(city), point, language);
       // A bridge or a pier has water all round it.
       const isOnStreet = by === 'address' || by === 'street';
-      const inWater = !isOnStreet && (await isOpenWater(point, { isSurveyed: !!shelf.extractOf(city) }));
+      const inWater = !isOnStreet && (await isOpenWater(point, { isSurveyed: !!cityData.extractOf(city) }));
       return { ...point, label, cityId: city.id, approximate: by !== 'address', inWater };
     },
     describe: async (city, point, language) =>
-      describePoint(await shelf.placesOf(city), point, language).label,
+      describePoint(await cityData.placesOf(city), point, language).label,
     hasRoads: (city) => graphOf(city) !== undefined,
-    async route(city, from, to, detourFactor) {
+    async route(city, journey, detourFactor) {
       const graph = graphOf(city);
-      const byRoad = graph === undefined ? undefined : await routeByRoad(graph, from, to, log);
-      return byRoad ?? straightWay(from, to, detourFactor);
+      const byRoad = graph === undefined ? undefined : await routeByRoad(graph, journey, log);
+      return byRoad ?? straightWay(journey.from, journey.to, detourFactor);
     },
   };
 }

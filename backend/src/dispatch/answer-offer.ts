@@ -4,6 +4,7 @@ import { isUnderWay } from '@ride-hailing/domain/ride-rules';
 import { DRIVER_VANISHED_MS } from '@ride-hailing/domain/timings';
 import { eq } from 'drizzle-orm';
 import { livingUser } from '../accounts/find-user';
+import { carAt } from '../areas/roads/journey';
 import { photoUrlOf } from '../fleet/drivers';
 import { drivers } from '../fleet/tables';
 import type { Transaction } from '../platform/database/database';
@@ -36,7 +37,13 @@ async function lockOffer(
 
 /** The router is too slow to wait for inside an acceptance, so its answer follows as the ride's next version. */
 async function routeApproach(ctx: RidesContext, accepted: RideRow, from: Point): Promise<void> {
-  const approach = await planRoute(ctx, ctx.cities.get(accepted.cityId), from, accepted.pickup);
+  const approach = await planRoute(
+    ctx,
+    ctx.cities.get(accepted.cityId),
+    carAt(from),
+    accepted.pickup,
+    accepted.kind,
+  );
   if (approach.approximate) return;
   await ctx.db.transaction(async (tx) => {
     const ride = await lockRide(tx, accepted.id);

@@ -1,3 +1,4 @@
+import type { Route } from '@ride-hailing/domain/api/areas';
 import type { Place, PlaceInput } from '@ride-hailing/domain/api/common';
 import type { Estimate, EstimateRequest, FareOption } from '@ride-hailing/domain/api/pricing';
 import { estimateRange, fareFor } from '@ride-hailing/domain/fare';
@@ -5,6 +6,7 @@ import { toMajor } from '@ride-hailing/domain/money';
 import { breakdownOf } from '@ride-hailing/domain/receipt';
 import { cityOfTrip } from '@ride-hailing/domain/service-area';
 import { QUOTE_LIFE_MS } from '@ride-hailing/domain/timings';
+import type { ServiceKind } from '@ride-hailing/domain/vocabulary';
 import type { CityRow } from '../areas/tables';
 import { isoTime } from '../platform/clock';
 import type { PricingContext } from './context';
@@ -28,8 +30,11 @@ export async function estimateFares(
   trip: EstimateRequest,
 ): Promise<Estimate> {
   const city = cityOfTrip(ctx.cities.active(), trip.pickup, trip.destination);
-  const [route, pickup, destination] = await Promise.all([
-    planRoute(ctx, city, trip.pickup, trip.destination),
+  const routeFor = (kind?: ServiceKind): Promise<Route> =>
+    planRoute(ctx, city, trip.pickup, trip.destination, kind);
+  const [firstKind] = city.serviceKinds;
+  const [firstRoute, pickup, destination] = await Promise.all([
+    routeFor(firstKind),
     labelled(ctx, city, trip.pickup),
     labelled(ctx, city, trip.destination),
   ]);
@@ -38,6 +43,7 @@ export async function estimateFares(
   async function optionFor(rule: FareRuleRow): Promise<FareOption> {
     const { kind, capacity } = rule;
     const tariff = tariffOf(city, rule);
+    const route = kind === firstKind ? firstRoute : await routeFor(kind);
     const { lowMinor, highMinor } = estimateRange(tariff, route);
     return {
       quoteId: sealQuote(ctx, riderId, {
@@ -54,11 +60,12 @@ export async function estimateFares(
       estimateHigh: toMajor(highMinor, city.currency),
       pickupEtaS: await pickupEtaS(ctx, city, riderId, pickup, kind),
       capacity,
+      route: route.polyline === firstRoute.polyline ? undefined : route,
       rates: ratesView(tariff),
       lines: breakdownOf(fareFor(tariff, route, highMinor), city.currency),
     };
   }
 
   const options = await Promise.all(ctx.tariffs.offeredIn(city).map(optionFor));
-  return { ...route, cityId: city.id, currency: city.currency, expiresAt: isoTime(expiresAt), options };
+  return { ...firstRoute, cityId: city.id, currency: city.currency, expiresAt: isoTime(expiresAt), options };
 }

@@ -2,6 +2,8 @@ import type { Fix } from '@ride-hailing/domain/api/common';
 import { metresBetween } from '@ride-hailing/domain/geo';
 import { meterTrace } from '@ride-hailing/domain/meter/meter-trace';
 import { cityAt } from '@ride-hailing/domain/service-area';
+import type { ServiceKind } from '@ride-hailing/domain/vocabulary';
+import { carAt } from '../areas/roads/journey';
 import type { PricingContext } from './context';
 import { planRoute } from './plan-route';
 
@@ -13,7 +15,11 @@ const FASTEST_GAP_MPS = 36;
 type Reading = Omit<ReturnType<typeof meterTrace>, 'gaps'>;
 
 /** The meter, with its gaps bridged by route. */
-export async function readMeter(ctx: PricingContext, fixes: readonly Fix[]): Promise<Reading> {
+export async function readMeter(
+  ctx: PricingContext,
+  fixes: readonly Fix[],
+  kind?: ServiceKind,
+): Promise<Reading> {
   const { gaps, ...reading } = meterTrace(fixes);
   const longestGaps = gaps
     .map((gap) => ({ ...gap, straightM: metresBetween(gap.from, gap.to) }))
@@ -24,7 +30,7 @@ export async function readMeter(ctx: PricingContext, fixes: readonly Fix[]): Pro
   for (const { from, to, straightM } of longestGaps) {
     const city = cityAt(ctx.cities.all(), from);
     if (!city) continue;
-    const { distanceM } = await planRoute(ctx, city, from, to);
+    const { distanceM } = await planRoute(ctx, city, carAt(from), carAt(to), kind);
     detoursM += Math.max(0, Math.min(distanceM, ((to.ts - from.ts) / 1000) * FASTEST_GAP_MPS) - straightM);
   }
   return { ...reading, distanceM: reading.distanceM + Math.round(detoursM) };

@@ -20,7 +20,8 @@ export function registerPricingRoutes(app: Http, ctx: PricingContext): void {
       { lat: query.fromLat, lng: query.fromLng },
       { lat: query.toLat, lng: query.toLng },
     ];
-    return planRoute(ctx, cityOfTrip(ctx.cities.all(), from, to), from, to);
+    const city = cityOfTrip(ctx.cities.all(), from, to);
+    return planRoute(ctx, city, from, to, query.kind ?? city.serviceKinds[0]);
   });
 
   serve(app, 'POST /estimates', ({ identity, body }) => estimateFares(ctx, identity.userId, body));

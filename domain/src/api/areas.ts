@@ -74,6 +74,8 @@ export const RouteQuery = z.object({
   fromLng: queryNumber(Longitude),
   toLat: queryNumber(Latitude),
   toLng: queryNumber(Longitude),
+  /** By default, the first kind that the city offers. */
+  kind: ServiceKind.optional(),
 });
 
 export const Route = z.object({

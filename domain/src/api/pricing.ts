@@ -64,6 +64,8 @@ export const FareOption = z.object({
   estimateHigh: z.number(),
   pickupEtaS: z.int().nullable(),
   capacity: z.int(),
+  /** Only where this kind goes another way than the estimate's, as a taxi may by its own lanes. */
+  route: Route.optional(),
   rates: Rates,
   /** The fare if the trip goes as quoted. */
   lines: FareBreakdown,

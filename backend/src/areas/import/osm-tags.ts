@@ -40,7 +40,7 @@ export const roadClassOf = meaningOf<RoadClass>({
   main: 'highway=primary|secondary',
   link: 'highway=tertiary|motorway_link|trunk_link|primary_link|secondary_link|tertiary_link',
   street: 'highway=residential|unclassified|living_street|road',
-  lane: 'highway=service|track|pedestrian',
+  lane: 'highway=service|track|pedestrian|busway',
 });
 
 export const areaLayerOf = meaningOf<TileLayer>({

@@ -8,7 +8,7 @@ import type { MapSources } from '@ride-hailing/domain/api/areas';
 import { LRUCache } from 'lru-cache';
 import { circleKey, SEA_FOLDER, TILES_FOLDER } from '../city-data-folder';
 import type { CityDirectory } from '../city-directory';
-import type { CityShelf } from '../city-shelf';
+import type { CityDataCache } from '../city-data-cache';
 import { keepLatest } from '../latest';
 import { encodeLayer, mergeTiles } from './encode-tile';
 import { FIRST_LANDMARK_ZOOM, placeLabels } from './place-labels';
@@ -46,13 +46,13 @@ const GRID = encodeLayer(
 
 const latestSea = keepLatest<Sea>();
 
-export function openCityMap(cities: CityDirectory, shelf: CityShelf): CityMap {
+export function openCityMap(cities: CityDirectory, cityData: CityDataCache): CityMap {
   const circlesVersion = (): string => cities.all().map(circleKey).join();
-  const extracts = (): ReturnType<CityShelf['importsInForce']> =>
-    shelf.importsInForce().filter(({ kind }) => kind === 'osm');
+  const extracts = (): ReturnType<CityDataCache['importsInForce']> =>
+    cityData.importsInForce().filter(({ kind }) => kind === 'osm');
 
   function version(): string {
-    const imports = shelf.importsInForce().map(({ folder }) => basename(folder));
+    const imports = cityData.importsInForce().map(({ folder }) => basename(folder));
     return createHash('sha256')
       .update([circlesVersion(), ...imports].join())
       .digest('hex')
@@ -78,13 +78,15 @@ export function openCityMap(cities: CityDirectory, shelf: CityShelf): CityMap {
       importedTiles(TILES_FOLDER, id),
       Promise.all(
         shown.map(async (city) =>
-          id.z < FIRST_LANDMARK_ZOOM ? shelf.bundledPlacesOf(city) : (await shelf.placesOf(city)).indexes,
+          id.z < FIRST_LANDMARK_ZOOM
+            ? cityData.bundledPlacesOf(city)
+            : (await cityData.placesOf(city)).indexes,
         ),
       ),
     ]);
     const labels = placeLabels(indexes.flat(), id);
     const layers = [sea, mergeTiles(streets), encodeLayer('place', labels)];
-    if (id.z >= FIRST_LANDMARK_ZOOM && !shown.some(shelf.extractOf)) layers.push(GRID);
+    if (id.z >= FIRST_LANDMARK_ZOOM && !shown.some(cityData.extractOf)) layers.push(GRID);
     return promisify(gzip)(Buffer.concat(layers));
   }
 

@@ -10,6 +10,7 @@ const TRAVEL_LIMITS = {
 
 const SERVICE_LIMITS = {
   auto: TRAVEL_LIMITS,
+  taxi: TRAVEL_LIMITS,
   pedestrian: { ...TRAVEL_LIMITS, min_multimodal_walking_distance: 1, max_multimodal_walking_distance: 1 },
   isochrone: {
     max_contours: 1,

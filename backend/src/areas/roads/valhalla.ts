@@ -3,15 +3,20 @@ import { mkdir } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
-import type { Point } from '@ride-hailing/domain/geo';
-import { SEARCH_CUTOFF_M, valhallaSettings } from './valhalla-settings';
+import { valhallaSettings } from './valhalla-settings';
 
 const PACKAGE = '@valhallajs/valhallajs';
 const require = createRequire(import.meta.url);
 
-/** Routes on one of Node's worker threads. Shapes have precision 6, and lengths are in km. */
+/** Shapes have precision 6, lengths are in km, and times are seconds on empty roads. */
+export interface RoutedTrip {
+  summary: { length: number; time: number };
+  legs: [{ shape: string }];
+}
+
+/** Routes on one of Node's worker threads. */
 export interface RoadGraph {
-  route(request: object): Promise<{ trip: { summary: { length: number }; legs: [{ shape: string }] } }>;
+  route(request: object): Promise<{ trip: RoutedTrip }>;
 }
 
 interface Valhalla {
@@ -44,14 +49,6 @@ const graphs = new Map<string, RoadGraph>();
 export function openRoadGraph(folder: string): RoadGraph {
   if (!graphs.has(folder)) graphs.set(folder, new (valhalla()!.Actor)(valhallaSettings(folder)));
   return graphs.get(folder)!;
-}
-
-export function routeRequest(from: Point, to: Point): object {
-  return {
-    locations: [from, to].map(({ lat, lng }) => ({ lat, lon: lng, search_cutoff: SEARCH_CUTOFF_M })),
-    costing: 'auto',
-    directions_type: 'none',
-  };
 }
 
 export async function buildRoadGraph(extractFile: string, folder: string): Promise<void> {

@@ -7,6 +7,7 @@ import { invalidField, Refusal } from '@ride-hailing/domain/refusal';
 import { isActive } from '@ride-hailing/domain/ride-rules';
 import { cityHolds, SAME_PLACE_M } from '@ride-hailing/domain/service-area';
 import { QUOTE_LIFE_MS } from '@ride-hailing/domain/timings';
+import { carAt } from '../../areas/roads/journey';
 import { labelled } from '../../pricing/estimate-fares';
 import { joinRoutes, planRoute } from '../../pricing/plan-route';
 import { openQuote, sealQuote, type Quote } from '../../pricing/quote';
@@ -39,8 +40,8 @@ async function quoteTo(ctx: RidesContext, ride: RideRow, to: PlaceInput): Promis
   const via = car && cityHolds(city, car) && metresBetween(car, ride.pickup) >= SAME_PLACE_M ? car : null;
   const [destination, ahead, behind] = await Promise.all([
     labelled(ctx, city, to),
-    planRoute(ctx, city, via ?? ride.pickup, to),
-    via && planRoute(ctx, city, ride.pickup, via),
+    planRoute(ctx, city, via ? carAt(via) : ride.pickup, to, ride.kind),
+    via && planRoute(ctx, city, ride.pickup, carAt(via), ride.kind),
   ]);
   const { cityId, kind, pickup, tariff } = ride;
   const route = behind ? joinRoutes(behind, ahead) : ahead;

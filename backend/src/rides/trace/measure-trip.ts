@@ -5,6 +5,7 @@ import { GAP_MS } from '@ride-hailing/domain/meter/track';
 import { SAME_PLACE_M } from '@ride-hailing/domain/service-area';
 import { SECOND_MS } from '@ride-hailing/domain/timings';
 import type { RideFlag } from '@ride-hailing/domain/vocabulary';
+import { carAt } from '../../areas/roads/journey';
 import type { PricingContext } from '../../pricing/context';
 import { planRoute } from '../../pricing/plan-route';
 import { readMeter } from '../../pricing/read-meter';
@@ -27,7 +28,7 @@ export type TripMeasure = (
 
 async function routedM(ctx: PricingContext, ride: RideRow, from: Point, to: Point): Promise<number> {
   if (metresBetween(from, to) < SAME_PLACE_M) return 0;
-  return (await planRoute(ctx, ctx.cities.get(ride.cityId), from, to)).distanceM;
+  return (await planRoute(ctx, ctx.cities.get(ride.cityId), carAt(from), carAt(to), ride.kind)).distanceM;
 }
 
 /** A silence that lasts until End has no fix to close it, so it counts for no more than the quoted pace could cover. */
@@ -45,7 +46,7 @@ async function unheardM(
 export const measureByMeter: TripMeasure = async (ctx, trip) => {
   const { ride, startedAt, endedAt, fixes, endPoint } = trip;
   const durationS = Math.round((endedAt - startedAt) / SECOND_MS);
-  const { distanceM, plausibleFixes } = await readMeter(ctx, fixes);
+  const { distanceM, plausibleFixes } = await readMeter(ctx, fixes, ride.kind);
   if (plausibleFixes < 2) {
     const startPoint = ride.startPoint ?? ride.pickup;
     return { distanceM: await routedM(ctx, ride, startPoint, endPoint), durationS, flags: ['NO_TRACE'] };

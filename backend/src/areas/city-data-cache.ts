@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { deserialize } from 'node:v8';
 import type { Log } from '../platform/log';
-import { circleKey, importsInForceIn, PLACES_FILE, type CityImport } from './city-data-folder';
+import { circleKey, datasetKey, importsInForceIn, PLACES_FILE, type CityImport } from './city-data-folder';
 import type { CityDirectory } from './city-directory';
 import { keepLatest } from './latest';
 import { bundledPlaces } from './places/bundled-places';
@@ -13,7 +13,7 @@ import { worldPlacesIn } from './places/world-places';
 import type { CityRow } from './tables';
 
 /** Each city's data, loaded when it is first asked for and again when an import replaces it. */
-export interface CityShelf {
+export interface CityDataCache {
   importsInForce(): CityImport[];
   extractOf(city: CityRow): CityImport | undefined;
   bundledPlacesOf(city: CityRow): Promise<PlaceIndex>;
@@ -24,7 +24,7 @@ export interface CityShelf {
 const latestWorldPlaces = keepLatest<KnownPlace[]>();
 
 /** Without `root`, there are only the bundled places. */
-export function openCityShelf(cities: CityDirectory, root: string | undefined, log: Log): CityShelf {
+export function openCityDataCache(cities: CityDirectory, root: string | undefined, log: Log): CityDataCache {
   const latestIndex = keepLatest<PlaceIndex>();
 
   // A quote asks three times in one turn, and each look at the folder is several system calls.
@@ -42,8 +42,8 @@ export function openCityShelf(cities: CityDirectory, root: string | undefined, l
     });
   }
 
-  function importedPlaces({ cityId, kind, folder }: CityImport): Promise<PlaceIndex> {
-    return latestIndex(`${cityId}.${kind}`, folder, async () => {
+  function importedPlaces({ folder, ...dataset }: CityImport): Promise<PlaceIndex> {
+    return latestIndex(datasetKey(dataset), folder, async () => {
       try {
         return deserialize(await readFile(join(folder, PLACES_FILE))) as PlaceIndex;
       } catch (error) {
