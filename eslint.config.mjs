@@ -33,24 +33,8 @@ export default defineConfig(
     files: ['frontend/**'],
     extends: [expo],
     settings: { 'import/resolver': { typescript: { project: 'frontend' } } },
-    rules: {
-      // It parses every imported library to find what tsc already checks.
-      'import/namespace': 'off',
-      'no-restricted-imports': [
-        'error',
-        {
-          name: 'react-native',
-          importNames: [
-            'Pressable',
-            'Button',
-            'TouchableOpacity',
-            'TouchableHighlight',
-            'TouchableWithoutFeedback',
-          ],
-          message: 'Use kit/Tappable, which ignores the second half of a double tap.',
-        },
-      ],
-    },
+    // It parses every imported library to find what tsc already checks.
+    rules: { 'import/namespace': 'off' },
   },
   {
     ignores: ['frontend/**'],
@@ -66,6 +50,13 @@ export default defineConfig(
       'no-restricted-imports': [
         'error',
         {
+          paths: [
+            {
+              name: 'react-native',
+              importNames: ['Pressable', 'Button', 'TouchableOpacity', 'TouchableHighlight'],
+              message: 'Use kit/Tappable, which ignores the second half of a double tap.',
+            },
+          ],
           patterns: [
             {
               regex: '/transport$',

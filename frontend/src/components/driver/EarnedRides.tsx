@@ -6,7 +6,7 @@ import { EmptyState } from '../kit/EmptyState';
 import { ListRow } from '../kit/ListRow';
 import { Section } from '../kit/Section';
 import { Text } from '../kit/Text';
-import { typeName } from '../payments/method-text';
+import { METHOD_LOOKS, typeName } from '../payments/method-text';
 import { noonOf } from './noon-of';
 
 export function EarnedRides({ rides }: Pick<Earnings, 'rides'>): ReactElement {
@@ -28,7 +28,7 @@ export function EarnedRides({ rides }: Pick<Earnings, 'rides'>): ReactElement {
         return (
           <ListRow
             key={id}
-            icon={paymentType === 'CASH' ? 'cash-outline' : 'card-outline'}
+            icon={METHOD_LOOKS[paymentType].icon}
             title={destinationLabel || t('common.tabs.ride')}
             subtitle={`${when} · ${typeName(paymentType)}`}
             trailing={

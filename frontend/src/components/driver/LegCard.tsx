@@ -1,6 +1,7 @@
 import type { Route } from '@ride-hailing/domain/api/areas';
 import type { Ride } from '@ride-hailing/domain/api/rides';
 import { SECOND_MS } from '@ride-hailing/domain/timings';
+import type { RideStatus } from '@ride-hailing/domain/vocabulary';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServerNow } from '../../hooks/use-server-time';
@@ -16,16 +17,22 @@ import { useEtaS } from '../ride/use-eta';
 import { legOf } from './leg';
 
 const PHASES = {
+  REQUESTED: null,
   ACCEPTED: { title: 'toPickup', color: 'green' },
   ARRIVED: { title: 'waiting', color: 'amber' },
   IN_PROGRESS: { title: 'toDestination', color: 'blue' },
-} as const;
+  COMPLETED: null,
+  CANCELLED: null,
+  NO_DRIVER: null,
+} as const satisfies Record<RideStatus, object | null>;
 
 /** What a driver reads at a glance: where to go and how far it is, or how long they have waited. */
-export function LegCard({ ride }: { ride: Ride }): ReactElement {
+export function LegCard({ ride }: { ride: Ride }): ReactElement | null {
   const { t } = useTranslation();
   const { to, route } = legOf(ride);
-  const { title, color } = PHASES[ride.status as keyof typeof PHASES];
+  const phase = PHASES[ride.status];
+  if (!phase) return null;
+  const { title, color } = phase;
   const waitingSince = ride.status === 'ARRIVED' ? ride.arrivedAt : null;
   const openMaps = (): void => {
     openDirections(to).catch(() => showToast(t('driver.trip.noMapsApp'), 'error'));

@@ -1,13 +1,9 @@
 import type { PaymentType } from '@ride-hailing/domain/vocabulary';
 import type { ReactElement } from 'react';
 import { Pill } from '../kit/Pill';
-import { typeName } from '../payments/method-text';
-
-const LOOKS = {
-  CASH: { tone: 'green', icon: 'cash-outline' },
-  CARD: { tone: 'blue', icon: 'card-outline' },
-} as const;
+import { METHOD_LOOKS, typeName } from '../payments/method-text';
 
 export function PaymentPill({ type }: { type: PaymentType }): ReactElement {
-  return <Pill {...LOOKS[type]} label={typeName(type)} />;
+  const { icon, tone } = METHOD_LOOKS[type];
+  return <Pill icon={icon} tone={tone} label={typeName(type)} />;
 }

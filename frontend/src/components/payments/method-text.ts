@@ -3,9 +3,16 @@ import { hasExpired } from '@ride-hailing/domain/card-expiry';
 import type { PaymentType } from '@ride-hailing/domain/vocabulary';
 import { i18n } from '../../i18n/i18n';
 import { serverNow } from '../../services/server-clock';
+import type { Tone } from '../../theme/theme';
+import type { IconName } from '../kit/Icon';
+
+export const METHOD_LOOKS = {
+  CASH: { name: 'common.cash', icon: 'cash-outline', tone: 'green' },
+  CARD: { name: 'common.card', icon: 'card-outline', tone: 'blue' },
+} as const satisfies Record<PaymentType, { name: string; icon: IconName; tone: Tone }>;
 
 export function typeName(type: PaymentType): string {
-  return i18n.t(type === 'CASH' ? 'common.cash' : 'common.card');
+  return i18n.t(METHOD_LOOKS[type].name);
 }
 
 export function maskedNumber({ last4 }: Pick<PaymentMethod, 'last4'>): string {
@@ -19,7 +26,12 @@ export function cardName({ brand, last4 }: Pick<PaymentMethod, 'brand' | 'last4'
 }
 
 export function methodName(method: Pick<PaymentMethod, 'type' | 'brand' | 'last4'>): string {
-  return method.type === 'CASH' ? typeName('CASH') : cardName(method);
+  switch (method.type) {
+    case 'CASH':
+      return typeName('CASH');
+    case 'CARD':
+      return cardName(method);
+  }
 }
 
 export function isExpiredCard({ expMonth, expYear }: PaymentMethod): boolean {

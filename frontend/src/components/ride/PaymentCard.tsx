@@ -57,7 +57,7 @@ export function PaymentCard({ ride }: { ride: Ride }): ReactElement | null {
 }
 
 function heading(ride: Ride, t: TFunction, isCashDue: boolean): string {
-  if (ride.status === 'CANCELLED') return t('summary.receipt.cancellationFee');
+  if (ride.status === 'CANCELLED') return t('summary.lines.CANCELLATION_FEE');
   if (isCashDue) return t('summary.cash.due');
   const isAllByCard = ride.paymentType === 'CARD' && !ride.cashReceived && ride.paymentStatus !== 'WAIVED';
   return t(isAllByCard ? 'summary.card.receipt' : 'summary.total');

@@ -6,6 +6,7 @@ import { Divider } from '../kit/Card';
 import { Icon } from '../kit/Icon';
 import { Row, Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
+import { METHOD_LOOKS } from '../payments/method-text';
 import { paymentName } from './payment-name';
 
 /** How the ride will be paid, and the promise that its price came with. */
@@ -17,7 +18,7 @@ export function QuotedPrice({ ride }: { ride: Ride }): ReactElement {
       <Divider />
       <Stack gap="xs">
         <Row gap="sm">
-          <Icon name={ride.paymentType === 'CARD' ? 'card-outline' : 'cash-outline'} />
+          <Icon name={METHOD_LOOKS[ride.paymentType].icon} />
           <Stack grow>
             <Text variant="captionStrong">{paymentName(ride)}</Text>
           </Stack>

@@ -1,5 +1,6 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
 import { NO_SHOW_WAIT_MS, SECOND_MS } from '@ride-hailing/domain/timings';
+import type { RideStatus } from '@ride-hailing/domain/vocabulary';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,24 +16,29 @@ import { Text } from '../kit/Text';
 import { useEtaS } from './use-eta';
 
 const PHASES = {
-  ACCEPTED: { tone: 'green', icon: 'car' },
-  ARRIVED: { tone: 'amber', icon: 'notifications' },
-  IN_PROGRESS: { tone: 'blue', icon: 'navigate' },
-} as const satisfies Record<string, { tone: Tone; icon: IconName }>;
+  REQUESTED: null,
+  ACCEPTED: { title: 'ride.status.ACCEPTED', tone: 'green', icon: 'car' },
+  ARRIVED: { title: 'ride.status.ARRIVED', tone: 'amber', icon: 'notifications' },
+  IN_PROGRESS: { title: 'ride.status.IN_PROGRESS', tone: 'blue', icon: 'navigate' },
+  COMPLETED: null,
+  CANCELLED: null,
+  NO_DRIVER: null,
+} as const satisfies Record<RideStatus, { title: string; tone: Tone; icon: IconName } | null>;
 
 /** Floats over the map while a ride is under way: its phase, and the minutes that are left of it. */
-export function StatusCard({ ride, isStale }: { ride: Ride; isStale: boolean }): ReactElement {
+export function StatusCard({ ride, isStale }: { ride: Ride; isStale: boolean }): ReactElement | null {
   const { t } = useTranslation();
-  const phase = ride.status as keyof typeof PHASES;
-  const { tone, icon } = PHASES[phase];
-  const hasArrived = phase === 'ARRIVED';
+  const phase = PHASES[ride.status];
+  if (!phase) return null;
+  const { title, tone, icon } = phase;
+  const hasArrived = ride.status === 'ARRIVED';
   return (
     <Card floats tone={hasArrived ? tone : undefined} style={styles.card}>
       <Row>
         <IconDisc name={icon} tone={isStale && !hasArrived ? 'neutral' : tone} />
         <Stack gap="none" grow>
           <Text role="heading" aria-live="polite" variant={hasArrived ? 'title' : 'strong'}>
-            {t(`ride.status.${phase}`)}
+            {t(title)}
           </Text>
           {hasArrived && ride.arrivedAt && <WaitLeft arrivedAt={ride.arrivedAt} />}
           {isStale && (

@@ -11,45 +11,35 @@ export interface AmountRow {
   isSum?: boolean;
 }
 
-function unlessZero(rows: AmountRow[]): AmountRow[] {
-  return rows.filter((row) => row.amount !== 0);
+type Trip = { distanceM: number; durationS: number };
+
+/** The server's lines in its order. A kind that has no text in `summary.lines` fails to compile. */
+function rowsOf(
+  lines: Receipt['items' | 'adjustments'],
+  trip: Trip,
+  t: TFunction,
+  format: Formatters,
+): AmountRow[] {
+  const measures = { distance: format.distance(trip.distanceM), duration: format.duration(trip.durationS) };
+  return lines.map(({ kind, amount }) => ({ label: t(`summary.lines.${kind}`, measures), amount }));
 }
 
 /** The lines that add up to a fare, without the fare itself. */
 export function fareRows(
-  lines: FareBreakdown,
-  trip: { distanceM: number; durationS: number },
+  { items }: FareBreakdown,
+  trip: Trip,
   t: TFunction,
   format: Formatters,
 ): AmountRow[] {
-  return [
-    { label: t('summary.receipt.base'), amount: lines.base },
-    {
-      label: t('summary.receipt.distance', { distance: format.distance(trip.distanceM) }),
-      amount: lines.distance,
-    },
-    { label: t('summary.receipt.time', { duration: format.duration(trip.durationS) }), amount: lines.time },
-    ...unlessZero([
-      { label: t('summary.receipt.minimumTopUp'), amount: lines.minimumTopUp },
-      { label: t('summary.receipt.capSaving'), amount: -lines.capSaving },
-    ]),
-  ];
+  return rowsOf(items, trip, t, format);
 }
 
 export function receiptRows(ride: Ride, receipt: Receipt, t: TFunction, format: Formatters): AmountRow[] {
   const trip = { distanceM: ride.actualDistanceM ?? 0, durationS: ride.actualDurationS ?? 0 };
-  const fare = { label: t('summary.receipt.fare'), amount: receipt.fare, isSum: true };
-  const fareLines = ride.status === 'COMPLETED' ? [...fareRows(receipt, trip, t, format), fare] : [];
-  const adjustments = unlessZero([
-    { label: t('summary.receipt.cancellationFee'), amount: receipt.cancellationFee },
-    { label: t('summary.receipt.carriedDebt'), amount: receipt.carriedDebt },
-    { label: t('summary.receipt.credit'), amount: -receipt.credit },
-    { label: t('summary.receipt.rounding'), amount: -receipt.rounding },
-  ]);
-  if (adjustments.length === 0) return fareLines;
+  const addingUpTo = (label: string, amount: number, lines: Receipt['items' | 'adjustments']): AmountRow[] =>
+    lines.length === 0 ? [] : [...rowsOf(lines, trip, t, format), { label, amount, isSum: true }];
   return [
-    ...fareLines,
-    ...adjustments,
-    { label: t('summary.receipt.total'), amount: receipt.total, isSum: true },
+    ...addingUpTo(t('summary.receipt.fare'), receipt.fare, receipt.items),
+    ...addingUpTo(t('summary.receipt.total'), receipt.total, receipt.adjustments),
   ];
 }

@@ -29,7 +29,9 @@ export function mapViewOf(ride: Ride, isStale: boolean): RideMapProps {
         route: polyline,
         car: { feed, tone: isStale ? 'grey' : 'blue' },
       };
-    default:
+    case 'COMPLETED':
+    case 'CANCELLED':
+    case 'NO_DRIVER':
       return { focus: [pickup, destination], pickup, destination, route: polyline };
   }
 }
