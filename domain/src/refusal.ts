@@ -85,8 +85,7 @@ export class Refusal extends Error {
   }
 }
 
-export function invalidField(field: string, given: Reason | 'lat and lng go together'): Refusal {
-  const reason: Reason = typeof given === 'string' ? { type: 'HALF_A_POINT' } : given;
+export function invalidField(field: string, reason: Reason): Refusal {
   return new Refusal('INVALID_INPUT', { field, reason });
 }
 
