@@ -40,7 +40,12 @@ export function choosePlace(end: TripEnd, { lat, lng, label }: PlaceInput): void
 /** Holds the device's position as the pickup, unless the rider chose one. */
 export function holdDevicePickup(place: PlaceInput): void {
   const { pickup, pickupIsDevice } = useBookingDraft.getState();
-  if (!pickup || pickupIsDevice) useBookingDraft.setState({ pickup: place, pickupIsDevice: true });
+  if (!pickup || pickupIsDevice) movePickupToDevice(place);
+}
+
+/** Unlike `holdDevicePickup`, this replaces a pickup that the rider chose. */
+export function movePickupToDevice(place: PlaceInput): void {
+  useBookingDraft.setState({ pickup: place, pickupIsDevice: true });
 }
 
 export function followDevice(): void {
@@ -56,10 +61,10 @@ export function swapEnds(pickup: PlaceInput | null): void {
   }));
 }
 
-/** A new search from Home: the last destination, note and split go. A pickup stays if the rider chose it. */
+/** A new search from Home: the last destination, note, payment and split go. A pickup stays if the rider chose it. */
 export function abandonTrip(): void {
   if (useBookingDraft.getState().pickupIsDevice) followDevice();
-  useBookingDraft.setState({ destination: null, pickupNote: '', splitCount: 1 });
+  useBookingDraft.setState({ destination: null, pickupNote: '', paymentMethodId: null, splitCount: 1 });
 }
 
 /** Fills the draft from an earlier ride, to book it again. */

@@ -1,6 +1,7 @@
 export const en = {
   title: 'Payment methods',
   chooseFavorite: 'Your favorite is selected for each new ride.',
+  chooseForRide: 'For this ride only. Your favorite is set in Account.',
   favorite: 'Favorite',
   cashHint: 'Pay your driver at the end',
   expires: 'Expires {{date}}',
@@ -32,6 +33,7 @@ export const en = {
 export const fr: typeof en = {
   title: 'Moyens de paiement',
   chooseFavorite: 'Votre favori est proposé à chaque nouvelle course.',
+  chooseForRide: 'Pour cette course seulement. Le favori se choisit dans Compte.',
   favorite: 'Favori',
   cashHint: 'À remettre au chauffeur',
   expires: 'Expire fin {{date}}',

@@ -9,6 +9,7 @@ import { MethodList } from '../../components/payments/MethodList';
 import { useCardAcceptance } from '../../components/payments/use-card-acceptance';
 import { usePaymentMethods } from '../../hooks/server-data';
 import type { ScreenProps } from '../../navigation/routes';
+import { useBookingDraft } from '../../store/booking-draft';
 
 export function PaymentMethodsScreen({ navigation, route }: ScreenProps<'PaymentMethods'>): ReactElement {
   const { t } = useTranslation();
@@ -16,6 +17,12 @@ export function PaymentMethodsScreen({ navigation, route }: ScreenProps<'Payment
   const { data: methods, error, refetch } = usePaymentMethods();
   const { cityId, acceptsCards } = useCardAcceptance(rideCityId);
   const [isAdding, setIsAdding] = useState(false);
+  const chooseForRide = rideCityId
+    ? (paymentMethodId: string): void => {
+        useBookingDraft.setState({ paymentMethodId });
+        navigation.goBack();
+      }
+    : undefined;
 
   return (
     <Screen
@@ -26,17 +33,13 @@ export function PaymentMethodsScreen({ navigation, route }: ScreenProps<'Payment
       }
     >
       {methods && acceptsCards !== undefined ? (
-        <MethodList
-          methods={methods}
-          acceptsCards={acceptsCards}
-          onChosen={rideCityId ? navigation.goBack : undefined}
-        />
+        <MethodList methods={methods} acceptsCards={acceptsCards} onChosenForRide={chooseForRide} />
       ) : error ? (
         <LoadFailure error={error} onRetry={() => void refetch()} />
       ) : (
         <Skeleton rows={2} height={80} />
       )}
-      {isAdding && <CardSheet cityId={cityId} onClose={() => setIsAdding(false)} />}
+      {isAdding && <CardSheet cityId={cityId} onSaved={chooseForRide} onClose={() => setIsAdding(false)} />}
     </Screen>
   );
 }

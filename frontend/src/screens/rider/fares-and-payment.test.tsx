@@ -145,7 +145,7 @@ describe('Payment methods', () => {
     expect(server.callsTo('POST /payment-methods')).toEqual([]);
   });
 
-  test('a refused card stays in the form, masked, and a good one joins the list', async () => {
+  test('a refused card stays in the form, masked, and a good one is chosen for this ride', async () => {
     await openMethods();
     await tap('Add card');
     server.on('POST /payment-methods', () => new Refusal('CARD_REFUSED'));
@@ -158,7 +158,22 @@ describe('Payment methods', () => {
       .on('POST /payment-methods', () => cardEnding('4242'))
       .on('GET /payment-methods', () => [CASH, cardEnding('4242')]);
     await saveCard('4242424242424242', '4/40', '123');
-    expect(screen.getByText('Visa •••• 4242')).toBeVisible();
+    await tap('Request');
+    expect(booked()).toMatchObject([{ paymentMethodId: '4242' }]);
+  });
+
+  test('Cash chosen for one ride leaves the favorite for the next', async () => {
+    server.on('GET /payment-methods', () => FAVORITE_CARD);
+    await openMethods();
+    await tap(/Cash/, 'radio');
+    await tap('Payment: Cash. Change');
+    expect(screen.getByRole('radio', { name: /Cash/ })).toBeChecked();
+    expect(server.callsTo('POST /payment-methods/cash/favorite')).toEqual([]);
+
+    await tap('Back');
+    await tap('Back');
+    await tap(/^Porte de la Chapelle/);
+    expect(screen.getByText('•••• 4242')).toBeVisible();
   });
 
   test('deleting the favorite card leaves Cash, which cannot be deleted', async () => {
