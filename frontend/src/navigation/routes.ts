@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CodeSent } from '@ride-hailing/domain/api/accounts';
-import type { FoundPlace } from '@ride-hailing/domain/api/areas';
+import type { PinStart } from '../components/booking/pin-start';
 import type { TripEnd } from '../store/booking-draft';
 
 export type TabRoutes = {
@@ -19,10 +19,10 @@ export type Routes = {
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   PlaceSearch: { end?: TripEnd } | undefined;
-  /** `place` is a search result whose pin the rider should confirm. */
-  PickOnMap: { end: TripEnd; place?: FoundPlace };
+  /** Without `start`, the pin starts from the ride that is being put together, and takes the name `typed`. */
+  PickOnMap: { end: TripEnd; start?: PinStart; typed?: string };
   FareOptions: undefined;
-  /** While booking, `cityId` is the pickup's city and a choice leads straight back. */
+  /** While booking, `cityId` is the pickup's city and a choice is for that ride alone. */
   PaymentMethods: { cityId?: string } | undefined;
   TripDetail: { rideId: string };
   UnpaidRide: { rideId: string };

@@ -1,7 +1,7 @@
 import type { Place } from '@ride-hailing/domain/api/common';
-import { metresBetween } from '@ride-hailing/domain/geo';
+import { metresBetween, type Point } from '@ride-hailing/domain/geo';
 import { SAME_PLACE_M } from '@ride-hailing/domain/service-area';
-import { array, type } from 'superstruct';
+import { array, nullable, string, type } from 'superstruct';
 import { PLACE } from './saved-format';
 import { createSavedStore } from './session-stores';
 
@@ -12,16 +12,25 @@ export interface RecentPlace extends Place {
 }
 
 /** Newest first, kept on this phone only. */
-export const useRecentPlaces = createSavedStore<{ places: RecentPlace[] }>(
+export const useRecentPlaces = createSavedStore<{ places: RecentPlace[]; lastCityId: string | null }>(
   'recent-places',
-  { places: [] },
-  { places: array(type(PLACE)) },
+  { places: [], lastCityId: null },
+  { places: array(type(PLACE)), lastCityId: nullable(string()) },
 );
+
+/** Where to search when the phone's position is unknown. */
+export function rememberCity(lastCityId: string): void {
+  useRecentPlaces.setState({ lastCityId });
+}
+
+export function forgetPlaces(...points: Point[]): void {
+  useRecentPlaces.setState(({ places }) => ({
+    places: places.filter((place) => points.every((point) => metresBetween(place, point) >= SAME_PLACE_M)),
+  }));
+}
 
 export function rememberPlace({ lat, lng, label, district }: RecentPlace): void {
   const place = { lat, lng, label, district };
-  useRecentPlaces.setState(({ places }) => {
-    const others = places.filter((other) => metresBetween(other, place) >= SAME_PLACE_M);
-    return { places: [place, ...others].slice(0, MAX_RECENT_PLACES) };
-  });
+  forgetPlaces(place);
+  useRecentPlaces.setState(({ places }) => ({ places: [place, ...places].slice(0, MAX_RECENT_PLACES) }));
 }

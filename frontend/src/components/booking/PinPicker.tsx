@@ -1,6 +1,6 @@
 import type { City } from '@ride-hailing/domain/api/areas';
 import type { PlaceInput } from '@ride-hailing/domain/api/common';
-import { metresBetween, type Point } from '@ride-hailing/domain/geo';
+import type { Point } from '@ride-hailing/domain/geo';
 import { cityAt, cityHolds } from '@ride-hailing/domain/service-area';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,19 +16,16 @@ import { Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
 import { EndDot } from '../map/EndDot';
 import { RideMap } from '../map/RideMap';
-import { usePointLabel } from './use-point-label';
+import { isNameEnough, PIN_RULES, pinLabel, type PinStart } from './pin-start';
+import { useDescribedPoint } from './use-described-point';
 import { useServedCities } from './use-served-cities';
-
-const PIN_SPAN_M = 300;
-/** An approximate place keeps its name while its pin is corrected by up to this much; any other place, by a doorway. */
-const NAME_REACH_M = { approximate: 400, exact: 15 };
 
 interface PinPickerProps {
   end: TripEnd;
-  /** Where the pin starts. With `approximate`, the rider is asked to check it. */
-  start: PlaceInput & { approximate?: boolean };
-  /** The city in which the point should lie. */
+  start: PinStart;
+  /** The city in which the point should lie. One in another city gets a warning, since the other end can follow it. */
   city?: City;
+  confirmLabel?: string;
   onConfirm: (place: PlaceInput) => void;
   onBack: () => void;
 }
@@ -44,15 +41,13 @@ export function PinPicker({ end, city, onConfirm, onBack, ...props }: PinPickerP
   const [sheetHeight, setSheetHeight] = useState(0);
 
   const point = moved?.to ?? start;
-  const reachM = NAME_REACH_M[start.approximate ? 'approximate' : 'exact'];
-  const ownName = metresBetween(start, point) <= reachM ? start.label : undefined;
-  const described = usePointLabel(ownName ? null : point);
-  const label = ownName ?? described;
-  const isOutside = city ? !cityHolds(city, point) : !cityAt(cities, point);
-  const outside = city
-    ? t('booking.pin.outside', { city: format.cityName(city) })
-    : t('booking.area.outside');
-  const hint = t(start.approximate ? 'booking.pin.check' : 'booking.pin.move');
+  const isOutside = cities.length > 0 && !cityAt(cities, point);
+  const isKnownSpot = !moved && isNameEnough(start, point);
+  const { data: spot, isLoading } = useDescribedPoint(isOutside || isKnownSpot ? null : point);
+  const label = pinLabel(start, point, spot?.label);
+  const obstacle = isOutside ? t('booking.pin.notServed') : spot?.inWater && t('booking.pin.inWater');
+  const isElsewhere = city && !cityHolds(city, point);
+  const warning = obstacle || (isElsewhere && t('booking.pin.outside', { city: format.cityName(city) }));
 
   return (
     <View style={styles.screen}>
@@ -60,7 +55,7 @@ export function PinPicker({ end, city, onConfirm, onBack, ...props }: PinPickerP
       <View style={[styles.centred, { top: -sheetHeight }]}>
         <RideMap
           focus={[start]}
-          spanM={PIN_SPAN_M}
+          spanM={PIN_RULES[start.doubt ?? 'exact'].spanM}
           inset={{ top: sheetHeight, bottom: sheetHeight }}
           boundary={city ?? cityAt(cities, start)}
           showDevice
@@ -78,8 +73,9 @@ export function PinPicker({ end, city, onConfirm, onBack, ...props }: PinPickerP
         onHeightChange={setSheetHeight}
         footer={
           <Button
-            label={t(`booking.pin.${end}`)}
-            disabled={moved?.moving}
+            label={props.confirmLabel ?? t(`booking.pin.${end}`)}
+            disabled={moved?.moving || Boolean(obstacle)}
+            busy={isLoading}
             onPress={() => onConfirm({ lat: point.lat, lng: point.lng, label })}
           />
         }
@@ -88,8 +84,8 @@ export function PinPicker({ end, city, onConfirm, onBack, ...props }: PinPickerP
           <Text role="heading" variant="title" numberOfLines={2}>
             {label ?? t('booking.pinnedPoint')}
           </Text>
-          <Text variant="caption" color={isOutside ? 'amber' : 'secondary'}>
-            {isOutside ? outside : hint}
+          <Text variant="caption" color={warning ? 'amber' : 'secondary'} style={styles.hint}>
+            {warning || t(start.doubt ? `booking.pin.check.${start.doubt}` : 'booking.pin.move')}
           </Text>
         </Stack>
       </Sheet>
@@ -112,6 +108,8 @@ const SPOT = 8;
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
+  // Two lines, so that the sheet and the map do not jump when a warning comes or goes.
+  hint: { minHeight: 40 },
   centred: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
   spot: {
     width: SPOT,

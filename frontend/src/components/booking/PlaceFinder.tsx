@@ -5,16 +5,16 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/theme';
 import { Screen } from '../kit/Screen';
+import { pinForTyped, pinToCheck, type PinStart } from './pin-start';
 import { PinPicker } from './PinPicker';
 import { PlaceField } from './PlaceField';
 import { PlaceSuggestions } from './PlaceSuggestions';
-import { needsPinCheck } from './use-place-shortcuts';
 
 interface PlaceFinderProps {
   title: string;
   city: City | undefined;
   /** Results are ranked, and their distance counted, from here. */
-  near: Point;
+  near: Point | null;
   /** Where "Set on map" starts. */
   current: PlaceInput;
   onChoose: (place: PlaceInput) => void;
@@ -31,7 +31,7 @@ export function PlaceFinder({
   onBack,
 }: PlaceFinderProps): ReactElement {
   const [query, setQuery] = useState('');
-  const [pinStart, setPinStart] = useState<PlaceInput | null>(null);
+  const [pinStart, setPinStart] = useState<PinStart | null>(null);
   if (pinStart) {
     return (
       <PinPicker
@@ -52,12 +52,12 @@ export function PlaceFinder({
         query={query}
         near={near}
         city={city}
-        onSetOnMap={() => setPinStart(current)}
-        onChoose={(place) =>
-          needsPinCheck(place)
-            ? setPinStart(place)
-            : onChoose({ lat: place.lat, lng: place.lng, label: place.label })
-        }
+        onSetOnMap={(typed) => setPinStart(typed ? pinForTyped(current, typed) : current)}
+        onChoose={(place) => {
+          const pin = pinToCheck(place);
+          if (pin) setPinStart(pin);
+          else onChoose({ lat: place.lat, lng: place.lng, label: place.label });
+        }}
       />
     </Screen>
   );

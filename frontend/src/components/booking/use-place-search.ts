@@ -1,4 +1,4 @@
-import type { FoundPlace } from '@ride-hailing/domain/api/areas';
+import type { City, FoundPlace } from '@ride-hailing/domain/api/areas';
 import type { Point } from '@ride-hailing/domain/geo';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
@@ -6,14 +6,32 @@ import { searchPlaces } from '../../services/api/areas';
 
 const TYPING_PAUSE_MS = 180;
 
-/** A name that is not in the rider's city is looked for in the others, so that they learn where it is. */
-async function searchOutwards(q: string, near: Point | null, signal: AbortSignal): Promise<FoundPlace[]> {
-  const nearby = near ? await searchPlaces({ q, lat: near.lat, lng: near.lng }, signal) : [];
-  return nearby.length > 0 ? nearby : searchPlaces({ q }, signal);
+interface Matches {
+  /** The text that they answer, which lags behind the typing. */
+  q: string;
+  here: FoundPlace[];
+  elsewhere: FoundPlace[];
+}
+
+/** Other cities are searched when the rider's has no such name, or is only a guess for lack of a position. */
+async function searchOutwards(
+  q: string,
+  near: Point | null,
+  cityId: string | undefined,
+  signal: AbortSignal,
+): Promise<Matches> {
+  const here = await searchPlaces(near ? { q, lat: near.lat, lng: near.lng } : { q, cityId }, signal);
+  if (!cityId || (near && here.length > 0)) return { q, here, elsewhere: [] };
+  const anywhere = await searchPlaces({ q }, signal);
+  return { q, here, elsewhere: anywhere.filter((place) => place.cityId !== cityId) };
 }
 
 /** Each text is a query of its own, so a late reply to an earlier one is never shown. */
-export function usePlaceSearch(typed: string, near: Point | null): UseQueryResult<FoundPlace[]> {
+export function usePlaceSearch(
+  typed: string,
+  near: Point | null,
+  city: City | undefined,
+): UseQueryResult<Matches> {
   const [q, setQ] = useState(typed);
   useEffect(() => {
     const timer = setTimeout(() => setQ(typed), TYPING_PAUSE_MS);
@@ -21,8 +39,8 @@ export function usePlaceSearch(typed: string, near: Point | null): UseQueryResul
   }, [typed]);
 
   return useQuery({
-    queryKey: ['places', q, near?.lat, near?.lng],
-    queryFn: ({ signal }) => searchOutwards(q, near, signal),
+    queryKey: ['places', q, near?.lat, near?.lng, city?.id],
+    queryFn: ({ signal }) => searchOutwards(q, near, city?.id, signal),
     placeholderData: keepPreviousData,
   });
 }

@@ -14,10 +14,6 @@ interface PlaceShortcuts {
   isLoading: boolean;
 }
 
-export function needsPinCheck(place: ListedPlace): place is FoundPlace {
-  return 'approximate' in place && place.approximate;
-}
-
 /** At most `most` places that a ride from `from` could go to. Without a city, the recent ones of every city. */
 export function usePlaceShortcuts(city: City | undefined, from: Point | null, most: number): PlaceShortcuts {
   const { data: known = [], isLoading } = useQuery({

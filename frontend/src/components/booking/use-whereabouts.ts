@@ -9,11 +9,14 @@ import { useServedCities } from './use-served-cities';
 
 /** GPS wanders by this much while the phone lies still. */
 const JITTER_M = 20;
+/** A fix vaguer than this does not say at which door the rider stands. */
+const VAGUEST_PICKUP_M = 100;
 
 export interface Whereabouts {
   access: DeviceLocation['access'];
   /** Changes only when the device really moves. */
   position: Point | null;
+  isVague: boolean;
   city: City | undefined;
 }
 
@@ -27,6 +30,9 @@ function steadied(shown: Point | null): Point | null {
 export function useWhereabouts(): Whereabouts {
   const cities = useServedCities();
   const access = useDeviceLocation((location) => location.access);
+  const isVague = useDeviceLocation(
+    (location) => (devicePosition(location)?.accuracy ?? 0) > VAGUEST_PICKUP_M,
+  );
   const { data: config } = useConfig();
   const [position, setPosition] = useState(() => steadied(null));
 
@@ -42,5 +48,5 @@ export function useWhereabouts(): Whereabouts {
     if (config && !config.demo) standAt(null);
   }, [config]);
 
-  return { access, position, city: position ? cityAt(cities, position) : undefined };
+  return { access, position, isVague, city: position ? cityAt(cities, position) : undefined };
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { arrivalOf } from '../../components/booking/arrival-of';
 import { FareList } from '../../components/booking/FareList';
+import { MovedAway } from '../../components/booking/MovedAway';
 import { NoFare } from '../../components/booking/NoFare';
 import { RequestFooter } from '../../components/booking/RequestFooter';
 import { RoutePill } from '../../components/booking/RoutePill';
@@ -65,6 +66,7 @@ export function FareOptionsScreen({ navigation }: ScreenProps<'FareOptions'>): R
           />
           <RoutePill onPress={() => change('destination')} />
         </Row>
+        {pickup && <MovedAway pickup={pickup} />}
       </MapOverlay>
       <Sheet
         restingShare={SHEET_SHARE[isCrowded ? 'crowded' : 'plain']}

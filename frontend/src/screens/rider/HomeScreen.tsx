@@ -3,18 +3,15 @@ import { nearestCity } from '@ride-hailing/domain/service-area';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { completeDraft, takePlace } from '../../components/booking/booking-steps';
+import { completeDraft, stepTo, takePlace } from '../../components/booking/booking-steps';
 import { LocationStrip } from '../../components/booking/LocationStrip';
 import { OutsideArea, ServedAreas } from '../../components/booking/OutsideArea';
 import { PickupChip } from '../../components/booking/PickupChip';
+import { pinToCheck } from '../../components/booking/pin-start';
 import { PlaceRows } from '../../components/booking/PlaceRows';
 import { StandInChip, StandInPicker } from '../../components/booking/StandInPicker';
 import { usePickup } from '../../components/booking/use-pickup';
-import {
-  needsPinCheck,
-  usePlaceShortcuts,
-  type ListedPlace,
-} from '../../components/booking/use-place-shortcuts';
+import { usePlaceShortcuts, type ListedPlace } from '../../components/booking/use-place-shortcuts';
 import { useLikelyCity, useServedCities } from '../../components/booking/use-served-cities';
 import { WhereTo } from '../../components/booking/WhereTo';
 import { MapOverlay } from '../../components/kit/MapOverlay';
@@ -48,17 +45,16 @@ export function HomeScreen(): ReactElement {
   const outsideAt = cities.length > 0 && !pickup.city ? here : null;
   const nearest = outsideAt && nearestCity(cities, outsideAt);
 
-  const open = (missing: TripEnd | null): void =>
-    missing ? navigation.navigate('PlaceSearch', { end: missing }) : navigation.navigate('FareOptions');
   const search = (end: TripEnd): void => {
     abandonTrip();
-    open(end);
+    navigation.navigate('PlaceSearch', { end });
   };
   const goTo = (place: ListedPlace): void => {
     abandonTrip();
-    if (needsPinCheck(place)) return navigation.navigate('PickOnMap', { end: 'destination', place });
+    const start = pinToCheck(place);
+    if (start) return navigation.navigate('PickOnMap', { end: 'destination', start });
     takePlace('destination', place);
-    open(completeDraft(pickup.devicePlace));
+    navigation.getParent()?.dispatch(stepTo(completeDraft(pickup)));
   };
 
   return (

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { completeDraft, stepTo, takePlace } from '../../components/booking/booking-steps';
+import { pinForTyped, type PinStart } from '../../components/booking/pin-start';
 import { PinPicker } from '../../components/booking/PinPicker';
 import { usePickup } from '../../components/booking/use-pickup';
 import { useLikelyCity } from '../../components/booking/use-served-cities';
@@ -11,13 +12,15 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useBookingDraft } from '../../store/booking-draft';
 
 export function PickOnMapScreen({ navigation, route }: ScreenProps<'PickOnMap'>): ReactElement {
-  const { end, place } = route.params;
+  const { end, typed } = route.params;
   const pickup = usePickup();
   const destination = useBookingDraft((draft) => draft.destination);
   const likelyCity = useLikelyCity();
   const { error, refetch } = useCities();
   const [own, other] = end === 'pickup' ? [pickup.place, destination] : [destination, pickup.place];
-  const start = place ?? own ?? (other && { lat: other.lat, lng: other.lng }) ?? likelyCity?.centre;
+  const around = own ?? (other && { lat: other.lat, lng: other.lng }) ?? likelyCity?.centre;
+  const start: PinStart | undefined =
+    route.params.start ?? (around && typed ? pinForTyped(around, typed) : around);
 
   if (!start) {
     return (
@@ -33,8 +36,8 @@ export function PickOnMapScreen({ navigation, route }: ScreenProps<'PickOnMap'>)
       city={end === 'destination' ? pickup.city : undefined}
       onBack={navigation.goBack}
       onConfirm={(pinned) => {
-        takePlace(end, { ...pinned, district: pinned.label === place?.label ? place?.district : null });
-        navigation.dispatch(stepTo(completeDraft(pickup.devicePlace)));
+        takePlace(end, { ...pinned, district: pinned.label === start.label ? start.district : null });
+        navigation.dispatch(stepTo(completeDraft(pickup)));
       }}
     />
   );

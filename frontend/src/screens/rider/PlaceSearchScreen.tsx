@@ -1,11 +1,15 @@
+import { cityAt } from '@ride-hailing/domain/service-area';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { completeDraft, stepTo, takePlace } from '../../components/booking/booking-steps';
+import { pinToCheck } from '../../components/booking/pin-start';
 import { PlaceField, type PlaceFieldProps } from '../../components/booking/PlaceField';
 import { PlaceSuggestions } from '../../components/booking/PlaceSuggestions';
+import { SearchedCity } from '../../components/booking/SearchedCity';
 import { usePickup } from '../../components/booking/use-pickup';
-import { needsPinCheck } from '../../components/booking/use-place-shortcuts';
+import type { ListedPlace } from '../../components/booking/use-place-shortcuts';
+import { useLikelyCity, useServedCities } from '../../components/booking/use-served-cities';
 import { Button } from '../../components/kit/Button';
 import { IconButton } from '../../components/kit/IconButton';
 import { ListRow } from '../../components/kit/ListRow';
@@ -19,6 +23,8 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
   const { t } = useTranslation();
   const pickup = usePickup();
   const destination = useBookingDraft((draft) => draft.destination);
+  const cities = useServedCities();
+  const likelyCity = useLikelyCity();
   const firstEnd = route.params?.end ?? 'destination';
   // `typed` is null until the field is edited, and the field then shows its place.
   const [{ end, typed }, setEditing] = useState<{ end: TripEnd; typed: string | null }>({
@@ -33,12 +39,18 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
     (next === 'pickup' ? pickupRef : destinationRef).current?.focus();
   };
   const goOn = (): void => {
-    const missing = completeDraft(pickup.devicePlace);
-    if (missing) edit(missing);
-    else navigation.dispatch(stepTo(null));
+    const step = completeDraft(pickup);
+    if (step.name === 'PlaceSearch') edit(step.params.end);
+    else navigation.dispatch(stepTo(step));
+  };
+  const choose = (place: ListedPlace): void => {
+    const start = pinToCheck(place);
+    if (start) return navigation.navigate('PickOnMap', { end, start });
+    takePlace(end, place);
+    goOn();
   };
   const swap = (): void => {
-    swapEnds(pickup.place);
+    swapEnds(pickup.isVague ? null : pickup.place);
     edit(destination ? 'destination' : 'pickup');
   };
   const field = (own: TripEnd, name: string): PlaceFieldProps => ({
@@ -50,6 +62,8 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
     onChangeText: (text) => setEditing({ end: own, typed: text }),
   });
   const isComplete = pickup.place !== null && destination !== null && typed === null;
+  const near = end === 'pickup' ? (pickup.devicePlace ?? destination ?? pickup.place) : pickup.place;
+  const city = near ? cityAt(cities, near) : likelyCity;
 
   return (
     <Screen
@@ -68,17 +82,18 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
         </Stack>
         <IconButton icon="swap-vertical" variant="plain" label={t('booking.search.swap')} onPress={swap} />
       </Row>
+      {!near && city && (
+        <Row style={styles.city}>
+          <SearchedCity city={city} />
+        </Row>
+      )}
       <PlaceSuggestions
         key={end}
         query={typed ?? ''}
-        near={end === 'pickup' ? (pickup.devicePlace ?? destination ?? pickup.place) : pickup.place}
-        city={end === 'pickup' ? pickup.device.city : pickup.city}
-        onSetOnMap={() => navigation.navigate('PickOnMap', { end })}
-        onChoose={(place) => {
-          if (needsPinCheck(place)) return navigation.navigate('PickOnMap', { end, place });
-          takePlace(end, place);
-          goOn();
-        }}
+        near={near}
+        city={city}
+        onSetOnMap={(name) => navigation.navigate('PickOnMap', { end, typed: name })}
+        onChoose={choose}
       >
         {end === 'pickup' && pickup.devicePlace && (
           <ListRow
@@ -96,4 +111,7 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
   );
 }
 
-const styles = StyleSheet.create({ fields: { paddingLeft: space.xl, paddingRight: space.sm } });
+const styles = StyleSheet.create({
+  fields: { paddingLeft: space.xl, paddingRight: space.sm },
+  city: { paddingHorizontal: space.xl, paddingTop: space.sm },
+});

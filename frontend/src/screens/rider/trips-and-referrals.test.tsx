@@ -4,6 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { App } from '../../App';
+import { rememberPlace, useRecentPlaces } from '../../store/recent-places';
 import { receiptText } from '../../components/ride/receipt-text';
 import { FORMATTERS } from '../../i18n/format';
 import { i18n } from '../../i18n/i18n';
@@ -82,8 +83,10 @@ describe('Trips', () => {
     for (const text of ['Offline', 'Trip total', 'Final fare']) expect(screen.getByText(text)).toBeVisible();
   });
 
-  test('a trip leaves the list only once the server has deleted it', async () => {
-    keepTrips(tripTo('Orly'));
+  test('a trip leaves the list and the shortcuts only once the server has deleted it', async () => {
+    const trip = tripTo('Orly');
+    keepTrips(trip);
+    rememberPlace(trip.destination);
     await openTrips();
     await tap(/Orly/);
     await tap('Delete trip');
@@ -93,8 +96,10 @@ describe('Trips', () => {
 
     server.on('DELETE /rides/Orly', () => ({ ok: true }));
     keepTrips();
+    expect(useRecentPlaces.getState().places).toHaveLength(1);
     await tap('Delete');
     expect(screen.getByText('No trips yet')).toBeVisible();
+    expect(useRecentPlaces.getState().places).toEqual([]);
   });
 });
 

@@ -1,4 +1,10 @@
-import type { City, DescribedPoint, FoundPlace, MapSources } from '@ride-hailing/domain/api/areas';
+import type {
+  City,
+  DescribedPoint,
+  FoundPlace,
+  MapSources,
+  PlaceCoverage,
+} from '@ride-hailing/domain/api/areas';
 import type { Point } from '@ride-hailing/domain/geo';
 import type { Language } from '@ride-hailing/domain/vocabulary';
 import { signedCall } from '../signed-call';
@@ -9,7 +15,7 @@ export function fetchCities(): Promise<City[]> {
 }
 
 export function searchPlaces(
-  query: { q: string } & Partial<Point>,
+  query: { q: string; cityId?: string } & Partial<Point>,
   signal?: AbortSignal,
 ): Promise<FoundPlace[]> {
   return signedCall('GET /places', { query, signal });
@@ -17,6 +23,10 @@ export function searchPlaces(
 
 export function fetchSuggestedPlaces(cityId: string): Promise<FoundPlace[]> {
   return signedCall('GET /places/suggested', { query: { cityId } });
+}
+
+export function fetchPlaceCoverage(cityId: string): Promise<PlaceCoverage> {
+  return signedCall('GET /places/coverage', { query: { cityId } });
 }
 
 export function describePoint(
