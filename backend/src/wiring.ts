@@ -7,6 +7,7 @@ import { openAtlas } from './areas/open-atlas';
 import { registerAreaRoutes } from './areas/routes';
 import { registerBackupRoute } from './backup/routes';
 import { keepDeadlines } from './dispatch/deadlines';
+import { goOffline } from './dispatch/go-offline';
 import { registerDispatch } from './dispatch/routes';
 import { registerEarningsRoutes } from './earnings/routes';
 import { inheritDebts } from './erasure/inherit-debts';
@@ -101,6 +102,7 @@ async function registerRoutes(app: Http, ctx: ServerContext, demo: ServerParts['
   registerPayerRoutes(app, ctx);
   registerLearningRoutes(app, ctx);
   registerDispatch(app, ctx);
+  trackDrivers(app, ctx, (phone) => goOffline(ctx, phone));
   await registerSharing(app, ctx);
   registerEarningsRoutes(app, ctx);
   registerProfileRoutes(app, ctx);
@@ -136,7 +138,6 @@ export async function buildServer(parts: ServerParts): Promise<RideServer> {
     publicUrl: () => settings.publicUrl ?? app.listeningOrigin,
   };
   await registerRoutes(app, ctx, demo);
-  trackDrivers(ctx);
   keepDeadlines(ctx);
   keepStoringTraces(ctx);
   keepRetryingCharges(ctx);

@@ -37,6 +37,10 @@ function asRider(partsOf?: (rider: Person, server: TestServer) => Parts | Promis
 }
 
 const asDriver: Stage = async (server) => ({ by: (await pair(server)).driver });
+const onOffer: Stage = async (server) => {
+  const { driver, rider, offerId } = await offered(server);
+  return { by: driver, other: rider, params: { id: offerId } };
+};
 const onCard = asRider(async (rider) => ({ params: { id: await addCard(rider) } }));
 const share = async ({ rider, id }: Ride) => (await rider.post('/share-links', { rideId: id })).body;
 const [{ lat, lng }, NEARBY] = [PARIS, northOf(PARIS, 900)];
@@ -88,6 +92,8 @@ export const CALLER_SCENES: Record<string, Stage> = {
   })),
   'GET /rides/active': onRide('rider', 'accept'),
   'GET /driver': asDriver,
+  'POST /driver/locations': onRide('driver', 'start', ({ fix }) => ({ body: { fixes: [fix] } })),
+  'POST /driver/offline': asDriver,
   'GET /driver/earnings': onRide('driver', 'end'),
 };
 
@@ -114,6 +120,8 @@ export const OWNED_SCENES: Record<string, Stage> = {
     const { quoteId } = (await rider.post(`/rides/${id}/destination/preview`, { destination })).body;
     return { body: { destination, quoteId } };
   }),
+  'POST /driver/offers/:id/accept': onOffer,
+  'POST /driver/offers/:id/decline': onOffer,
   'POST /rides/:id/arrive': onRide('driver', 'accept', ({ fix }) => ({ body: { fix } })),
   'POST /rides/:id/start': onRide('driver', 'arrive', ({ fix }) => ({ body: { fix } })),
   'POST /rides/:id/end': onRide('driver', 'start', ({ fix }) => ({
@@ -150,6 +158,7 @@ export const EVENT_SCENES: Record<string, Stage> = {
     const { driver, rider, fix } = await pair(server);
     return { by: driver, other: rider, body: { online: true, location: fix, resume: false } };
   },
+  'link:check': asRider(),
   'request:accept': answering,
   'request:decline': answering,
 };

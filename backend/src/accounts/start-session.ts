@@ -1,6 +1,5 @@
 import type { Tokens } from '@ride-hailing/domain/api/accounts';
 import { Refusal } from '@ride-hailing/domain/refusal';
-import { SECOND_MS } from '@ride-hailing/domain/timings';
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../platform/database/database';
 import { newId } from '../platform/ids';
@@ -9,8 +8,6 @@ import type { AccountsContext } from './context';
 import { endSessionsOf } from './end-sessions';
 import { IDLE_SESSION_LIFE_MS } from './sessions';
 import { sessions } from './tables';
-
-const LOST_REPLY_GRACE_MS = 30 * SECOND_MS;
 
 function tokensOf(ctx: AccountsContext, { id, userId, generation }: typeof sessions.$inferInsert): Tokens {
   return {
@@ -25,7 +22,7 @@ export async function startSession(ctx: AccountsContext, tx: Transaction, userId
   return tokensOf(ctx, session);
 }
 
-/** Rotates the token. The one before it is answered again for a while, in case the reply was lost; later it ends the session. */
+/** Rotates the token. Its reply can be lost, so it is answered again until its successor is used; then it ends the session. */
 export async function refreshSession(ctx: AccountsContext, refreshToken: string): Promise<Tokens> {
   const [id, generation] = unsign(ctx.settings, 'refresh', refreshToken)?.split('_') ?? [];
   if (!id) throw new Refusal('UNAUTHENTICATED');
@@ -35,7 +32,7 @@ export async function refreshSession(ctx: AccountsContext, refreshToken: string)
     if (!session || session.endedAt !== null || now - session.rotatedAt > IDLE_SESSION_LIFE_MS)
       return undefined;
     const behind = session.generation - Number(generation);
-    if (behind === 1 && now - session.rotatedAt <= LOST_REPLY_GRACE_MS) return session;
+    if (behind === 1) return session;
     if (behind !== 0) return void (await endSessionsOf(ctx, tx, session.userId, id));
     const rotated = { generation: session.generation + 1, rotatedAt: now };
     await tx.orm.update(sessions).set(rotated).where(eq(sessions.id, id));

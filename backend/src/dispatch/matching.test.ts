@@ -105,11 +105,12 @@ test.each([
   ['too late gets nothing', 15_000, [], false],
 ])('a driver who reconnects %s', async (_, awayMs, offers, wins) => {
   const driver = await newDriver(server);
-  driver.socket.disconnect();
   await request(await newRider(server));
+  const { length } = await driver.heard('ride:request');
+  driver.socket.disconnect();
   await server.advance(awayMs);
   await reconnect(server, driver);
-  expect(await driver.heard('ride:request')).toMatchObject(offers);
+  expect((await driver.heard('ride:request')).slice(length)).toMatchObject(offers);
   expect((await driver.answer('request:accept')).ok).toBe(wins);
 });
 

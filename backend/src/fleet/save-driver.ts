@@ -1,6 +1,7 @@
 import { invalidField } from '@ride-hailing/domain/refusal';
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../platform/database/database';
+import { userRoom } from '../platform/realtime';
 import type { FleetContext } from './context';
 import { dutyOf } from './drivers';
 import { drivers, type DriverRow } from './tables';
@@ -35,5 +36,6 @@ export async function saveDriver(
     .onConflictDoUpdate({ target: drivers.userId, set: { ...record, online: verified ? undefined : false } })
     .returning();
   tx.afterCommit(() => ctx.bus.publish('duty-changed', { ...dutyOf(saved!), driverId: record.userId }));
+  tx.afterCommit(() => ctx.io.to(userRoom(record.userId)).emit('driver:changed', { verified }));
   return saved!;
 }

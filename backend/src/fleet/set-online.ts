@@ -1,10 +1,9 @@
-import type { OnlineRequest } from '@ride-hailing/domain/api/events';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { and, eq, sql } from 'drizzle-orm';
+import type { PlatformContext } from '../platform/context';
 import type { Executor } from '../platform/database/database';
 import { plain, statement } from '../platform/database/statement';
 import type { Identity } from '../platform/identity';
-import type { FleetContext } from './context';
 import { dutyOf, findDriver } from './drivers';
 import { drivers } from './tables';
 
@@ -41,24 +40,25 @@ export async function forgetPhone(executor: Executor, { userId, sessionId }: Ide
     .where(and(eq(drivers.userId, userId), eq(drivers.phoneSessionId, sessionId)));
 }
 
-/** Going online makes this socket the driver's phone. Going offline on any other phone changes nothing. */
+/** Makes this socket the driver's phone. To `resume`, it must be of the session that was. */
 export async function setOnline(
-  ctx: FleetContext,
+  ctx: PlatformContext,
   { userId, sessionId }: Identity,
   socketId: string,
-  { online, resume = false }: OnlineRequest,
+  resume = false,
 ): Promise<void> {
-  const [changed] = await (online ? goOnline : goOffline)(ctx.db, { userId, sessionId, resume });
-  if (changed) {
-    ctx.bus.publish('duty-changed', {
-      ...dutyOf(changed),
-      driverId: userId,
-      socketId: online ? socketId : undefined,
-    });
-    return;
+  const [changed] = await goOnline(ctx.db, { userId, sessionId, resume });
+  if (!changed) {
+    const isVerified = (await findDriver(ctx.db, userId))?.verificationStatus === 'VERIFIED';
+    throw new Refusal(isVerified ? 'ONLINE_ELSEWHERE' : 'DRIVER_NOT_VERIFIED');
   }
-  const driver = await findDriver(ctx.db, userId);
-  if (!driver || (online && driver.verificationStatus !== 'VERIFIED'))
-    throw new Refusal('DRIVER_NOT_VERIFIED');
-  if (online) throw new Refusal('ONLINE_ELSEWHERE');
+  ctx.bus.publish('duty-changed', { ...dutyOf(changed), driverId: userId, socketId });
+}
+
+/** False, and nothing changes, unless this session is the driver's phone. */
+export async function setOffline(ctx: PlatformContext, { userId, sessionId }: Identity): Promise<boolean> {
+  const [changed] = await goOffline(ctx.db, { userId, sessionId });
+  if (changed) ctx.bus.publish('duty-changed', { ...dutyOf(changed), driverId: userId });
+  else if (!(await findDriver(ctx.db, userId))) throw new Refusal('DRIVER_NOT_VERIFIED');
+  return changed !== undefined;
 }

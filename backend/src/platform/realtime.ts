@@ -2,6 +2,7 @@ import type { Server as HttpServer } from 'node:http';
 import { setImmediate } from 'node:timers/promises';
 import type { ClientEvents } from '@ride-hailing/domain/api/events';
 import { Refusal } from '@ride-hailing/domain/refusal';
+import { REQUEST_TIMEOUT_MS, SECOND_MS } from '@ride-hailing/domain/timings';
 import pLimit from 'p-limit';
 import { Server, type Socket } from 'socket.io';
 import type { z } from 'zod';
@@ -15,6 +16,9 @@ import type { Realtime, UserSocket } from './socket-types';
 const MAX_MESSAGE_BYTES = 8192;
 const MAX_SOCKETS_PER_USER = 10;
 const HANDSHAKE_STEPS_PER_TURN = 64;
+const HEARTBEAT = { pingInterval: 12 * SECOND_MS, pingTimeout: REQUEST_TIMEOUT_MS };
+/** The longest that either end takes to notice a link that died without closing. */
+export const DEAD_LINK_MS = HEARTBEAT.pingInterval + HEARTBEAT.pingTimeout;
 
 const paced = pLimit(HANDSHAKE_STEPS_PER_TURN);
 
@@ -61,8 +65,17 @@ export function checkHandshakes<Caller>(
   });
 }
 
+function acknowledgeAtOnce(...sent: unknown[]): void {
+  const acknowledge = sent.at(-1);
+  if (typeof acknowledge === 'function') acknowledge({ ok: true });
+}
+
 export function createRealtime(node: NodeContext, server: HttpServer, authenticate: Authenticate): Realtime {
-  const io: Realtime = new Server(server, { serveClient: false, maxHttpBufferSize: MAX_MESSAGE_BYTES });
+  const io: Realtime = new Server(server, {
+    ...HEARTBEAT,
+    serveClient: false,
+    maxHttpBufferSize: MAX_MESSAGE_BYTES,
+  });
   io.engine.use((_request: unknown, _response: unknown, next: () => void) => void takeTurn().then(next));
   // Nothing else listens to a link that is waiting for its turn, and a reset would end the process.
   server.on('upgrade', (_request, link) => link.on('error', () => undefined));
@@ -78,6 +91,7 @@ export function createRealtime(node: NodeContext, server: HttpServer, authentica
     socketsOf(io, socket.data.userId)
       .at(-1 - MAX_SOCKETS_PER_USER)
       ?.disconnect(true);
+    socket.on('link:check', acknowledgeAtOnce);
     // Socket.IO keeps each socket's HTTP request, headers and all, for as long as it is connected.
     Object.assign(socket.conn, { request: null });
   });

@@ -18,7 +18,8 @@ export interface RideEvent {
   note?: string | null;
 }
 
-export interface RideNews {
+/** What the other areas are told of a ride's new version. */
+export interface RideAnnouncement {
   rideId: string;
   version: number;
   status: RideStatus;
@@ -27,6 +28,8 @@ export interface RideNews {
   /** The driver has yet to state the cash received. */
   collecting: boolean;
   wasShared: boolean;
+  /** The type of the event that made this version. A repeated announcement has none. */
+  event?: string;
 }
 
 /** A person acting on a ride, in the role that the action needs. Without a role, either will do. */
@@ -37,6 +40,6 @@ export interface Party {
 
 declare module '../platform/bus' {
   interface BusEvents {
-    'ride-changed': RideNews;
+    'ride-changed': RideAnnouncement;
   }
 }

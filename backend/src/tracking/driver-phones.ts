@@ -1,9 +1,11 @@
+import { MINUTE_MS } from '@ride-hailing/domain/timings';
 import { Histogram } from 'prom-client';
 import type { Duty } from '../fleet/context';
 import { driverPhoneRoom } from '../fleet/drivers';
 import type { Identity } from '../platform/identity';
 import type { UserSocket } from '../platform/socket-types';
-import type { RideNews, RidesContext } from '../rides/context';
+import type { RideAnnouncement } from '../rides/context';
+import type { TrackingContext } from './context';
 import { DriverPhone } from './driver-phone';
 import { openRelay } from './relay';
 
@@ -12,12 +14,14 @@ export interface DriverPhones {
   phoneOf(socket: UserSocket): DriverPhone | undefined;
   /** For a socket of the session that the database names as the driver's phone. */
   welcomeBack(socket: UserSocket, duty: Duty): void;
+  /** For a request of that session. Undefined if another phone has gone online since the database was read. */
+  phoneCalling(identity: Identity, duty: Duty): DriverPhone | undefined;
   /** What these phones last heard of the rides that keep them busy. */
-  followedRides(): RideNews[];
+  followedRides(): RideAnnouncement[];
 }
 
 /** The drivers' phones on this node, kept in step with their rides and their duty. */
-export function keepDriverPhones(ctx: RidesContext): DriverPhones {
+export function keepDriverPhones(ctx: TrackingContext): DriverPhones {
   const phones = new Map<string, DriverPhone>();
   const relay = openRelay(ctx);
   const pingAges = new Histogram({
@@ -32,54 +36,79 @@ export function keepDriverPhones(ctx: RidesContext): DriverPhones {
     return phone?.socket === socket ? phone : undefined;
   }
 
-  const sessionOf = (driverId: string): string | undefined => phones.get(driverId)?.socket.data.sessionId;
+  function phoneCalling(identity: Identity, duty: Duty): DriverPhone | undefined {
+    const phone = phones.get(identity.userId) ?? new DriverPhone(ctx, pingAges, relay, identity, duty);
+    if (phone.identity.sessionId !== identity.sessionId) return undefined;
+    phones.set(identity.userId, phone);
+    phone.setReachable(true);
+    return phone;
+  }
+
+  function unplug(phone: DriverPhone | undefined): void {
+    if (!phone?.socket) return;
+    void phone.socket.removeAllListeners('driver:location').leave(driverPhoneRoom(phone.identity.userId));
+    phone.socket = undefined;
+  }
 
   function release(driverId: string): void {
-    const socket = phones.get(driverId)?.socket;
-    void socket?.removeAllListeners('driver:location').leave(driverPhoneRoom(driverId));
+    unplug(phones.get(driverId));
     phones.delete(driverId);
   }
 
-  function adopt(socket: UserSocket, duty: Duty): void {
-    const { userId } = socket.data;
-    if (!socket.connected || phoneOf(socket)) return;
-    release(userId);
-    const phone = new DriverPhone(ctx, pingAges, relay, socket, duty);
-    phones.set(userId, phone);
-    void socket.join(driverPhoneRoom(userId));
-    socket.on('driver:location', (sent) => phone.hear(sent));
-    socket.on('disconnect', () => phones.get(userId) === phone && phones.delete(userId));
+  function releaseSession({ userId, sessionId }: Identity): void {
+    if (phones.get(userId)?.identity.sessionId === sessionId) release(userId);
   }
 
-  ctx.bus.subscribe('ride-changed', (news) => phones.get(news.driverId ?? '')?.follow(news));
+  /** False if another session's phone is the driver's. */
+  function adopt(socket: UserSocket, duty: Duty): boolean {
+    if (!socket.connected || phoneOf(socket)) return true;
+    const phone = phoneCalling(socket.data, duty);
+    if (!phone) return false;
+    unplug(phone);
+    phone.socket = socket;
+    void socket.join(driverPhoneRoom(socket.data.userId));
+    socket.on('driver:location', (sent) => phone.hear(sent));
+    socket.on('disconnect', (reason) => {
+      if (phoneOf(socket) !== phone) return;
+      phone.socket = undefined;
+      // That is how a session ends, and a deleted driver's position must not be stored again.
+      if (reason !== 'server namespace disconnect') phone.setReachable(false);
+    });
+    return true;
+  }
+
+  ctx.bus.subscribe('ride-changed', (ride) => phones.get(ride.driverId ?? '')?.follow(ride));
   ctx.bus.subscribe('duty-changed', ({ driverId, socketId, ...duty }) => {
     const phone = phones.get(driverId);
-    if (phone && socketId && phone.socket.id !== socketId) {
-      phone.socket.emit('driver:offline', { code: 'ONLINE_ELSEWHERE' });
+    if (phone && socketId && phone.socket?.id !== socketId) {
+      phone.socket?.emit('driver:offline', { code: 'ONLINE_ELSEWHERE' });
       release(driverId);
     } else {
-      if (!duty.verified) phone?.socket.emit('driver:offline', { code: 'DRIVER_NOT_VERIFIED' });
+      if (!duty.verified) phone?.socket?.emit('driver:offline', { code: 'DRIVER_NOT_VERIFIED' });
       phone?.setDuty(duty);
     }
     const chosen = socketId && ctx.io.sockets.sockets.get(socketId);
     if (chosen) adopt(chosen, duty);
   });
   // A phone that reconnects to another node leaves a dead socket here, whose last position must not be listed again.
-  ctx.bus.subscribe('phone-reconnected', ({ userId, sessionId }, isOwn) => {
-    if (!isOwn && sessionOf(userId) === sessionId) release(userId);
+  ctx.bus.subscribe('phone-reconnected', (identity, isOwn) => isOwn || releaseSession(identity));
+  ctx.bus.subscribe('session-ended', releaseSession);
+  ctx.jobs.every('forget silent phones', MINUTE_MS, () => {
+    for (const [driverId, phone] of phones) if (phone.isGone()) phones.delete(driverId);
+  });
+  // A node that was cut off has missed changes, so its phones start again from the database.
+  ctx.redis?.onChange(() => {
+    for (const [driverId, phone] of phones) if (!phone.socket) phones.delete(driverId);
   });
 
   function welcomeBack(socket: UserSocket, duty: Duty): void {
-    const { userId, sessionId } = socket.data;
-    // Another phone may have gone online since the database was read.
-    if ((sessionOf(userId) ?? sessionId) !== sessionId) return;
-    adopt(socket, duty);
-    ctx.bus.publish('phone-reconnected', socket.data);
+    if (adopt(socket, duty)) ctx.bus.publish('phone-reconnected', socket.data);
   }
 
-  const followedRides = (): RideNews[] => [...phones.values()].flatMap((phone) => phone.busyWith() ?? []);
+  const followedRides = (): RideAnnouncement[] =>
+    [...phones.values()].flatMap((phone) => phone.busyWith() ?? []);
 
-  return { phoneOf, welcomeBack, followedRides };
+  return { phoneOf, welcomeBack, phoneCalling, followedRides };
 }
 
 declare module '../platform/bus' {

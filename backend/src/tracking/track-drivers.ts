@@ -1,22 +1,32 @@
 import { OnlineRequest } from '@ride-hailing/domain/api/events';
-import { withdrawOffer } from '../dispatch/continue-search';
+import { Refusal } from '@ride-hailing/domain/refusal';
+import { isVague } from '@ride-hailing/domain/ride-rules';
 import type { Duty } from '../fleet/context';
 import { dutyOf, selectDrivers } from '../fleet/drivers';
 import { forgetPhone, setOnline } from '../fleet/set-online';
 import { readTogether } from '../platform/database/read-together';
+import type { Http } from '../platform/http/create-http';
+import type { Identity } from '../platform/identity';
 import { answerEvent, checkHandshakes } from '../platform/realtime';
 import type { UserSocket } from '../platform/socket-types';
-import type { RidesContext } from '../rides/context';
 import { offerView } from '../rides/announce-offer';
-import { newsOf } from '../rides/store/save-ride';
+import { announcementOf } from '../rides/store/save-ride';
 import { selectSeatedRides } from '../rides/store/seats';
+import type { TrackingContext } from './context';
 import { keepDriverPhones } from './driver-phones';
-import { keepRepeatingLostNews } from './lost-news';
+import { registerPostedFixes } from './posted-fixes';
+import { keepRepeatingAnnouncements } from './repeat-announcements';
 
 /** Greets each socket with what it missed while it was away, and lets a driver go online on it. */
-export function trackDrivers(ctx: RidesContext): void {
-  const { phoneOf, welcomeBack, followedRides } = keepDriverPhones(ctx);
-  keepRepeatingLostNews(ctx, followedRides);
+export function trackDrivers(
+  app: Http,
+  ctx: TrackingContext,
+  goOffline: (phone: Identity) => Promise<void>,
+): void {
+  const phones = keepDriverPhones(ctx);
+  const { phoneOf, welcomeBack, followedRides } = phones;
+  registerPostedFixes(app, ctx, phones);
+  keepRepeatingAnnouncements(ctx, followedRides);
   ctx.bus.subscribe('session-ended', (session, isOwn) => {
     if (isOwn) void ctx.jobs.start('forget a phone', () => forgetPhone(ctx.db, session));
   });
@@ -32,7 +42,7 @@ export function trackDrivers(ctx: RidesContext): void {
       const offer = phoneOf(socket) && offerView(ride, ctx.clock.now());
       if (offer) socket.emit('ride:request', offer);
     } else if (ride) {
-      phoneOf(socket)?.follow(newsOf(ride));
+      phoneOf(socket)?.follow(announcementOf(ride));
     }
   }
 
@@ -47,18 +57,14 @@ export function trackDrivers(ctx: RidesContext): void {
   }
 
   async function goOnline(socket: UserSocket, request: OnlineRequest): Promise<void> {
+    if (!request.resume && request.location && isVague(request.location))
+      throw new Refusal('LOCATION_TOO_VAGUE');
     const known = phoneOf(socket);
-    if (!(request.resume && known?.isOnline())) await setOnline(ctx, socket.data, socket.id, request);
+    if (!(request.resume && known?.isOnline())) await setOnline(ctx, socket.data, socket.id, request.resume);
     if (!known) await greet(socket);
     if (!request.location) return;
     if (!request.resume) phoneOf(socket)?.calibrate(request.location);
     phoneOf(socket)?.ping(request.location);
-  }
-
-  async function goOffline(socket: UserSocket, request: OnlineRequest): Promise<void> {
-    const wasPhone = phoneOf(socket) !== undefined;
-    await setOnline(ctx, socket.data, socket.id, request);
-    if (wasPhone) await ctx.db.transaction((tx) => withdrawOffer(ctx, tx, socket.data.userId));
   }
 
   const returning = new WeakMap<UserSocket, Duty>();
@@ -75,7 +81,7 @@ export function trackDrivers(ctx: RidesContext): void {
     const greeted = greet(socket);
     answerEvent(ctx, socket, 'driver:online', OnlineRequest, async (request) => {
       await greeted;
-      await (request.online ? goOnline : goOffline)(socket, request);
+      await (request.online ? goOnline(socket, request) : goOffline(socket.data));
     });
   });
 }

@@ -221,7 +221,7 @@ describe('a driver whose ride is over is free again, and no longer followed,', (
     expect(await rider.heard('driver:location')).toHaveLength(seen);
   }
 
-  test('when older news of it arrives last', async () => {
+  test('when an older announcement of it arrives last', async () => {
     const [rider, driver] = [await newRider(server), await newDriver(server)];
     const ride = {
       rideId: newId(),
@@ -258,4 +258,98 @@ test('a driver who signs out mid-trip goes offline, and resumes after signing in
   expect(await goOnline(again, { resume: true })).toEqual({ ok: true });
   await sendFix(again, 100);
   expect((await carSeenBy(rider)).lat).toBe(northOf(PARIS, 100).lat);
+});
+
+describe('a phone with no socket', () => {
+  const post = (phone: Person, ...fixes: [distanceM: number, agoMs: number][]) =>
+    phone.post('/driver/locations', {
+      fixes: fixes.map(([distanceM, agoMs]) => ({
+        ...northOf(PARIS, distanceM),
+        ts: server.clock.now() - agoMs,
+      })),
+    });
+
+  async function cutOff(driver: Person) {
+    const isHeld = () =>
+      server.contexts().some(({ io }) => io.sockets.adapter.rooms.has(`user:${driver.id}`));
+    driver.socket.io.engine.close();
+    await expect.poll(isHeld, { interval: 5 }).toBe(false);
+    await server.settle();
+  }
+
+  test('is passed over, until it is heard again', async () => {
+    const [near, far] = [await newDriver(server), await newDriver(server, { at: northOf(PARIS, 900) })];
+    await cutOff(near);
+    expect(await isMatchable(far)).toBe(true);
+    await reconnect(server, near);
+    await sendFix(near, 0);
+    expect(await isMatchable(near)).toBe(true);
+  });
+
+  test('takes an offer and drives a whole ride over HTTP', async () => {
+    const [rider, driver] = [await newRider(server), await newDriver(server)];
+    await cutOff(driver);
+    await server.advance(180_000);
+    expect((await post(driver, [0, 0])).body).toEqual({ online: true, offer: null, ride: null });
+    const { id } = (await request(rider)).body;
+    const { offerId } = (await post(driver)).body.offer;
+    await driver.post(`/driver/offers/${offerId}/accept`);
+    for (const step of ['arrive', 'start']) await driver.post(`/rides/${id}/${step}`);
+
+    await server.advance(60_000);
+    const seen = (await rider.heard('driver:location')).length;
+    const { body } = await post(driver, [600, 0], [200, 40_000], [400, 20_000], [400, 20_000]);
+    expect(body).toMatchObject({ offer: null, ride: { id, status: 'IN_PROGRESS' } });
+    expect((await rider.heard('driver:location')).slice(seen)).toMatchObject([
+      { lat: northOf(PARIS, 600).lat },
+    ]);
+    expect((await driver.post(`/rides/${id}/end`)).body.actualDistanceM).toBe(600);
+  });
+
+  test('that goes offline hands its offer on, and is no longer tracked', async () => {
+    const [near, far] = [await newDriver(server), await newDriver(server, { at: northOf(PARIS, 900) })];
+    const rider = await newRider(server);
+    const { id } = (await request(rider)).body;
+    await cutOff(near);
+    await near.post('/driver/offline');
+    expect(await far.heard('ride:request')).toMatchObject([{ rideId: id }]);
+    expect((await post(near, [500, 0])).body).toEqual({ online: false, offer: null, ride: null });
+    expect((await near.get('/driver')).lastLocation.lat).toBe(PARIS.lat);
+    await rider.post(`/rides/${id}/cancel`);
+  });
+
+  test("is refused unless it is the driver's one phone", async () => {
+    const driver = await newDriver(server);
+    const [other, rider] = [await newRider(server, driver.phone), await newRider(server)];
+    expect((await post(other, [9000, 0])).body.code).toBe('ONLINE_ELSEWHERE');
+    expect((await post(rider, [9000, 0])).body.code).toBe('DRIVER_NOT_VERIFIED');
+    await other.post('/driver/offline');
+    expect(await isMatchable(driver)).toBe(true);
+  });
+});
+
+test.each([201, -1])(
+  'a fix with an accuracy of %d brings no offer and cannot go online',
+  async (accuracy) => {
+    const driver = await newDriver(server);
+    const location = { ...PARIS, ts: server.clock.now(), accuracy };
+    driver.socket.emit('driver:location', location);
+    expect((await driver.socket.emitWithAck('driver:online', { online: true, location })).code).toBe(
+      'LOCATION_TOO_VAGUE',
+    );
+    await server.settle();
+    expect(await isMatchable(driver)).toBe(false);
+    await sendFix(driver, 0);
+    expect(await isMatchable(driver)).toBe(true);
+  },
+);
+
+test('after a clock is set back further than it can hide, the car moves and no time is negative', async () => {
+  const [rider, driver] = [await newRider(server), await newDriver(server)];
+  const { id } = await started(rider, driver);
+  await server.advance(20_000).then(() => sendFix(driver, 200));
+  await server.advance(-7_200_000).then(() => sendFix(driver, 240));
+  expect((await carSeenBy(rider)).lat).toBe(northOf(PARIS, 240).lat);
+  expect((await driver.post(`/rides/${id}/end`)).body.actualDurationS).toBe(20);
+  await server.advance(7_200_000);
 });

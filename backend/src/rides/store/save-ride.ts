@@ -2,10 +2,11 @@ import { awaitsCash } from '@ride-hailing/domain/cash';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { canBecome, isActive } from '@ride-hailing/domain/ride-rules';
 import { eq, getTableColumns, type SQL } from 'drizzle-orm';
+import type { PlatformContext } from '../../platform/context';
 import type { Orm, Transaction } from '../../platform/database/database';
 import { statement, type Statement } from '../../platform/database/statement';
 import { userRoom } from '../../platform/realtime';
-import type { RideEvent, RideNews, RidesContext } from '../context';
+import type { RideEvent, RideAnnouncement, RidesContext } from '../context';
 import { rideView } from '../ride-view';
 import { rideEvents, rides, type RideRow } from '../tables';
 
@@ -45,13 +46,13 @@ function updateOf(changes: Partial<RideRow>): Update {
   return update;
 }
 
-export function newsOf(ride: RideRow): RideNews {
+export function announcementOf(ride: RideRow): RideAnnouncement {
   const { id, version, status, riderId, driverId, wasShared } = ride;
   return { rideId: id, version, status, riderId, driverId, collecting: awaitsCash(ride), wasShared };
 }
 
-export function announceRide(ctx: RidesContext, ride: RideRow): void {
-  ctx.bus.publish('ride-changed', newsOf(ride));
+export function announceRide(ctx: PlatformContext, ride: RideRow, event?: string): void {
+  ctx.bus.publish('ride-changed', { ...announcementOf(ride), event });
   if (ride.riderId) ctx.io.to(userRoom(ride.riderId)).emit('ride:status', rideView(ride, 'RIDER'));
   if (ride.driverId) ctx.io.to(userRoom(ride.driverId)).emit('ride:status', rideView(ride, 'DRIVER'));
 }
@@ -80,7 +81,7 @@ export function saveRide(
   const written = { ...changes, ...parting, version: ride.version + 1 };
   tx.queue(updateOf(written).with({ ...written, id: ride.id, ...eventValues(ctx, event) }));
   const saved = { ...ride, ...written };
-  tx.afterCommit(() => announceRide(ctx, saved));
+  tx.afterCommit(() => announceRide(ctx, saved, event.type));
   if (changes.status) tx.afterCommit(() => ctx.countRide(saved));
   return saved;
 }

@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@ride-hailing/domain/timings';
 import { getTableColumns, sql } from 'drizzle-orm';
+import type { PlatformContext } from '../platform/context';
 import { json, statement } from '../platform/database/statement';
-import type { RideNews, RidesContext } from '../rides/context';
+import type { RideAnnouncement } from '../rides/context';
 import { announceRide } from '../rides/store/save-ride';
 import { rides } from '../rides/tables';
 
@@ -16,8 +17,11 @@ const selectNewer = statement({ versions: json<Record<string, number>>() }, (orm
 );
 
 /** A node can die between a commit and its announcement, which would leave a driver busy and followed for good. */
-export function keepRepeatingLostNews(ctx: RidesContext, followedRides: () => RideNews[]): void {
-  ctx.jobs.every('repeat lost news', MINUTE_MS, async () => {
+export function keepRepeatingAnnouncements(
+  ctx: PlatformContext,
+  followedRides: () => RideAnnouncement[],
+): void {
+  ctx.jobs.every('repeat lost announcements', MINUTE_MS, async () => {
     const heard = followedRides().map(({ rideId, version }) => [rideId, version]);
     if (heard.length === 0) return;
     for (const ride of await selectNewer(ctx.db, { versions: Object.fromEntries(heard) }))
