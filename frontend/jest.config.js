@@ -20,6 +20,12 @@ module.exports = {
   // Only the tests of screens can differ by platform.
   projects: [
     projectFor('ios', ['**/*.test.ts?(x)']),
-    projectFor('android', ['**/*Screen.test.tsx', '**/booking-flow.test.tsx', '**/rider/tracking.test.tsx']),
+    projectFor('android', [
+      '**/*Screen.test.tsx',
+      '**/booking-flow.test.tsx',
+      '**/backgrounded-shift.test.ts',
+      '**/driver/reachable.test.tsx',
+      '**/rider/tracking.test.tsx',
+    ]),
   ],
 };

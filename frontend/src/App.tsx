@@ -7,7 +7,7 @@ import { DriverDuty } from './components/driver/DriverDuty';
 import { ConnectionBar } from './components/kit/ConnectionBar';
 import { GestureRoot } from './components/kit/DraggedSurface';
 import { ToastHost } from './components/kit/Toast';
-import { restoreLanguage, useLanguage } from './i18n/language';
+import { useLanguage } from './i18n/language';
 import { AppNavigator } from './navigation/AppNavigator';
 import { AppServices } from './services/AppServices';
 import { useIsOffline } from './store/connection';
@@ -20,7 +20,6 @@ export function App(): ReactElement {
   const language = useLanguage();
 
   useEffect(() => watchMotionSetting(), []);
-  useEffect(() => void restoreLanguage(), []);
   // A browser's screen reader picks its voice by this.
   useEffect(() => {
     if (Platform.OS === 'web') document.documentElement.lang = language;

@@ -8,6 +8,7 @@ import * as map from './messages/map';
 import * as payments from './messages/payments';
 import * as referral from './messages/referral';
 import * as ride from './messages/ride';
+import * as shift from './messages/shift';
 import * as summary from './messages/summary';
 import * as trips from './messages/trips';
 import type { Language } from '@ride-hailing/domain/vocabulary';
@@ -24,6 +25,7 @@ const AREAS = {
   payments,
   referral,
   ride,
+  shift,
   summary,
   trips,
 };

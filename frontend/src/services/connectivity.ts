@@ -4,7 +4,8 @@ import { AppState } from 'react-native';
 import { isOffline, useConnection } from '../store/connection';
 import { checkHealth } from './api/service';
 import { retryDelayMs } from './backoff';
-import { watchNetwork } from './network';
+import { refreshNetwork, watchNetwork } from './network';
+import { checkLink } from './socket';
 
 const CALM_MS = 2 * REQUEST_TIMEOUT_MS;
 
@@ -31,8 +32,15 @@ export function watchConnectivity(): () => void {
     onlineManager.setOnline(!isOffline(now));
     if (now.hasNetwork !== before.hasNetwork || now.serverAnswers !== before.serverAnswers) probeLater();
   });
-  const stopNetwork = watchNetwork((hasNetwork) => useConnection.setState({ hasNetwork }));
-  const focus = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+  const stopNetwork = watchNetwork((hasNetwork) => {
+    useConnection.setState({ hasNetwork });
+    // From Wi-Fi to mobile data the phone has a network throughout, and its socket is dead.
+    checkLink();
+  });
+  const focus = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    if (state === 'active') refreshNetwork();
+  });
 
   return () => {
     isStopped = true;

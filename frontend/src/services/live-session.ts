@@ -1,21 +1,21 @@
-import { AppState } from 'react-native';
 import { isOffline, useConnection } from '../store/connection';
 import { takePosition } from '../store/live-position';
 import { fetchAccount } from './api/accounts';
+import { onForeground } from './app-state';
 import { applyRide } from './apply-ride';
 import { createLocalPushGateway } from './push-gateway';
 import { QUERY_KEYS, queryClient, refreshQueries } from './query-client';
 import { createResyncer } from './resync';
 import { runRideAlerts } from './ride-alerts';
-import { onServerEvent, onSocketConnect } from './socket';
+import { checkLink, onServerEvent, onSocketConnect } from './socket';
 import { keepSocketConnected } from './socket-connection';
 import { stopAll } from './stop-all';
 
 /** What runs for as long as someone is signed in. Returns the function that stops it. */
 export function runLiveSession(): () => void {
   const resync = createResyncer();
-  const foreground = AppState.addEventListener('change', (state) => {
-    if (state !== 'active') return;
+  const stopOnForeground = onForeground(() => {
+    checkLink();
     resync.request();
     // Tells a tab whether its tokens are still this person's. As a query, it shares the call of a screen that asks too.
     void queryClient.prefetchQuery({ queryKey: QUERY_KEYS.account, queryFn: fetchAccount, staleTime: 0 });
@@ -32,7 +32,7 @@ export function runLiveSession(): () => void {
     keepSocketConnected(),
     runRideAlerts(createLocalPushGateway()),
     resync.stop,
-    (): void => foreground.remove(),
+    stopOnForeground,
   ];
   fetchAccount().catch(() => undefined);
   return stopAll(stops);

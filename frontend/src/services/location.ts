@@ -1,19 +1,25 @@
-import { AppState, Linking, Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { showToast } from '../components/kit/Toast';
 import { i18n } from '../i18n/i18n';
 import { useDeviceLocation } from '../store/device-location';
+import { onForeground } from './app-state';
+import { readingOf, type SensedLocation } from './location-reading';
 import { watchSensor } from './location-sensor';
 
 let watching = false;
-let awaitedReturn: { remove: () => void } | undefined;
+let stopAwaiting: (() => void) | undefined;
 
 function onReturnToApp(act: () => void): void {
-  awaitedReturn?.remove();
-  awaitedReturn = AppState.addEventListener('change', (state) => {
-    if (state !== 'active') return;
-    awaitedReturn?.remove();
+  stopAwaiting?.();
+  stopAwaiting = onForeground(() => {
+    stopAwaiting?.();
     act();
   });
+}
+
+export function takeReading(location: SensedLocation): void {
+  const fix = readingOf(location);
+  if (fix) useDeviceLocation.setState({ access: 'granted', fix });
 }
 
 function locate(mayAsk: boolean): void {
@@ -30,7 +36,7 @@ function locate(mayAsk: boolean): void {
   };
   watchSensor(
     {
-      onReading: (fix) => useDeviceLocation.setState({ access: 'granted', fix }),
+      onReading: takeReading,
       onRefused: () => giveUp('refused'),
       onNoSignal: () => useDeviceLocation.setState({ access: 'no-signal' }),
       onLost,

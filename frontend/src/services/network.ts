@@ -10,3 +10,8 @@ export function watchNetwork(report: (hasNetwork: boolean) => void): () => void 
   });
   return NetInfo.addEventListener((state) => report(state.isConnected !== false));
 }
+
+/** Reads the network's state afresh, and reports it to the watcher. */
+export function refreshNetwork(): void {
+  NetInfo.refresh().catch(() => undefined);
+}

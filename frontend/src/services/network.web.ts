@@ -9,3 +9,6 @@ export function watchNetwork(report: (hasNetwork: boolean) => void): () => void 
     window.removeEventListener('offline', reportNow);
   };
 }
+
+/** A browser's events are never missed. */
+export function refreshNetwork(): void {}

@@ -5,7 +5,7 @@ import type { PushMessage } from './push-message';
 import { allowNotifications, showNotification } from './push-notifications';
 
 export interface PushGateway {
-  /** Resolves to this phone's address for pushes, or to null if the person refused them. */
+  /** Resolves to this phone's address for pushes, which the server is then given, or to null if it has none. */
   register(): Promise<string | null>;
   /** Returns the function that stops listening. */
   onMessage(listener: (message: PushMessage) => void): () => void;
@@ -16,8 +16,8 @@ export function createLocalPushGateway(): PushGateway {
   let isAllowed = false;
   return {
     async register(): Promise<string | null> {
-      isAllowed = await allowNotifications(i18n.t('ride.alerts.channel')).catch(() => false);
-      return isAllowed ? 'local' : null;
+      isAllowed = await allowNotifications().catch(() => false);
+      return null;
     },
     // The store has already dropped repeated and outdated events.
     onMessage: (listener) =>
@@ -25,7 +25,7 @@ export function createLocalPushGateway(): PushGateway {
         const hasMovedOn = ride && ride.id === before?.id && ride.status !== before.status;
         const message = hasMovedOn && roleIn(ride) === 'RIDER' && messageFor(ride);
         if (!message) return;
-        if (isAllowed) showNotification(message).catch(() => undefined);
+        if (isAllowed) showNotification(message);
         listener(message);
       }),
   };

@@ -4,6 +4,15 @@ export async function allowNotifications(): Promise<boolean> {
   return false;
 }
 
-export async function showNotification(): Promise<void> {}
+/** A driver's tab rings by itself. */
+export async function allowAlerts(): Promise<boolean> {
+  return true;
+}
+
+export function showNotification(): void {}
+
+export function showLater(): void {}
+
+export function dismissNotification(): void {}
 
 export async function clearNotifications(): Promise<void> {}

@@ -1,6 +1,7 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
 import { isActive } from '@ride-hailing/domain/ride-rules';
 import { roleIn, useRideStore } from '../store/ride';
+import { scheduleExpectedArrival } from './expected-arrival';
 import { haptic } from './haptics';
 import type { PushGateway } from './push-gateway';
 import { stopAll } from './stop-all';
@@ -19,6 +20,7 @@ export function runRideAlerts(gateway: PushGateway): () => void {
   registerFor(useRideStore.getState());
   return stopAll([
     useRideStore.subscribe(registerFor),
+    scheduleExpectedArrival(),
     gateway.onMessage(({ status }) =>
       haptic(status === 'ACCEPTED' || status === 'COMPLETED' ? 'success' : 'warning'),
     ),

@@ -2,7 +2,7 @@ import { REQUEST_TIMEOUT_MS } from '@ride-hailing/domain/timings';
 import { isOffline, useConnection } from '../store/connection';
 import { checkHealth } from './api/service';
 import { retryDelayMs } from './backoff';
-import { socket } from './socket';
+import { checkLink, socket } from './socket';
 import { currentAccessToken, renewAccessToken } from './token-refresh';
 
 /** Connects, and reconnects after any loss or refusal, until the returned function is called. */
@@ -60,6 +60,7 @@ export function keepSocketConnected(): () => void {
   const stopWatching = useConnection.subscribe((now, before) => {
     if (!now.hasNetwork && before.hasNetwork) socket.disconnect();
     else if (!isOffline(now) && isOffline(before)) void connect();
+    else if (!now.serverAnswers && before.serverAnswers) checkLink();
   });
   void connect();
 

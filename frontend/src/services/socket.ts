@@ -6,11 +6,13 @@ import type {
   ServerEvents,
 } from '@ride-hailing/domain/api/events';
 import type { Ride } from '@ride-hailing/domain/api/rides';
-import { REQUEST_TIMEOUT_MS } from '@ride-hailing/domain/timings';
+import { REQUEST_TIMEOUT_MS, SECOND_MS } from '@ride-hailing/domain/timings';
 import { io, type Socket } from 'socket.io-client';
 import { ApiError } from './api-error';
 import { applyRide } from './apply-ride';
 import { SERVER_URL } from './server-address';
+
+const LINK_CHECK_MS = 5 * SECOND_MS;
 
 /** `keepSocketConnected` opens it. The library's own retries are off: they stop once the server refuses or closes. */
 export const socket: Socket<ServerEvents, ClientEvents> = io(SERVER_URL, {
@@ -56,6 +58,17 @@ export async function declineOffer(offerId: string): Promise<void> {
   await ask(() => timed().emitWithAck('request:decline', { offerId }));
 }
 
+let isCheckingLink = false;
+
+/** A socket can die with neither end told. This closes one that does not answer, so that a new one is opened. */
+export function checkLink(): void {
+  if (!socket.connected || isCheckingLink) return;
+  isCheckingLink = true;
+  void ask(() => socket.timeout(LINK_CHECK_MS).emitWithAck('link:check'))
+    .catch(() => undefined)
+    .finally(() => (isCheckingLink = false));
+}
+
 function timed(): ReturnType<typeof socket.timeout> {
   return socket.timeout(REQUEST_TIMEOUT_MS);
 }
@@ -63,7 +76,10 @@ function timed(): ReturnType<typeof socket.timeout> {
 async function ask<Extra>(send: () => Promise<Acknowledgement<Extra>>): Promise<Extra> {
   if (!socket.connected) throw new ApiError('OFFLINE');
   const reply = await send().catch(() => {
-    throw new ApiError(socket.connected ? 'TIMEOUT' : 'OFFLINE');
+    if (!socket.connected) throw new ApiError('OFFLINE');
+    // A socket that loses an answer is taken for dead. HTTP serves until a new one is open.
+    socket.disconnect();
+    throw new ApiError('TIMEOUT');
   });
   if (!reply.ok) throw new ApiError(reply.code);
   return reply;

@@ -15,12 +15,19 @@ interface DriverState {
   activeAt: number;
   /** Why the server took this phone offline. */
   stoppedBy: StopCause | null;
+  /** The driver went offline, and the server has yet to confirm it. */
+  isOfflineUnsent: boolean;
 }
 
 export const useDriver = createSavedStore<DriverState>(
   'driver',
-  { online: false, activeAt: 0, stoppedBy: null },
-  { online: boolean(), activeAt: number(), stoppedBy: nullable(enums(STOP_CAUSES)) },
+  { online: false, activeAt: 0, stoppedBy: null, isOfflineUnsent: false },
+  {
+    online: boolean(),
+    activeAt: number(),
+    stoppedBy: nullable(enums(STOP_CAUSES)),
+    isOfflineUnsent: boolean(),
+  },
 );
 
 export interface OpenOffer extends Offer {
@@ -43,9 +50,9 @@ export const useUnpaidRides = createSavedStore<{ rides: { id: string; until: num
   { rides: array(type({ id: string(), until: number() })) },
 );
 
-export type SilenceCause = 'connection' | 'location';
+export type SilenceCause = 'connection' | 'location' | 'vague';
 
-/** Why several pings in a row have not left the phone. */
+/** Why several pings in a row have not moved the car on the server. */
 export const useSilence = createSessionStore<{ cause: SilenceCause | null }>({ cause: null });
 
 /** The ride that the signed-in person is driving, from acceptance to End. */

@@ -6,9 +6,6 @@ import type { Component as ReactComponent, PropsWithChildren, ReactElement } fro
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
-);
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -26,7 +23,7 @@ jest.mock('expo-linking', () => ({
 }));
 
 jest.mock('expo-secure-store', () => {
-  const keychain = new Map<string, string>();
+  const { keychain } = require('./phone/system').phone;
   return {
     AFTER_FIRST_UNLOCK: 'after-first-unlock',
     getItem: (key: string): string | null => keychain.get(key) ?? null,
@@ -42,26 +39,14 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(async () => undefined),
 }));
 
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
-  setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(async () => null),
-  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  dismissAllNotificationsAsync: jest.fn(async () => undefined),
-  scheduleNotificationAsync: jest.fn(async () => 'notification'),
+jest.mock('react-native/Libraries/AppState/AppState', () => ({
+  default: require('./phone/libraries').appState(),
 }));
-
-// The phone stands at the Hôtel de Ville in Paris.
-jest.mock('expo-location', () => ({
-  Accuracy: { High: 4 },
-  hasServicesEnabledAsync: jest.fn(async () => true),
-  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  watchPositionAsync: jest.fn(async (_options: object, report: (location: object) => void) => {
-    const coords = { latitude: 48.8566, longitude: 2.3522, accuracy: 5, heading: 0, speed: 0 };
-    report({ coords, timestamp: Date.now() });
-    return { remove: jest.fn() };
-  }),
-}));
+jest.mock('@react-native-community/netinfo', () => require('./phone/libraries').netInfo());
+jest.mock('expo-audio', () => require('./phone/libraries').audio());
+jest.mock('expo-location', () => require('./phone/libraries').location());
+jest.mock('expo-notifications', () => require('./phone/libraries').notifications());
+jest.mock('expo-task-manager', () => require('./phone/libraries').taskManager());
 
 jest.mock('react-native-maps', () => {
   const { Component, createElement } = require('react');

@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import type { Ride } from '@ride-hailing/domain/api/rides';
 import { isActive } from '@ride-hailing/domain/ride-rules';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
@@ -9,6 +8,7 @@ import { beginSession, endSession } from '../services/session-life';
 import { useConnection } from '../store/connection';
 import { clearSessionStores } from '../store/session-stores';
 import { localSocket } from './local-socket';
+import { phone } from './phone/system';
 import { CASH, PARIS, RIDER } from './samples';
 import { ScriptedServer } from './scripted-server';
 
@@ -50,6 +50,7 @@ export async function freshPhone(): Promise<RiderServer> {
   await endSession();
   queryClient.clear();
   localSocket.reset();
+  phone.reset();
   jest.clearAllMocks();
   useConnection.setState(useConnection.getInitialState());
   await beginSession({ user: RIDER, accessToken: 'access-1', refreshToken: 'refresh-1' });
@@ -92,7 +93,12 @@ export async function kill(): Promise<void> {
 }
 
 export async function setNetwork(isConnected: boolean): Promise<void> {
-  const report = jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0];
-  await act(async () => report?.({ isConnected } as NetInfoState));
+  phone.hasNetwork = isConnected;
+  await act(async () => phone.process.networkListeners.forEach((report) => report({ isConnected })));
   await passMs(1);
+}
+
+export async function setAppState(state: 'active' | 'background'): Promise<void> {
+  await act(async () => phone.setAppState(state));
+  await settle();
 }

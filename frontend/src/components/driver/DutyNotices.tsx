@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { goOnline } from '../../services/driver/availability';
 import { useDriver, useSilence } from '../../store/driver';
+import { useReach } from '../../store/reach';
 import { Notice } from '../kit/Notice';
 import { showErrorToast } from '../kit/Toast';
 import { useLocationRemedy } from './use-location-remedy';
@@ -13,6 +14,8 @@ export function DutyNotices(): ReactElement | null {
   const isDisplaced = useDriver((state) => state.stoppedBy === 'ONLINE_ELSEWHERE');
   const silence = useSilence((state) => state.cause);
   const remedy = useLocationRemedy();
+  const isApproximate = useReach((reach) => reach.isPrecise === false);
+  const vagueHelp = `driver.blocked.${isApproximate ? 'approximate' : 'vague'}.message` as const;
   const takeOver = useMutation({ mutationFn: goOnline, onError: showErrorToast });
 
   if (isDisplaced) {
@@ -29,8 +32,8 @@ export function DutyNotices(): ReactElement | null {
     <Notice
       tone="red"
       title={t('driver.notices.silent')}
-      message={t(`driver.notices.${silence}`)}
-      action={silence === 'location' ? remedy : undefined}
+      message={silence === 'vague' ? t(vagueHelp) : t(`driver.notices.${silence}`)}
+      action={silence === 'connection' ? undefined : remedy}
     />
   );
 }

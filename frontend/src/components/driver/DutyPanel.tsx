@@ -7,11 +7,13 @@ import { useFormat } from '../../i18n/format';
 import { goOffline, goOnline } from '../../services/driver/availability';
 import { haptic } from '../../services/haptics';
 import { useDriver } from '../../store/driver';
+import { useReach } from '../../store/reach';
 import { Notice } from '../kit/Notice';
 import { Row, Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
 import { showErrorToast } from '../kit/Toast';
 import { OnlineToggle } from './OnlineToggle';
+import { ReachNotice } from './ReachNotice';
 import { useDutyBlock } from './use-duty-block';
 import { useLocationRemedy } from './use-location-remedy';
 
@@ -27,6 +29,8 @@ export function DutyPanel({ homeCurrency }: { homeCurrency?: Currency }): ReactE
     onSuccess: () => haptic('success'),
     onError: showErrorToast,
   });
+  const isReachable = useReach((reach) => reach.runsInBackground && reach.ringsInBackground);
+  const waiting = isReachable ? 'shift.waitingAnywhere' : 'driver.home.waiting';
   const readyState = block ? 'blocked' : 'ready';
 
   return (
@@ -36,9 +40,10 @@ export function DutyPanel({ homeCurrency }: { homeCurrency?: Currency }): ReactE
           tone={block === 'SUSPENDED' ? 'red' : 'amber'}
           title={t(`driver.blocked.${block}.title`)}
           message={t(`driver.blocked.${block}.message`)}
-          action={block === 'refused' || block === 'locating' ? remedy : undefined}
+          action={block === 'refused' || block === 'locating' || block === 'approximate' ? remedy : undefined}
         />
       )}
+      {online && <ReachNotice />}
       <Row gap="lg">
         <Stack gap="xs" grow>
           <Text variant="caption" color="secondary">
@@ -47,7 +52,7 @@ export function DutyPanel({ homeCurrency }: { homeCurrency?: Currency }): ReactE
           <EarnedToday homeCurrency={homeCurrency} />
           {!block && (
             <Text variant="caption" color={online ? 'green' : 'secondary'}>
-              {t(online ? 'driver.home.waiting' : 'driver.home.ready')}
+              {t(online ? waiting : 'driver.home.ready')}
             </Text>
           )}
         </Stack>

@@ -3,7 +3,6 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/format';
-import { buzz } from '../../services/driver/buzzer';
 import { passOffer, takeOffer } from '../../services/driver/offers';
 import { haptic } from '../../services/haptics';
 import type { OpenOffer } from '../../store/driver';
@@ -35,7 +34,6 @@ export function OfferSheet({ offer, onHeightChange }: OfferSheetProps): ReactEle
   });
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(t('driver.offer.title'));
-    return buzz();
   }, [t]);
 
   const net = format.moneyRange(offer.netLow, offer.netHigh, currency);

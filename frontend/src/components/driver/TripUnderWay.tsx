@@ -1,9 +1,8 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useConfig } from '../../hooks/server-data';
-import { haptic } from '../../services/haptics';
 import { MapOverlay } from '../kit/MapOverlay';
 import { Notice } from '../kit/Notice';
 import { Sheet } from '../kit/Sheet';
@@ -16,16 +15,19 @@ import { NextStepButton } from './NextStepButton';
 import { OWN_CAR } from './own-car';
 import { RiderRow } from './RiderRow';
 import { SimulateDriveChip } from './SimulateDriveChip';
+import { UnsentStep } from './UnsentStep';
 import { WaysOut } from './WaysOut';
 
 interface TripUnderWayProps {
+  /** As far as the driver has taken it. */
   ride: Ride;
+  unsent: 'arrive' | 'start' | null;
   isEnding: boolean;
   onEnd: () => void;
 }
 
 /** From acceptance to End: the way on the map, and the one next step. */
-export function TripUnderWay({ ride, isEnding, onEnd }: TripUnderWayProps): ReactElement {
+export function TripUnderWay({ ride, unsent, isEnding, onEnd }: TripUnderWayProps): ReactElement {
   const { t } = useTranslation();
   const demo = useConfig().data?.demo;
   const { inset, onTopLayout, onSheetHeight } = useMapInset();
@@ -55,6 +57,7 @@ export function TripUnderWay({ ride, isEnding, onEnd }: TripUnderWayProps): Reac
         onHeightChange={onSheetHeight}
         footer={<NextStepButton key={ride.status} ride={ride} isEnding={isEnding} onEnd={onEnd} />}
       >
+        {unsent && <UnsentStep ride={ride} step={unsent} />}
         <RiderRow ride={ride} />
         {isRerouted && (
           <Notice
@@ -67,20 +70,16 @@ export function TripUnderWay({ ride, isEnding, onEnd }: TripUnderWayProps): Reac
         {!isOnTrip && ride.pickupNote ? (
           <Notice tone="neutral" icon="chatbubble-ellipses-outline" message={ride.pickupNote} />
         ) : null}
-        {!isOnTrip && <WaysOut ride={ride} />}
+        {!isOnTrip && <WaysOut ride={unsent ? { ...ride, status: 'ACCEPTED' } : ride} />}
       </Sheet>
     </View>
   );
 }
 
-/** Whether the destination is no longer the one accepted. Each move is also felt. */
+/** Whether the destination is no longer the one accepted. */
 function useDestinationMoved({ destination: { lat, lng }, destinationChanged }: Ride): boolean {
   const [first] = useState({ lat, lng });
-  const hasMoved = lat !== first.lat || lng !== first.lng;
-  useEffect(() => {
-    if (hasMoved) haptic('warning');
-  }, [hasMoved, lat, lng]);
-  return hasMoved || destinationChanged;
+  return lat !== first.lat || lng !== first.lng || destinationChanged;
 }
 
 const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -1,10 +1,13 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { errorText } from '../../i18n/error-text';
 import { useFormat } from '../../i18n/format';
 import { billProvisionally } from '../../services/driver/provisional-receipt';
-import { logEnd, useTripLog } from '../../store/trip-log';
+import { resumeTrip } from '../../services/driver/trip-steps';
+import { useIsOffline } from '../../store/connection';
+import { billShownFor, useShownBill } from '../../store/shown-bill';
+import { logOf } from '../../store/trip-log';
 import { Button } from '../kit/Button';
 import { Notice } from '../kit/Notice';
 import { Screen } from '../kit/Screen';
@@ -24,19 +27,31 @@ interface UnsentEndProps {
 export function UnsentEnd({ ride, endedAt, error, busy, onRetry }: UnsentEndProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const fixes = useTripLog((log) => log.fixes);
-  const billed = useMemo(() => billProvisionally(ride, fixes, endedAt), [ride, fixes, endedAt]);
+  const isOffline = useIsOffline();
+  const [billed] = useState(
+    () => billShownFor(ride.id) ?? billProvisionally(ride, logOf(ride.id).fixes, endedAt),
+  );
+  useEffect(() => {
+    if (billed.paymentType === 'CASH') useShownBill.setState({ bill: billed, isSent: false });
+  }, [billed]);
 
   const footer = (
     <>
       {error ? <Notice tone="red" message={errorText(error)} /> : null}
+      {!error && !isOffline && (
+        <Notice
+          icon="cloud-upload-outline"
+          title={t('shift.unsent.linkBack')}
+          message={t('shift.unsent.end.ask')}
+        />
+      )}
       <Button label={t('common.retry')} busy={busy} onPress={onRetry} />
       <Button
         label={t('driver.provisional.resume')}
         variant="muted"
         compact
         disabled={busy}
-        onPress={() => logEnd(ride.id, null)}
+        onPress={() => resumeTrip(ride.id)}
       />
     </>
   );

@@ -1,6 +1,7 @@
 import type { Path } from '@ride-hailing/domain/path';
 import { PING_INTERVAL_MS } from '@ride-hailing/domain/timings';
 import { useEffect, useState } from 'react';
+import { isAway } from '../../services/app-state';
 import type { CarFeed, CarFix } from './car-feed';
 import { glideBetween, placeCar, turnTowards, type CarOnWay } from './glide';
 
@@ -29,7 +30,8 @@ export function useGlidingCar(feed: CarFeed, route: Path | null, reducedMotion: 
       [lastFix, lastPingAt] = [fix, startedAt];
       clearInterval(timer);
       const target = fix ? placeCar(fix, route, shown) : undefined;
-      const glide = shown && target && !reducedMotion ? glideBetween(shown, target, route) : null;
+      const isWatched = !reducedMotion && !isAway();
+      const glide = shown && target && isWatched ? glideBetween(shown, target, route) : null;
       if (!glide) return show(target);
       timer = setInterval(() => {
         const share = Math.min(1, (performance.now() - startedAt) / durationMs);

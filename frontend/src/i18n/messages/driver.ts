@@ -17,6 +17,14 @@ export const en = {
     SUSPENDED: { title: 'Account suspended', message: 'Contact our team to drive again.' },
     refused: { title: 'Location is needed', message: 'Allow location access to go online.' },
     locating: { title: 'Finding your position', message: 'Check that location is switched on.' },
+    approximate: {
+      title: 'Precise location is needed',
+      message: 'In Settings, open this app’s location access and turn on Precise location.',
+    },
+    vague: {
+      title: 'Your position is too vague',
+      message: 'Switch GPS on, and move to where the sky is in view.',
+    },
     offline: { title: 'No connection', message: 'You can go online as soon as it is back.' },
   },
   notices: {
@@ -149,6 +157,11 @@ export const fr: typeof en = {
     SUSPENDED: { title: 'Compte suspendu', message: 'Contactez notre équipe pour reprendre les courses.' },
     refused: { title: 'Localisation requise', message: 'Autorisez la localisation pour passer en ligne.' },
     locating: { title: 'Recherche de votre position', message: 'Vérifiez que la localisation est activée.' },
+    approximate: {
+      title: 'Position exacte requise',
+      message: 'Dans Réglages, ouvrez l’accès de l’appli à la position et activez Position exacte.',
+    },
+    vague: { title: 'Position trop imprécise', message: 'Activez le GPS et placez-vous à ciel ouvert.' },
     offline: { title: 'Pas de connexion', message: 'Vous pourrez passer en ligne dès le retour du réseau.' },
   },
   notices: {

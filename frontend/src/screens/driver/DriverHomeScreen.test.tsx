@@ -75,7 +75,7 @@ describe('going online', () => {
     jest.setSystemTime(Date.now() + HOUR_MS);
     await launch(<App />);
     expect(screen.getByText("You're offline")).toBeVisible();
-    expect(announcements()).toHaveLength(2);
+    expect(announcements().map(({ online }) => online)).toEqual([true, true, false]);
   });
 });
 
@@ -195,7 +195,7 @@ describe('an incoming request', () => {
     expect(received('request:decline')).toEqual([{ offerId: 'offer' }]);
     expect(screen.queryByText('Accept')).toBeNull();
 
-    await sendOffer();
+    await sendOffer({ ...OFFER, offerId: 'next' });
     localSocket.acknowledge = () => ({ ok: false, code: 'OFFER_GONE' });
     await tap('Accept');
     expect(screen.queryByText('Accept')).toBeNull();

@@ -7,13 +7,14 @@ import { CashPrompt } from '../../components/driver/CashPrompt';
 import { RideOutcome } from '../../components/driver/RideOutcome';
 import { TripUnderWay } from '../../components/driver/TripUnderWay';
 import { UnsentEnd } from '../../components/driver/UnsentEnd';
+import { useUnsentStep } from '../../components/driver/use-unsent-step';
 import { useHasPassed } from '../../hooks/use-server-time';
 import { end } from '../../services/driver/trip-steps';
 import { serverNow } from '../../services/server-clock';
 import { cashToCollect } from '../../store/cash-to-collect';
 import { useOpenOffer } from '../../store/driver';
 import { useCurrentRide } from '../../store/ride';
-import { logOf, useTripLog } from '../../store/trip-log';
+import { asDriven, logOf, useTripLog } from '../../store/trip-log';
 import { DriverHomeScreen } from './DriverHomeScreen';
 
 export function DriverTripScreen(): ReactElement | null {
@@ -23,16 +24,28 @@ export function DriverTripScreen(): ReactElement | null {
 }
 
 function Driving({ ride }: { ride: Ride }): ReactElement {
+  const unsent = useUnsentStep(ride);
+  const arrive = useTripLog((log) => logOf(ride.id, log).arrive);
+  const start = useTripLog((log) => logOf(ride.id, log).start);
   const endTappedAt = useTripLog((log) => logOf(ride.id, log).endTappedAt);
   const first = useMutation({ mutationFn: () => end(ride.id) });
   const retry = useMutation({ mutationFn: () => end(ride.id) });
 
-  if (endTappedAt === null || first.isPending) {
-    return <TripUnderWay ride={ride} isEnding={first.isPending} onEnd={first.mutate} />;
+  if (unsent !== 'end' || endTappedAt === null) {
+    const taps = { arrive: unsent && arrive, start: unsent === 'start' ? start : null };
+    const step = unsent === 'end' ? null : unsent;
+    return (
+      <TripUnderWay
+        ride={asDriven(ride, taps)}
+        unsent={step}
+        isEnding={first.isPending}
+        onEnd={first.mutate}
+      />
+    );
   }
   return (
     <UnsentEnd
-      ride={ride}
+      ride={asDriven(ride, { start })}
       endedAt={endTappedAt}
       error={retry.error}
       busy={retry.isPending}

@@ -9,6 +9,7 @@ import type {
   Ride,
   RidePage,
   RideRequest,
+  StartRequest,
 } from '@ride-hailing/domain/api/rides';
 import { applyRide } from '../apply-ride';
 import { refreshQueries } from '../query-client';
@@ -64,8 +65,8 @@ export function markArrived(rideId: string, fix?: Fix): Promise<Ride> {
   return signedCall('POST /rides/:id/arrive', { params: { id: rideId }, body: { fix } }).then(applyRide);
 }
 
-export function startTrip(rideId: string, fix?: Fix): Promise<Ride> {
-  return signedCall('POST /rides/:id/start', { params: { id: rideId }, body: { fix } }).then(applyRide);
+export function startTrip(rideId: string, body: StartRequest): Promise<Ride> {
+  return signedCall('POST /rides/:id/start', { params: { id: rideId }, body }).then(applyRide);
 }
 
 export function endTrip(rideId: string, request: EndRequest = {}): Promise<Ride> {

@@ -1,0 +1,2 @@
+// A browser gives a page no position in the background.
+export {};
