@@ -1,3 +1,4 @@
+import { DraftFareRule } from '@ride-hailing/domain/api/pricing';
 import { MAX } from 'uuid';
 import { PARIS } from './people';
 import { PICTURES } from './pictures';
@@ -62,6 +63,10 @@ export const OPS_SCENES: Record<string, Stage | Stage[]> = {
     },
   }),
   'GET /ops/quote-accuracy': async () => ({ query: { days: 7 } }),
+  'GET /ops/cities/:id/quotes': async () => ({ params: { id: 'paris' }, query: { days: 7 } }),
+  'POST /ops/fare-replay': async () => ({
+    body: { cityId: 'paris', kind: 'VTC', draft: DraftFareRule.parse(CHECK_4_RULE) },
+  }),
   'GET /ops/rides/:id': onRide('end'),
   'POST /ops/rides/:id/end': onRide('start'),
   'POST /ops/rides/:id/cancel': onRide('accept'),

@@ -3,7 +3,8 @@ import { describe, expect, it } from 'vitest';
 import { anyAmount, anyTariff, anyTrip } from '../test/any-money';
 import { cases, tariffs } from '../test/money-cases.json';
 import { billFor, sharePerPerson } from './cash';
-import { capUndercutsMinimum, driverNet, estimateRange, fareFor, type Tariff } from './fare';
+import { capUndercutsMinimum, driverNet, estimateRange, fareFor } from './fare';
+import type { Tariff } from './tariff';
 import { CURRENCY_RULES, toMajor, toMinor } from './money';
 import { CURRENCIES, type Currency } from './vocabulary';
 

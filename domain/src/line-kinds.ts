@@ -1,4 +1,15 @@
-export const FARE_LINE_KINDS = ['BASE', 'DISTANCE', 'TIME', 'MINIMUM_TOP_UP', 'CAP_SAVING'] as const;
+export const FARE_LINE_KINDS = [
+  'BASE',
+  'DISTANCE',
+  'INCLUDED_DISTANCE',
+  'TIME',
+  'INCLUDED_TIME',
+  'MINIMUM_TOP_UP',
+  'TIME_BAND',
+  'BOOKING_FEE',
+  'FLAT_FARE',
+  'CAP_SAVING',
+] as const;
 export type FareLineKind = (typeof FARE_LINE_KINDS)[number];
 
 /** What stands between a fare and the total to pay. */

@@ -47,6 +47,13 @@ export function readAmount(field: string, amount: number, currency: Currency): n
   return readMultiple(field, amount, currency, CURRENCY_RULES[currency].unitMinor);
 }
 
+/** A rate or a factor in basis points. */
+export function readBasisPoints(field: string, rate: number): number {
+  const rateBp = Math.round(rate * BASIS_POINTS);
+  if (Math.abs(rateBp / BASIS_POINTS - rate) > 1e-9) throw invalidField(field, { type: 'RATE_TOO_FINE' });
+  return rateBp;
+}
+
 /** A non-negative fraction rounded to the nearest multiple of `step`, ties up. */
 export function roundFraction(numerator: bigint, denominator: bigint, step: number): number {
   const scaled = denominator * BigInt(step);

@@ -21,6 +21,7 @@ const STAFF_REASONS = {
 
   RATE_TOO_FINE: 'must have at most four decimals',
   MINIMUM_ABOVE_RANGE: 'is above the rounded top of its own quoted range',
+  ZONE_OUTSIDE_CITY: 'is outside the city',
 
   DRIVER_EXISTS: 'is a driver already',
   NEEDED_TO_VERIFY: 'is needed to verify a driver',

@@ -9,15 +9,20 @@ import type { Currency } from './vocabulary';
 
 const NO_FARE: Fare = { lines: [], fareMinor: 0 };
 
-export function breakdownOf({ lines, fareMinor }: Fare, currency: Currency): FareBreakdown {
-  const sizeOf = (kind: FareLineKind): number => toMajor(Math.abs(amountOf(lines, kind)), currency);
+export function breakdownOf({ lines, fareMinor, vatMinor }: Fare, currency: Currency): FareBreakdown {
+  const sizeOf = (...kinds: FareLineKind[]): number =>
+    toMajor(
+      kinds.reduce((sum, kind) => sum + amountOf(lines, kind), 0),
+      currency,
+    );
   return {
     items: inMajorUnits(lines, currency),
-    base: sizeOf('BASE'),
-    distance: sizeOf('DISTANCE'),
-    time: sizeOf('TIME'),
+    vat: vatMinor === undefined ? undefined : toMajor(vatMinor, currency),
+    base: sizeOf('BASE', 'TIME_BAND', 'BOOKING_FEE', 'FLAT_FARE'),
+    distance: sizeOf('DISTANCE', 'INCLUDED_DISTANCE'),
+    time: sizeOf('TIME', 'INCLUDED_TIME'),
     minimumTopUp: sizeOf('MINIMUM_TOP_UP'),
-    capSaving: sizeOf('CAP_SAVING'),
+    capSaving: Math.abs(sizeOf('CAP_SAVING')),
     fare: toMajor(fareMinor, currency),
   };
 }

@@ -1,5 +1,6 @@
-import { driverNet, fareFor, type Fare, type Tariff, type TripSize } from './fare';
+import { driverNet, fareFor, type Fare, type TripSize } from './fare';
 import { CURRENCY_RULES, roundDownTo } from './money';
+import type { Tariff } from './tariff';
 
 /** A shown fare under this share of the meter's is for operations to look at. */
 const LARGE_DIFFERENCE_SHARE = 0.9;

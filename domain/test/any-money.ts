@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import type { Tariff, TripSize } from '../src/fare';
+import type { TripSize } from '../src/fare';
+import type { Tariff } from '../src/tariff';
 import { CURRENCY_RULES } from '../src/money';
 import type { Currency } from '../src/vocabulary';
 

@@ -1,6 +1,7 @@
-import { estimateRange, fareFor, type Tariff } from '../src/fare';
+import { estimateRange, fareFor } from '../src/fare';
 import { expectedDurationS, HOURS_PER_WEEK, type CityPace } from '../src/pace';
 import type { PastTrip } from '../src/pace-learning';
+import type { Tariff } from '../src/tariff';
 import { diceFrom, type Dice } from './dice';
 
 const DRIVERS = 40;

@@ -1,5 +1,5 @@
 import type { City } from '@ride-hailing/domain/api/areas';
-import { toMajor } from '@ride-hailing/domain/money';
+import { BASIS_POINTS, toMajor } from '@ride-hailing/domain/money';
 import { found } from '@ride-hailing/domain/refusal';
 import type { PlatformContext } from '../platform/context';
 import { keepTableCopy } from '../platform/table-copy';
@@ -42,10 +42,11 @@ export async function openCityDirectory(ctx: PlatformContext): Promise<CityDirec
   };
 }
 
-export function cityView({ cashStepMinor, referralRewardMinor, ...city }: CityRow): City {
+export function cityView({ cashStepMinor, referralRewardMinor, vatBp, ...city }: CityRow): City {
   return {
     ...city,
     cashStep: toMajor(cashStepMinor, city.currency),
     referralReward: toMajor(referralRewardMinor, city.currency),
+    vatRate: vatBp / BASIS_POINTS,
   };
 }

@@ -60,4 +60,5 @@ export const SEED_CITIES: CityRow[] = SEEDS.map(([name, countryCode, lat, lng, r
   serviceKinds: [countryCode === LVC_COUNTRY ? 'LVC' : 'VTC', 'TAXI'],
   cardsAllowed: CARD_COUNTRIES.includes(countryCode),
   active: true,
+  vatBp: 0,
 }));

@@ -1,6 +1,6 @@
 import type { Point } from '@ride-hailing/domain/geo';
 import type { Currency, ServiceKind } from '@ride-hailing/domain/vocabulary';
-import { boolean, doublePrecision, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, doublePrecision, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { minor } from '../platform/database/columns';
 
 export const cities = pgTable('cities', {
@@ -17,5 +17,6 @@ export const cities = pgTable('cities', {
   timeZone: text().notNull(),
   cashStepMinor: minor().notNull(),
   referralRewardMinor: minor().notNull(),
+  vatBp: integer().notNull().default(0),
 });
 export type CityRow = typeof cities.$inferSelect;

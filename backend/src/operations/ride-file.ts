@@ -2,9 +2,9 @@ import type { RideFile } from '@ride-hailing/domain/api/operations';
 import type { Ride } from '@ride-hailing/domain/api/rides';
 import { BASIS_POINTS } from '@ride-hailing/domain/money';
 import { found } from '@ride-hailing/domain/refusal';
+import { ratesOf } from '@ride-hailing/domain/tariff';
 import { eq } from 'drizzle-orm';
 import { isoTime } from '../platform/clock';
-import { ratesView } from '../pricing/tariff-book';
 import type { RidesContext } from '../rides/context';
 import { rideView } from '../rides/ride-view';
 import { findRide } from '../rides/store/find-ride';
@@ -26,7 +26,7 @@ export async function rideFile(ctx: RidesContext, rideId: string): Promise<RideF
   ]);
   return {
     ...flaggedView(ride),
-    tariff: { ...ratesView(ride.tariff), commissionRate: ride.tariff.commissionBp / BASIS_POINTS },
+    tariff: { ...ratesOf(ride.tariff), commissionRate: ride.tariff.commissionBp / BASIS_POINTS },
     trace,
     offers: ride.offers.map((offer) => ({
       ...offer,

@@ -1,6 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
 import type { CityInput } from '@ride-hailing/domain/api/operations';
-import { readAmount } from '@ride-hailing/domain/money';
+import { readAmount, readBasisPoints } from '@ride-hailing/domain/money';
 import { invalidField } from '@ride-hailing/domain/refusal';
 import { CARD_COUNTRIES, LVC_COUNTRY } from '@ride-hailing/domain/vocabulary';
 import { eq } from 'drizzle-orm';
@@ -12,7 +12,7 @@ import { fareRules } from '../pricing/tables';
 export async function saveCity(
   tx: Transaction,
   id: string,
-  { cashStep, referralReward, ...given }: CityInput,
+  { cashStep, referralReward, vatRate, ...given }: CityInput,
 ): Promise<CityRow> {
   const { countryCode, currency, serviceKinds } = given;
   if (!isSupportedCountry(countryCode)) throw invalidField('countryCode', { type: 'UNKNOWN_COUNTRY' });
@@ -36,7 +36,8 @@ export async function saveCity(
     referralReward === undefined
       ? (stored?.referralRewardMinor ?? 0)
       : readAmount('referralReward', referralReward, currency);
-  const city = { ...given, id, cashStepMinor, referralRewardMinor };
+  const vatBp = vatRate === undefined ? (stored?.vatBp ?? 0) : readBasisPoints('vatRate', vatRate);
+  const city = { ...given, id, cashStepMinor, referralRewardMinor, vatBp };
   const [saved] = await tx.orm
     .insert(cities)
     .values(city)

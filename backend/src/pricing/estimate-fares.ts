@@ -5,6 +5,7 @@ import { estimateRange, fareFor } from '@ride-hailing/domain/fare';
 import { toMajor } from '@ride-hailing/domain/money';
 import { breakdownOf } from '@ride-hailing/domain/receipt';
 import { cityOfTrip } from '@ride-hailing/domain/service-area';
+import { ratesOf } from '@ride-hailing/domain/tariff';
 import { QUOTE_LIFE_MS } from '@ride-hailing/domain/timings';
 import type { ServiceKind } from '@ride-hailing/domain/vocabulary';
 import type { CityRow } from '../areas/tables';
@@ -14,7 +15,7 @@ import { pickupEtaS } from './pickup-etas';
 import { planRoute } from './plan-route';
 import { sealQuote } from './quote';
 import type { FareRuleRow } from './tables';
-import { ratesView, tariffOf } from './tariff-book';
+import { tariffOf } from './tariff-book';
 
 export async function labelled(
   ctx: PricingContext,
@@ -38,11 +39,12 @@ export async function estimateFares(
     labelled(ctx, city, trip.pickup),
     labelled(ctx, city, trip.destination),
   ]);
-  const expiresAt = ctx.clock.now() + QUOTE_LIFE_MS;
+  const now = ctx.clock.now();
+  const expiresAt = now + QUOTE_LIFE_MS;
 
   async function optionFor(rule: FareRuleRow): Promise<FareOption> {
     const { kind, capacity } = rule;
-    const tariff = tariffOf(city, rule);
+    const tariff = tariffOf(city, rule, now, trip);
     const route = kind === firstKind ? firstRoute : await routeFor(kind);
     const { lowMinor, highMinor } = estimateRange(tariff, route);
     return {
@@ -61,7 +63,7 @@ export async function estimateFares(
       pickupEtaS: await pickupEtaS(ctx, city, riderId, pickup, kind),
       capacity,
       route: route.polyline === firstRoute.polyline ? undefined : route,
-      rates: ratesView(tariff),
+      rates: ratesOf(tariff),
       lines: breakdownOf(fareFor(tariff, route, highMinor), city.currency),
     };
   }

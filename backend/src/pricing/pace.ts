@@ -1,13 +1,10 @@
-import { tzOffset } from '@date-fns/tz';
-import { expectedDurationS, HOURS_PER_WEEK, STARTING_PACE, type CityPace } from '@ride-hailing/domain/pace';
-import { HOUR_MS, MINUTE_MS } from '@ride-hailing/domain/timings';
+import { expectedDurationS, STARTING_PACE, type CityPace } from '@ride-hailing/domain/pace';
+import { MINUTE_MS } from '@ride-hailing/domain/timings';
 import type { CityRow } from '../areas/tables';
 import type { PlatformContext } from '../platform/context';
 import { keepTableCopy } from '../platform/table-copy';
+import { hourOfWeek } from './local-time';
 import { cityPaces } from './tables';
-
-/** The epoch began on a Thursday. */
-const EPOCH_HOUR_OF_WEEK = 3 * 24;
 
 /** What each city has learned from its trips, or the starting pace. */
 export interface Pace {
@@ -15,12 +12,6 @@ export interface Pace {
   /** For a drive that starts now. */
   durationS(city: CityRow, distanceM: number): number;
   announceEdit(): Promise<void>;
-}
-
-/** In local time, from 0 for Monday 00:00. */
-export function hourOfWeek(timeZone: string, at: number): number {
-  const localAt = at + tzOffset(timeZone, new Date(at)) * MINUTE_MS;
-  return (Math.floor(localAt / HOUR_MS) + EPOCH_HOUR_OF_WEEK) % HOURS_PER_WEEK;
 }
 
 export async function openPace(ctx: PlatformContext): Promise<Pace> {

@@ -1,7 +1,7 @@
 import type { Route } from '@ride-hailing/domain/api/areas';
 import type { Place } from '@ride-hailing/domain/api/common';
-import type { Tariff } from '@ride-hailing/domain/fare';
 import { found, Refusal } from '@ride-hailing/domain/refusal';
+import type { Tariff } from '@ride-hailing/domain/tariff';
 import type { ServiceKind } from '@ride-hailing/domain/vocabulary';
 import type { PlatformContext } from '../platform/context';
 import { sign, unsign } from '../platform/signing';

@@ -2,7 +2,7 @@ import { CURRENCY_RULES, toMinor } from '@ride-hailing/domain/money';
 import type { ServiceKind } from '@ride-hailing/domain/vocabulary';
 import { SEED_CITIES } from '../areas/seed-cities';
 import type { CityRow } from '../areas/tables';
-import type { FareRuleRow } from './tables';
+import type { fareRules } from './tables';
 
 type Rates = [base: number, perKm: number, perMin: number, minimum: number];
 type RatesByKind = Partial<Record<ServiceKind, Rates>>;
@@ -39,7 +39,7 @@ const PER_KM_PERCENT: Record<string, number> = {
   bamako: 90,
 };
 
-function seedRule({ id, countryCode, currency }: CityRow, kind: ServiceKind): FareRuleRow {
+function seedRule({ id, countryCode, currency }: CityRow, kind: ServiceKind): typeof fareRules.$inferInsert {
   const [base, perKm, perMin, minimum] = COUNTRY_RATES[countryCode]![kind]!;
   const { unitMinor } = CURRENCY_RULES[currency];
   const perKmUnits = (toMinor(perKm, currency) * (PER_KM_PERCENT[id] ?? 100)) / 100 / unitMinor;

@@ -1,4 +1,5 @@
 import type { CityPace } from '@ride-hailing/domain/pace';
+import type { FlatFare, TimeBand } from '@ride-hailing/domain/tariff';
 import type { ServiceKind } from '@ride-hailing/domain/vocabulary';
 import { integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { cities } from '../areas/tables';
@@ -17,6 +18,11 @@ export const fareRules = pgTable(
     minimumMinor: minor().notNull(),
     commissionBp: integer().notNull(),
     capacity: integer().notNull(),
+    includedM: integer().notNull().default(0),
+    includedS: integer().notNull().default(0),
+    bookingFeeMinor: minor().notNull().default(0),
+    timeBands: jsonb().$type<TimeBand[]>().notNull().default([]),
+    flatFares: jsonb().$type<FlatFare[]>().notNull().default([]),
   },
   (rule) => [primaryKey({ columns: [rule.cityId, rule.kind] })],
 );

@@ -3,9 +3,9 @@ import { coinParts, sharePerPerson } from '@ride-hailing/domain/cash';
 import { toMajor } from '@ride-hailing/domain/money';
 import { receiptOf } from '@ride-hailing/domain/receipt';
 import { cancellerOf } from '@ride-hailing/domain/ride-rules';
+import { ratesOf } from '@ride-hailing/domain/tariff';
 import type { Role } from '@ride-hailing/domain/vocabulary';
 import { isoTime } from '../platform/clock';
-import { ratesView } from '../pricing/tariff-book';
 import type { RideRow } from './tables';
 
 function partsUnlikeShare(ride: RideRow, shareMinor: number | null): number[] | null {
@@ -48,7 +48,7 @@ export function rideView(ride: RideRow, viewer: Role | 'OPERATIONS'): Ride {
     actualDistanceM: ride.actualDistanceM,
     actualDurationS: ride.actualDurationS,
     currency,
-    rates: ratesView(ride.tariff),
+    rates: ratesOf(ride.tariff),
     cashStep: major(ride.cashStepMinor),
     estimateLow: major(ride.estimateLowMinor),
     estimateHigh: major(ride.estimateHighMinor),

@@ -2,8 +2,9 @@ import type { Route } from '@ride-hailing/domain/api/areas';
 import type { Place } from '@ride-hailing/domain/api/common';
 import type { DriverContact, Rating, RiderContact } from '@ride-hailing/domain/api/rides';
 import type { Bill, Standing } from '@ride-hailing/domain/cash';
-import type { Fare, Tariff } from '@ride-hailing/domain/fare';
+import type { Fare } from '@ride-hailing/domain/fare';
 import type { Point } from '@ride-hailing/domain/geo';
+import type { Tariff } from '@ride-hailing/domain/tariff';
 import type {
   CancelCause,
   DisputeStatus,

@@ -30,6 +30,8 @@ export const City = z.object({
   timeZone: z.string(),
   cashStep: z.number(),
   referralReward: z.number(),
+  /** The VAT that fares include, from 0 to 1. */
+  vatRate: z.number().optional(),
 });
 export type City = z.infer<typeof City>;
 

@@ -59,6 +59,7 @@ export const CityInput = z.object({
   timeZone: text(60),
   cashStep: Amount.positive(),
   referralReward: Amount.optional(),
+  vatRate: z.number().min(0).max(1).optional(),
 });
 export type CityInput = z.infer<typeof CityInput>;
 

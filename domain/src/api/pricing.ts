@@ -10,14 +10,34 @@ import {
   Latitude,
   Longitude,
   PlaceInput,
+  Point,
   queryNumber,
   ServiceKind,
+  text,
   Trace,
 } from './common';
 
 export const SplitCount = z.int().min(1).max(MAX_SPLIT);
 export const QuoteId = z.string().min(1).max(40_000);
 
+const TimeOfDay = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'must be a time such as 22:00');
+
+export const TimeBand = z.object({
+  /** From 1 for Monday. A band past midnight belongs to the day that it starts on. */
+  days: z.array(z.int().min(1).max(7)).min(1).max(7),
+  from: TimeOfDay.refine((time) => time !== '24:00', 'must be before 24:00'),
+  to: TimeOfDay,
+  factor: z.number().min(0.1).max(10),
+});
+
+export const Zone = z.object({ centre: Point, radiusM: z.number().min(50).max(100_000) });
+export const FlatFare = z.object({
+  name: text(60).min(1),
+  between: z.array(Zone).length(2),
+  fare: Amount.positive(),
+});
+
+/** A `PUT` that leaves out an optional field keeps its stored value. */
 export const FareRule = z.object({
   cityId: CityId,
   kind: ServiceKind,
@@ -27,14 +47,31 @@ export const FareRule = z.object({
   minimumFare: Amount,
   commissionRate: z.number().min(0).max(1),
   capacity: z.int().min(1).max(20).default(4),
+  includedKm: z.number().min(0).max(100).optional(),
+  includedMin: z.number().min(0).max(600).optional(),
+  bookingFee: Amount.optional(),
+  /** Where several hold, the first counts. */
+  timeBands: z.array(TimeBand).max(20).optional(),
+  flatFares: z.array(FlatFare).max(30).optional(),
 });
 export type FareRule = z.infer<typeof FareRule>;
 
+export const DraftFareRule = FareRule.omit({ cityId: true, kind: true });
+export type DraftFareRule = z.infer<typeof DraftFareRule>;
+
+/** The terms of one quote or ride. An extra that is absent is off. */
 export const Rates = z.object({
   baseFare: z.number(),
   perKm: z.number(),
   perMin: z.number(),
   minimumFare: z.number(),
+  includedKm: z.number().optional(),
+  includedMin: z.number().optional(),
+  bookingFee: z.number().optional(),
+  /** Of the time band that the quote fell in. */
+  factor: z.number().optional(),
+  vatRate: z.number().optional(),
+  flatFare: z.object({ name: z.string(), fare: z.number() }).optional(),
 });
 export type Rates = z.infer<typeof Rates>;
 
@@ -43,8 +80,11 @@ export const FareItem = z.object({ kind: z.enum(FARE_LINE_KINDS), amount: z.numb
 export type FareItem = z.infer<typeof FareItem>;
 
 export const FareBreakdown = z.object({
-  /** In the order to show them. They add up to `fare`; the named amounts below repeat some of them, unsigned. */
+  /** In the order to show them. They add up to `fare`. */
   items: z.array(FareItem),
+  /** The part of `fare` that is VAT, where the city has a rate. */
+  vat: z.number().optional(),
+  /** The same in short: base + distance + time + minimumTopUp − capSaving = fare. Bands and fees count as base. */
   base: z.number(),
   distance: z.number(),
   time: z.number(),
@@ -97,7 +137,9 @@ export const FarePreviewRequest = z.object({
   durationS: z.int().min(0).max(86_400),
   splitCount: SplitCount.default(1),
   /** Priced in place of the stored rule, and not saved. */
-  draft: FareRule.omit({ cityId: true, kind: true }).optional(),
+  draft: DraftFareRule.optional(),
+  /** The time that picks the band; now by default. */
+  at: Instant.optional(),
 });
 
 export const FarePreview = z.object({
@@ -108,6 +150,8 @@ export const FarePreview = z.object({
   commission: z.number(),
   sharePerPerson: z.number(),
   cashDue: z.number(),
+  rates: Rates,
+  lines: FareBreakdown,
 });
 export type FarePreview = z.infer<typeof FarePreview>;
 
@@ -131,3 +175,40 @@ export type QuoteAccuracy = z.infer<typeof QuoteAccuracy>;
 
 export const QuoteAccuracyReport = z.object({ items: z.array(QuoteAccuracy) });
 export type QuoteAccuracyReport = z.infer<typeof QuoteAccuracyReport>;
+
+const QuoteOutcomes = QuoteAccuracy.pick({ rides: true, inRangeShare: true, cappedShare: true }).extend({
+  /** What drivers would have netted more without the cap. */
+  capCost: z.number(),
+  /** What the cap took off, as a share of the metered fares. */
+  capCostShare: z.number().nullable(),
+});
+export type QuoteOutcomes = z.infer<typeof QuoteOutcomes>;
+
+/** As `QuoteAccuracy`, by the city's hour at Request and by quoted length. */
+export const CityQuotes = z.object({
+  all: QuoteOutcomes,
+  byHour: z.array(QuoteOutcomes.extend({ hour: z.int() })),
+  byLength: z.array(QuoteOutcomes.extend({ fromKm: z.number(), toKm: z.number().nullable() })),
+});
+export type CityQuotes = z.infer<typeof CityQuotes>;
+
+export const FareReplayRequest = z.object({ cityId: CityId, kind: ServiceKind, draft: DraftFareRule });
+export type FareReplayRequest = z.infer<typeof FareReplayRequest>;
+
+/** ridersPaid = driversEarned + platformKept, and cash rounding has come out of the first and the last. */
+const Takings = z.object({
+  ridersPaid: z.number(),
+  driversEarned: z.number(),
+  platformKept: z.number(),
+  rounding: z.number(),
+});
+export type Takings = z.infer<typeof Takings>;
+
+export const FareReplay = z.object({
+  rides: z.int(),
+  /** False when only the latest of the 30 days' rides were replayed. */
+  isWhole: z.boolean(),
+  billed: Takings,
+  replayed: Takings,
+});
+export type FareReplay = z.infer<typeof FareReplay>;

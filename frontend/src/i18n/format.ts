@@ -21,6 +21,8 @@ export interface Formatters {
   distance: (distanceM: number) => string;
   /** `12 min`, `1 h 05`; never less than a minute. */
   duration: (durationS: number) => string;
+  /** Of a share: `5.5%` for 0.055. */
+  percent: (share: number) => string;
   /** A running timer: `1:05`. */
   timer: (seconds: number) => string;
   /** `14:05`. */
@@ -50,12 +52,18 @@ function distance(distanceM: number, language: Language): string {
   return `${language === 'fr' ? km.replace('.', ',') : km}${NO_BREAK}km`;
 }
 
+function percent(share: number, language: Language): string {
+  const digits = String(Math.round(share * 10_000) / 100);
+  return language === 'fr' ? `${digits.replace('.', ',')}${NO_BREAK}%` : `${digits}%`;
+}
+
 function createFormatters(language: Language, locale: Locale): Formatters {
   return {
     money: (amount, currency) => formatMoney(amount, currency, language),
     moneyRange: (low, high, currency) => formatMoneyRange(low, high, currency, language),
     distance: (distanceM) => distance(distanceM, language),
     duration: formatDuration,
+    percent: (share) => percent(share, language),
     timer,
     time: (moment) => format(moment, 'HH:mm'),
     date: (moment) => format(moment, 'd MMM y', { locale }),

@@ -5,7 +5,7 @@ import { and, eq, isNotNull, not, sql } from 'drizzle-orm';
 import { cities, type CityRow } from '../../areas/tables';
 import { isoTime } from '../../platform/clock';
 import type { PricingContext } from '../../pricing/context';
-import { hourOfWeek } from '../../pricing/pace';
+import { hourOfWeek } from '../../pricing/local-time';
 import { cityPaces } from '../../pricing/tables';
 import { rides } from '../tables';
 
@@ -17,7 +17,7 @@ const TRIPS_PER_HOUR = 16;
 /** Written out, not bound, so that the planner can match the partial index. */
 export const isCompleted = sql`${rides.status} = 'COMPLETED'`;
 
-async function citiesWithNews({ db }: PricingContext): Promise<CityRow[]> {
+async function citiesWithNewRides({ db }: PricingContext): Promise<CityRow[]> {
   const rows = await db.orm
     .select({ city: cities })
     .from(cities)
@@ -68,7 +68,7 @@ async function pastTrips({ db }: PricingContext, city: CityRow, now: number): Pr
 /** Works out afresh the pace of each city that has completed a ride since it last learned. Any node may run it. */
 async function learnPaces(ctx: PricingContext): Promise<void> {
   const learnedAt = ctx.clock.now();
-  const learners = await citiesWithNews(ctx);
+  const learners = await citiesWithNewRides(ctx);
   for (const city of learners) {
     const lesson = { pace: learnPace(await pastTrips(ctx, city, learnedAt)), learnedAt };
     await ctx.db.orm

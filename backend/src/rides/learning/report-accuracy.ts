@@ -1,42 +1,104 @@
-import type { QuoteAccuracy } from '@ride-hailing/domain/api/pricing';
+import type { CityQuotes, QuoteAccuracy, QuoteOutcomes } from '@ride-hailing/domain/api/pricing';
+import { BASIS_POINTS, CURRENCY_RULES, roundDownTo, toMajor } from '@ride-hailing/domain/money';
 import { TYPICAL_TRIP_M } from '@ride-hailing/domain/pace';
-import { DAY_MS } from '@ride-hailing/domain/timings';
+import { DAY_MS, HOUR_MS } from '@ride-hailing/domain/timings';
 import { and, count, eq, gte, not, sql, type SQL } from 'drizzle-orm';
 import type { CityRow } from '../../areas/tables';
 import type { PricingContext } from '../../pricing/context';
+import { hourOfWeek } from '../../pricing/local-time';
 import { rides } from '../tables';
 import { isCompleted } from './learn-paces';
 
-const isCapped = sql`${rides.fare}->'lines' @> '[{"kind": "CAP_SAVING"}]'`;
-const isInRange = sql`not ${isCapped} and (${rides.fare}->>'fareMinor')::bigint >= ${rides.estimateLowMinor}`;
+/** Where each class of length starts. */
+const LENGTHS_KM = [0, 2, 5, 10, 20];
 
-function shareOf(condition: SQL): SQL<number | null> {
-  return sql`avg((${condition})::int)::float8`;
+const fareMinor = sql`(${rides.fare}->>'fareMinor')::bigint`;
+const takenOffMinor = sql`coalesce(-jsonb_path_query_first(
+  ${rides.fare}, '$.lines[*] ? (@.kind == "CAP_SAVING").amountMinor')::bigint, 0)`;
+const meteredMinor = sql`(${fareMinor} + ${takenOffMinor})`;
+const overCapMinor = sql`greatest(0, ${meteredMinor} - ${rides.estimateHighMinor})`;
+const keptShare = sql`(1 - (${rides.tariff}->>'commissionBp')::float8 / ${BASIS_POINTS}::int)`;
+
+const sumOf = (value: SQL): SQL<number> => sql`coalesce(sum(${value}), 0)::float8`;
+const TALLY = {
+  rides: count(),
+  inRange: sumOf(
+    sql`(${meteredMinor} between ${rides.estimateLowMinor} and ${rides.estimateHighMinor})::int`,
+  ),
+  capped: sumOf(sql`(${overCapMinor} > 0)::int`),
+  meteredMinor: sumOf(meteredMinor),
+  overCapMinor: sumOf(overCapMinor),
+  driversLostMinor: sumOf(sql`${overCapMinor} * ${keptShare}`),
+};
+type Tally = Record<keyof typeof TALLY, number>;
+
+/** A flat fare or a lifted cap says nothing of how good the quote was. */
+function meteredAsQuoted({ clock }: PricingContext, city: CityRow, days: number): SQL | undefined {
+  return and(
+    isCompleted,
+    eq(rides.cityId, city.id),
+    gte(rides.endedAt, clock.now() - days * DAY_MS),
+    not(rides.destinationChanged),
+    sql`${rides.tariff}->'flat' is null`,
+  );
 }
 
-async function accuracyIn(
-  { db, pace }: PricingContext,
-  city: CityRow,
-  since: number,
-): Promise<QuoteAccuracy> {
-  const [shares] = await db.orm
-    .select({ rides: count(), inRangeShare: shareOf(isInRange), cappedShare: shareOf(isCapped) })
-    .from(rides)
-    .where(
-      and(isCompleted, eq(rides.cityId, city.id), gte(rides.endedAt, since), not(rides.destinationChanged)),
-    );
+function outcomesOf(tallies: readonly Tally[], { currency }: CityRow): QuoteOutcomes {
+  const sum = (name: keyof Tally): number => tallies.reduce((total, tally) => total + tally[name], 0);
+  const share = (part: keyof Tally, whole: keyof Tally): number | null =>
+    sum(whole) > 0 ? sum(part) / sum(whole) : null;
+  const lostMinor = roundDownTo(Math.round(sum('driversLostMinor')), CURRENCY_RULES[currency].unitMinor);
   return {
-    ...shares!,
-    cityId: city.id,
-    speedKmh: Math.round((36 * TYPICAL_TRIP_M) / pace.durationS(city, TYPICAL_TRIP_M)) / 10,
-    detourFactor: Math.round(100 * pace.detourFactor(city)) / 100,
+    rides: sum('rides'),
+    inRangeShare: share('inRange', 'rides'),
+    cappedShare: share('capped', 'rides'),
+    capCost: toMajor(lostMinor, currency),
+    capCostShare: share('overCapMinor', 'meteredMinor'),
   };
 }
 
 export async function reportQuoteAccuracy(ctx: PricingContext, days: number): Promise<QuoteAccuracy[]> {
-  const since = ctx.clock.now() - days * DAY_MS;
   const report: QuoteAccuracy[] = [];
   // One city at a time leaves the database to riders in between.
-  for (const city of ctx.cities.all()) report.push(await accuracyIn(ctx, city, since));
+  for (const city of ctx.cities.all()) {
+    const tallies = await ctx.db.orm
+      .select(TALLY)
+      .from(rides)
+      .where(meteredAsQuoted(ctx, city, days));
+    report.push({
+      ...outcomesOf(tallies, city),
+      cityId: city.id,
+      speedKmh: Math.round((36 * TYPICAL_TRIP_M) / ctx.pace.durationS(city, TYPICAL_TRIP_M)) / 10,
+      detourFactor: Math.round(100 * ctx.pace.detourFactor(city)) / 100,
+    });
+  }
   return report;
+}
+
+export async function reportCityQuotes(
+  ctx: PricingContext,
+  city: CityRow,
+  days: number,
+): Promise<CityQuotes> {
+  const epochHour = sql<number>`floor(extract(epoch from ${rides.createdAt}) / 3600)::int`;
+  const lengthClass = sql<number>`width_bucket(${rides.distanceM} / 1000, ${`{${LENGTHS_KM.join()}}`}::int[])`;
+  const tallies = await ctx.db.orm
+    .select({ epochHour, lengthClass, ...TALLY })
+    .from(rides)
+    .where(meteredAsQuoted(ctx, city, days))
+    .groupBy(sql`1, 2`);
+  const where = (holds: (tally: (typeof tallies)[number]) => boolean): QuoteOutcomes =>
+    outcomesOf(tallies.filter(holds), city);
+  return {
+    all: outcomesOf(tallies, city),
+    byHour: Array.from({ length: 24 }, (_, hour) => ({
+      hour,
+      ...where((tally) => hourOfWeek(city.timeZone, tally.epochHour * HOUR_MS) % 24 === hour),
+    })),
+    byLength: LENGTHS_KM.map((fromKm, index) => ({
+      fromKm,
+      toKm: LENGTHS_KM[index + 1] ?? null,
+      ...where((tally) => tally.lengthClass === index + 1),
+    })),
+  };
 }

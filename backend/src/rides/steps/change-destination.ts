@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { PlaceInput } from '@ride-hailing/domain/api/common';
 import type { DestinationChange, DestinationPreview } from '@ride-hailing/domain/api/rides';
 import { estimateRange } from '@ride-hailing/domain/fare';
@@ -6,6 +7,7 @@ import { toMajor } from '@ride-hailing/domain/money';
 import { invalidField, Refusal } from '@ride-hailing/domain/refusal';
 import { isActive } from '@ride-hailing/domain/ride-rules';
 import { cityHolds, SAME_PLACE_M } from '@ride-hailing/domain/service-area';
+import { flatPriceOf, type Tariff } from '@ride-hailing/domain/tariff';
 import { QUOTE_LIFE_MS } from '@ride-hailing/domain/timings';
 import { carAt } from '../../areas/roads/journey';
 import { labelled } from '../../pricing/estimate-fares';
@@ -33,6 +35,13 @@ async function activeRideTo(
   return ride;
 }
 
+/** After Start a flat fare can only be kept: otherwise a long way round could end at a flat fare's zone, and cost that. */
+function tariffTo({ tariff, status, pickup }: RideRow, to: PlaceInput): Tariff {
+  const flat = flatPriceOf(tariff.flatFares ?? [], pickup, to);
+  const holds = status !== 'IN_PROGRESS' || isDeepStrictEqual(flat, tariff.flat);
+  return { ...tariff, flat: holds ? flat : undefined };
+}
+
 /** The whole trip on the ride's own tariff. After Start it passes through where the car is now. */
 async function quoteTo(ctx: RidesContext, ride: RideRow, to: PlaceInput): Promise<Quote> {
   const city = ctx.cities.get(ride.cityId);
@@ -43,7 +52,8 @@ async function quoteTo(ctx: RidesContext, ride: RideRow, to: PlaceInput): Promis
     planRoute(ctx, city, via ? carAt(via) : ride.pickup, to, ride.kind),
     via && planRoute(ctx, city, ride.pickup, carAt(via), ride.kind),
   ]);
-  const { cityId, kind, pickup, tariff } = ride;
+  const { cityId, kind, pickup } = ride;
+  const tariff = tariffTo(ride, to);
   const route = behind ? joinRoutes(behind, ahead) : ahead;
   return { cityId, kind, pickup, destination, route, tariff, expiresAt: ctx.clock.now() + QUOTE_LIFE_MS };
 }

@@ -36,4 +36,15 @@ export const PRICE_ROUTES = {
     query: api.QuoteAccuracyQuery,
     reply: api.QuoteAccuracyReport,
   },
+  'GET /ops/cities/:id/quotes': {
+    summary: "How often a city's recent quotes held, by hour and length, and what the cap cost drivers",
+    params: z.object({ id: CityId }),
+    query: api.QuoteAccuracyQuery,
+    reply: api.CityQuotes,
+  },
+  'POST /ops/fare-replay': {
+    summary: "The last 30 days' rides as billed, and as a tariff that is not saved would bill them",
+    body: api.FareReplayRequest,
+    reply: api.FareReplay,
+  },
 } satisfies RouteSpecs;

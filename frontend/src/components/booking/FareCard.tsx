@@ -10,6 +10,7 @@ import { Icon } from '../kit/Icon';
 import { Row, Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
 import { arrivalOf } from './arrival-of';
+import { fareNotes } from './fare-notes';
 
 const PICTURES: Record<ServiceKind, ImageRequireSource> = {
   VTC: require('./vehicles/private-hire.png'),
@@ -28,7 +29,7 @@ interface FareCardProps {
 export function FareCard({ option, estimate, now, selected, onPress }: FareCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { kind, capacity, estimateLow, estimateHigh, pickupEtaS, rates } = option;
+  const { kind, capacity, estimateLow, estimateHigh, pickupEtaS } = option;
   const arrival = arrivalOf(option, estimate, now);
   const name = t(`common.kinds.${kind}`);
   const range = format.moneyRange(estimateLow, estimateHigh, estimate.currency);
@@ -36,10 +37,8 @@ export function FareCard({ option, estimate, now, selected, onPress }: FareCardP
     pickupEtaS === null || arrival === null
       ? t('booking.fares.noDriver')
       : `${t('booking.fares.pickupIn', { duration: format.duration(pickupEtaS) })} · ${t('booking.fares.arrival', { time: format.time(arrival) })}`;
-  const minimum =
-    estimateLow < rates.minimumFare &&
-    t('booking.fares.minimum', { amount: format.money(rates.minimumFare, estimate.currency) });
-  const spoken = [name, range, minimum, timing, t('booking.fares.seats', { count: capacity })];
+  const notes = fareNotes(option, estimate, t, format).join(' · ');
+  const spoken = [name, range, notes, timing, t('booking.fares.seats', { count: capacity })];
 
   return (
     <ChoiceCard
@@ -65,9 +64,9 @@ export function FareCard({ option, estimate, now, selected, onPress }: FareCardP
         <Text variant="label" color="secondary">
           {timing}
         </Text>
-        {minimum && (
+        {notes !== '' && (
           <Text variant="label" color="secondary">
-            {minimum}
+            {notes}
           </Text>
         )}
       </Stack>

@@ -19,21 +19,30 @@ export function PriceSheet({ option, estimate, onClose }: PriceSheetProps): Reac
   const format = useFormat();
   const { rates, lines, estimateLow, estimateHigh } = option;
   const money = (amount: number): string => format.money(amount, estimate.currency);
-  const expected = { label: t('booking.price.expected'), amount: lines.fare, isSum: true };
+  const trip = { ...(option.route ?? estimate), rates };
   return (
     <ModalSheet title={t('booking.price.title')} onClose={onClose}>
       <Text variant="caption" color="secondary">
-        {t('booking.price.rates', {
-          kind: t(`common.kinds.${option.kind}`),
-          perKm: money(rates.perKm),
-          perMin: money(rates.perMin),
-          minimum: money(rates.minimumFare),
-        })}
+        {rates.flatFare
+          ? t('booking.price.flat')
+          : t('booking.price.rates', {
+              kind: t(`common.kinds.${option.kind}`),
+              perKm: money(rates.perKm),
+              perMin: money(rates.perMin),
+              minimum: money(rates.minimumFare),
+            })}
       </Text>
-      <AmountRows rows={[...fareRows(lines, estimate, t, format), expected]} currency={estimate.currency} />
-      <Text variant="caption" color="secondary">
-        {t('booking.price.range', { range: format.moneyRange(estimateLow, estimateHigh, estimate.currency) })}
-      </Text>
+      <AmountRows
+        rows={fareRows(lines, t('booking.price.expected'), trip, t, format)}
+        currency={estimate.currency}
+      />
+      {!rates.flatFare && (
+        <Text variant="caption" color="secondary">
+          {t('booking.price.range', {
+            range: format.moneyRange(estimateLow, estimateHigh, estimate.currency),
+          })}
+        </Text>
+      )}
       <Notice
         tone="green"
         icon="shield-checkmark"

@@ -1,4 +1,4 @@
-import type { FareBreakdown } from '@ride-hailing/domain/api/pricing';
+import type { FareBreakdown, Rates } from '@ride-hailing/domain/api/pricing';
 import type { Receipt, Ride } from '@ride-hailing/domain/api/rides';
 import type { TFunction } from 'i18next';
 import type { Formatters } from '../../i18n/format';
@@ -11,35 +11,54 @@ export interface AmountRow {
   isSum?: boolean;
 }
 
-type Trip = { distanceM: number; durationS: number };
+type Trip = { distanceM: number; durationS: number; rates: Rates };
 
-/** The server's lines in its order. A kind that has no text in `summary.lines` fails to compile. */
-function rowsOf(
-  lines: Receipt['items' | 'adjustments'],
-  trip: Trip,
+/** A kind that has no text in `summary.lines` fails to compile. */
+export function lineLabel(
+  kind: Receipt['items' | 'adjustments'][number]['kind'],
+  { distanceM, durationS, rates }: Trip,
   t: TFunction,
   format: Formatters,
-): AmountRow[] {
-  const measures = { distance: format.distance(trip.distanceM), duration: format.duration(trip.durationS) };
-  return lines.map(({ kind, amount }) => ({ label: t(`summary.lines.${kind}`, measures), amount }));
+): string {
+  const { includedKm = 0, includedMin = 0, factor = 1, flatFare } = rates;
+  return t(`summary.lines.${kind}`, {
+    distance: format.distance(distanceM),
+    duration: format.duration(durationS),
+    includedDistance: format.distance(includedKm * 1000),
+    includedTime: format.duration(includedMin * 60),
+    change: (factor < 1 ? '−' : '+') + format.percent(Math.abs(factor - 1)),
+    flatFare: flatFare?.name,
+  });
 }
 
-/** The lines that add up to a fare, without the fare itself. */
+/** The server's lines in its order, the fare that they add up to, and the VAT in it. */
 export function fareRows(
-  { items }: FareBreakdown,
+  { items, fare, vat }: FareBreakdown,
+  sumLabel: string,
   trip: Trip,
   t: TFunction,
   format: Formatters,
 ): AmountRow[] {
-  return rowsOf(items, trip, t, format);
+  const rate = format.percent(trip.rates.vatRate ?? 0);
+  return [
+    ...items.map(({ kind, amount }) => ({ label: lineLabel(kind, trip, t, format), amount })),
+    { label: sumLabel, amount: fare, isSum: true },
+    ...(vat === undefined ? [] : [{ label: t('summary.receipt.vat', { rate }), amount: vat }]),
+  ];
 }
 
 export function receiptRows(ride: Ride, receipt: Receipt, t: TFunction, format: Formatters): AmountRow[] {
-  const trip = { distanceM: ride.actualDistanceM ?? 0, durationS: ride.actualDurationS ?? 0 };
-  const addingUpTo = (label: string, amount: number, lines: Receipt['items' | 'adjustments']): AmountRow[] =>
-    lines.length === 0 ? [] : [...rowsOf(lines, trip, t, format), { label, amount, isSum: true }];
+  const { items, adjustments, total } = receipt;
+  const trip = {
+    distanceM: ride.actualDistanceM ?? 0,
+    durationS: ride.actualDurationS ?? 0,
+    rates: ride.rates,
+  };
+  const fareLines = items.length === 0 ? [] : fareRows(receipt, t('summary.receipt.fare'), trip, t, format);
+  if (adjustments.length === 0) return fareLines;
   return [
-    ...addingUpTo(t('summary.receipt.fare'), receipt.fare, receipt.items),
-    ...addingUpTo(t('summary.receipt.total'), receipt.total, receipt.adjustments),
+    ...fareLines,
+    ...adjustments.map(({ kind, amount }) => ({ label: lineLabel(kind, trip, t, format), amount })),
+    { label: t('summary.receipt.total'), amount: total, isSum: true },
   ];
 }

@@ -92,7 +92,8 @@ export const en = {
     rates: '{{kind}}: {{perKm}} per km and {{perMin}} per minute, with a minimum fare of {{minimum}}.',
     expected: 'Expected fare',
     range:
-      'You pay for the distance and time actually driven, so expect {{range}}. There is no surge, toll or night rate.',
+      'You pay for the distance and time actually driven, so expect {{range}}. There is no surge or toll.',
+    flat: 'This trip has a fixed price, whatever the route and the traffic.',
   },
   note: {
     add: 'Add a pickup note',
@@ -215,7 +216,8 @@ export const fr: typeof en = {
     rates: '{{kind}} : {{perKm}} le km et {{perMin}} la minute, avec un minimum de {{minimum}}.',
     expected: 'Prix prévu',
     range:
-      'Vous payez la distance et la durée réelles : comptez {{range}}. Il n’y a ni majoration, ni péage, ni tarif de nuit.',
+      'Vous payez la distance et la durée réelles : comptez {{range}}. Il n’y a ni majoration selon la demande, ni péage.',
+    flat: 'Ce trajet a un prix fixe, quels que soient l’itinéraire et la circulation.',
   },
   note: {
     add: 'Note au chauffeur',

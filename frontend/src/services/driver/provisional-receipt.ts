@@ -6,6 +6,7 @@ import { metresBetween } from '@ride-hailing/domain/geo';
 import { meterTrace } from '@ride-hailing/domain/meter/meter-trace';
 import { toMinor } from '@ride-hailing/domain/money';
 import { receiptOf } from '@ride-hailing/domain/receipt';
+import { tariffFrom } from '@ride-hailing/domain/tariff';
 import { SECOND_MS } from '@ride-hailing/domain/timings';
 
 const MOST_WINDING = 2;
@@ -31,14 +32,7 @@ export function billProvisionally(
   const startedAt = ride.startedAt ? Date.parse(ride.startedAt) : endedAt;
   const distanceM = meteredDistanceM(ride, fixes);
   const durationS = Math.max(0, Math.round((endedAt - startedAt) / SECOND_MS));
-  const tariff = {
-    currency,
-    baseMinor: minor(rates.baseFare),
-    perKmMinor: minor(rates.perKm),
-    perMinMinor: minor(rates.perMin),
-    minimumMinor: minor(rates.minimumFare),
-    commissionBp: 0,
-  };
+  const tariff = tariffFrom(rates, currency);
   const capMinor = ride.destinationChanged ? null : minor(ride.estimateHigh);
   const fare = fareFor(tariff, { distanceM, durationS }, capMinor);
   const bill = billFor(
