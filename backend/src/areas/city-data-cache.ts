@@ -1,13 +1,11 @@
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { deserialize } from 'node:v8';
 import type { Log } from '../platform/log';
-import { circleKey, datasetKey, importsInForceIn, PLACES_FILE, type CityImport } from './city-data-folder';
+import { circleKey, datasetKey, importsInForceIn, type CityImport } from './city-data-folder';
 import type { CityDirectory } from './city-directory';
 import { keepLatest } from './latest';
 import { bundledPlaces } from './places/bundled-places';
 import type { KnownPlace } from './places/place';
 import { indexPlaces, type PlaceIndex } from './places/place-index';
+import { loadPlaces } from './places/places-file';
 import type { CityPlaces } from './places/search-places';
 import { worldPlacesIn } from './places/world-places';
 import type { CityRow } from './tables';
@@ -45,7 +43,7 @@ export function openCityDataCache(cities: CityDirectory, root: string | undefine
   function importedPlaces({ folder, ...dataset }: CityImport): Promise<PlaceIndex> {
     return latestIndex(datasetKey(dataset), folder, async () => {
       try {
-        return deserialize(await readFile(join(folder, PLACES_FILE))) as PlaceIndex;
+        return await loadPlaces(folder, log);
       } catch (error) {
         log.error({ err: error, folder }, 'imported places cannot be read; import them again');
         return indexPlaces([]);

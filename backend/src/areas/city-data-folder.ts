@@ -22,7 +22,6 @@ export interface CityImport extends Dataset {
   folder: string;
 }
 
-export const PLACES_FILE = 'places.bin';
 export const TILES_FOLDER = 'tiles';
 export const SEA_FOLDER = 'sea';
 export const ROADS_FOLDER = 'roads';

@@ -6,7 +6,7 @@ import { ImportError } from './import-error';
 import { joinRings } from './join-rings';
 import { NodeStore } from './node-store';
 import type { OsmElement, OsmNode, OsmRelation, OsmWay, Tags } from './osm';
-import { middleOf, OsmPlaces } from './osm-places';
+import { OsmPlaces } from './osm-places';
 import { affectsRouting, areaLayerOf, isUnderground, lineLayerOf, roadClassOf } from './osm-tags';
 
 /** The best road between two points inside a city may leave it for a while. */
@@ -93,7 +93,7 @@ export class ClippedExtract {
       return;
     const slot = this.nodes.add(node);
     if (node.tags && affectsRouting(node.tags)) this.routingTags.set(slot, node.tags);
-    this.places.consider(node, () => this.nodes.pointAt(slot));
+    this.places.node(node);
   }
 
   private addWay(way: OsmWay): void {
@@ -116,12 +116,12 @@ export class ClippedExtract {
       this.areas.push({ layer: area, outers: joinRings([points()]), inners: [] });
     }
     if (tags.building === undefined) this.outlines.set(id, inside);
-    this.places.consider(way, () => middleOf(points()));
+    this.places.way(way, points);
   }
 
   private addRelation(relation: OsmRelation): void {
     const { members, tags = {} } = relation;
-    this.places.considerStreetRelation(relation);
+    this.places.relation(relation, (id) => this.outlines.get(id)?.map(this.nodes.pointAt));
     if (tags.type === 'restriction') this.restrictions.push(relation);
     if (tags.type !== 'multipolygon') return;
     const rings = (areInner: boolean): Point[][] =>
@@ -133,6 +133,5 @@ export class ClippedExtract {
     const [outers, layer] = [rings(false), areaLayerOf(tags)];
     if (outers.length === 0) return;
     if (layer) this.areas.push({ layer, outers, inners: rings(true) });
-    this.places.consider(relation, () => middleOf(outers[0]!));
   }
 }

@@ -1,27 +1,14 @@
-import { readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Circle } from '@ride-hailing/domain/service-area';
 import { cityDataFolder, readCircles, saveOrigin, type Dataset, type ImportKind } from '../city-data-folder';
-import { readPlacesCsv } from '../places/places-csv';
 import { ImportError } from './import-error';
 import { importExtract } from './import-extract';
 import type { ImportJob, ImportRequest } from './import-job';
+import { importList } from './import-list';
 import { openSource } from './open-source';
-import { publish, savePlaces } from './publish';
+import { publish } from './publish';
 
 const LIST_NAME = /^[\w-]{1,40}$/;
-const MOST_CSV_MB = 200;
-
-async function importList({ city, file, report }: ImportJob, folder: string): Promise<void> {
-  if ((await stat(file)).size > MOST_CSV_MB * 1e6)
-    throw new ImportError(`A list of places can be at most ${MOST_CSV_MB} MB.`);
-  report('Reading the list');
-  const { places, skipped } = readPlacesCsv(await readFile(file), city);
-  for (const { line, problem } of skipped) report(`Skipped line ${line}: ${problem}`);
-  if (places.length === 0) throw new ImportError(`The file has no usable place in ${city.id}.`);
-  report(`Indexing ${places.length} places (rows skipped: ${skipped.length})`);
-  await savePlaces(folder, places);
-}
 
 const IMPORTERS: Record<ImportKind, (job: ImportJob, folder: string) => Promise<void>> = {
   osm: importExtract,

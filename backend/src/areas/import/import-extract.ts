@@ -3,14 +3,14 @@ import { join } from 'node:path';
 import { cityAt, cityHolds, type Circle } from '@ride-hailing/domain/service-area';
 import { ROADS_FOLDER, SEA_FOLDER, TILES_FOLDER } from '../city-data-folder';
 import { boxAround } from '../map/tile-grid';
+import { countsOf } from '../places/place';
+import { savePlaces } from '../places/places-file';
 import { buildRoadGraph, hasRouter, NO_ROUTER_NOTICE } from '../roads/valhalla';
 import { ClippedExtract, MARGIN_KM } from './clip-extract';
 import { cutSea } from './cut-sea';
 import { cutTiles } from './cut-tiles';
 import { ImportError } from './import-error';
 import type { ImportJob } from './import-job';
-import { streetsIn } from './osm-streets';
-import { savePlaces } from './publish';
 import { readPbf } from './read-pbf';
 import { writePbf } from './write-pbf';
 
@@ -59,13 +59,8 @@ export async function importExtract(job: ImportJob, folder: string): Promise<voi
   const extract = await clip(job);
   requireRoadsIn(city, allCities, extract);
 
-  const places = [...extract.places.all(), ...streetsIn(extract)].filter((place) => cityHolds(city, place));
-  const [streets, houses] = ['street', 'address'].map(
-    (kind) => places.filter((place) => place.kind === kind).length,
-  );
-  report(
-    `Indexing ${streets} streets, ${houses} house numbers and ${places.length - streets! - houses!} other places`,
-  );
+  const places = extract.places.finish(city);
+  report(`Indexing ${countsOf(places)}`);
   await savePlaces(folder, places.splice(0));
 
   report('Drawing the map');

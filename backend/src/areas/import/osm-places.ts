@@ -1,19 +1,18 @@
-import { MAX_LABEL_LENGTH } from '@ride-hailing/domain/text-limits';
-import { metresBetween, type Point } from '@ride-hailing/domain/geo';
+import { metresBetween, pointBetween, type Point } from '@ride-hailing/domain/geo';
+import { cityHolds, type Circle } from '@ride-hailing/domain/service-area';
 import type { PlaceKind } from '@ride-hailing/domain/vocabulary';
-import { IMPORTANCE_OF_KIND, tidyName, type KnownPlace } from '../places/place';
-import type { OsmElement, OsmRelation, Tags } from './osm';
-import { aliasesIn, placeKindOf } from './osm-tags';
+import { IMPORTANCE_OF_KIND, labelFrom, middleOf, type KnownPlace, type Zone } from '../places/place';
+import { PlaceGatherer, type Address } from '../places/place-gatherer';
+import type { OsmElement, OsmNode, OsmRelation, OsmWay, Tags } from './osm';
+import { airportsFrom, type Terminal } from './osm-airports';
+import { TownBoundaries } from './osm-boundaries';
+import { interpolatedHouses } from './osm-interpolation';
+import { aliasesIn, isUnderground, placeKindOf, roadClassOf } from './osm-tags';
+import type { Advance } from './progress';
 
-/** A station is often mapped as a node and an outline, and a house number on each shop in the house. */
-const SAME_THING_M = 150;
-const MOST_NAMESAKES_COMPARED = 200;
+export { labelFrom };
 
-export function labelFrom(name: string): string {
-  return tidyName(name)
-    .slice(0, MAX_LABEL_LENGTH)
-    .replace(/\p{Cs}$/u, '');
-}
+const STEP_M = 15;
 
 function importanceOf(kind: PlaceKind, tags: Tags): number {
   // An entry in Wikidata is the best sign that a place is widely known.
@@ -21,58 +20,107 @@ function importanceOf(kind: PlaceKind, tags: Tags): number {
   return Math.max(0.05, IMPORTANCE_OF_KIND[kind] + (tags.place === 'city' ? 0.2 : fame));
 }
 
-export function middleOf(points: readonly Point[]): Point {
-  const mean = (axis: keyof Point): number =>
-    points.reduce((sum, point) => sum + point[axis], 0) / points.length;
-  return { lat: Number(mean('lat').toFixed(6)), lng: Number(mean('lng').toFixed(6)) };
+/** A point in the middle of every step, so that none lies on a junction, where it would name two streets. */
+function pointsAlong(line: readonly Point[]): Point[] {
+  return line.slice(1).flatMap((end, at) => {
+    const steps = Math.ceil(metresBetween(line[at]!, end) / STEP_M);
+    return Array.from({ length: steps }, (_, step) => pointBetween(line[at]!, end, (step + 0.5) / steps));
+  });
 }
 
-/** Gathers an extract's named places and house numbers. */
-export class OsmPlaces {
-  private readonly byName = new Map<string, KnownPlace[]>();
-  /** In France, a house's street is often given only by a relation, which comes later in the file. */
-  private readonly awaitingStreet = new Map<string, Point & { number: string }>();
+function zoneIn(tags: Tags): Zone | undefined {
+  const [town, postcode] = [tags['addr:city'], tags['addr:postcode']];
+  if (town === undefined && postcode === undefined) return undefined;
+  return { towns: town ? [labelFrom(town)] : [], postcode: postcode && labelFrom(postcode) };
+}
 
-  /** `locate` is called only for an element that is a place or a house. */
-  consider({ type, id, tags }: OsmElement, locate: () => Point): void {
+function streetIn(tags: Tags): string | undefined {
+  return tags['addr:street'] ?? tags['addr:place'];
+}
+
+/** Gathers an extract's named places, streets, house numbers and towns. It is given the elements in the file's order. */
+export class OsmPlaces {
+  private readonly gatherer = new PlaceGatherer();
+  private readonly boundaries = new TownBoundaries();
+  private readonly airfields: KnownPlace[] = [];
+  private readonly terminals: Terminal[] = [];
+  /** The ends of interpolation lines are among these. A house with no street has "" until a line or relation gives one. */
+  private readonly houseNodes = new Map<number, Address>();
+  private readonly streetlessOutlines = new Map<string, Address>();
+
+  node(node: OsmNode): void {
+    this.consider(node, () => ({ lat: node.lat, lng: node.lon }));
+  }
+
+  /** `line` is called only for a way that is of use. */
+  way(way: OsmWay, line: () => Point[]): void {
+    const { tags, refs } = way;
     if (!tags) return;
-    const kind = tags.name === undefined ? undefined : placeKindOf(tags);
-    if (kind) {
+    if (tags.name !== undefined && roadClassOf(tags) && !isUnderground(tags)) {
+      this.gatherer.addRoad(tags.name, aliasesIn(tags), pointsAlong(line()));
+    }
+    const rule = tags['addr:interpolation'];
+    if (rule !== undefined) {
+      const known = refs.map((ref) => this.houseNodes.get(ref));
+      const street = streetIn(tags) ?? known.find((house) => house?.street)?.street ?? '';
+      const ends = known.flatMap((house) => (house?.street === '' ? [house] : []));
+      for (const house of [...ends, ...interpolatedHouses(rule, known, line())]) {
+        this.gatherer.addHouse({ ...house, street });
+      }
+    }
+    this.consider(way, () => middleOf(line()));
+  }
+
+  /** `lineOf` gives the points that a member way has inside the city. */
+  relation(relation: OsmRelation, lineOf: (wayId: number) => Point[] | undefined): void {
+    const { members, tags = {} } = relation;
+    if (tags.type === 'associatedStreet' && tags.name !== undefined) {
+      for (const { type, ref } of members) {
+        const house = type === 'node' ? this.houseNodes.get(ref) : this.streetlessOutlines.get(type + ref);
+        if (house?.street === '')
+          this.gatherer.addHouse({ ...house, street: tags.name, zone: house.zone ?? zoneIn(tags) });
+      }
+    }
+    this.boundaries.consider(relation, lineOf);
+    if (tags.type !== 'multipolygon') return;
+    const outline = members.flatMap(
+      ({ type, ref, role }) => (type === 'way' && role !== 'inner' && lineOf(ref)) || [],
+    );
+    if (outline.length > 2) this.consider(relation, () => middleOf(outline));
+  }
+
+  finish(city: Circle, advance?: Advance): KnownPlace[] {
+    this.houseNodes.clear();
+    this.streetlessOutlines.clear();
+    for (const airport of airportsFrom(this.airfields, this.terminals)) this.gatherer.addPlace(airport);
+    const isInside = (point: Point): boolean => cityHolds(city, point);
+    return this.gatherer
+      .finish((point) => this.boundaries.townAt(point), advance)
+      .filter((place) => isInside(place) || place.houses?.some(isInside) || place.course?.some(isInside));
+  }
+
+  private consider({ type, id, tags }: OsmElement, locate: () => Point): void {
+    if (!tags) return;
+    const [name, number] = [tags.name, tags['addr:housenumber']];
+    const kind = name === undefined ? undefined : placeKindOf(tags);
+    if (!kind && number === undefined && tags.aeroway !== 'terminal') return;
+    const { lat, lng } = locate();
+    const zone = zoneIn(tags);
+
+    if (tags.aeroway === 'terminal') {
+      this.terminals.push({ lat, lng, name: labelFrom(name ?? ''), aliases: aliasesIn(tags), zone });
+    } else if (kind) {
       const [importance, aliases] = [importanceOf(kind, tags), aliasesIn(tags)];
       const approximate = tags.aeroway === 'aerodrome';
-      this.add({ ...locate(), name: labelFrom(tags.name!), kind, importance, aliases, approximate });
+      const place = { lat, lng, name: labelFrom(name!), kind, importance, aliases, approximate, zone };
+      if (approximate && kind === 'airport') this.airfields.push(place);
+      else this.gatherer.addPlace(place);
     }
-    const [number, street] = [tags['addr:housenumber'], tags['addr:street'] ?? tags['addr:place']];
+
     if (number === undefined) return;
-    if (street === undefined) this.awaitingStreet.set(type + id, { ...locate(), number });
-    else this.addHouse(locate(), number, street);
-  }
-
-  considerStreetRelation({ members, tags }: OsmRelation): void {
-    if (tags?.type !== 'associatedStreet' || tags.name === undefined) return;
-    for (const { type, ref } of members) {
-      const house = this.awaitingStreet.get(type + ref);
-      if (house) this.addHouse(house, house.number, tags.name);
-    }
-  }
-
-  all(): KnownPlace[] {
-    return [...this.byName.values()].flat();
-  }
-
-  private addHouse({ lat, lng }: Point, number: string, street: string): void {
-    const name = labelFrom(`${number} ${street}`);
-    this.add({ lat, lng, name, kind: 'address', importance: IMPORTANCE_OF_KIND.address });
-  }
-
-  private add(place: KnownPlace): void {
-    if (place.name === '') return;
-    const namesakes = this.byName.get(place.name);
-    if (!namesakes) return void this.byName.set(place.name, [place]);
-    const twin = namesakes
-      .slice(-MOST_NAMESAKES_COMPARED)
-      .find((other) => metresBetween(other, place) < SAME_THING_M);
-    if (!twin) namesakes.push(place);
-    else if (place.importance > twin.importance) Object.assign(twin, place);
+    const house = { lat, lng, number, street: streetIn(tags) ?? '', zone };
+    this.gatherer.addHouse(house);
+    if (type === 'node') this.houseNodes.set(id, house);
+    else if (house.street === '') this.streetlessOutlines.set(type + id, house);
   }
 }

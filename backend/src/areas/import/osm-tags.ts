@@ -19,8 +19,9 @@ function meaningOf<Meaning extends string>(
 }
 
 export const placeKindOf = meaningOf<PlaceKind>({
-  airport: 'aeroway=terminal iata=*',
   station: 'railway=station|halt amenity=bus_station|ferry_terminal public_transport=station',
+  // After stations, some of which have an airline code.
+  airport: 'aeroway=terminal iata=*',
   town: 'place=city|town|village',
   district: 'place=borough|suburb|quarter|neighbourhood|hamlet',
   hospital: 'amenity=hospital|clinic',

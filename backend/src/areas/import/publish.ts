@@ -1,10 +1,7 @@
-import { mkdir, mkdtemp, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { serialize } from 'node:v8';
 import { syncPath, syncTree } from '../../platform/database/synced-files';
-import { datasetKey, importsIn, PLACES_FILE, type Dataset } from '../city-data-folder';
-import type { KnownPlace } from '../places/place';
-import { indexPlaces } from '../places/place-index';
+import { datasetKey, importsIn, type Dataset } from '../city-data-folder';
 
 const DRAFT_NAME = /^draft-(\d+)-/;
 /** The one in force, and the one before, which a running server may still be reading. */
@@ -24,10 +21,6 @@ async function removeAbandonedDrafts(root: string): Promise<void> {
     const pid = DRAFT_NAME.exec(name)?.[1];
     if (pid !== undefined && !isRunning(Number(pid))) await rm(join(root, name), GONE);
   }
-}
-
-export function savePlaces(folder: string, places: readonly KnownPlace[]): Promise<void> {
-  return writeFile(join(folder, PLACES_FILE), serialize(indexPlaces(places)));
 }
 
 /** Lets `fill` write a new import, then puts it in force with one rename. Returns whether it replaced another. */

@@ -1,11 +1,10 @@
 import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
 import { metresBetween } from '@ride-hailing/domain/geo';
 import { cityHolds, type Circle } from '@ride-hailing/domain/service-area';
 import { packagePath } from '../../platform/paths';
 import { groupOf, type KnownPlace } from './place';
 import { indexPlaces, type PlaceIndex } from './place-index';
-import { readPlacesCsv } from './places-csv';
+import { readList } from './read-list';
 import type { CityPlaces } from './search-places';
 import { nameKey } from './words';
 
@@ -17,11 +16,11 @@ const AT_CENTRE_M = 200;
 async function listedPlaces(city: Circle): Promise<KnownPlace[]> {
   const file = packagePath(`backend/data/places/${city.id}.csv`);
   if (!existsSync(file)) return [];
-  const { places } = readPlacesCsv(await readFile(file), city);
+  const { places } = await readList(file, city);
   return places.map((place, order) => ({
     ...place,
     approximate: true,
-    importance: Math.min(1, place.importance + 0.25 - (0.15 * order) / places.length),
+    importance: Math.min(1, place.importance + 0.25) - 0.15 * Math.sqrt(order / places.length),
   }));
 }
 
@@ -55,7 +54,8 @@ export async function bundledPlaces(
   const others: KnownPlace[] = [];
   for (const place of worldPlaces.filter((candidate) => cityHolds(city, candidate))) {
     const twin = listed.find((candidate) => isListedAs(candidate, place));
-    if (twin) twin.aliases?.push(...namesOf(place));
+    if (twin)
+      Object.assign(twin, { aliases: [...(twin.aliases ?? []), ...namesOf(place)], coreM: place.coreM });
     else others.push(place);
   }
   return indexPlaces([...listed, ...others].map((place) => promotedIfCentre(place, city)));

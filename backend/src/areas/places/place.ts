@@ -1,5 +1,28 @@
-import type { Point } from '@ride-hailing/domain/geo';
+import { roundedPoint, type Point } from '@ride-hailing/domain/geo';
+import { MAX_LABEL_LENGTH } from '@ride-hailing/domain/text-limits';
 import type { PlaceKind } from '@ride-hailing/domain/vocabulary';
+
+/** Where the post would send a letter, as a file or a boundary states it. */
+export interface Zone {
+  /** The town's name, then its names in other languages. */
+  towns: string[];
+  postcode?: string;
+}
+
+export function zoneKey({ towns, postcode }: Zone): string {
+  return `${postcode ?? ''}\n${towns.join('\n')}`;
+}
+
+export interface HouseNumber {
+  number: number;
+  /** As written after the number, with its space if it has one: " bis", "A". */
+  suffix: string;
+}
+
+export interface House extends Point, HouseNumber {
+  /** Its position was worked out from its neighbours', or the data gives it two. */
+  approximate?: boolean;
+}
 
 export interface KnownPlace extends Point {
   name: string;
@@ -11,6 +34,10 @@ export interface KnownPlace extends Point {
   approximate?: boolean;
   /** For a street, points all along it, so that a pin anywhere on it takes its name. */
   course?: Point[];
+  houses?: House[];
+  zone?: Zone;
+  /** For a town or district, how far from its middle one is surely still in it. */
+  coreM?: number;
 }
 
 export const IMPORTANCE_OF_KIND: Record<PlaceKind, number> = {
@@ -38,10 +65,30 @@ export function groupOf(kind: PlaceKind): PlaceGroup {
   return kind === 'district' || kind === 'town' ? 'area' : 'landmark';
 }
 
+/** In words, for an import's report. */
+export function countsOf(places: readonly KnownPlace[]): string {
+  const streets = places.filter(({ kind }) => kind === 'street').length;
+  const houses = places.reduce((sum, place) => sum + (place.houses?.length ?? 0), 0);
+  return `${streets} streets, ${houses} house numbers and ${places.length - streets} other places`;
+}
+
+export function middleOf(points: readonly Point[]): Point {
+  const mean = (axis: keyof Point): number =>
+    points.reduce((sum, point) => sum + point[axis], 0) / points.length;
+  return roundedPoint({ lat: mean('lat'), lng: mean('lng') });
+}
+
 /** One line of text that can be stored and shown. */
 export function tidyName(raw: string): string {
   return raw
     .normalize('NFC')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
+}
+
+/** A tidy name, cut to the length that a ride can store. */
+export function labelFrom(name: string): string {
+  return tidyName(name)
+    .slice(0, MAX_LABEL_LENGTH)
+    .replace(/\p{Cs}$/u, '');
 }

@@ -1,14 +1,18 @@
 import type { FoundPlace } from '@ride-hailing/domain/api/areas';
 import { metresBetween, type Point } from '@ride-hailing/domain/geo';
 import { cityHolds, SAME_PLACE_M, type Circle } from '@ride-hailing/domain/service-area';
-import { nearestIn } from './describe-point';
+import { candidatesIn } from './candidates';
+import { judgeMatch, type Hit, type Search } from './judge-match';
+import { nameMatcher } from './match-name';
+import { localityPieces, mentionsIn } from './mentions';
 import { groupOf, type KnownPlace } from './place';
 import type { PlaceIndex } from './place-index';
-import { searchIndex, type Hit } from './search-index';
-import { isNumber, isSmallWord, nameKey, wordsOf } from './words';
+import { readQuery } from './read-query';
+import { townOf } from './town-of';
+import { nameKey } from './words';
 
 export interface CityPlaces {
-  city: Circle & { name: string; nameFr: string | null };
+  city: Circle & { name: string; nameFr: string | null; countryCode: string };
   indexes: PlaceIndex[];
 }
 
@@ -18,82 +22,80 @@ interface CityHit extends Hit {
 }
 
 const MOST_RESULTS = 10;
-const MOST_WORDS = 12;
+/** A place that scores this much less than the best is noise beside it. */
+const WIDEST_SCORE_GAP = 0.85;
 /** How far apart two sources may put one place. */
 const SOURCES_DIFFER_M = 1500;
+/** How far apart a file may put the platforms of one station. */
+const STATION_WIDTH_M = 400;
+/** How far a guess at a house may be from the house, on another stretch of its street. */
+const LONG_STREET_M = 3000;
 
 export function areNamesakes(a: KnownPlace, b: KnownPlace, withinM = SOURCES_DIFFER_M): boolean {
   return metresBetween(a, b) < withinM && nameKey(a.name) === nameKey(b.name);
 }
 
-/** What was typed, then without what a name lacks: the city, the district, a postcode or an unknown house number. */
-function readingsOf(query: string, { city }: CityPlaces): string[][] {
-  const cityWords = wordsOf(`${city.name} ${city.nameFr ?? ''}`);
-  const typed = wordsOf(query).slice(0, MOST_WORDS);
-  const beforeComma = wordsOf(query.split(/,(?<!^\s*\d+\s*,)/)[0] ?? '').slice(0, MOST_WORDS);
-  const local = (words: string[]): string[] =>
-    words.filter((word) => !cityWords.includes(word) && !/^\d{5}$/.test(word));
-  const unnumbered = (words: string[]): string[] =>
-    words.filter((word) => !isNumber(word) && word !== 'bis' && word !== 'ter');
-  const loosened = [
-    local(typed),
-    beforeComma,
-    unnumbered(typed),
-    unnumbered(local(typed)),
-    unnumbered(beforeComma),
-  ];
-  return [typed, ...loosened.map((words) => (words.every(isSmallWord) ? [] : words))];
+function hitsIn(index: PlaceIndex, source: CityPlaces, search: Search): CityHit[] {
+  const matchOf = nameMatcher(index, search.query);
+  return candidatesIn(index, search.query, search.mentions, search.near).flatMap((spelling) => {
+    const hit = judgeMatch(index, index.placeOfSpelling[spelling]!, matchOf(spelling), search);
+    return hit && cityHolds(source.city, hit.place) ? [{ ...hit, source, index }] : [];
+  });
 }
 
-function hitsFor(query: string, sources: readonly CityPlaces[], near: Point | undefined): CityHit[] {
-  const searches = sources.map((source) => ({ source, readings: readingsOf(query, source) }));
-  for (let step = 0; step < (searches[0]?.readings.length ?? 0); step++) {
-    const hits = searches.flatMap(({ source, readings }) => {
-      const words = readings[step]!;
-      const isTried = readings.slice(0, step).some((earlier) => earlier.join() === words.join());
-      if (words.length === 0 || isTried) return [];
-      return source.indexes.flatMap((index) =>
-        searchIndex(index, words, near ?? source.city.centre, MOST_RESULTS * 2)
-          .filter((hit) => cityHolds(source.city, hit.place))
-          .map((hit) => ({ ...hit, source, index })),
-      );
-    });
-    if (hits.length > 0) return hits.sort((a, b) => b.score - a.score);
+function isRepeatOf(better: CityHit, other: CityHit): boolean {
+  const [group, otherGroup] = [groupOf(better.place.kind), groupOf(other.place.kind)];
+  const isWithin = (withinM: number): boolean => areNamesakes(better.place, other.place, withinM);
+  if (group !== otherGroup) {
+    // A guess at a house repeats the house, unless the rider named the town that the guess is in.
+    const isGuessAndHouse = [group, otherGroup].sort().join() === 'address,street';
+    return isGuessAndHouse && (group === 'address' || !other.isDoubtful) && isWithin(LONG_STREET_M);
   }
-  return [];
+  if (group === 'area') return isWithin(LONG_STREET_M);
+  if (better.index !== other.index) return isWithin(SOURCES_DIFFER_M);
+  if (group === 'street' && better.place.zone?.towns[0] === other.place.zone?.towns[0])
+    return isWithin(SOURCES_DIFFER_M);
+  return isWithin(other.place.kind === 'station' ? STATION_WIDTH_M : SAME_PLACE_M);
 }
 
 function withoutRepeats(hits: readonly CityHit[]): CityHit[] {
   const kept: CityHit[] = [];
   for (const hit of hits) {
-    const twin = kept.find(
-      (other) =>
-        groupOf(other.place.kind) === groupOf(hit.place.kind) &&
-        areNamesakes(other.place, hit.place, other.index === hit.index ? SAME_PLACE_M : SOURCES_DIFFER_M),
-    );
+    if (hit.score < hits[0]!.score - WIDEST_SCORE_GAP) break;
+    const twin = kept.find((better) => isRepeatOf(better, hit));
     if (!twin) {
       if (kept.length < MOST_RESULTS) kept.push(hit);
     } else if (twin.place.approximate && !hit.place.approximate) {
       // The surveyed position takes the rank that the bundled place earned.
-      Object.assign(twin, { place: hit.place, index: hit.index });
+      Object.assign(twin, { place: hit.place, index: hit.index, isDoubtful: hit.isDoubtful });
     }
   }
   return kept;
 }
 
-export function foundPlace(place: KnownPlace, { city, indexes }: CityPlaces): FoundPlace {
+export function foundPlace(place: KnownPlace, { city, indexes }: CityPlaces, isDoubtful = false): FoundPlace {
+  const group = groupOf(place.kind);
+  const town = group === 'area' ? place.zone?.towns[0] : townOf(place, indexes);
   return {
     label: place.name,
     kind: place.kind,
     lat: place.lat,
     lng: place.lng,
     cityId: city.id,
-    district: groupOf(place.kind) === 'area' ? null : (nearestIn(indexes, 'area', place)?.name ?? null),
-    approximate: (place.approximate ?? false) || ['street', 'area'].includes(groupOf(place.kind)),
+    district: town === undefined || (group === 'area' && town === place.name) ? null : town,
+    approximate: isDoubtful || group === 'street' || group === 'area' || (place.approximate ?? false),
   };
 }
 
 /** Best first, by match, importance and nearness. Without `near`, nearness is to each city's centre. */
-export function searchPlaces(query: string, sources: readonly CityPlaces[], near?: Point): FoundPlace[] {
-  return withoutRepeats(hitsFor(query, sources, near)).map(({ place, source }) => foundPlace(place, source));
+export function searchPlaces(text: string, sources: readonly CityPlaces[], near?: Point): FoundPlace[] {
+  const query = readQuery(text);
+  const pieces = localityPieces(query);
+  const hits = sources.flatMap((source) => {
+    const search = { query, mentions: mentionsIn(pieces, source), near: near ?? source.city.centre };
+    return source.indexes.flatMap((index) => hitsIn(index, source, search));
+  });
+  return withoutRepeats(hits.sort((a, b) => b.score - a.score)).map(({ place, source, isDoubtful }) =>
+    foundPlace(place, source, isDoubtful),
+  );
 }

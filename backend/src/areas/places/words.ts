@@ -1,36 +1,24 @@
-const PLAIN_LETTERS: Record<string, string> = { œ: 'oe', æ: 'ae', ß: 'ss', ħ: 'h', ø: 'o', ł: 'l', ı: 'i' };
+/** Letters that Unicode does not decompose, and Arabic letters that writers use for one another. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ...{ œ: 'oe', æ: 'ae', ß: 'ss', ħ: 'h', ø: 'o', ł: 'l', ı: 'i' },
+  ...{ ة: 'ه', ى: 'ي', ی: 'ي', ک: 'ك', ڨ: 'ق', ڤ: 'ق', گ: 'ق', ٱ: 'ا' },
+};
+const UNPLAIN_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+/** Accents, Arabic vowels and the tatweel, which only stretches a word. */
+const MARKS = /[\p{M}\u0640]/gu;
+const ARABIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
+const ARABIC_ARTICLE = /(?<!\p{L})ال(?=\p{L})/gu;
 
-/** Each group's words stand for one another. */
-const SYNONYM_GROUPS = [
-  'st saint sint',
-  'st street',
-  'ste sainte',
-  'bd bld blvd boulevard',
-  'av ave avenue avenida',
-  'pl place',
-  'rte route',
-  'fbg faubourg',
-  'airport aeroport aeroporto luchthaven',
-  'gare station estacao',
-  'hospital hopital ziekenhuis',
-  'university universite universiteit universidade',
-  'market marche mercado',
-  'stadium stade stadion estadio',
-].map((group) => group.split(' '));
-
-/** Articles and links, which people leave out or get wrong. */
-const SMALL_WORDS = new Set(
-  'a au aux d da das de des do dos du el en et het l la le les of the van'.split(' '),
-);
-
-/** Lower-case words and numbers, without accents or punctuation. */
+/** Lower-case words and numbers, without accents, punctuation or the Arabic article. */
 export function wordsOf(text: string): string[] {
   const folded = text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/\p{M}/gu, '')
-    .replace(/[œæßħøłı]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
-  return folded.match(/\p{L}+|\p{N}+/gu) ?? [];
+    .replace(MARKS, '')
+    .replace(UNPLAIN_LETTER, (letter) => PLAIN_LETTERS[letter]!)
+    .replace(ARABIC_DIGIT, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(ARABIC_ARTICLE, '');
+  return folded.match(/\p{L}+|\d+/gu) ?? [];
 }
 
 /** Equal for two spellings of one name. */
@@ -38,14 +26,34 @@ export function nameKey(name: string): string {
   return wordsOf(name).join(' ');
 }
 
-export function synonymsOf(word: string): string[] {
-  return SYNONYM_GROUPS.filter((group) => group.includes(word)).flat();
-}
-
-export function isSmallWord(word: string): boolean {
-  return SMALL_WORDS.has(word);
-}
-
 export function isNumber(word: string): boolean {
-  return /^\p{N}/u.test(word);
+  return word.charCodeAt(0) <= '9'.charCodeAt(0);
+}
+
+/** In order. They follow French, which is also how Arabic and West African names are written on these maps. */
+const SOUND_RULES: [RegExp, string][] = [
+  [/ph/g, 'f'],
+  [/sc?h/g, 'ch'],
+  [/(?<!c)h/g, ''],
+  [/y/g, 'i'],
+  [/c(?=[ei])|z/g, 's'],
+  [/c?qu?|ck|c(?!h)/g, 'k'],
+  [/gu(?=[ei])/g, 'g'],
+  [/dj/g, 'j'],
+  [/ou|w/g, 'u'],
+  [/e?au/g, 'o'],
+  [/[ae]i/g, 'e'],
+  [/[ae][mn](?=[^aeioumn])/g, 'an'],
+  [/(\D)\1/g, '$1'],
+  [/(?<=...)(e?[dt]?s|[dtxe]|[dt]e)$/, ''],
+];
+
+/** A word with its sound, which most of its misspellings share: Ouakam and Wakam, Choisy and Choisi. */
+export interface Word {
+  text: string;
+  sound: string;
+}
+
+export function spoken(text: string): Word {
+  return { text, sound: SOUND_RULES.reduce((sound, [from, to]) => sound.replace(from, to), text) };
 }

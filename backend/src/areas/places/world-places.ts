@@ -10,10 +10,18 @@ import { IMPORTANCE_OF_KIND, type KnownPlace } from './place';
 
 const { resolve } = createRequire(import.meta.url);
 
-/** GeoNames' columns: name, latitude and longitude; then feature code and population. */
+/** GeoNames' columns: name, latitude and longitude; then the others that are read. */
 const TOWN_POSITION = /^[^\t]*\t([^\t]*)\t[^\t]*\t[^\t]*\t([^\t]*)\t([^\t]*)/;
-const [FEATURE_CODE, POPULATION] = [7, 14];
+const [OTHER_NAMES, FEATURE_CODE, COUNTRY, POPULATION] = [3, 7, 8, 14];
 const VANISHED = ['PPLH', 'PPLQ', 'PPLW'];
+/** GeoNames does not say which language a name is in, so other names are kept only where riders use two. */
+const OTHER_NAME_IN: Partial<Record<string, RegExp>> = {
+  BE: /^\p{Lu}\p{Ll}[\p{Script=Latin} '-]+$/u,
+  DZ: /^[\p{Script=Arabic} ]+$/u,
+};
+/** Hardly any town is denser, so one with a given population is at least as wide as this makes it. */
+const MOST_PEOPLE_PER_KM2 = 30_000;
+const LEAST_CORE_M = 300;
 
 interface Airport {
   name: string;
@@ -33,11 +41,16 @@ async function townsWhere(isWanted: (point: Point) => boolean): Promise<KnownPla
     if (!isWanted(point)) return;
     const columns = line.split('\t');
     if (VANISHED.includes(columns[FEATURE_CODE]!)) return;
+    const population = Number(columns[POPULATION]);
     // A thousand people weigh less than a district, a million almost as much as an airport.
-    const importance = 0.1 + Math.log10(1000 + Number(columns[POPULATION])) / 10;
+    const importance = 0.1 + Math.log10(1000 + population) / 10;
     const kind = columns[FEATURE_CODE] === 'PPLX' ? 'district' : 'town';
-    // The copy lets go of the half-megabyte chunk that the name was cut from.
-    towns.push({ ...point, name: structuredClone(name), kind, importance });
+    const coreM = Math.max(LEAST_CORE_M, 1000 * Math.sqrt(population / MOST_PEOPLE_PER_KM2 / Math.PI));
+    const aliases = columns[OTHER_NAMES]!.split(',').filter((other) =>
+      OTHER_NAME_IN[columns[COUNTRY]!]?.test(other),
+    );
+    // The copy lets go of the half-megabyte chunk that the names were cut from.
+    towns.push(structuredClone({ ...point, name, aliases, kind, importance, coreM }));
   });
   await once(lines, 'close');
   return towns;

@@ -1,0 +1,66 @@
+import { deserialize } from 'node:v8';
+import type { Point } from '@ride-hailing/domain/geo';
+import type { PlaceKind } from '@ride-hailing/domain/vocabulary';
+import { countOf, listAt, stringAt, type Packed } from './packed';
+import type { KnownPlace } from './place';
+import { PlaceGatherer } from './place-gatherer';
+
+/** What is read of release 1.0.0's index. Spellings past the last place are aliases, kept only as folded words. */
+interface FirstFormat {
+  names: Packed<string>;
+  lats: Float64Array;
+  lngs: Float64Array;
+  kinds: Uint8Array;
+  importances: Float32Array;
+  approximates: Uint8Array;
+  words: Packed<string>;
+  wordsOfSpelling: Packed<Uint32Array>;
+  placeOfSpelling: Uint32Array;
+  spots: { street: { placeIds: Uint32Array; lats: Float32Array; lngs: Float32Array } };
+}
+
+const KINDS =
+  'airport station district town market hospital university stadium hotel worship shopping landmark street address'.split(
+    ' ',
+  ) as PlaceKind[];
+
+function byPlace<Item>(
+  placeIds: Uint32Array,
+  from: number,
+  itemAt: (at: number) => Item,
+): Map<number, Item[]> {
+  const items = new Map<number, Item[]>();
+  for (let at = from; at < placeIds.length; at++) {
+    if (!items.get(placeIds[at]!)?.push(itemAt(at))) items.set(placeIds[at]!, [itemAt(at)]);
+  }
+  return items;
+}
+
+/** That release kept each house as a place named "12 Rue Pasteur". Here they go back to their streets. */
+export function placesInFirstFormat(bytes: Buffer): KnownPlace[] {
+  const old = deserialize(bytes) as FirstFormat;
+  const { street } = old.spots;
+  const aliasesOf = byPlace(old.placeOfSpelling, countOf(old.names), (spelling) =>
+    Array.from(listAt(old.wordsOfSpelling, spelling), (word) => stringAt(old.words, word)).join(' '),
+  );
+  const courseOf = byPlace(street.placeIds, 0, (at): Point => ({
+    lat: street.lats[at]!,
+    lng: street.lngs[at]!,
+  }));
+
+  const gatherer = new PlaceGatherer();
+  for (let id = 0; id < countOf(old.names); id++) {
+    const [name, aliases, course] = [stringAt(old.names, id), aliasesOf.get(id), courseOf.get(id)];
+    if (course && course.length > 1) {
+      gatherer.addRoad(name, aliases ?? [], course);
+    } else {
+      const [lat, lng, importance] = [old.lats[id]!, old.lngs[id]!, old.importances[id]!];
+      const approximate = old.approximates[id] === 1;
+      gatherer.addPlace(
+        { lat, lng, name, kind: KINDS[old.kinds[id]!]!, importance, aliases, approximate },
+        0,
+      );
+    }
+  }
+  return gatherer.finish();
+}

@@ -1,0 +1,47 @@
+import type { Point } from '@ride-hailing/domain/geo';
+import type { KnownPlace } from './place';
+import { placeAt, zoneAt, type PlaceIndex } from './place-index';
+import { spotsAround } from './spots';
+
+const NEIGHBOURS = { count: 4, withinM: 200 };
+const AREAS = { count: 30, withinM: 5000 };
+/** For an area whose size is not known. */
+const USUAL_CORE_M = 500;
+/** A town can reach this many times further than its core. */
+const WIDEST_REACH = 2.5;
+
+function withoutArrondissement(town: string): string {
+  return town.replace(/\s+\d.*/, '');
+}
+
+/** The town of the houses and streets around, if they agree on it. */
+function townOfNeighbours(indexes: readonly PlaceIndex[], point: Point): string | undefined {
+  const towns = indexes
+    .filter(({ zones }) => zones.some((zone) => zone.towns.length > 0))
+    .flatMap((index) =>
+      [index.houses.spots, index.spots.street]
+        .flatMap((spots) => spotsAround(spots, point, NEIGHBOURS))
+        .flatMap(({ placeId }) => zoneAt(index, placeId).towns[0] ?? []),
+    );
+  return [towns, towns.map(withoutArrondissement)].find((names) => new Set(names).size === 1)?.[0];
+}
+
+/** The district or town whose middle is close for its size, unless the point may as well be in a nearer town. */
+export function areaSurelyAt(indexes: readonly PlaceIndex[], point: Point): string | undefined {
+  const areas = indexes
+    .flatMap((index) => spotsAround(index.spots.area, point, AREAS).map((nearby) => ({ index, ...nearby })))
+    .sort((a, b) => a.distanceM - b.distanceM);
+  for (const { index, placeId, distanceM } of areas) {
+    const coreM = index.coresM[placeId] || USUAL_CORE_M;
+    if (distanceM > coreM * WIDEST_REACH) continue;
+    const { name, kind } = placeAt(index, placeId);
+    if (distanceM <= coreM) return name;
+    if (kind === 'town') return undefined;
+  }
+  return undefined;
+}
+
+/** The town that the data states for a place or its neighbours, else an area that it is surely in. */
+export function townOf(place: KnownPlace, indexes: readonly PlaceIndex[]): string | undefined {
+  return place.zone?.towns[0] ?? townOfNeighbours(indexes, place) ?? areaSurelyAt(indexes, place);
+}
