@@ -8,6 +8,7 @@ import { useReducedMotion } from '../../theme/motion';
 import { colors, column, space } from '../../theme/theme';
 import { IconButton } from '../kit/IconButton';
 import type { CarFeed } from './car-feed';
+import { bubbleLayout } from './bubble-sides';
 import { DeviceDot } from './DeviceDot';
 import { EndPin, type MarkedPoint } from './EndPin';
 import { NEIGHBOURHOOD_M, outlineOf, roomWithin } from './frame';
@@ -60,13 +61,17 @@ export function RideMap(props: RideMapProps): ReactElement {
   const [size, setSize] = useState({ width: 0, height: 0 });
   const path = useMemo(() => (route ? pathThrough(decodePolyline(route)) : null), [route]);
   const outline = useMemo(() => boundary && outlineOf(boundary), [boundary]);
-  const { inset, margin } = roomWithin(size, { top: 0, bottom: 0, ...props.inset });
+  const { inset, margin: plainMargin } = roomWithin(size, { top: 0, bottom: 0, ...props.inset });
+  const opening = { width: size.width, height: size.height - inset.top - inset.bottom };
+  const hasBubbles = !car && pickup?.bubble && destination?.bubble;
+  const bubbles = path && hasBubbles ? bubbleLayout([...focus, ...path.points], opening) : undefined;
+  const margin = bubbles?.margin ?? plainMargin;
   const { cameraRef, firstFrame, following, setFollowing, onReady } = useCamera({
     focus: path && !car && !props.searching ? [...focus, ...path.points] : focus,
     spanM,
     feed: car?.feed,
     route: path,
-    viewport: [size.width, size.height, inset.top, inset.bottom].join(),
+    viewport: [size.width, size.height, inset.top, inset.bottom, margin.x].join(),
     reducedMotion: useReducedMotion(),
   });
   const hasLeftFocus = useUnreportedMove(focus[0]);
@@ -97,8 +102,8 @@ export function RideMap(props: RideMapProps): ReactElement {
           {path && destination && <WalkLine end={destination} route={path} />}
           {props.showDevice && <DeviceDot />}
           {props.searching && pickup && <SearchRings at={pickup} />}
-          {destination && <EndPin end="destination" at={destination} />}
-          {pickup && <EndPin end="pickup" at={pickup} />}
+          {destination && <EndPin end="destination" at={destination} side={bubbles?.sideOf(destination)} />}
+          {pickup && <EndPin end="pickup" at={pickup} side={bubbles?.sideOf(pickup)} />}
         </MapSurface>
       </MapFailureBoundary>
       {!following && (

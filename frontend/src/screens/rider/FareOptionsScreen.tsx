@@ -46,7 +46,7 @@ export function FareOptionsScreen({ navigation }: ScreenProps<'FareOptions'>): R
       <RideMap
         focus={boundary ? outlineOf(boundary) : [pickup, destination].filter((end) => end !== null)}
         inset={inset}
-        route={estimate?.polyline}
+        route={(option?.route ?? estimate)?.polyline}
         pickup={pickup && { ...pickup, bubble: etaS === null ? null : format.duration(etaS) }}
         destination={
           destination && {
