@@ -70,6 +70,9 @@ export const CALLER_SCENES: Record<string, Stage> = {
     const { code } = await (await newRider(server)).get('/referrals');
     return { body: { firstName: 'Awa', lastMode: 'RIDER', referralCode: code } };
   }),
+  'GET /account/places': asRider(),
+  'PUT /account/places/:kind': asRider(() => ({ params: { kind: 'HOME' }, body: PARIS })),
+  'DELETE /account/places/:kind': asRider(() => ({ params: { kind: 'HOME' } })),
   'GET /referrals': asRider(),
   'GET /standing': asRider(() => ({ query: { currency: 'EUR' } })),
   'GET /places': asRider(() => ({ query: { q: 'gare', lat, lng, cityId: 'paris' } })),

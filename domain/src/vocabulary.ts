@@ -81,6 +81,9 @@ export const PLACE_KINDS = [
 ] as const;
 export type PlaceKind = (typeof PLACE_KINDS)[number];
 
+export const SAVED_PLACE_KINDS = ['HOME', 'WORK'] as const;
+export type SavedPlaceKind = (typeof SAVED_PLACE_KINDS)[number];
+
 export const LANGUAGES = ['fr', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
 

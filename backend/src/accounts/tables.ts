@@ -1,6 +1,6 @@
-import type { Role } from '@ride-hailing/domain/vocabulary';
+import type { Role, SavedPlaceKind } from '@ride-hailing/domain/vocabulary';
 import { sql } from 'drizzle-orm';
-import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { doublePrecision, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../platform/database/columns';
 
 /** A deleted account keeps its row, emptied, because ledger entries name its id. */
@@ -25,6 +25,20 @@ export const users = pgTable(
   ],
 );
 export type UserRow = typeof users.$inferSelect;
+
+export const savedPlaces = pgTable(
+  'saved_places',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    kind: text().$type<SavedPlaceKind>().notNull(),
+    label: text().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+  },
+  (place) => [primaryKey({ columns: [place.userId, place.kind] })],
+);
 
 /** One sign-in on one phone. A refresh token names its session and its generation, and is signed rather than stored. */
 export const sessions = pgTable(

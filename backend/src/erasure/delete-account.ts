@@ -5,7 +5,7 @@ import { NIL } from 'uuid';
 import { endSessionsOf } from '../accounts/end-sessions';
 import { livingUser } from '../accounts/find-user';
 import { phoneHash } from '../accounts/phone-hash';
-import { users } from '../accounts/tables';
+import { savedPlaces, users } from '../accounts/tables';
 import { withdrawOffer } from '../dispatch/continue-search';
 import { drivers } from '../fleet/tables';
 import { balances } from '../ledger/tables';
@@ -82,6 +82,7 @@ export async function deleteAccount(ctx: RidesContext, tx: Transaction, userId: 
     held.some(({ amountMinor }) => amountMinor < 0) || (await unsettledRides(tx, userId)).length > 0;
   await deleteLinks(tx, userId);
   await anonymiseRides(tx, userId);
+  await tx.orm.delete(savedPlaces).where(eq(savedPlaces.userId, userId));
   await tx.orm.delete(cards).where(eq(cards.userId, userId));
   await tx.orm.delete(drivers).where(eq(drivers.userId, userId));
   await tx.orm.delete(referrals).where(and(eq(referrals.refereeId, userId), eq(referrals.status, 'PENDING')));

@@ -12,6 +12,7 @@ import { acceptReferralCode } from '../referrals/accept-code';
 import type { RidesContext } from '../rides/context';
 import { rides } from '../rides/tables';
 import { describeUser } from './describe-user';
+import { removeSavedPlace, savedPlacesOf, savePlace } from './saved-places';
 
 async function changeAccount(
   ctx: RidesContext,
@@ -40,5 +41,12 @@ export function registerProfileRoutes(app: Http, ctx: RidesContext): void {
   serve(app, 'GET /account', ({ identity }) => describeUser(ctx.db, identity.userId));
   serve(app, 'PATCH /account', ({ identity, body }) =>
     ctx.db.transaction((tx) => changeAccount(ctx, tx, identity.userId, body)),
+  );
+  serve(app, 'GET /account/places', ({ identity }) => savedPlacesOf(ctx.db, identity.userId));
+  serve(app, 'PUT /account/places/:kind', ({ identity, params, body }) =>
+    ctx.db.transaction((tx) => savePlace(tx, identity.userId, params.kind, body)),
+  );
+  serve(app, 'DELETE /account/places/:kind', ({ identity, params }) =>
+    ctx.db.transaction((tx) => removeSavedPlace(tx, identity.userId, params.kind)),
   );
 }

@@ -42,6 +42,7 @@ const SCREENS: Record<Stage, ReactElement> = {
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
       <Stack.Screen name="PickOnMap" component={laterScreen('PickOnMap')} />
+      <Stack.Screen name="SavedPlace" component={laterScreen('SavedPlace')} />
       <Stack.Screen name="FareOptions" component={laterScreen('FareOptions')} />
       <Stack.Screen name="TripDetail" component={laterScreen('TripDetail')} />
       <Stack.Screen name="Referral" component={laterScreen('Referral')} />

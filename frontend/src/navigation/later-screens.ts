@@ -8,6 +8,7 @@ import { PaymentMethodsScreen } from '../screens/rider/PaymentMethodsScreen';
 import { PickOnMapScreen } from '../screens/rider/PickOnMapScreen';
 import { ReferralScreen } from '../screens/rider/ReferralScreen';
 import { RideScreen } from '../screens/rider/RideScreen';
+import { SavedPlaceScreen } from '../screens/rider/SavedPlaceScreen';
 import { TripDetailScreen } from '../screens/rider/TripDetailScreen';
 import { TripsScreen } from '../screens/rider/TripsScreen';
 import { TripSummaryScreen } from '../screens/rider/TripSummaryScreen';
@@ -28,6 +29,7 @@ export const LATER_SCREENS = {
   PickOnMap: PickOnMapScreen,
   Referral: ReferralScreen,
   Ride: RideScreen,
+  SavedPlace: SavedPlaceScreen,
   TripDetail: TripDetailScreen,
   Trips: TripsScreen,
   TripSummary: TripSummaryScreen,

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CodeSent } from '@ride-hailing/domain/api/accounts';
+import type { SavedPlaceKind } from '@ride-hailing/domain/vocabulary';
 import type { PinStart } from '../components/booking/pin-start';
 import type { TripEnd } from '../store/booking-draft';
 
@@ -21,6 +22,7 @@ export type Routes = {
   PlaceSearch: { end?: TripEnd } | undefined;
   /** Without `start`, the pin starts from the ride that is being put together, and takes the name `typed`. */
   PickOnMap: { end: TripEnd; start?: PinStart; typed?: string };
+  SavedPlace: { kind: SavedPlaceKind };
   FareOptions: undefined;
   /** While booking, `cityId` is the pickup's city and a choice is for that ride alone. */
   PaymentMethods: { cityId?: string } | undefined;

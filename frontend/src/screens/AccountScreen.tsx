@@ -8,6 +8,7 @@ import { LanguageRow } from '../components/account/LanguageRow';
 import { LeaveRows } from '../components/account/LeaveRows';
 import { ProfileCard } from '../components/account/ProfileCard';
 import { countryName } from '../components/auth/countries';
+import { SavedPlaceSettings } from '../components/booking/SavedPlaces';
 import { ListRow } from '../components/kit/ListRow';
 import { Screen } from '../components/kit/Screen';
 import { Section } from '../components/kit/Section';
@@ -45,6 +46,9 @@ export function AccountScreen(): ReactElement | null {
           chevron
           onPress={() => navigation.navigate('Referral')}
         />
+      </Section>
+      <Section title={t('account.places.title')}>
+        <SavedPlaceSettings />
       </Section>
       <Section title={t('account.settings')}>
         <ListRow icon="earth-outline" title={t('account.country')} value={countryName(user.countryCode)} />

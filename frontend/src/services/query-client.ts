@@ -10,6 +10,7 @@ export const QUERY_KEYS = {
   config: ['config'],
   cities: ['cities'],
   account: ['account'],
+  savedPlaces: ['saved-places'],
   paymentMethods: ['payment-methods'],
   standing: ['standing'],
   history: ['history'],

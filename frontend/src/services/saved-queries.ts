@@ -1,10 +1,11 @@
-import { CURRENCIES, PAYMENT_TYPES } from '@ride-hailing/domain/vocabulary';
+import { CURRENCIES, PAYMENT_TYPES, SAVED_PLACE_KINDS } from '@ride-hailing/domain/vocabulary';
 import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import { array, boolean, enums, number, string, type } from 'superstruct';
 import { migrateRide, type RideOfVersion0 } from '../store/migrate-ride';
 import {
   migrated,
+  PLACE,
   POINT,
   SAVED_RIDE,
   SAVED_VERSION,
@@ -28,6 +29,7 @@ export const SAVED_QUERIES: Partial<Record<string, { schema: Schema<unknown>; mi
     ),
   },
   'payment-methods': { schema: array(type({ id: string(), type: enums(PAYMENT_TYPES) })) },
+  'saved-places': { schema: array(type({ ...PLACE, kind: enums(SAVED_PLACE_KINDS) })) },
   history: {
     schema: type({ pages: array(type({ items: array(SAVED_RIDE) })), pageParams: array() }),
     migration: migrateHistory,

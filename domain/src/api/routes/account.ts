@@ -1,6 +1,7 @@
 import * as api from '../accounts';
 import { Done } from '../common';
 import type { RouteSpecs } from '../route';
+import { PlaceToSave, SavedPlaceParams, SavedPlaces } from '../saved-places';
 
 export const ACCOUNT_ROUTES = {
   'POST /auth/otp/request': {
@@ -29,5 +30,17 @@ export const ACCOUNT_ROUTES = {
     reply: api.User,
   },
   'DELETE /account': { summary: 'Delete the account and anonymise its rides', reply: Done },
+  'GET /account/places': { summary: "The caller's Home and Work, where they are set", reply: SavedPlaces },
+  'PUT /account/places/:kind': {
+    summary: 'Set Home or Work',
+    params: SavedPlaceParams,
+    body: PlaceToSave,
+    reply: SavedPlaces,
+  },
+  'DELETE /account/places/:kind': {
+    summary: 'Remove Home or Work',
+    params: SavedPlaceParams,
+    reply: SavedPlaces,
+  },
   'GET /referrals': { summary: "The caller's code and rewards", reply: api.Referrals },
 } satisfies RouteSpecs;

@@ -12,18 +12,20 @@ export interface PlaceFieldProps extends Pick<FieldProps, 'ref' | 'autoFocus' | 
   end: TripEnd;
   value: string;
   onChangeText: (text: string) => void;
+  /** For a place that is not an end of a ride. */
+  label?: string;
   /** Whether to offer the button that empties it. */
   active: boolean;
 }
 
-export function PlaceField({ end, active, ...field }: PlaceFieldProps): ReactElement {
+export function PlaceField({ end, active, label, ...field }: PlaceFieldProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Field
       {...field}
-      label={t(`booking.${end}`)}
+      label={label ?? t(`booking.${end}`)}
       labelHidden
-      placeholder={t(end === 'pickup' ? 'booking.search.pickupPlaceholder' : 'booking.whereTo')}
+      placeholder={label ?? t(end === 'pickup' ? 'booking.search.pickupPlaceholder' : 'booking.whereTo')}
       maxLength={MAX_PLACE_QUERY_LENGTH}
       autoCorrect={false}
       autoComplete="off"

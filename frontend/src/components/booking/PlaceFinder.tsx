@@ -1,7 +1,7 @@
 import type { City } from '@ride-hailing/domain/api/areas';
 import type { PlaceInput } from '@ride-hailing/domain/api/common';
 import type { Point } from '@ride-hailing/domain/geo';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/theme';
 import { Screen } from '../kit/Screen';
@@ -12,6 +12,8 @@ import { PlaceSuggestions } from './PlaceSuggestions';
 
 interface PlaceFinderProps {
   title: string;
+  /** Replaces the words for a ride's destination. */
+  wording?: { field: string; confirm: string };
   city: City | undefined;
   /** Results are ranked, and their distance counted, from here. */
   near: Point | null;
@@ -19,16 +21,20 @@ interface PlaceFinderProps {
   current: PlaceInput;
   onChoose: (place: PlaceInput) => void;
   onBack: () => void;
+  /** Rows at the top while nothing is typed. */
+  children?: ReactNode;
 }
 
-/** A whole screen that finds one destination, by search or by pin, apart from the booking draft. */
+/** A whole screen that finds one place, by search or by pin, apart from the booking draft. */
 export function PlaceFinder({
   title,
+  wording,
   city,
   near,
   current,
   onChoose,
   onBack,
+  children,
 }: PlaceFinderProps): ReactElement {
   const [query, setQuery] = useState('');
   const [pinStart, setPinStart] = useState<PinStart | null>(null);
@@ -38,6 +44,7 @@ export function PlaceFinder({
         end="destination"
         start={pinStart}
         city={city}
+        confirmLabel={wording?.confirm}
         onConfirm={onChoose}
         onBack={() => setPinStart(null)}
       />
@@ -46,7 +53,14 @@ export function PlaceFinder({
   return (
     <Screen title={title} onBack={onBack} scrolls={false}>
       <View style={styles.field}>
-        <PlaceField end="destination" value={query} onChangeText={setQuery} active autoFocus />
+        <PlaceField
+          end="destination"
+          label={wording?.field}
+          value={query}
+          onChangeText={setQuery}
+          active
+          autoFocus
+        />
       </View>
       <PlaceSuggestions
         query={query}
@@ -58,7 +72,9 @@ export function PlaceFinder({
           if (pin) setPinStart(pin);
           else onChoose({ lat: place.lat, lng: place.lng, label: place.label });
         }}
-      />
+      >
+        {children}
+      </PlaceSuggestions>
     </Screen>
   );
 }

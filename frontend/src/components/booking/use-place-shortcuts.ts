@@ -4,6 +4,7 @@ import { cityHolds, SAME_PLACE_M } from '@ride-hailing/domain/service-area';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { fetchSuggestedPlaces } from '../../services/api/areas';
 import { useRecentPlaces, type RecentPlace } from '../../store/recent-places';
+import { useSavedPlaces } from './use-saved-places';
 
 export type ListedPlace = FoundPlace | RecentPlace;
 
@@ -21,7 +22,10 @@ export function usePlaceShortcuts(city: City | undefined, from: Point | null, mo
     queryFn: city ? () => fetchSuggestedPlaces(city.id) : skipToken,
     staleTime: Infinity,
   });
-  const isElsewhere = (place: Point): boolean => !from || metresBetween(from, place) >= SAME_PLACE_M;
+  // Home and Work have shortcuts of their own.
+  const taken = [from, ...(useSavedPlaces() ?? [])];
+  const isElsewhere = (place: Point): boolean =>
+    taken.every((other) => !other || metresBetween(other, place) >= SAME_PLACE_M);
   const recent = useRecentPlaces(({ places }) => places)
     .filter((place) => (!city || cityHolds(city, place)) && isElsewhere(place))
     .slice(0, most);

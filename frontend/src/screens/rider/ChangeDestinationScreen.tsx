@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { PlaceFinder } from '../../components/booking/PlaceFinder';
+import { SavedPlaceRows } from '../../components/booking/SavedPlaces';
 import { DestinationPreviewSheet } from '../../components/ride/DestinationPreviewSheet';
 import { useCity } from '../../hooks/server-data';
 import type { ScreenProps } from '../../navigation/routes';
@@ -25,6 +26,11 @@ export function ChangeDestinationScreen({
     if (isCancelled) navigation.goBack();
   }, [isCancelled, navigation]);
 
+  const choose = ({ lat, lng, label }: PlaceInput): void => {
+    Keyboard.dismiss();
+    setDestination({ lat, lng, label });
+  };
+
   if (!ride || !isUnderWay(ride.status)) return null;
   return (
     <>
@@ -33,12 +39,11 @@ export function ChangeDestinationScreen({
         city={city}
         near={(ride.startedAt && carAt) || ride.pickup}
         current={ride.destination}
-        onChoose={(place) => {
-          Keyboard.dismiss();
-          setDestination(place);
-        }}
+        onChoose={choose}
         onBack={navigation.goBack}
-      />
+      >
+        <SavedPlaceRows onChoose={choose} />
+      </PlaceFinder>
       {destination && (
         <DestinationPreviewSheet
           ride={ride}

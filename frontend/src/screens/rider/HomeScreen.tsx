@@ -9,6 +9,7 @@ import { OutsideArea, ServedAreas } from '../../components/booking/OutsideArea';
 import { PickupChip } from '../../components/booking/PickupChip';
 import { pinToCheck } from '../../components/booking/pin-start';
 import { PlaceRows } from '../../components/booking/PlaceRows';
+import { SavedPlaceChips } from '../../components/booking/SavedPlaces';
 import { StandInChip, StandInPicker } from '../../components/booking/StandInPicker';
 import { usePickup } from '../../components/booking/use-pickup';
 import { usePlaceShortcuts, type ListedPlace } from '../../components/booking/use-place-shortcuts';
@@ -24,8 +25,8 @@ import { useMapInset } from '../../components/map/use-map-inset';
 import { abandonTrip, type TripEnd } from '../../store/booking-draft';
 import { useSession } from '../../store/session';
 
-/** A short phone shows one fewer, to leave room for the map. */
-const SHORTCUTS_SHOWN = { short: 2, tall: 3 };
+/** A short phone shows fewer, to leave room for the map. */
+const SHORTCUTS_SHOWN = { short: 1, tall: 3 };
 const TALL_FROM = 720;
 const CITY_SPAN_M = 12_000;
 
@@ -87,6 +88,7 @@ export function HomeScreen(): ReactElement {
           onPress={() => search(pickup.place ? 'destination' : 'pickup')}
         />
         {!here && (access === 'refused' || access === 'no-signal') && <LocationStrip access={access} />}
+        {!outsideAt && <SavedPlaceChips onChoose={goTo} />}
         {outsideAt ? (
           <ServedAreas />
         ) : (

@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
+import { AwaitingCities } from '../../components/booking/AwaitingCities';
 import { completeDraft, stepTo, takePlace } from '../../components/booking/booking-steps';
 import { pinForTyped, type PinStart } from '../../components/booking/pin-start';
 import { PinPicker } from '../../components/booking/PinPicker';
 import { usePickup } from '../../components/booking/use-pickup';
 import { useLikelyCity } from '../../components/booking/use-served-cities';
-import { LoadFailure } from '../../components/kit/EmptyState';
-import { Screen } from '../../components/kit/Screen';
-import { Skeleton } from '../../components/kit/Skeleton';
-import { useCities } from '../../hooks/server-data';
 import type { ScreenProps } from '../../navigation/routes';
 import { useBookingDraft } from '../../store/booking-draft';
 
@@ -16,19 +13,12 @@ export function PickOnMapScreen({ navigation, route }: ScreenProps<'PickOnMap'>)
   const pickup = usePickup();
   const destination = useBookingDraft((draft) => draft.destination);
   const likelyCity = useLikelyCity();
-  const { error, refetch } = useCities();
   const [own, other] = end === 'pickup' ? [pickup.place, destination] : [destination, pickup.place];
   const around = own ?? (other && { lat: other.lat, lng: other.lng }) ?? likelyCity?.centre;
   const start: PinStart | undefined =
     route.params.start ?? (around && typed ? pinForTyped(around, typed) : around);
 
-  if (!start) {
-    return (
-      <Screen onBack={navigation.goBack}>
-        {error ? <LoadFailure error={error} onRetry={() => void refetch()} /> : <Skeleton height={240} />}
-      </Screen>
-    );
-  }
+  if (!start) return <AwaitingCities onBack={navigation.goBack} />;
   return (
     <PinPicker
       end={end}

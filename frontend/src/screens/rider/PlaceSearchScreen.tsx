@@ -6,6 +6,7 @@ import { completeDraft, stepTo, takePlace } from '../../components/booking/booki
 import { pinToCheck } from '../../components/booking/pin-start';
 import { PlaceField, type PlaceFieldProps } from '../../components/booking/PlaceField';
 import { PlaceSuggestions } from '../../components/booking/PlaceSuggestions';
+import { SavedPlaceRows } from '../../components/booking/SavedPlaces';
 import { SearchedCity } from '../../components/booking/SearchedCity';
 import { usePickup } from '../../components/booking/use-pickup';
 import type { ListedPlace } from '../../components/booking/use-place-shortcuts';
@@ -106,6 +107,7 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
             }}
           />
         )}
+        <SavedPlaceRows onChoose={choose} />
       </PlaceSuggestions>
     </Screen>
   );
