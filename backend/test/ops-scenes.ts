@@ -68,6 +68,7 @@ export const OPS_SCENES: Record<string, Stage | Stage[]> = {
     body: { cityId: 'paris', kind: 'VTC', draft: DraftFareRule.parse(CHECK_4_RULE) },
   }),
   'GET /ops/rides/:id': onRide('end'),
+  'GET /ops/rides/:id/end': onRide('start'),
   'POST /ops/rides/:id/end': onRide('start'),
   'POST /ops/rides/:id/cancel': onRide('accept'),
   'POST /ops/rides/:id/payment': onRide('cash', ({ id }) => ({

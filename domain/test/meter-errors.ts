@@ -16,3 +16,8 @@ export function errorSpread(trips: readonly SimulatedTrip[]): { median: number; 
   const errors = trips.map((trip) => Math.abs(meterError(trip)));
   return { median: quantile(errors, 0.5), p95: quantile(errors, 0.95), worst: quantile(errors, 1) };
 }
+
+/** The share of trips that meter over a tenth short. */
+export function shareWellShort(trips: readonly SimulatedTrip[]): number {
+  return trips.filter((trip) => meterError(trip) < -0.1).length / trips.length;
+}

@@ -22,3 +22,20 @@ export function realDrives(): SimulatedTrip[] {
     })),
   }));
 }
+
+/** Taxi trips under CITY_DATA_DIR/trips, with a fix every 15 s, each with the length of its own path. None without it. */
+export function realTaxiTrips(): SimulatedTrip[] {
+  const cityDataDir = process.env.CITY_DATA_DIR;
+  if (!cityDataDir) return [];
+  const traces = readFileSync(join(cityDataDir, 'trips', 'porto-traces.jsonl'), 'utf8')
+    .trim()
+    .split('\n');
+  return rowsOf(join(cityDataDir, 'trips', 'porto.csv')).map((trip, index) => ({
+    trueM: Number(trip.distanceM),
+    fixes: (JSON.parse(traces[index]!) as [number, number][]).map(([lat, lng], step) => ({
+      lat,
+      lng,
+      ts: TRIP_START_TS + step * 15_000,
+    })),
+  }));
+}

@@ -32,6 +32,10 @@ export const en = {
       label: 'End the trip',
       title: 'End this trip?',
       consequence: 'It is billed up to the car’s last movement. This cannot be undone.',
+      byRoute:
+        'No usable GPS position came, so the route is billed, as far as the car could have gone. This cannot be undone.',
+      billed: 'Billed trip',
+      fare: 'Fare',
     },
     cancel: {
       label: 'Cancel the ride',
@@ -147,6 +151,10 @@ export const fr: typeof en = {
       label: 'Terminer la course',
       title: 'Terminer cette course\u00a0?',
       consequence: 'Elle est facturée jusqu’au dernier déplacement du véhicule. C’est définitif.',
+      byRoute:
+        'Faute de position GPS utilisable, l’itinéraire est facturé, aussi loin que le véhicule a pu rouler. C’est définitif.',
+      billed: 'Trajet facturé',
+      fare: 'Prix',
     },
     cancel: {
       label: 'Annuler la course',

@@ -14,6 +14,7 @@ import { Table } from '../kit/Table';
 import { Ledger } from '../money/Ledger';
 import { RideBadges } from './badges';
 import { BillCard } from './BillCard';
+import { EndTripButton } from './EndTripButton';
 import { TraceCard } from './TraceCard';
 
 const REFRESH_MS = 10 * SECOND_MS;
@@ -22,7 +23,7 @@ function Someone({ ride, id }: { ride: RideFile; id: string | null }): ReactNode
   return <PersonLink person={ride.people.find((person) => person.id === id)} />;
 }
 
-function StepButton({ ride, step }: { ride: RideFile; step: 'end' | 'cancel' | 'review' }): ReactNode {
+function StepButton({ ride, step }: { ride: RideFile; step: 'cancel' | 'review' }): ReactNode {
   const { t } = useTranslation();
   return (
     <ConfirmButton
@@ -66,7 +67,7 @@ function RideDetails({ ride }: { ride: RideFile }): ReactNode {
       lead={moment(ride.createdAt)}
       actions={
         <>
-          {canBecome(ride.status, 'COMPLETED') && <StepButton ride={ride} step="end" />}
+          {canBecome(ride.status, 'COMPLETED') && <EndTripButton id={ride.id} />}
           {canBecome(ride.status, 'CANCELLED') && <StepButton ride={ride} step="cancel" />}
         </>
       }

@@ -1,11 +1,13 @@
+import { toMajor } from '@ride-hailing/domain/money';
 import { found } from '@ride-hailing/domain/refusal';
+import { isoTime } from '../platform/clock';
 import type { Http } from '../platform/http/create-http';
 import { serve } from '../platform/http/serve';
 import type { RidesContext } from '../rides/context';
 import { decidePayment } from '../rides/money/decide-payment';
 import { rideView } from '../rides/ride-view';
 import { cancelFreely } from '../rides/steps/cancel-ride';
-import { endOpenTrip } from '../rides/steps/end-trip';
+import { endOpenTrip, previewOpenTrip } from '../rides/steps/end-trip';
 import { findRide, lockRide } from '../rides/store/find-ride';
 import { noteOnRide } from '../rides/store/save-ride';
 import { logChange } from './log-change';
@@ -13,10 +15,27 @@ import { rideFile } from './ride-file';
 
 export function registerRideOversight(app: Http, ctx: RidesContext): void {
   serve(app, 'GET /ops/rides/:id', ({ params }) => rideFile(ctx, params.id));
-  serve(app, 'POST /ops/rides/:id/end', async ({ params: { id } }) => {
+  serve(app, 'GET /ops/rides/:id/end', async ({ params: { id } }) => {
     const ride = found(await findRide(ctx.db, id));
+    const [now, { currency }] = [ctx.clock.now(), ride.tariff];
+    const { endedAt, distanceM, durationS, flags, fare } = await previewOpenTrip(ctx, ride, now);
+    return {
+      asOf: isoTime(now),
+      endedAt: isoTime(endedAt),
+      distanceM,
+      durationS,
+      byRoute: flags.includes('NO_TRACE'),
+      currency,
+      fare: toMajor(fare.fareMinor, currency),
+    };
+  });
+  serve(app, 'POST /ops/rides/:id/end', async ({ params: { id }, body }) => {
+    const ride = found(await findRide(ctx.db, id));
+    const asOf = Math.min(ctx.clock.now(), body.asOf ? Date.parse(body.asOf) : Infinity);
     return rideView(
-      await endOpenTrip(ctx, ride, { actor: 'OPERATIONS' }, (tx) => logChange(ctx, tx, 'END_RIDE', { id })),
+      await endOpenTrip(ctx, ride, { actor: 'OPERATIONS', asOf }, (tx) =>
+        logChange(ctx, tx, 'END_RIDE', { id }),
+      ),
       'OPERATIONS',
     );
   });

@@ -3,7 +3,7 @@ import { courseLengthM, spotAt } from './course';
 import { pinLongStops } from './long-stops';
 import { noiseIn } from './noise';
 import { cutIntoPieces, type Piece } from './pieces';
-import { plausibleFixes } from './plausible-fixes';
+import { discardsMuch, plausibleFixes } from './plausible-fixes';
 import { withoutSpikes } from './spikes';
 import { apart, isGap, samplesOf } from './track';
 
@@ -15,7 +15,9 @@ export interface Reading {
   distanceM: number;
   /** Silences of over 30 s across which the car moved, for a caller with a router to bridge. */
   gaps: { from: Fix; to: Fix }[];
-  plausibleFixes: number;
+  /** The first and last plausible fixes, or null with fewer than two. */
+  span: { first: Fix; last: Fix } | null;
+  discardedMuch: boolean;
   /** The `ts` at which the car came to its last stop, or null if it never moved. */
   lastMovedAt: number | null;
 }
@@ -44,15 +46,17 @@ function stoppedAt(pieces: readonly Piece[]): number {
 /** How far a car drove, from its fixes in the order that they were received. */
 export function meterTrace(fixes: readonly Fix[]): Reading {
   const plausible = plausibleFixes(fixes);
-  if (plausible.length === 0) return { distanceM: 0, gaps: [], plausibleFixes: 0, lastMovedAt: null };
+  const discardedMuch = discardsMuch(fixes, plausible);
+  if (plausible.length < 2) return { distanceM: 0, gaps: [], span: null, discardedMuch, lastMovedAt: null };
   const samples = samplesOf(plausible);
   const noise = noiseIn(samples);
   const pieces = cutIntoPieces(pinLongStops(withoutSpikes(samples, noise), noise), noise);
-  const distanceM = Math.round(courseLengthM(pieces));
+  const distanceM = Math.round(courseLengthM(pieces, noise));
   return {
     distanceM,
     gaps: gapsBetween(pieces),
-    plausibleFixes: plausible.length,
+    span: { first: plausible[0]!, last: plausible.at(-1)! },
+    discardedMuch,
     lastMovedAt: distanceM === 0 ? null : stoppedAt(pieces),
   };
 }

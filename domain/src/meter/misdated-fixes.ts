@@ -5,6 +5,8 @@ import { GAP_MS } from './track';
 
 const LONG_SILENCE_MS = 10 * MINUTE_MS;
 const SAME_SPOT_M = 60;
+/** More fixes in a row than this, arriving in turn, are a drive: the way back is on covered ground too. */
+const LONGEST_STRAY = 8;
 /** Checking a place takes a pass over the trace, so only this many are checked at each end. */
 const MOST_PLACE_CHECKS = 8;
 
@@ -63,8 +65,11 @@ export function withoutMisdated(chain: Fix[], received: readonly Fix[]): Fix[] {
       if (silenceMs > LONGEST_TRIP_MS) break;
       const isOutOfTurn = ((arrival.get(fix) ?? 0) - (arrival.get(edge) ?? 0)) * direction < 0;
       const signs = Number(silenceMs > LONG_SILENCE_MS) + Number(isOutOfTurn);
+      // A car that is heard again where it fell silent was waiting there.
+      const mayBeStray = stretch.length <= LONGEST_STRAY && metresBetween(edge, fix) > SAME_SPOT_M;
       const isMisdated =
-        isSmall(stretch) && (signs === 2 || (signs === 1 && checksLeft-- > 0 && liesAlong(fix, trip)));
+        isSmall(stretch) &&
+        (signs === 2 || (signs === 1 && mayBeStray && checksLeft-- > 0 && liesAlong(fix, trip)));
       if (!isMisdated) kept.push(stretch);
     }
     return kept.slice(1);

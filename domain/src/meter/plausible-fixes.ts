@@ -1,5 +1,6 @@
 import type { Fix } from '../api/common';
 import { METRES_PER_DEGREE, metresBetween } from '../geo';
+import { isVague } from '../ride-rules';
 import { quantile } from '../statistics';
 import { SECOND_MS } from '../timings';
 import { withoutMisdated, withoutTimeLeaps } from './misdated-fixes';
@@ -11,6 +12,8 @@ const SCATTER_M = 120;
 const VAGUE_M = 60;
 const VAGUE_RATIO = 4;
 const LOOK_BACK = 16;
+/** Discarding is much from this share of the fixes, unless they are very few, or from a minute of them in a row. */
+const MUCH = { share: 0.1, fewest: 3, inARow: 15 };
 
 function isPosition({ lat, lng, ts }: Fix): boolean {
   const isUnset = Math.abs(lat) < 0.01 && Math.abs(lng) < 0.01;
@@ -54,7 +57,7 @@ function longestChain(fixes: readonly Fix[]): Fix[] {
   return chain.reverse();
 }
 
-function withoutVague(fixes: Fix[]): Fix[] {
+function withoutVaguest(fixes: Fix[]): Fix[] {
   if (!fixes.some((fix) => (fix.accuracy ?? 0) > VAGUE_M)) return fixes;
   const goodM = quantile(
     fixes.map((fix) => fix.accuracy ?? 0),
@@ -65,7 +68,22 @@ function withoutVague(fixes: Fix[]): Fix[] {
 
 /** The fixes that one car could have produced, in time order and without repeats. */
 export function plausibleFixes(received: readonly Fix[]): Fix[] {
-  const positions = withoutTimeLeaps(withoutVague(received.filter(isPosition)));
+  const positions = withoutTimeLeaps(
+    withoutVaguest(received.filter((fix) => isPosition(fix) && !isVague(fix))),
+  );
   const sorted = positions.sort((a, b) => a.ts - b.ts || a.lat - b.lat || a.lng - b.lng);
   return withoutMisdated(longestChain(sorted), received);
+}
+
+/** Whether so many fixes were left out that the distance may be short. A repeat of a kept fix is no loss. */
+export function discardsMuch(received: readonly Fix[], kept: readonly Fix[]): boolean {
+  if (received.length - kept.length < MUCH.fewest) return false;
+  const keptTimes = new Set(kept.map(({ ts }) => ts));
+  let [lost, inARow] = [0, 0];
+  for (const { ts } of received) {
+    inARow = keptTimes.has(ts) ? 0 : inARow + 1;
+    if (inARow >= MUCH.inARow) return true;
+    if (inARow > 0) lost++;
+  }
+  return lost >= Math.max(MUCH.fewest, MUCH.share * (lost + kept.length));
 }

@@ -1,3 +1,4 @@
+import { distanceWithoutRoads } from '@ride-hailing/domain/meter/without-roads';
 import { describe, expect, test } from 'vitest';
 import { sharedServer } from '../../../test/each-test';
 import { DAKAR, newDriver, newRider, ops, PARIS, type TestDriver } from '../../../test/people';
@@ -90,6 +91,54 @@ describe('the fare shown at an End with no signal', () => {
     await server.advance(1_800_000);
     const { body } = await driver.post(`/rides/${id}/end`, { shownFare: rates.minimumFare });
     expect(body.finalFare).toBe(body.estimateHigh);
+  });
+});
+
+describe('the meter', () => {
+  async function trip() {
+    const [rider, driver] = [await newRider(server), await newDriver(server)];
+    return { driver, ride: await started(rider, driver) };
+  }
+
+  test('bills the route and flags the ride when every fix is blurred', async () => {
+    const { driver, ride } = await trip();
+    for (let ping = 0; ping < 5; ping++) {
+      await server.advance(200_000);
+      driver.socket.emit('driver:location', { ...fixAt(PARIS, 0), accuracy: 3000 });
+      await driver.heard('driver:location');
+    }
+    const { body } = await driver.post(`/rides/${ride.id}/end`, {
+      fixes: [{ ...fixAt(PARIS, 0), accuracy: -1 }],
+    });
+    expect([body.actualDistanceM, await flagsOf(ride.id)]).toEqual([
+      ride.distanceM,
+      ['NO_TRACE', 'FIXES_DISCARDED'],
+    ]);
+  });
+
+  test('and the phone agree on a trip whose GPS failed before the end', async () => {
+    const { driver, ride } = await trip();
+    const fixes = [fixAt(PARIS, 0), ...(await drive(PARIS, 0, 2000))];
+    await server.advance(600_000);
+    const times = { startedAt: Date.parse(ride.startedAt), endedAt: server.clock.now() };
+    const { actualDistanceM } = (await driver.post(`/rides/${ride.id}/end`, { fixes })).body;
+    expect(actualDistanceM).toBeGreaterThan(4000);
+    expect(distanceWithoutRoads(ride, fixes, times) / actualDistanceM).toBeCloseTo(1, 1);
+  });
+
+  test.each([
+    ['that moves on meanwhile', 1000, { distanceM: 1000, durationS: 100, byRoute: false }],
+    ['that was never heard', 0, { durationS: 0, byRoute: true }],
+  ])('bills operations what it showed them, for a car %s', async (_, heardM, shown) => {
+    const { driver, ride } = await trip();
+    await drive(PARIS, 0, heardM, driver);
+    await server.advance(60_000);
+    const bill = (await ops(server, 'GET', `/ops/rides/${ride.id}/end`)).body;
+    expect(bill).toMatchObject(shown);
+    expect(bill.distanceM).toBeLessThan(ride.distanceM / 4);
+    await drive(PARIS, heardM, 3000, driver);
+    const { body } = await ops(server, 'POST', `/ops/rides/${ride.id}/end`, { asOf: bill.asOf });
+    expect([body.actualDistanceM, body.finalFare]).toEqual([bill.distanceM, bill.fare]);
   });
 });
 

@@ -2,6 +2,7 @@ import type { Fix } from '@ride-hailing/domain/api/common';
 import type { EndRequest } from '@ride-hailing/domain/api/rides';
 import type { Point } from '@ride-hailing/domain/geo';
 import { meterTrace } from '@ride-hailing/domain/meter/meter-trace';
+import { metresAtQuotedPace } from '@ride-hailing/domain/meter/silent-ends';
 import { isVague } from '@ride-hailing/domain/ride-rules';
 import { cityHolds } from '@ride-hailing/domain/service-area';
 import { clamp } from '@ride-hailing/domain/statistics';
@@ -46,7 +47,8 @@ async function endPointOf(
   const position = await ctx.positions.get(ride.driverId!);
   const isUsable = (fix: Fix): boolean =>
     cityHolds(city, fix) && !isVague(fix) && fix.ts > endedAt - FIX_STALE_MS;
-  return fixes.findLast(isUsable) ?? (position && isUsable(position) ? position : ride.destination);
+  const wasThere = position && position.ts <= endedAt + PING_INTERVAL_MS && isUsable(position);
+  return fixes.findLast(isUsable) ?? (wasThere ? position : ride.destination);
 }
 
 /** The trip as its driver ended it, with the fixes that only their phone had. */
@@ -78,5 +80,8 @@ export async function tripLeftOpen(
   const live = (await liveFixes(ctx, ride)).filter(({ ts }) => ts <= Math.max(asOf, startedAt));
   const endedAt = Math.round(meterTrace(live).lastMovedAt ?? startedAt);
   const fixes = live.filter(({ ts }) => ts <= endedAt + FIX_STALE_MS);
-  return { ride, startedAt, endedAt, fixes, endPoint: await endPointOf(ctx, ride, live, asOf) };
+  const endPoint = await endPointOf(ctx, ride, live, asOf);
+  // Nobody has said that the destination was reached.
+  const untracedMostM = metresAtQuotedPace(ride, Math.max(0, asOf - startedAt));
+  return { ride, startedAt, endedAt, fixes, endPoint, untracedMostM };
 }

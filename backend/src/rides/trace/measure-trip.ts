@@ -1,7 +1,7 @@
 import type { Fix } from '@ride-hailing/domain/api/common';
 import type { TripSize } from '@ride-hailing/domain/fare';
 import { metresBetween, type Point } from '@ride-hailing/domain/geo';
-import { GAP_MS } from '@ride-hailing/domain/meter/track';
+import { silentEnds } from '@ride-hailing/domain/meter/silent-ends';
 import { SAME_PLACE_M } from '@ride-hailing/domain/service-area';
 import { SECOND_MS } from '@ride-hailing/domain/timings';
 import type { RideFlag } from '@ride-hailing/domain/vocabulary';
@@ -19,6 +19,8 @@ export interface DrivenTrip {
   fixes: Fix[];
   /** Where the driver was at End, as well as it is known. */
   endPoint: Point;
+  /** The most to bill by route if there is no trace. */
+  untracedMostM?: number;
 }
 
 export type TripMeasure = (
@@ -31,26 +33,18 @@ async function routedM(ctx: PricingContext, ride: RideRow, from: Point, to: Poin
   return (await planRoute(ctx, ctx.cities.get(ride.cityId), carAt(from), carAt(to), ride.kind)).distanceM;
 }
 
-/** A silence that lasts until End has no fix to close it, so it counts for no more than the quoted pace could cover. */
-async function unheardM(
-  ctx: PricingContext,
-  { ride, endedAt, fixes, endPoint }: DrivenTrip,
-): Promise<number> {
-  const lastFix = fixes.at(-1)!;
-  const silentMs = endedAt - lastFix.ts;
-  if (silentMs <= GAP_MS) return 0;
-  const reachM = Math.round((ride.distanceM * silentMs) / SECOND_MS / Math.max(1, ride.durationS));
-  return Math.min(reachM, await routedM(ctx, ride, lastFix, endPoint));
-}
-
 export const measureByMeter: TripMeasure = async (ctx, trip) => {
-  const { ride, startedAt, endedAt, fixes, endPoint } = trip;
+  const { ride, startedAt, endedAt, fixes, endPoint, untracedMostM = Infinity } = trip;
   const durationS = Math.round((endedAt - startedAt) / SECOND_MS);
-  const { distanceM, plausibleFixes } = await readMeter(ctx, fixes, ride.kind);
-  if (plausibleFixes < 2) {
-    const startPoint = ride.startPoint ?? ride.pickup;
-    return { distanceM: await routedM(ctx, ride, startPoint, endPoint), durationS, flags: ['NO_TRACE'] };
-  }
-  const restM = await unheardM(ctx, trip);
-  return { distanceM: distanceM + restM, durationS, flags: restM > 0 ? ['NO_TRACE'] : [] };
+  const { distanceM, span, discardedMuch } = await readMeter(ctx, fixes, ride.kind);
+  const silences = span
+    ? silentEnds(ride, span, trip)
+    : [{ from: ride.startPoint ?? ride.pickup, to: endPoint, mostM: untracedMostM }];
+  let unheardM = 0;
+  for (const { from, to, mostM } of silences) unheardM += Math.min(mostM, await routedM(ctx, ride, from, to));
+
+  const flags: RideFlag[] = [];
+  if (!span || unheardM > 0) flags.push('NO_TRACE');
+  if (discardedMuch) flags.push('FIXES_DISCARDED');
+  return { distanceM: distanceM + unheardM, durationS, flags };
 };

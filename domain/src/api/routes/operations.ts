@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { City } from '../areas';
 import { CityId, Done, IdempotencyKey, IdParams } from '../common';
 import { Driver } from '../drivers';
+import { OpenTripBill, OpenTripEnd } from '../open-trip';
 import * as api from '../operations';
 import { FareRule } from '../pricing';
 import { Ride } from '../rides';
@@ -40,7 +41,12 @@ export const OPERATIONS_ROUTES = {
     params: IdParams,
     reply: api.RideFile,
   },
-  'POST /ops/rides/:id/end': { ...onRide, summary: 'End a stuck trip' },
+  'GET /ops/rides/:id/end': {
+    summary: 'What ending a stuck trip would bill',
+    params: IdParams,
+    reply: OpenTripBill,
+  },
+  'POST /ops/rides/:id/end': { ...onRide, summary: 'End a stuck trip', body: OpenTripEnd },
   'POST /ops/rides/:id/cancel': { ...onRide, summary: 'Cancel a stuck ride' },
   'POST /ops/rides/:id/review': { ...onRide, summary: "Mark a ride's flags as reviewed" },
   'POST /ops/rides/:id/payment': {

@@ -2,23 +2,11 @@ import type { Fix } from '@ride-hailing/domain/api/common';
 import type { Receipt, Ride } from '@ride-hailing/domain/api/rides';
 import { billFor } from '@ride-hailing/domain/cash';
 import { fareFor } from '@ride-hailing/domain/fare';
-import { metresBetween } from '@ride-hailing/domain/geo';
-import { meterTrace } from '@ride-hailing/domain/meter/meter-trace';
+import { distanceWithoutRoads } from '@ride-hailing/domain/meter/without-roads';
 import { toMinor } from '@ride-hailing/domain/money';
 import { receiptOf } from '@ride-hailing/domain/receipt';
 import { tariffFrom } from '@ride-hailing/domain/tariff';
 import { SECOND_MS } from '@ride-hailing/domain/timings';
-
-const MOST_WINDING = 2;
-
-/** The server bridges gaps in a trace by road. Without it, they are taken to wind as much as the priced route. */
-function meteredDistanceM(ride: Ride, fixes: readonly Fix[]): number {
-  const { distanceM, gaps, plausibleFixes } = meterTrace(fixes);
-  if (plausibleFixes < 2) return ride.distanceM;
-  const winding = Math.min(MOST_WINDING, ride.distanceM / metresBetween(ride.pickup, ride.destination));
-  const gapsM = gaps.reduce((sumM, { from, to }) => sumM + metresBetween(from, to), 0);
-  return Math.round(distanceM + gapsM * Math.max(0, winding - 1));
-}
 
 /** The ride as the server is expected to bill it, by the same rules, for a trip whose End has not reached it. */
 export function billProvisionally(
@@ -30,7 +18,7 @@ export function billProvisionally(
   const minor = (amount = 0): number => toMinor(amount, currency);
 
   const startedAt = ride.startedAt ? Date.parse(ride.startedAt) : endedAt;
-  const distanceM = meteredDistanceM(ride, fixes);
+  const distanceM = distanceWithoutRoads(ride, fixes, { startedAt, endedAt });
   const durationS = Math.max(0, Math.round((endedAt - startedAt) / SECOND_MS));
   const tariff = tariffFrom(rates, currency);
   const capMinor = ride.destinationChanged ? null : minor(ride.estimateHigh);
