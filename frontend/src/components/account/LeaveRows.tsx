@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { deleteAccount, signOut } from '../../services/api/accounts';
 import { ActionDialog } from '../kit/ActionDialog';
 import { ListRow } from '../kit/ListRow';
-import { Text } from '../kit/Text';
 import { showToast } from '../kit/Toast';
+import { DeletionTerms } from './DeletionTerms';
 
 /** Sign out and Delete account, each behind a question. */
 export function LeaveRows(): ReactElement {
@@ -39,9 +39,7 @@ export function LeaveRows(): ReactElement {
           action={() => deleteAccount().then(() => showToast(t('account.delete.done')))}
           onClose={close}
         >
-          <Text variant="caption" color="secondary">
-            {t('account.delete.kept')}
-          </Text>
+          <DeletionTerms />
         </ActionDialog>
       )}
     </>

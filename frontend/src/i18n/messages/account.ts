@@ -36,6 +36,18 @@ export const en = {
     removed:
       'Your profile, saved places, cards and share links are deleted for good, and any credit is lost.',
     kept: 'We keep the amounts of past rides, without your name or addresses. We also keep any debt, and whether your number has earned a referral reward, under a coded form of your number.',
+    keptWhileOpen:
+      "While a driver's balance is unsettled or a dispute is open, our team also keeps your name, your number and that ride's details. They go when it is over, or after a year.",
+    balance: {
+      RIDER: {
+        credit: 'You will lose {{amount}} of credit.',
+        debt: 'You owe {{amount}}. It stays with your number.',
+      },
+      DRIVER: {
+        credit: 'Your driver balance is {{amount}}. Our team keeps your name and number to pay you.',
+        debt: 'You owe {{amount}} as a driver. Our team keeps your name and number until it is settled.',
+      },
+    },
     confirm: 'Delete for good',
     keep: 'Keep my account',
     done: 'Your account was deleted',
@@ -90,6 +102,19 @@ export const fr: typeof en = {
     removed:
       'Votre profil, vos lieux enregistrés, vos cartes et vos liens de partage seront effacés, et votre avoir sera perdu.',
     kept: 'Nous gardons les montants de vos courses, sans votre nom ni vos adresses. Nous gardons aussi, sous une forme codée de votre numéro, une éventuelle dette et la trace d’un parrainage déjà récompensé.',
+    keptWhileOpen:
+      'Tant qu’un solde de chauffeur n’est pas réglé ou qu’une contestation est en cours, notre équipe garde aussi votre nom, votre numéro et le détail de la course. Ils sont effacés ensuite, au plus tard après un an.',
+    balance: {
+      RIDER: {
+        credit: 'Vous perdrez un avoir de {{amount}}.',
+        debt: 'Vous devez {{amount}}. Cette dette reste liée à votre numéro.',
+      },
+      DRIVER: {
+        credit:
+          'Votre solde de chauffeur est de {{amount}}. Notre équipe garde votre nom et votre numéro pour vous payer.',
+        debt: 'Vous devez {{amount}} comme chauffeur. Notre équipe garde votre nom et votre numéro jusqu’au règlement.',
+      },
+    },
     confirm: 'Supprimer définitivement',
     keep: 'Garder mon compte',
     done: 'Votre compte a été supprimé',
