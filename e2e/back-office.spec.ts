@@ -108,6 +108,20 @@ test('an operator enrols a driver, changes a fare and opens a city', async ({ pa
     await expect(fare.getByRole('button', { name: 'Save' })).toBeEnabled();
   });
 
+  await test.step("a colleague's edit of the same fare is shown, and not undone", async () => {
+    const storedRule = async () =>
+      (await ops(service, 'GET', '/ops/cities')).body.items.find(({ id }) => id === 'lyon').fareRules.at(-1);
+    const fare = desk.card('VTC fare');
+    await desk.fill({ 'Base fare (EUR)': '3' }, fare);
+    await ops(service, 'PUT', '/ops/fare-rules', { ...(await storedRule()), commissionRate: 0.2 });
+    await desk.press('Save', fare);
+    await desk.sees(/^Nothing was saved, because this was changed meanwhile/);
+    await expect(fare.getByLabel('Commission (%)')).toHaveValue('20');
+    await desk.press('Save', fare);
+    await expect.poll(storedRule).toMatchObject({ baseFare: 3, commissionRate: 0.2 });
+    await desk.sees('Saved');
+  });
+
   await test.step('a city is added, and opens once it has a fare', async () => {
     await desk.follow('Cities and fares', 'Add a city');
     await desk.fill({

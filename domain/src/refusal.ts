@@ -40,6 +40,8 @@ const REFUSALS = {
   ONLINE_ELSEWHERE: [409, 'This driver went online on another phone.'],
   LOCATION_TOO_VAGUE: [409, 'Going online needs a position good to 200 m.'],
 
+  EDITED_MEANWHILE: [409, 'This record was saved since that version. Read it again.'],
+
   INTERNAL_ERROR: [500, 'Something went wrong on the server.'],
   SMS_UNAVAILABLE: [503, 'The code could not be sent. Try again shortly.'],
   SERVICE_UNAVAILABLE: [503, 'The service is briefly unavailable.'],

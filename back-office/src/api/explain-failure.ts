@@ -9,6 +9,7 @@ const PROBLEMS: Partial<Record<RefusalCode, keyof typeof en.problems>> = {
   NOT_FOUND: 'notFound',
   INVALID_INPUT: 'invalid',
   INVALID_PHONE: 'phone',
+  EDITED_MEANWHILE: 'editedMeanwhile',
   WRONG_RIDE_STATUS: 'rideMovedOn',
 };
 

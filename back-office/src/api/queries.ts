@@ -23,7 +23,11 @@ export const queryClient: QueryClient = new QueryClient({
   // One write can touch any list, and one whose reply was lost may still have been made.
   mutationCache: new MutationCache({
     onSuccess: () => queryClient.invalidateQueries(),
-    onError: (error) => void (error instanceof Refusal || queryClient.invalidateQueries()),
+    onError(error) {
+      if (!(error instanceof Refusal)) void queryClient.invalidateQueries();
+      // A conflict means that the page was stale, and its message waits for the page to be fresh.
+      else if (error.status === 409) return queryClient.invalidateQueries();
+    },
   }),
 });
 

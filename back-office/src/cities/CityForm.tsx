@@ -63,7 +63,7 @@ export function CityForm({ city }: { city?: PricedCity }): ReactNode {
   const form = useSavingForm(
     Fields,
     typed(city),
-    (fields) => (city ? changeCity(city.id, fields) : addCity(fields)),
+    (fields) => (city ? changeCity(city.id, { ...fields, version: city.version }) : addCity(fields)),
     ({ id }) => {
       notify(t('saved'));
       if (!city) navigate(`/cities/${id}`, { replace: true });

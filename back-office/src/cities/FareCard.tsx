@@ -42,10 +42,14 @@ function typed(rule?: FareRule): z.input<typeof Fields> {
 
 export function FareCard({ city, kind }: { city: PricedCity; kind: ServiceKind }): ReactNode {
   const { t } = useTranslation();
+  const stored = city.fareRules.find((rule) => rule.kind === kind);
   const form = useSavingForm(
     Fields,
-    typed(city.fareRules.find((rule) => rule.kind === kind)),
-    (rule) => request('PUT /ops/fare-rules', { body: { ...rule, cityId: city.id, kind } }),
+    typed(stored),
+    (rule) =>
+      request('PUT /ops/fare-rules', {
+        body: { ...rule, cityId: city.id, kind, version: stored?.version ?? 0 },
+      }),
     () => notify(t('saved')),
   );
   const draft = Fields.safeParse(form.methods.watch()).data;

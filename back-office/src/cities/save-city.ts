@@ -1,11 +1,7 @@
 import type { City } from '@ride-hailing/domain/api/areas';
-import { type CityInput, type PricedCity } from '@ride-hailing/domain/api/operations';
-import { found, invalidField } from '@ride-hailing/domain/refusal';
+import { type CityInput } from '@ride-hailing/domain/api/operations';
+import { found, invalidField, Refusal } from '@ride-hailing/domain/refusal';
 import { request } from '../api/request';
-
-async function storedCity(id: string): Promise<PricedCity | undefined> {
-  return (await request('GET /ops/cities')).items.find((city) => city.id === id);
-}
 
 function putCity(body: CityInput & { id: string }): Promise<City> {
   return request('PUT /ops/cities/:id', { params: { id: body.id }, body });
@@ -13,10 +9,13 @@ function putCity(body: CityInput & { id: string }): Promise<City> {
 
 /** Starts from the city as it is now, so that a page left open cannot reopen one that a colleague closed. */
 export async function changeCity(id: string, changes: Partial<CityInput>): Promise<City> {
-  return putCity({ ...found(await storedCity(id)), ...changes });
+  const { items } = await request('GET /ops/cities');
+  return putCity({ ...found(items.find((city) => city.id === id)), ...changes });
 }
 
-export async function addCity(fields: Omit<CityInput, 'active'> & { id: string }): Promise<City> {
-  if (await storedCity(fields.id)) throw invalidField('id', { type: 'CITY_EXISTS' });
-  return putCity({ ...fields, active: false });
+export function addCity(fields: Omit<CityInput, 'active'> & { id: string }): Promise<City> {
+  return putCity({ ...fields, active: false, version: 0 }).catch((error: unknown) => {
+    const isTaken = error instanceof Refusal && error.code === 'EDITED_MEANWHILE';
+    throw isTaken ? invalidField('id', { type: 'CITY_EXISTS' }) : error;
+  });
 }

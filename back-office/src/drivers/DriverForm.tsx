@@ -46,7 +46,7 @@ export function DriverForm({ driver, cities }: { driver?: DriverRecord; cities: 
     (fields, button) => {
       const changes = button === VERIFY ? { ...fields, verificationStatus: 'VERIFIED' as const } : fields;
       return driver
-        ? changeDriver(driver.userId, changes)
+        ? changeDriver(driver.userId, { ...changes, version: driver.version })
         : putDriver({ verificationStatus: 'PENDING', ...changes, onlyIfNew: true });
     },
     ({ userId }) => {

@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'wouter';
 import { useCities } from '../api/queries';
+import { day } from '../i18n/format';
 import { ConfirmButton } from '../kit/Dialog';
-import { Card, Page } from '../kit/layout';
+import { Card, Page, Pill } from '../kit/layout';
 import { personName } from '../kit/links';
 import { Loaded } from '../kit/Loaded';
 import { Table } from '../kit/Table';
@@ -27,16 +28,22 @@ function RecordCard({ driver }: { driver?: DriverRecord }): ReactNode {
 
 function PersonDetails({ person }: { person: PersonFile }): ReactNode {
   const { t } = useTranslation();
-  const { driver, phone, balances } = person;
+  const { driver, phone, balances, keptUntil } = person;
   const settling = useSettling();
   return (
     <Page
       title={personName(person)}
-      badges={driver && <DriverBadges driver={driver} />}
+      badges={
+        driver ? (
+          <DriverBadges driver={driver} />
+        ) : (
+          keptUntil && <Pill tone="grey">{t('deletedAccount')}</Pill>
+        )
+      }
       lead={driver ? undefined : (phone ?? undefined)}
       actions={
         <>
-          {phone && (
+          {phone && !keptUntil && (
             <Link className="button" href={`/rides?${new URLSearchParams({ phone })}`}>
               {t('rides.asRider')}
             </Link>
@@ -51,6 +58,7 @@ function PersonDetails({ person }: { person: PersonFile }): ReactNode {
         </>
       }
     >
+      {keptUntil && <p className="card">{t('keptContact', { day: day(keptUntil) })}</p>}
       {driver && (
         <div className="columns aside">
           <RecordCard driver={driver} />

@@ -16,6 +16,8 @@ export const en = {
   when: 'When',
   status: 'Status',
   deletedAccount: 'Deleted account',
+  keptContact:
+    'The name and number stay while a driver balance is unsettled or a dispute is open, and go on {{day}} at the latest.',
   unsaved: 'Leave without saving your changes?',
   signIn: {
     submit: 'Sign in',
@@ -74,6 +76,8 @@ export const fr: typeof en = {
   when: 'Date',
   status: 'Statut',
   deletedAccount: 'Compte supprimé',
+  keptContact:
+    'Le nom et le numéro restent tant qu’un solde chauffeur ou un litige est ouvert, et seront effacés le {{day}} au plus tard.',
   unsaved: 'Quitter sans enregistrer vos modifications\u00a0?',
   signIn: {
     submit: 'Se connecter',

@@ -18,6 +18,8 @@ export const en = {
     future: 'This date is in the future.',
     phone: 'Write a mobile number of a served country, with its code, like +221 77 123 45 67.',
     cityId: 'Use lower-case letters, digits and hyphens, starting with a letter.',
+    editedMeanwhile:
+      'Nothing was saved, because this was changed meanwhile. It now shows those changes along with yours. Check it, then save again.',
     rideMovedOn: 'The ride has moved on since this page loaded. Reload it.',
   },
 };
@@ -42,6 +44,8 @@ export const fr: typeof en = {
     future: 'Cette date est dans le futur.',
     phone: 'Saisissez un mobile d’un pays desservi, avec son indicatif, comme +221 77 123 45 67.',
     cityId: 'Utilisez des minuscules, des chiffres et des tirets, en commençant par une lettre.',
+    editedMeanwhile:
+      'Rien n’a été enregistré\u00a0: cette fiche a été modifiée entre-temps. Elle montre maintenant ces changements avec les vôtres. Vérifiez, puis enregistrez à nouveau.',
     rideMovedOn: 'La course a changé depuis l’ouverture de cette page. Rechargez-la.',
   },
 };

@@ -4,13 +4,25 @@ import type { ReactNode } from 'react';
 import { Link } from 'wouter';
 import { useCities } from '../api/queries';
 import { cityName } from '../i18n/format';
+import { Pill } from './layout';
 
 export function personName(person: Person | null | undefined): string {
   return person?.firstName ?? person?.phone ?? t('deletedAccount');
 }
 
 export function PersonLink({ person }: { person: Person | null | undefined }): ReactNode {
-  return person ? <Link href={`/people/${person.id}`}>{personName(person)}</Link> : personName(person);
+  if (!person) return personName(person);
+  return (
+    <>
+      <Link href={`/people/${person.id}`}>{personName(person)}</Link>
+      {person.keptUntil && (
+        <>
+          {' '}
+          <Pill tone="grey">{t('deletedAccount')}</Pill>
+        </>
+      )}
+    </>
+  );
 }
 
 /** An id starts with its time, so it is the end that tells rides apart. */

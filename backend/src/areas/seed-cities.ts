@@ -61,4 +61,5 @@ export const SEED_CITIES: CityRow[] = SEEDS.map(([name, countryCode, lat, lng, r
   cardsAllowed: CARD_COUNTRIES.includes(countryCode),
   active: true,
   vatBp: 0,
+  version: 1,
 }));

@@ -18,5 +18,6 @@ export const cities = pgTable('cities', {
   cashStepMinor: minor().notNull(),
   referralRewardMinor: minor().notNull(),
   vatBp: integer().notNull().default(0),
+  version: integer().notNull().default(1),
 });
 export type CityRow = typeof cities.$inferSelect;

@@ -18,6 +18,10 @@ type KeyedRequest = RideRequest & { idempotencyKey: string | null };
 function book(ctx: RidesContext, riderId: string, request: KeyedRequest): Promise<RideRow> {
   return ctx.db.transaction(async (tx) => {
     const quote = openQuote(ctx, riderId, request.quoteId);
+    const city = ctx.cities.get(quote.cityId);
+    // Operations may have closed the city, or dropped the kind, since the quote.
+    if (!city.active) throw new Refusal('PICKUP_OUTSIDE_AREA');
+    if (!city.serviceKinds.includes(quote.kind)) throw new Refusal('QUOTE_EXPIRED');
     const draft = await draftRide(ctx, tx, riderId, quote, request);
     const ride = { ...draft, ...(await offerNext(ctx, tx, draft)) };
     announceOffer(ctx, tx, ride);

@@ -5,7 +5,5 @@ import type { RidesContext } from '../rides/context';
 import { deleteAccount } from './delete-account';
 
 export function registerErasureRoutes(app: Http, ctx: RidesContext): void {
-  serve(app, 'DELETE /account', ({ identity }) =>
-    ctx.db.transaction((tx) => deleteAccount(ctx, tx, identity.userId)).then(() => DONE),
-  );
+  serve(app, 'DELETE /account', ({ identity }) => deleteAccount(ctx, identity.userId).then(() => DONE));
 }

@@ -2,6 +2,7 @@ import { invalidField } from '@ride-hailing/domain/refusal';
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../platform/database/database';
 import { userRoom } from '../platform/realtime';
+import { checkVersion, nextVersion } from '../platform/database/edits';
 import type { FleetContext } from './context';
 import { dutyOf } from './drivers';
 import { drivers, type DriverRow } from './tables';
@@ -14,6 +15,7 @@ export async function saveDriver(
   ctx: FleetContext,
   tx: Transaction,
   record: DriverFields,
+  readVersion?: number,
 ): Promise<DriverRow> {
   const [stored] = await tx.orm.select().from(drivers).where(eq(drivers.userId, record.userId)).for('update');
   const city = ctx.cities.all().find(({ id }) => id === record.cityId);
@@ -33,8 +35,12 @@ export async function saveDriver(
   const [saved] = await tx.orm
     .insert(drivers)
     .values(record)
-    .onConflictDoUpdate({ target: drivers.userId, set: { ...record, online: verified ? undefined : false } })
+    .onConflictDoUpdate({
+      target: drivers.userId,
+      set: { ...record, version: nextVersion(drivers.version), online: verified ? undefined : false },
+    })
     .returning();
+  checkVersion(saved!, readVersion);
   tx.afterCommit(() => ctx.bus.publish('duty-changed', { ...dutyOf(saved!), driverId: record.userId }));
   tx.afterCommit(() => ctx.io.to(userRoom(record.userId)).emit('driver:changed', { verified }));
   return saved!;

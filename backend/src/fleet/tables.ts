@@ -1,6 +1,6 @@
 import type { Vehicle } from '@ride-hailing/domain/api/drivers';
 import type { ServiceKind, VerificationStatus } from '@ride-hailing/domain/vocabulary';
-import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { cities } from '../areas/tables';
 import { bytes, instant } from '../platform/database/columns';
@@ -23,6 +23,7 @@ export const drivers = pgTable(
     /** The session of the phone that last went online: the only one whose positions count. */
     phoneSessionId: uuid(),
     photoId: uuid(),
+    version: integer().notNull().default(1),
   },
   (driver) => [index('drivers_by_status').on(driver.verificationStatus, driver.userId)],
 );

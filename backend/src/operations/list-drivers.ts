@@ -13,6 +13,7 @@ export function driverRecord(driver: DriverRow, { firstName, phone }: Person, no
   const { userId, verificationStatus, vehicle, kinds, cityId, online, lastCheckAt } = driver;
   return {
     userId,
+    version: driver.version,
     firstName,
     // Deleting an account deletes its driver, so a driver always has a number.
     phone: phone!,

@@ -19,7 +19,10 @@ export function registerListRoutes(app: Http, ctx: RidesContext): void {
   serve(app, 'GET /ops/cities', () => ({
     items: ctx.cities.all().map((city) => ({
       ...cityView(city),
-      fareRules: ctx.tariffs.rulesOf(city.id).map((rule) => fareRuleView(city, rule)),
+      version: city.version,
+      fareRules: ctx.tariffs
+        .rulesOf(city.id)
+        .map((rule) => ({ ...fareRuleView(city, rule), version: rule.version })),
     })),
   }));
   serve(app, 'GET /ops/people/:id', ({ params }) => personFile(ctx, params.id));

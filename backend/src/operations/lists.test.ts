@@ -140,6 +140,6 @@ test('an inactive city is listed with its rules, and a draft rule is priced with
   await ops(server, 'PUT', '/ops/cities/lyon', { ...before, active: false });
   const trip = { cityId: 'lyon', kind: 'VTC', distanceM: 5000, durationS: 600, draft: CHECK_4_RULE };
   expect((await ops(server, 'POST', '/ops/fare-preview', trip)).body.fare).toBe(10);
-  expect(await lyon()).toEqual({ ...before, active: false });
+  expect(await lyon()).toEqual({ ...before, active: false, version: before.version + 1 });
   expect(before.fareRules).toHaveLength(2);
 });

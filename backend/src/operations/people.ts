@@ -3,6 +3,7 @@ import { toMajor } from '@ride-hailing/domain/money';
 import { found } from '@ride-hailing/domain/refusal';
 import { eq, inArray } from 'drizzle-orm';
 import { users } from '../accounts/tables';
+import { keptPeople } from '../erasure/kept';
 import { findDriver } from '../fleet/drivers';
 import { balances, type BalanceRow } from '../ledger/tables';
 import type { PlatformContext } from '../platform/context';
@@ -17,7 +18,10 @@ export async function peopleNamed(executor: Executor, ids: unknown[]): Promise<M
     .select({ id: users.id, firstName: users.firstName, phone: users.phone })
     .from(users)
     .where(inArray(users.id, wanted));
-  return new Map(people.map((person) => [person.id, person]));
+  const deletedIds = people.filter(({ phone }) => phone === null).map(({ id }) => id);
+  return new Map(
+    [...people, ...(await keptPeople(executor, deletedIds))].map((person) => [person.id, person]),
+  );
 }
 
 export async function personNamed(executor: Executor, id: string): Promise<Person> {

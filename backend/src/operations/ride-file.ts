@@ -4,6 +4,7 @@ import { BASIS_POINTS } from '@ride-hailing/domain/money';
 import { found } from '@ride-hailing/domain/refusal';
 import { ratesOf } from '@ride-hailing/domain/tariff';
 import { eq } from 'drizzle-orm';
+import { evidenceOf } from '../erasure/kept';
 import { isoTime } from '../platform/clock';
 import type { RidesContext } from '../rides/context';
 import { rideView } from '../rides/ride-view';
@@ -18,10 +19,12 @@ export function flaggedView(ride: RideRow): Ride & Pick<RideFile, 'flags' | 'ope
 }
 
 export async function rideFile(ctx: RidesContext, rideId: string): Promise<RideFile> {
-  const ride = found(await findRide(ctx.db, rideId));
+  const stored = found(await findRide(ctx.db, rideId));
+  const evidence = await evidenceOf(ctx.db, stored.id);
+  const ride = { ...stored, ...evidence?.ride };
   const [events, trace, people] = await Promise.all([
     ctx.db.orm.select().from(rideEvents).where(eq(rideEvents.rideId, ride.id)).orderBy(rideEvents.version),
-    traceOf(ctx, ride.id),
+    evidence?.trace ?? traceOf(ctx, ride.id),
     peopleNamed(ctx.db, [ride.riderId, ride.driverId, ...ride.offers.map((offer) => offer.driverId)]),
   ]);
   return {
@@ -33,7 +36,11 @@ export async function rideFile(ctx: RidesContext, rideId: string): Promise<RideF
       offeredAt: isoTime(offer.offeredAt),
       expiresAt: isoTime(offer.expiresAt),
     })),
-    events: events.map((event) => ({ ...event, at: isoTime(event.at) })),
+    events: events.map((event) => ({
+      ...event,
+      at: isoTime(event.at),
+      note: event.note ?? evidence?.notes[event.version] ?? null,
+    })),
     people: [...people.values()],
   };
 }

@@ -7,12 +7,13 @@ import { eq } from 'drizzle-orm';
 import { isSupportedCountry } from 'libphonenumber-js/mobile';
 import { cities, type CityRow } from '../areas/tables';
 import type { Transaction } from '../platform/database/database';
+import { checkVersion, nextVersion } from '../platform/database/edits';
 import { fareRules } from '../pricing/tables';
 
 export async function saveCity(
   tx: Transaction,
   id: string,
-  { cashStep, referralReward, vatRate, ...given }: CityInput,
+  { cashStep, referralReward, vatRate, version, ...given }: CityInput,
 ): Promise<CityRow> {
   const { countryCode, currency, serviceKinds } = given;
   if (!isSupportedCountry(countryCode)) throw invalidField('countryCode', { type: 'UNKNOWN_COUNTRY' });
@@ -41,7 +42,8 @@ export async function saveCity(
   const [saved] = await tx.orm
     .insert(cities)
     .values(city)
-    .onConflictDoUpdate({ target: cities.id, set: city })
+    .onConflictDoUpdate({ target: cities.id, set: { ...city, version: nextVersion(cities.version) } })
     .returning();
+  checkVersion(saved!, version);
   return saved!;
 }

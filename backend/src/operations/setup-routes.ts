@@ -16,14 +16,14 @@ import { logChange } from './log-change';
 import { saveCity } from './save-city';
 
 export function registerSetupRoutes(app: Http, ctx: RidesContext): void {
-  serve(app, 'PUT /ops/drivers', async ({ body: { phone, firstName, onlyIfNew, ...record } }) => {
+  serve(app, 'PUT /ops/drivers', async ({ body: { phone, firstName, onlyIfNew, version, ...record } }) => {
     const driver = await ctx.db.transaction(async (tx) => {
       const { user, created } = await ensureUser(ctx, tx, phone);
       if (onlyIfNew && (await findDriver(tx, user.id)))
         throw invalidField('phone', { type: 'DRIVER_EXISTS' });
       if (created) await inheritDebts(ctx, tx, user);
       await tx.orm.update(users).set({ firstName }).where(eq(users.id, user.id));
-      const saved = await saveDriver(ctx, tx, { ...record, userId: user.id });
+      const saved = await saveDriver(ctx, tx, { ...record, userId: user.id }, version);
       if (saved.verificationStatus !== 'VERIFIED') await applySuspension(ctx, tx, user.id);
       await logChange(ctx, tx, 'SAVE_DRIVER', {
         ...record,
@@ -34,7 +34,7 @@ export function registerSetupRoutes(app: Http, ctx: RidesContext): void {
       });
       return saved;
     });
-    return driverView(ctx, driver);
+    return { ...(await driverView(ctx, driver)), version: driver.version };
   });
   serve(app, 'PUT /ops/fare-rules', async ({ body }) => {
     const rule = await ctx.db.transaction((tx) =>
@@ -48,6 +48,6 @@ export function registerSetupRoutes(app: Http, ctx: RidesContext): void {
       logChange(ctx, tx, 'SAVE_CITY', { id, ...body }).then(() => saveCity(tx, id, body)),
     );
     await ctx.cities.announceEdit();
-    return cityView(city);
+    return { ...cityView(city), version: city.version };
   });
 }

@@ -1,3 +1,4 @@
+import type { FareRuleEdit, SavedFareRule } from '@ride-hailing/domain/api/operations';
 import type { FareRule } from '@ride-hailing/domain/api/pricing';
 import { capUndercutsMinimum } from '@ride-hailing/domain/fare';
 import { metresBetween } from '@ride-hailing/domain/geo';
@@ -8,6 +9,7 @@ import { LVC_COUNTRY } from '@ride-hailing/domain/vocabulary';
 import { and, eq } from 'drizzle-orm';
 import { cities, type CityRow } from '../areas/tables';
 import type { Transaction } from '../platform/database/database';
+import { checkVersion, nextVersion } from '../platform/database/edits';
 import { fareRules, type FareRuleRow } from './tables';
 import { fareRuleView, tariffOf } from './tariff-book';
 
@@ -46,6 +48,7 @@ export function readFareRule(city: CityRow, changes: FareRule, stored: FareRuleR
       factorBp: readBasisPoints(`timeBands.${index}.factor`, factor),
     })),
     flatFares: readFlatFares(city, given.flatFares),
+    version: (stored?.version ?? 0) + 1,
   };
   const tariff = tariffOf(city, rule, 0);
   const factorsBp = [BASIS_POINTS, ...rule.timeBands.map((band) => band.factorBp)];
@@ -55,7 +58,7 @@ export function readFareRule(city: CityRow, changes: FareRule, stored: FareRuleR
 }
 
 /** After the commit, await `tariffs.announceEdit()`. */
-export async function saveFareRule(tx: Transaction, given: FareRule): Promise<FareRule> {
+export async function saveFareRule(tx: Transaction, given: FareRuleEdit): Promise<SavedFareRule> {
   const [city] = await tx.orm.select().from(cities).where(eq(cities.id, given.cityId)).for('share');
   if (!city) throw invalidField('cityId', { type: 'UNKNOWN_CITY' });
   const [stored] = await tx.orm
@@ -64,9 +67,14 @@ export async function saveFareRule(tx: Transaction, given: FareRule): Promise<Fa
     .where(and(eq(fareRules.cityId, city.id), eq(fareRules.kind, given.kind)))
     .for('update');
   const rule = readFareRule(city, given, stored);
-  await tx.orm
+  const [saved] = await tx.orm
     .insert(fareRules)
     .values(rule)
-    .onConflictDoUpdate({ target: [fareRules.cityId, fareRules.kind], set: rule });
-  return fareRuleView(city, rule);
+    .onConflictDoUpdate({
+      target: [fareRules.cityId, fareRules.kind],
+      set: { ...rule, version: nextVersion(fareRules.version) },
+    })
+    .returning();
+  checkVersion(saved!, given.version);
+  return { ...fareRuleView(city, rule), version: saved!.version };
 }

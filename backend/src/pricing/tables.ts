@@ -23,6 +23,7 @@ export const fareRules = pgTable(
     bookingFeeMinor: minor().notNull().default(0),
     timeBands: jsonb().$type<TimeBand[]>().notNull().default([]),
     flatFares: jsonb().$type<FlatFare[]>().notNull().default([]),
+    version: integer().notNull().default(1),
   },
   (rule) => [primaryKey({ columns: [rule.cityId, rule.kind] })],
 );

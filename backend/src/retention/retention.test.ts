@@ -6,7 +6,7 @@ import { call, ops } from '../../test/people';
 import { finish, quoteFor } from '../../test/rides';
 import { signIn } from '../../test/sign-in';
 import { newKey, pair, rideAfter } from '../../test/stages';
-import { deleteAccount } from '../erasure/delete-account';
+import { eraseAccount } from '../erasure/delete-account';
 import { listChanges } from '../operations/list-changes';
 import { listRides } from '../operations/list-rides';
 import type { Transaction } from '../platform/database/database';
@@ -128,7 +128,7 @@ test(
         .toBeLessThan(2 * PAGE_SIZE);
     expect.soft(await rowsReadBy((tx) => listChanges(tx)), 'changes').toBeLessThan(2 * PAGE_SIZE);
     for (const person of [rider, driver])
-      expect.soft(await rowsReadBy((tx) => deleteAccount(server.ctx, tx, person.id))).toBeLessThan(200);
+      expect.soft(await rowsReadBy((tx) => eraseAccount(server.ctx, tx, person.id))).toBeLessThan(200);
 
     await run(
       `insert into ride_traces select md5(n::text)::uuid, '[]', ${at} from generate_series(1, ${due}) as n`,

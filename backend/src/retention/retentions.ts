@@ -1,8 +1,11 @@
 import { DAY_MS } from '@ride-hailing/domain/timings';
-import { and, eq, exists, gt, isNotNull, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, exists, gt, inArray, isNotNull, lt, not, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { IDLE_SESSION_LIFE_MS } from '../accounts/sessions';
 import { sessions, signInCodes, users } from '../accounts/tables';
+import { unlinkDeleted } from '../erasure/anonymise-rides';
+import { CONTACT_IS_NEEDED, EVIDENCE_IS_NEEDED, LONGEST_KEEP_MS } from '../erasure/kept';
+import { keptContacts, keptEvidence } from '../erasure/tables';
 import { balances } from '../ledger/tables';
 import { operationsLog } from '../operations/tables';
 import type { Orm } from '../platform/database/database';
@@ -38,6 +41,17 @@ async function expireTraces(orm: Orm, isInBatch: SQL, now: number): Promise<void
   await orm.delete(rideTraces).where(and(isInBatch, lt(rideTraces.keptFrom, dueBefore)));
 }
 
+async function releaseEvidence(orm: Orm, isInBatch: SQL): Promise<void> {
+  const released = await orm.delete(keptEvidence).where(isInBatch).returning({ id: keptEvidence.rideId });
+  await unlinkDeleted(
+    orm,
+    inArray(
+      rides.id,
+      released.map(({ id }) => id),
+    ),
+  );
+}
+
 export const RETENTIONS: Record<string, Retention> = {
   traces: { since: rideTraces.keptFrom, lifeMs: TRACE_LIFE_MS, expire: expireTraces },
   // The row also holds the last day's wrong tries.
@@ -52,6 +66,15 @@ export const RETENTIONS: Record<string, Retention> = {
       and not exists (select from ${rides} where payer_id = users.id and ${isUnsettled})`,
     expire: (orm, isInBatch) => orm.update(users).set({ debtorHash: null }).where(isInBatch),
   },
+  'contacts no longer needed': { since: keptContacts.keptFrom, lifeMs: 0, only: not(CONTACT_IS_NEEDED) },
+  'contacts kept too long': { since: keptContacts.keptFrom, lifeMs: LONGEST_KEEP_MS },
+  'evidence no longer needed': {
+    since: keptEvidence.keptFrom,
+    lifeMs: 0,
+    only: not(EVIDENCE_IS_NEEDED),
+    expire: releaseEvidence,
+  },
+  'evidence kept too long': { since: keptEvidence.keptFrom, lifeMs: LONGEST_KEEP_MS },
   'share links': { since: shareLinks.expiresAt, lifeMs: 0 },
   'ride keys': {
     since: rides.createdAt,

@@ -42,6 +42,8 @@ export interface RideOffer {
 // A query uses a partial index only if it repeats that index's condition.
 export const HAS_OPEN_FLAGS = sql`jsonb_array_length(flags) > reviewed_flags`;
 export const HAS_OPEN_DISPUTE = sql`dispute_status = 'OPEN'`;
+export const WAS_PASSED_UP = sql`offers @? '$[*].outcome ? (@ != null && @ != "ACCEPTED")'`;
+export const OFFERED_DRIVERS = sql`jsonb_path_query_array(offers, '$[*].driverId')`;
 
 export const rides = pgTable(
   'rides',
@@ -132,6 +134,8 @@ export const rides = pgTable(
     index('rides_unsettled')
       .on(ride.payerId)
       .where(sql`payment_status in ('PENDING', 'UNPAID', 'CARRIED')`),
+    // A driver's deletion finds the offers that they did not take. Most rides have none, and so cost this index nothing.
+    index('rides_passed_up').using('gin', OFFERED_DRIVERS).where(WAS_PASSED_UP),
     index('rides_flagged').on(ride.id).where(HAS_OPEN_FLAGS),
     index('rides_disputed').on(ride.id).where(HAS_OPEN_DISPUTE),
     uniqueIndex('one_ride_per_key')

@@ -29,7 +29,18 @@ const Kinds = z
 // With an offset, the last hours of 9999 fall in a five-digit year, which the database cannot read.
 const Time = Instant.transform(Date.parse).pipe(z.number().min(0).max(Date.UTC(9999, 0)));
 
+/** Counts a record's saves. Only operations is told it, so that a record read elsewhere can be saved at any time. */
+const versioned = { version: z.int() };
+/** The version that the edit began from, or 0 to add a record. With another one stored, the save is EDITED_MEANWHILE. */
+const editing = { version: z.int().min(0).optional() };
+
+export const SavedCity = City.extend(versioned);
+export const SavedDriver = Driver.extend(versioned);
+export const SavedFareRule = FareRule.extend(versioned);
+export type SavedFareRule = z.infer<typeof SavedFareRule>;
+
 export const DriverInput = z.object({
+  ...editing,
   phone: TypedPhone,
   firstName: FirstName,
   verificationStatus: z.enum(VERIFICATION_STATUSES),
@@ -47,6 +58,7 @@ export const MAX_PHOTO_BYTES = 1024 * 1024;
 export const MAX_PHOTO_SIDE_PX = 4096;
 
 export const CityInput = z.object({
+  ...editing,
   name: text(60).min(1),
   nameFr: text(60).min(1).nullish(),
   countryCode: CountryCode,
@@ -62,6 +74,9 @@ export const CityInput = z.object({
   vatRate: z.number().min(0).max(1).optional(),
 });
 export type CityInput = z.infer<typeof CityInput>;
+
+export const FareRuleEdit = FareRule.extend(editing);
+export type FareRuleEdit = z.infer<typeof FareRuleEdit>;
 
 export const SettlementInput = z.object({
   userId: Id,
@@ -107,11 +122,17 @@ export type LedgerEntry = z.infer<typeof LedgerEntry>;
 /** The latest entries, oldest first. The next page holds earlier ones. */
 export const LedgerPage = pageOf(LedgerEntry);
 
-/** A deleted account has neither name nor phone. */
-export const Person = z.object({ id: Id, firstName: z.string().nullable(), phone: z.string().nullable() });
+/** A deleted account has neither name nor phone, unless a driver balance or a dispute is still open. */
+export const Person = z.object({
+  id: Id,
+  firstName: z.string().nullable(),
+  phone: z.string().nullable(),
+  /** Set on a deleted account whose name and phone are kept: when they go at the latest. */
+  keptUntil: Instant.optional(),
+});
 export type Person = z.infer<typeof Person>;
 
-export const DriverRecord = Driver.omit({ lastLocation: true }).extend({
+export const DriverRecord = SavedDriver.omit({ lastLocation: true }).extend({
   firstName: z.string().nullable(),
   phone: z.string(),
   checkOverdue: z.boolean(),
@@ -141,7 +162,7 @@ export const ListedBalance = Balance.extend({ person: Person });
 export type ListedBalance = z.infer<typeof ListedBalance>;
 export const BalancePage = pageOf(ListedBalance);
 
-export const PricedCity = City.extend({ fareRules: z.array(FareRule) });
+export const PricedCity = SavedCity.extend({ fareRules: z.array(SavedFareRule) });
 export type PricedCity = z.infer<typeof PricedCity>;
 export const PricedCities = z.object({ items: z.array(PricedCity) });
 

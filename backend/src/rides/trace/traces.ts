@@ -31,15 +31,23 @@ export async function storeFixes(executor: Executor, batches: Map<string, Stored
   await insertBatches(executor, { batches: Object.fromEntries(batches) });
 }
 
-/** A ride's fixes in time order, from acceptance on, stored or not. */
-export async function traceOf(ctx: RidesContext, rideId: string): Promise<Fix[]> {
-  // The buffer is read first: a fix leaves it only after it is stored, so none falls between the two reads.
-  const buffered = await ctx.traces.peek(rideId);
-  const batches = await selectBatches(ctx.db, { rideId });
-  const byTime = new Map([...batches.flatMap(({ fixes }) => fixes), ...buffered].map((fix) => [fix[0], fix]));
+/** A ride's stored fixes and those given, in time order. */
+export async function storedTrace(
+  executor: Executor,
+  rideId: string,
+  waiting: StoredFix[] = [],
+): Promise<Fix[]> {
+  const batches = await selectBatches(executor, { rideId });
+  const byTime = new Map([...batches.flatMap(({ fixes }) => fixes), ...waiting].map((fix) => [fix[0], fix]));
   return [...byTime.values()]
     .sort(([a], [b]) => a - b)
     .map(([ts, lat, lng, accuracy]) => ({ ts, lat, lng, accuracy }));
+}
+
+/** A ride's fixes from acceptance on, stored or not. */
+export async function traceOf(ctx: RidesContext, rideId: string): Promise<Fix[]> {
+  // The buffer is read first: a fix leaves it only after it is stored, so none falls between the two reads.
+  return storedTrace(ctx.db, rideId, await ctx.traces.peek(rideId));
 }
 
 export async function flushTraces({ traces, db }: RidesContext): Promise<void> {

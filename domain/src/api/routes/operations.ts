@@ -1,10 +1,8 @@
 import { z } from 'zod';
-import { City } from '../areas';
 import { CityId, Done, IdempotencyKey, IdParams } from '../common';
 import { Driver } from '../drivers';
 import { OpenTripBill, OpenTripEnd } from '../open-trip';
 import * as api from '../operations';
-import { FareRule } from '../pricing';
 import { Ride } from '../rides';
 import type { RouteSpecs } from '../route';
 
@@ -17,12 +15,12 @@ export const OPERATIONS_ROUTES = {
     summary: 'Add or change a city',
     params: z.object({ id: CityId }),
     body: api.CityInput,
-    reply: City,
+    reply: api.SavedCity,
   },
-  'PUT /ops/fare-rules': { summary: 'Set a tariff', body: FareRule, reply: FareRule },
+  'PUT /ops/fare-rules': { summary: 'Set a tariff', body: api.FareRuleEdit, reply: api.SavedFareRule },
 
   'GET /ops/drivers': { summary: 'Drivers, newest first', query: api.DriversQuery, reply: api.DriverPage },
-  'PUT /ops/drivers': { summary: 'Add or change a driver', body: api.DriverInput, reply: Driver },
+  'PUT /ops/drivers': { summary: 'Add or change a driver', body: api.DriverInput, reply: api.SavedDriver },
   'PUT /ops/drivers/:id/photo': {
     ...onDriver,
     summary: "Set a driver's photo: the body is a JPEG, PNG or WebP file",

@@ -46,6 +46,7 @@ export const en: Record<ErrorCode, string> = {
   ONLINE_ELSEWHERE: 'You went online on another phone.',
   LOCATION_TOO_VAGUE: 'Your position is too vague. Turn on precise location, or move into the open.',
 
+  EDITED_MEANWHILE: 'This was changed meanwhile. Try again.',
   INTERNAL_ERROR: 'Something went wrong on our side. Try again.',
   SMS_UNAVAILABLE: "We couldn't send the code. Try again shortly.",
   SERVICE_UNAVAILABLE: 'The service is briefly unavailable. Try again shortly.',
@@ -95,6 +96,7 @@ export const fr: typeof en = {
   LOCATION_TOO_VAGUE:
     'Votre position est trop imprécise. Activez la position exacte, ou placez-vous à découvert.',
 
+  EDITED_MEANWHILE: 'Cela a changé entre-temps. Réessayez.',
   INTERNAL_ERROR: 'Un problème est survenu de notre côté. Réessayez.',
   SMS_UNAVAILABLE: 'Le code n’a pas pu être envoyé. Réessayez dans un instant.',
   SERVICE_UNAVAILABLE: 'Le service est momentanément indisponible. Réessayez dans un instant.',
