@@ -13,7 +13,7 @@ import { NO_ROUTER_NOTICE } from '../areas/roads/valhalla';
 import { SEED_CITIES } from '../areas/seed-cities';
 
 const KILLED_HALFWAY = `const write = process.stdout.write.bind(process.stdout);
-  process.stdout.write = (line) => line.startsWith('Drawing') ? process.kill(process.pid, 'SIGKILL') : write(line);`;
+  process.stdout.write = (line) => /^(Handing|Drawing)/.test(line) ? process.kill(process.pid, 'SIGKILL') : write(line);`;
 const WITHOUT_ROUTER = `import Module from 'node:module';
   const load = Module._load;
   Module._load = (name, ...rest) => load(name.replace('@valhallajs/', '@not-installed/'), ...rest);`;

@@ -1,57 +1,53 @@
-import type { Point } from '@ride-hailing/domain/geo';
-import type { RoadClass, TileLayer } from '@ride-hailing/domain/map-style';
+import { METRES_PER_DEGREE, metresPerDegreeEast, type Point } from '@ride-hailing/domain/geo';
 import { cityHolds, type Circle } from '@ride-hailing/domain/service-area';
-import { boxAround, boxHolds } from '../map/tile-grid';
+import { labelFrom } from '../places/place';
 import { ImportError } from './import-error';
 import { joinRings } from './join-rings';
+import { areaShape, lineShape, type MapShape } from './map-shape';
 import { NodeStore } from './node-store';
-import type { OsmElement, OsmNode, OsmRelation, OsmWay, Tags } from './osm';
-import { OsmPlaces } from './osm-places';
-import { affectsRouting, areaLayerOf, isUnderground, lineLayerOf, roadClassOf } from './osm-tags';
+import type { OsmElement, OsmNode, OsmRelation, OsmWay } from './osm';
+import type { OsmPlaces } from './osm-places';
+import { areaLayerOf, isUnderground, lineLayerOf, roadClassOf } from './osm-tags';
+import { RoadNetwork } from './road-network';
+import { chainsOf } from './tile-sea';
+import { WayStore } from './way-store';
 
 /** The best road between two points inside a city may leave it for a while. */
 export const MARGIN_KM = 3;
+/** A neighbour's extract can graze the circle. The city's own reaches at least this far in. */
+const CORE_SHARE_OF_RADIUS = 0.8;
 const ELEMENT_ORDER = { node: 0, way: 1, relation: 2 };
-
-export interface Road {
-  id: number;
-  tags: Tags;
-  roadClass: RoadClass;
-  /** Its nodes' slots in the store. */
-  slots: number[];
-}
 
 /** The unbroken stretches of a way that lie inside, longest first. */
 function stretchesOf(slots: readonly (number | undefined)[]): number[][] {
-  const breaks = [-1, ...slots.flatMap((slot, at) => (slot === undefined ? [at] : []))];
-  return breaks
-    .map((gap, at) => slots.slice(gap + 1, breaks[at + 1]) as number[])
-    .filter((stretch) => stretch.length > 1)
-    .sort((a, b) => b.length - a.length);
+  const stretches: number[][] = [[]];
+  for (const slot of slots) {
+    if (slot === undefined) stretches.push([]);
+    else stretches.at(-1)!.push(slot);
+  }
+  return stretches.filter((stretch) => stretch.length > 1).sort((a, b) => b.length - a.length);
 }
 
-/** The part of an extract that lies in and just around a city, gathered in one pass. */
+/** The part of an extract that lies in and just around a city, gathered in one pass. It keeps no element. */
 export class ClippedExtract {
-  readonly nodes = new NodeStore();
-  readonly places = new OsmPlaces();
-  readonly roads: Road[] = [];
-  readonly coasts: number[][] = [];
-  readonly lines: { layer: TileLayer; slots: number[] }[] = [];
-  readonly areas: { layer: TileLayer; outers: Point[][]; inners: Point[][] }[] = [];
-  /** A sample of where the file is, inside the city or not. */
-  firstNode: Point | undefined;
-
-  private readonly routingTags = new Map<number, Tags>();
-  private readonly restrictions: OsmRelation[] = [];
+  private readonly nodes = new NodeStore();
   /** Ways that a later relation may use as its outline. */
-  private readonly outlines = new Map<number, number[]>();
-  private readonly reach: Circle;
-  private readonly box;
+  private readonly outlines = new WayStore();
+  private readonly coastWays: number[][] = [];
+  private readonly metresPerDegreeEast: number;
   private previous: OsmElement | undefined;
 
-  constructor(city: Circle) {
-    this.reach = { ...city, radiusKm: city.radiusKm + MARGIN_KM };
-    this.box = boxAround(this.reach, 1000);
+  readonly network = new RoadNetwork(this.nodes);
+  readonly shapes: MapShape[] = [];
+  /** A sample of where the file is, inside the city or not. */
+  firstNode: Point | undefined;
+  hasRoadInCore = false;
+
+  constructor(
+    private readonly city: Circle,
+    private readonly places: OsmPlaces,
+  ) {
+    this.metresPerDegreeEast = metresPerDegreeEast(city.centre.lat);
   }
 
   add(element: OsmElement): void {
@@ -67,71 +63,88 @@ export class ClippedExtract {
     else this.addRelation(element);
   }
 
-  /** The roads, their nodes and their turn restrictions, as an extract of their own. */
-  *roadNetwork(): Generator<OsmElement> {
-    const isOnRoad = new Uint8Array(this.nodes.count);
-    for (const road of this.roads) for (const slot of road.slots) isOnRoad[slot] = 1;
-    for (let slot = 0; slot < isOnRoad.length; slot++) {
-      if (!isOnRoad[slot]) continue;
-      const { lat, lng } = this.nodes.pointAt(slot);
-      yield { type: 'node', id: this.nodes.idAt(slot), lat, lon: lng, tags: this.routingTags.get(slot) };
-    }
-    for (const { id, tags, slots } of this.roads) {
-      yield { type: 'way', id, tags, refs: slots.map((slot) => this.nodes.idAt(slot)) };
-    }
-    const roadIds = new Set(this.roads.map((road) => road.id));
-    yield* this.restrictions.filter(({ members }) =>
-      members.every(({ type, ref }) =>
-        type === 'way' ? roadIds.has(ref) : isOnRoad[this.nodes.slotOf(ref) ?? -1],
-      ),
-    );
+  coasts(): Point[][] {
+    return chainsOf(this.coastWays).map((slots) => slots.map(this.nodes.pointAt));
+  }
+
+  /** Frees most of the memory. Only `shapes` can be used afterwards. */
+  dropNodes(): void {
+    this.nodes.clear();
+    this.outlines.clear();
+  }
+
+  /** On a flat map, which is good to a few metres in a hundred of the margin, and is asked millions of times. */
+  private isInReach({ lat, lon }: OsmNode): boolean {
+    const { centre, radiusKm } = this.city;
+    const northM = (lat - centre.lat) * METRES_PER_DEGREE;
+    const eastM = (lon - centre.lng) * this.metresPerDegreeEast;
+    return northM ** 2 + eastM ** 2 <= ((radiusKm + MARGIN_KM) * 1000) ** 2;
   }
 
   private addNode(node: OsmNode): void {
     this.firstNode ??= { lat: node.lat, lng: node.lon };
-    if (!boxHolds(this.box, node.lat, node.lon) || !cityHolds(this.reach, { lat: node.lat, lng: node.lon }))
-      return;
+    if (!this.isInReach(node)) return;
     const slot = this.nodes.add(node);
-    if (node.tags && affectsRouting(node.tags)) this.routingTags.set(slot, node.tags);
+    if (!node.tags) return;
+    this.network.addNodeTags(slot, node.tags);
     this.places.node(node);
   }
 
   private addWay(way: OsmWay): void {
-    const { id, refs, tags = {} } = way;
-    const found = refs.map((ref) => this.nodes.slotOf(ref));
+    const found = way.refs.map((ref) => this.nodes.ids.slotOf(ref));
     const inside = found.filter((slot) => slot !== undefined);
     if (inside.length < 2) return;
+    if (way.tags?.building === undefined) this.outlines.add(way.id, inside);
+    if (!way.tags) return;
     const points = (): Point[] => inside.map(this.nodes.pointAt);
+    this.drawWay(way, found, points);
+    this.places.way(way, points);
+  }
+
+  private drawWay(
+    { id, refs, tags = {} }: OsmWay,
+    found: (number | undefined)[],
+    points: () => Point[],
+  ): void {
     const [roadClass, line, area] = [roadClassOf(tags), lineLayerOf(tags), areaLayerOf(tags)];
     if (roadClass) {
       // The router needs one id a way, and the shorter stretches are out in the margin.
       const [slots] = stretchesOf(found);
-      if (slots) this.roads.push({ id, tags, roadClass, slots });
+      if (!slots) return;
+      const [course, name] = [slots.map(this.nodes.pointAt), tags.name && labelFrom(tags.name)];
+      this.network.addRoad(id, tags, slots);
+      this.shapes.push(lineShape({ layer: 'road', class: roadClass, name }, course));
+      this.hasRoadInCore ||= course.some((point) => this.isInCore(point));
     } else if (tags.natural === 'coastline') {
-      this.coasts.push(...stretchesOf(found));
+      this.coastWays.push(...stretchesOf(found));
     } else if (line) {
-      if (!isUnderground(tags))
-        this.lines.push(...stretchesOf(found).map((slots) => ({ layer: line, slots })));
+      for (const slots of isUnderground(tags) ? [] : stretchesOf(found))
+        this.shapes.push(lineShape({ layer: line }, slots.map(this.nodes.pointAt)));
     } else if (area && refs[0] === refs.at(-1)) {
-      this.areas.push({ layer: area, outers: joinRings([points()]), inners: [] });
+      const outers = joinRings([points()]);
+      if (outers.length > 0) this.shapes.push(areaShape(area, outers, []));
     }
-    if (tags.building === undefined) this.outlines.set(id, inside);
-    this.places.way(way, points);
+  }
+
+  private isInCore(point: Point): boolean {
+    return cityHolds({ ...this.city, radiusKm: this.city.radiusKm * CORE_SHARE_OF_RADIUS }, point);
   }
 
   private addRelation(relation: OsmRelation): void {
     const { members, tags = {} } = relation;
-    this.places.relation(relation, (id) => this.outlines.get(id)?.map(this.nodes.pointAt));
-    if (tags.type === 'restriction') this.restrictions.push(relation);
-    if (tags.type !== 'multipolygon') return;
+    const lineOf = (wayId: number): Point[] | undefined =>
+      this.outlines.nodesOf(wayId)?.map(this.nodes.pointAt);
+    this.places.relation(relation, lineOf);
+    if (tags.type === 'restriction') this.network.addRestriction(relation);
+    const layer = tags.type === 'multipolygon' ? areaLayerOf(tags) : undefined;
+    if (!layer) return;
     const rings = (areInner: boolean): Point[][] =>
       joinRings(
         members
           .filter(({ type, role }) => type === 'way' && (role === 'inner') === areInner)
-          .map(({ ref }) => (this.outlines.get(ref) ?? []).map(this.nodes.pointAt)),
+          .map(({ ref }) => lineOf(ref) ?? []),
       );
-    const [outers, layer] = [rings(false), areaLayerOf(tags)];
-    if (outers.length === 0) return;
-    if (layer) this.areas.push({ layer, outers, inners: rings(true) });
+    const outers = rings(false);
+    if (outers.length > 0) this.shapes.push(areaShape(layer, outers, rings(true)));
   }
 }

@@ -1,11 +1,11 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import type { Point } from '@ride-hailing/domain/geo';
 import GeoJSONVT from 'geojson-vt';
 import inPolygon from 'point-in-polygon-hao';
 import { encodeLayer } from '../map/encode-tile';
 import { TILE_EXTENT, tileName, tilesOver, type Box, type TileId } from '../map/tile-grid';
-import type { ClippedExtract } from './clip-extract';
-import { BUFFER, chainsOf, OPEN_SEA, seaBehind, type Pixel, type SeaPolygon } from './tile-sea';
+import { BUFFER, OPEN_SEA, seaBehind, type Pixel, type SeaPolygon } from './tile-sea';
 
 /** Further out, the bundled coast is as good. */
 const FIRST_ZOOM = 12;
@@ -14,10 +14,8 @@ const FIRST_ZOOM = 12;
  * The bundled coast can be a few hundred metres off, which puts a corniche in the water. This writes the sea of each
  * tile that the extract's own coast settles; an empty file means dry land.
  */
-export async function cutSea({ coasts, nodes }: ClippedExtract, box: Box, folder: string): Promise<void> {
-  const coordinates = chainsOf(coasts).map((slots) =>
-    slots.map(nodes.pointAt).map(({ lat, lng }) => [lng, lat]),
-  );
+export async function cutSea(coasts: readonly Point[][], box: Box, folder: string): Promise<void> {
+  const coordinates = coasts.map((coast) => coast.map(({ lat, lng }) => [lng, lat]));
   const cutter = new GeoJSONVT({ type: 'MultiLineString', coordinates }, { tolerance: 0, buffer: BUFFER });
   const settled = new Map<string, SeaPolygon[]>();
 

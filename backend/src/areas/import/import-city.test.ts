@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { gridTown, inFileOrder } from '../../../test/grid-town';
 import { moveDataFilesIn } from '../../backup/data-files';
@@ -68,6 +69,9 @@ describe('a web address', async () => {
       reply.writeHead(200, { 'content-disposition': 'attachment; filename="../gares.csv"' }).end(LIST);
     else if (url === '/cut.osm.pbf')
       reply.writeHead(200, { 'content-length': bytes.length + 1 }).write(bytes, () => reply.destroy());
+    else if (url === '/list.csv.gz') reply.end(gzipSync(LIST));
+    else if (url === '/encoded.csv.gz')
+      reply.writeHead(200, { 'content-encoding': 'gzip' }).end(gzipSync(LIST));
     else if (url === '/lyon.html') reply.writeHead(200, { 'content-type': 'text/html' }).end('<html>');
     else if (url === '/gtfs.zip') reply.end('PK');
     else reply.writeHead(404).end();
@@ -86,6 +90,10 @@ describe('a web address', async () => {
   test("takes a portal's name for the file, and neither prints nor keeps the address", async () => {
     expect(await load(`${site}/export?key=secret`, { listName: 'gares' })).not.toContain('secret');
     expect((await readOrigin(inForce()[0]!.folder))?.file).toBe('.._gares.csv');
+  });
+
+  test.each(['/list.csv.gz', '/encoded.csv.gz'])('%s is unzipped once', async (path) => {
+    expect(await load(site + path)).toContain('1 other place');
   });
 
   test.each([

@@ -1,6 +1,6 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { cityAt, cityHolds, type Circle } from '@ride-hailing/domain/service-area';
+import { cityAt } from '@ride-hailing/domain/service-area';
 import { ROADS_FOLDER, SEA_FOLDER, TILES_FOLDER } from '../city-data-folder';
 import { boxAround } from '../map/tile-grid';
 import { countsOf } from '../places/place';
@@ -11,40 +11,26 @@ import { cutSea } from './cut-sea';
 import { cutTiles } from './cut-tiles';
 import { ImportError } from './import-error';
 import type { ImportJob } from './import-job';
+import { OsmPlaces } from './osm-places';
+import { inStep } from './progress';
 import { readPbf } from './read-pbf';
-import { writePbf } from './write-pbf';
+import { writeBlocks } from './write-pbf';
 
-const PROGRESS_STEPS = 5;
-/** A neighbour's extract can graze the circle. The city's own reaches at least this far in. */
-const CORE_SHARE_OF_RADIUS = 0.8;
+const NETWORK_FILE = 'roads.osm.pbf';
 
-async function clip({ city, file, report }: ImportJob): Promise<ClippedExtract> {
-  const extract = new ClippedExtract(city);
-  let reported = 0;
-  for await (const { elements, share } of readPbf(file)) {
-    for (const element of elements) extract.add(element);
-    if (Math.floor(share * PROGRESS_STEPS) === reported) continue;
-    reported = Math.floor(share * PROGRESS_STEPS);
-    report(`Reading the extract: ${Math.floor(share * 100)}%`);
-  }
-  return extract;
-}
-
-function requireRoadsIn(city: Circle, others: Circle[], { roads, nodes, firstNode }: ClippedExtract): void {
-  const core = { ...city, radiusKm: city.radiusKm * CORE_SHARE_OF_RADIUS };
-  if (roads.some(({ slots }) => slots.some((slot) => cityHolds(core, nodes.pointAt(slot))))) return;
+function requireRoads({ city, allCities }: ImportJob, { hasRoadInCore, firstNode }: ClippedExtract): void {
+  if (hasRoadInCore) return;
   if (!firstNode) throw new ImportError('The extract is empty.');
-  const found = cityAt(others, firstNode)?.id;
+  const found = cityAt(allCities, firstNode)?.id;
   if (found === city.id)
     throw new ImportError(`The extract has no roads in ${city.id}. It may be truncated.`);
   const where = found ?? `the area of ${firstNode.lat.toFixed(2)}, ${firstNode.lng.toFixed(2)}`;
   throw new ImportError(`The extract does not cover ${city.id}. It seems to be of ${where}.`);
 }
 
-async function buildRoads(extract: ClippedExtract, folder: string): Promise<void> {
-  const network = join(folder, 'roads.osm.pbf');
-  await writePbf(network, extract.roadNetwork());
-  await buildRoadGraph(network, join(folder, ROADS_FOLDER)).catch(
+async function buildRoads(folder: string, signal: AbortSignal): Promise<void> {
+  const network = join(folder, NETWORK_FILE);
+  await buildRoadGraph(network, join(folder, ROADS_FOLDER), signal).catch(
     (cause: { stderr?: string; signal?: string }) => {
       const reason = cause.stderr?.trim().slice(-300) || (cause.signal ?? 'no reason given');
       throw new ImportError(`The road graph could not be built: ${reason}`, { cause });
@@ -53,25 +39,48 @@ async function buildRoads(extract: ClippedExtract, folder: string): Promise<void
   await rm(network);
 }
 
+async function indexPlaces({ city, report }: ImportJob, found: OsmPlaces, folder: string): Promise<void> {
+  const places = await inStep(report, 'Gathering streets and house numbers', (advance) =>
+    found.finish(city, advance),
+  );
+  await inStep(report, `Indexing ${countsOf(places)}`, (advance) => savePlaces(folder, places, advance));
+}
+
 /** Fills a folder with an extract's places, map tiles and road graph. */
 export async function importExtract(job: ImportJob, folder: string): Promise<void> {
-  const { city, allCities, report } = job;
-  const extract = await clip(job);
-  requireRoadsIn(city, allCities, extract);
-
-  const places = extract.places.finish(city);
-  report(`Indexing ${countsOf(places)}`);
-  await savePlaces(folder, places.splice(0));
-
-  report('Drawing the map');
+  const { city, file, report } = job;
   const box = boxAround(city, MARGIN_KM * 1000);
-  await cutTiles(extract, box, join(folder, TILES_FOLDER));
-  await cutSea(extract, box, join(folder, SEA_FOLDER));
+  const places = new OsmPlaces();
+  const extract = new ClippedExtract(city, places);
+  await inStep(report, 'Reading the extract', async (advance) => {
+    for await (const { elements, share } of readPbf(file)) {
+      for (const element of elements) extract.add(element);
+      advance(share);
+    }
+  });
+  requireRoads(job, extract);
 
+  await cutSea(extract.coasts(), box, join(folder, SEA_FOLDER));
   if (hasRouter()) {
-    report(`Building the road graph from ${extract.roads.length} ways`);
-    await buildRoads(extract, folder);
-  } else {
-    report(NO_ROUTER_NOTICE);
+    await inStep(report, `Handing ${extract.network.roadIds.count} roads to the router`, (advance) =>
+      writeBlocks(join(folder, NETWORK_FILE), extract.network.blocks(advance)),
+    );
+  }
+  extract.dropNodes();
+
+  // The router builds in a process of its own, so the rest goes on meanwhile.
+  const stop = new AbortController();
+  const roadsBuilt = hasRouter() ? buildRoads(folder, stop.signal) : undefined;
+  const routerEnded = Promise.allSettled([roadsBuilt]);
+  try {
+    await inStep(report, 'Drawing the map', (advance) =>
+      cutTiles(extract.shapes.splice(0), box, join(folder, TILES_FOLDER), advance),
+    );
+    await indexPlaces(job, places, folder);
+    if (roadsBuilt) await inStep(report, 'Finishing the road graph', () => roadsBuilt);
+    else report(NO_ROUTER_NOTICE);
+  } finally {
+    stop.abort();
+    await routerEnded;
   }
 }

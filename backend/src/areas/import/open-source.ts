@@ -47,7 +47,9 @@ function nameOf(reply: Response, address: string): string {
   const announced = /filename="?([^";]+)/i.exec(reply.headers.get('content-disposition') ?? '')?.[1];
   const inAddresses = [reply.url, address].map((url) => basename(new URL(url).pathname));
   const name = announced ?? inAddresses.find((last) => last.includes('.')) ?? '';
-  return name.replace(/[^\w.-]/g, '_').slice(-100);
+  // Some servers call a .gz file's own compression an encoding, and `fetch` then undoes it.
+  const saved = reply.headers.get('content-encoding') === 'gzip' ? name.replace(/\.gz$/i, '') : name;
+  return saved.replace(/[^\w.-]/g, '_').slice(-100);
 }
 
 async function save(reply: Response, file: string, advance: Advance): Promise<void> {

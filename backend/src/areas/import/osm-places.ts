@@ -10,8 +10,6 @@ import { interpolatedHouses } from './osm-interpolation';
 import { aliasesIn, isUnderground, placeKindOf, roadClassOf } from './osm-tags';
 import type { Advance } from './progress';
 
-export { labelFrom };
-
 const STEP_M = 15;
 
 function importanceOf(kind: PlaceKind, tags: Tags): number {

@@ -6,16 +6,22 @@ import type { Tags } from './osm';
 function meaningOf<Meaning extends string>(
   table: Partial<Record<Meaning, string>>,
 ): (tags: Tags) => Meaning | undefined {
-  const rules = (Object.entries(table) as [Meaning, string][]).flatMap(([meaning, all]) =>
-    all.split(' ').map((rule) => {
-      const [key = '', ...values] = rule.split(/[=|]/);
-      return { meaning, key, values };
-    }),
-  );
-  return (tags) =>
-    rules.find(
-      ({ key, values }) => tags[key] !== undefined && (values[0] === '*' || values.includes(tags[key])),
-    )?.meaning;
+  const rulesOfKey = new Map<string, { meaning: Meaning; values: string[]; rank: number }[]>();
+  for (const [rank, [meaning, rules]] of (Object.entries(table) as [Meaning, string][]).entries()) {
+    for (const [key = '', ...values] of rules.split(' ').map((rule) => rule.split(/[=|]/)))
+      rulesOfKey.set(key, [...(rulesOfKey.get(key) ?? []), { meaning, values, rank }]);
+  }
+  // An element has fewer tags than a table has rules.
+  return (tags) => {
+    let best: { meaning: Meaning; rank: number } | undefined;
+    for (const key in tags) {
+      const rule = rulesOfKey
+        .get(key)
+        ?.find(({ values }) => values[0] === '*' || values.includes(tags[key]!));
+      if (rule && rule.rank < (best?.rank ?? Infinity)) best = rule;
+    }
+    return best?.meaning;
+  };
 }
 
 export const placeKindOf = meaningOf<PlaceKind>({
@@ -55,9 +61,15 @@ export function isUnderground(tags: Tags): boolean {
   return tags.tunnel === 'yes' || tags.tunnel === 'culvert';
 }
 
-/** Whether a node on a road can change a route: a gate, a bollard, a traffic light. */
-export function affectsRouting(tags: Tags): boolean {
-  return tags.barrier !== undefined || tags.highway !== undefined || tags.access !== undefined;
+const ROUTING_KEYS = (
+  'barrier bollard highway access vehicle motor_vehicle motorcar psv taxi bus ' +
+  'emergency service impassable smoothness direction stop give_way traffic_signals:direction'
+).split(' ');
+
+/** The tags by which a node on a road can change a route, if it is a gate, a bollard or a traffic light. */
+export function routingTagsOf(tags: Tags): Tags | undefined {
+  if (tags.barrier === undefined && tags.highway === undefined && tags.access === undefined) return undefined;
+  return Object.fromEntries(ROUTING_KEYS.filter((key) => key in tags).map((key) => [key, tags[key]]));
 }
 
 const ALIAS_KEYS = 'name:fr name:en name:nl name:pt name:ar alt_name short_name loc_name old_name iata'.split(

@@ -26,3 +26,6 @@ export type OsmElement = OsmNode | OsmWay | OsmRelation;
 
 /** The format stores coordinates as whole numbers of this many to the degree. */
 export const UNITS_PER_DEGREE = 1e7;
+
+/** In the order of a file, which is also how the format numbers a relation's members. */
+export const MEMBER_TYPES = ['node', 'way', 'relation'] as const;

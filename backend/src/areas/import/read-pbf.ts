@@ -1,11 +1,10 @@
 import { open, type FileHandle } from 'node:fs/promises';
 import { inflateSync } from 'node:zlib';
-import { parse } from 'osm-pbf-parser-node';
 import { PbfReader } from 'pbf';
+import { decodeBlock } from './decode-block';
 import { ImportError } from './import-error';
 import type { OsmElement } from './osm';
 
-// The parser's own stream throws outside any promise on a damaged file, so the blocks are framed here.
 // Both limits are the format's.
 const MOST_HEADER_BYTES = 64 * 1024;
 const MOST_BLOCK_BYTES = 32 * 2 ** 20;
@@ -28,20 +27,37 @@ function headerIn(bytes: Buffer): { type: string; size: number } {
   }, header);
 }
 
-function elementsIn(blob: Buffer): OsmElement[] {
-  let block: Buffer | undefined;
+function blockIn(blob: Buffer): Uint8Array {
+  let block: Uint8Array | undefined;
   new PbfReader(blob).readFields((field, _, pbf) => {
-    if (field === 1) block = Buffer.from(pbf.readBytes());
-    if (field === 3) block = inflateSync(pbf.readBytes(), { maxOutputLength: MOST_BLOCK_BYTES });
+    if (field === 1) block = pbf.readBytes();
+    if (field === 3)
+      block = inflateSync(pbf.readBytes(), { maxOutputLength: MOST_BLOCK_BYTES, chunkSize: 2 ** 18 });
   }, undefined);
-  if (block) return parse(block, {}) as OsmElement[];
+  if (block) return block;
   throw new ImportError(
     'The extract is not compressed with zlib. Convert it: osmium cat FILE -o city.osm.pbf',
   );
 }
 
+function faultAt(position: number, cause: unknown): ImportError {
+  if (cause instanceof ImportError) return cause;
+  const fault = cause instanceof CutShort ? 'is truncated' : `is damaged after byte ${position}`;
+  return new ImportError(`The file ${fault}. Download it again.`, { cause });
+}
+
+function* elementsIn(blob: Buffer, position: number): Generator<OsmElement> {
+  try {
+    yield* decodeBlock(blockIn(blob));
+  } catch (cause) {
+    throw faultAt(position, cause);
+  }
+}
+
 /** The file's elements, a block at a time, with the share of the file that has been read. */
-export async function* readPbf(path: string): AsyncGenerator<{ elements: OsmElement[]; share: number }> {
+export async function* readPbf(
+  path: string,
+): AsyncGenerator<{ elements: Iterable<OsmElement>; share: number }> {
   const file = await open(path);
   let isExtract = false;
   let position = 0;
@@ -53,16 +69,13 @@ export async function* readPbf(path: string): AsyncGenerator<{ elements: OsmElem
       isExtract ||= header.type === 'OSMHeader';
       if (!isExtract) throw new ImportError(NOT_AN_EXTRACT);
       const blob = await readExactly(file, header.size, MOST_BLOCK_BYTES);
-      const elements = header.type === 'OSMData' ? elementsIn(blob) : [];
+      const elements = header.type === 'OSMData' ? elementsIn(blob, position) : [];
       if (!header.type.startsWith('OSM')) throw new RangeError('unknown block');
       position += 4 + headerBytes + header.size;
       yield { elements, share: position / size };
     } while (position < size);
   } catch (cause) {
-    if (cause instanceof ImportError) throw cause;
-    if (!isExtract) throw new ImportError(NOT_AN_EXTRACT, { cause });
-    const fault = cause instanceof CutShort ? 'is truncated' : `is damaged after byte ${position}`;
-    throw new ImportError(`The file ${fault}. Download it again.`, { cause });
+    throw isExtract ? faultAt(position, cause) : new ImportError(NOT_AN_EXTRACT, { cause });
   } finally {
     await file.close();
   }

@@ -1,11 +1,17 @@
 import { writeFile } from 'node:fs/promises';
-import { deflateSync } from 'node:zlib';
+import { constants, deflateSync } from 'node:zlib';
 import { PbfWriter } from 'pbf';
-import { UNITS_PER_DEGREE, type OsmElement, type OsmNode, type OsmRelation, type OsmWay } from './osm';
+import {
+  MEMBER_TYPES,
+  UNITS_PER_DEGREE,
+  type OsmElement,
+  type OsmNode,
+  type OsmRelation,
+  type OsmWay,
+} from './osm';
 
 // Field numbers are those of the format's fileformat.proto and osmformat.proto.
 const ELEMENTS_PER_BLOCK = 8000;
-const MEMBER_TYPES = ['node', 'way', 'relation'];
 
 type StringId = (text: string) => number;
 
@@ -68,7 +74,7 @@ function dataBlock(elements: OsmElement[]): Uint8Array {
 function framed(type: string, block: Uint8Array): Buffer {
   const blob = message((pbf) => {
     pbf.writeVarintField(2, block.length);
-    pbf.writeBytesField(3, deflateSync(block));
+    pbf.writeBytesField(3, deflateSync(block, { level: constants.Z_BEST_SPEED }));
   });
   const header = message((pbf) => {
     pbf.writeStringField(1, type);
@@ -79,21 +85,42 @@ function framed(type: string, block: Uint8Array): Buffer {
   return Buffer.concat([headerSize, header, blob]);
 }
 
-function* blocksOf(elements: Iterable<OsmElement>): Generator<Buffer> {
-  const features = message((pbf) =>
-    ['OsmSchema-V0.6', 'DenseNodes'].forEach((name) => pbf.writeStringField(4, name)),
-  );
-  yield framed('OSMHeader', features);
-  const batch: OsmElement[] = [];
-  for (const element of elements) {
-    const isFull = batch.length === ELEMENTS_PER_BLOCK || (batch[0] ?? element).type !== element.type;
-    if (isFull) yield framed('OSMData', dataBlock(batch.splice(0)));
+/** Compresses elements into the format's blocks as they come. */
+export class PbfBlocks {
+  private readonly full: Buffer[] = [];
+  private readonly batch: OsmElement[] = [];
+
+  static of(elements: Iterable<OsmElement>): Buffer[] {
+    const blocks = new PbfBlocks();
+    for (const element of elements) blocks.add(element);
+    return blocks.finish();
+  }
+
+  add(element: OsmElement): void {
+    const { batch } = this;
+    if (batch.length === ELEMENTS_PER_BLOCK || (batch[0] ?? element).type !== element.type) this.closeBlock();
     batch.push(element);
   }
-  if (batch.length > 0) yield framed('OSMData', dataBlock(batch));
+
+  /** Hands the blocks over, and forgets them. */
+  finish(): Buffer[] {
+    if (this.batch.length > 0) this.closeBlock();
+    return this.full.splice(0);
+  }
+
+  private closeBlock(): void {
+    this.full.push(framed('OSMData', dataBlock(this.batch.splice(0))));
+  }
 }
 
 /** Writes an .osm.pbf. Readers expect nodes, then ways, then relations, each in order of id. */
+export function writeBlocks(path: string, blocks: readonly Buffer[]): Promise<void> {
+  const features = message((pbf) =>
+    ['OsmSchema-V0.6', 'DenseNodes'].forEach((name) => pbf.writeStringField(4, name)),
+  );
+  return writeFile(path, [framed('OSMHeader', features), ...blocks]);
+}
+
 export function writePbf(path: string, elements: Iterable<OsmElement>): Promise<void> {
-  return writeFile(path, blocksOf(elements));
+  return writeBlocks(path, PbfBlocks.of(elements));
 }

@@ -21,7 +21,7 @@ const BYPASSES = [
   ['motorway', 1, { highway: 'motorway', oneway: 'no' }],
   ['trunk road', 2, { highway: 'trunk' }],
   ['slip road', 4, { highway: 'motorway_link', oneway: 'no' }],
-  ['bridge', 5, { highway: 'primary', bridge: 'yes' }],
+  ['viaduct', 5, { highway: 'primary', bridge: 'viaduct' }],
 ] as const;
 
 function town() {

@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { mkdir } from 'node:fs/promises';
+import { mkdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
@@ -51,14 +51,19 @@ export function openRoadGraph(folder: string): RoadGraph {
   return graphs.get(folder)!;
 }
 
-export async function buildRoadGraph(extractFile: string, folder: string): Promise<void> {
+export async function buildRoadGraph(
+  extractFile: string,
+  folder: string,
+  signal: AbortSignal,
+): Promise<void> {
   const builder = join(
     dirname(require.resolve(PACKAGE)),
     process.platform,
     process.arch,
     'valhalla_build_tiles',
   );
-  await mkdir(folder);
+  // Not awaited, so that the builder has started by the time this returns.
+  mkdirSync(folder);
   const settings = JSON.stringify(valhallaSettings(folder));
-  await promisify(execFile)(builder, ['--inline-config', settings, extractFile]);
+  await promisify(execFile)(builder, ['--inline-config', settings, extractFile], { signal });
 }
