@@ -1,4 +1,5 @@
 import { ServiceConfig } from '@ride-hailing/domain/api/service';
+import type { CityPace } from '@ride-hailing/domain/pace';
 import { registerAccountRoutes } from './accounts/routes';
 import { openSessions } from './accounts/sessions';
 import type { SendSms } from './accounts/sms';
@@ -40,7 +41,7 @@ import { registerProfileRoutes } from './profile/routes';
 import { registerReferralRoutes } from './referrals/routes';
 import { keepExpiringOldData } from './retention/expire-old-data';
 import type { RidesContext } from './rides/context';
-import { keepLearningPaces } from './rides/learning/learn-paces';
+import { keepLearningPaces, pastTrips } from './rides/learning/learn-paces';
 import { registerLearningRoutes } from './rides/learning/routes';
 import { keepRetryingCharges } from './rides/money/collect-charge';
 import { registerPayerRoutes } from './rides/money/routes';
@@ -65,6 +66,8 @@ export interface ServerParts {
   vault?: CardVault;
   /** Whether to read the city data imported into the data folder. */
   imports: boolean;
+  /** What cities quote by until they have learned. */
+  startingPace?: CityPace;
   demo?: { measureTrip: TripMeasure; config: ServiceConfig['demo'] };
 }
 
@@ -121,6 +124,7 @@ export async function buildServer(parts: ServerParts): Promise<RideServer> {
   const app = createHttp(node, sessions.authenticate);
   const platform = { ...node, io: createRealtime(node, app.server, sessions.authenticate) };
   const cities = await openCityDirectory(platform);
+  const atlas = await openAtlas({ ...platform, cities }, { imports });
 
   const ctx: ServerContext = {
     ...platform,
@@ -128,9 +132,14 @@ export async function buildServer(parts: ServerParts): Promise<RideServer> {
     sessions,
     sendSms,
     vault,
-    atlas: await openAtlas({ ...platform, cities }, { imports }),
+    atlas,
     tariffs: await openTariffBook(platform),
-    pace: await openPace(platform),
+    pace: await openPace(platform, {
+      atlas,
+      // Simulated cars teach nothing.
+      ownTrips: async (city, now) => (demo ? [] : pastTrips(db, city, now)),
+      start: parts.startingPace,
+    }),
     positions: redis ? createRedisIndex(redis, node) : createMemoryIndex(node),
     traces: redis ? createRedisTraceBuffer(redis) : createMemoryTraceBuffer(),
     countRide: createRideMetrics(node.metrics),

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { STARTING_PACE } from '@ride-hailing/domain/pace';
 import pg from 'pg';
 import type { SendSms } from '../src/accounts/sms';
 import type { CardVault } from '../src/payments/card-vault';
@@ -34,7 +35,12 @@ export async function freshPool() {
   return connectPostgres(await freshPostgresUrl(), log);
 }
 
+/** The test clock starts at the real time, and no amount may depend on the hour that a test runs at. */
+const STEADY_PACE = { ...STARTING_PACE, speedsKmh: STARTING_PACE.speedsKmh.map(() => 24) };
+
 interface ServerOptions {
+  /** Whether to read what is imported into its data folder. */
+  imports?: boolean;
   vault?: CardVault | null;
   log?: Log;
   /** A database that already holds data. */
@@ -76,7 +82,8 @@ export async function startServer(options: ServerOptions = {}) {
         texts.set(message.to, message.text);
       },
       vault: options.vault === null ? undefined : (options.vault ?? testVault),
-      imports: false,
+      imports: options.imports ?? false,
+      startingPace: STEADY_PACE,
     });
   };
   let server = await build();

@@ -1,9 +1,18 @@
+import { byDriver, DRIVERS_WHO_DECIDE, FEWEST_DRIVERS, groupBy, vote } from './drivers-vote';
 import type { TripSize } from './fare';
-import { HOURS_PER_WEEK, secondsAtOneKmh, STARTING_PACE, STARTING_SPEED_KMH, type CityPace } from './pace';
+import {
+  expectedDurationS,
+  isWeekend,
+  STARTING_PACE,
+  STARTING_ROAD_LESSONS,
+  type CityPace,
+  type RoadLessons,
+} from './pace';
+import { correctionOf, fitSlopes, type Correction } from './regression';
+import { cluesIn, likelyTrip, type RoadSurvey } from './road-survey';
 import { clamp, median } from './statistics';
+import { secondsAtOneKmh } from './town-driving';
 
-/** Fewer drivers than this move nothing. Until they are nearly twice as many, what was believed before votes too. */
-const FEWEST_DRIVERS = 5;
 const [SLOWEST_KMH, FASTEST_KMH] = [6, 60];
 const [LOWEST_EXPONENT, HIGHEST_EXPONENT] = [0.6, 1.05];
 const [STRAIGHTEST, MOST_WINDING] = [1.05, 2];
@@ -16,9 +25,10 @@ export interface PastTrip extends TripSize {
   hourOfWeek: number;
   /** From pickup to destination. */
   straightM: number;
+  /** Null where the roads had no answer. */
+  survey: RoadSurvey | null;
 }
-
-const isWeekend = (hourOfWeek: number): boolean => hourOfWeek >= 5 * 24;
+type SurveyedTrip = PastTrip & { survey: RoadSurvey };
 
 /** Ever narrower groups of hours. Each starts from the one before, so an hour with few trips borrows from its like. */
 const HOUR_GROUPS: ((hourOfWeek: number) => string)[] = [
@@ -27,25 +37,6 @@ const HOUR_GROUPS: ((hourOfWeek: number) => string)[] = [
   (hour: number): string => `${isWeekend(hour)} ${hour % 24}`,
   (hour: number): string => `${hour}`,
 ];
-
-function groupBy(trips: readonly PastTrip[], keyOf: (trip: PastTrip) => string): Map<string, PastTrip[]> {
-  const groups = new Map<string, PastTrip[]>();
-  for (const trip of trips) {
-    const key = keyOf(trip);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key)!.push(trip);
-  }
-  return groups;
-}
-
-/** The median of the drivers' own medians: one vote each, however many trips they drove. */
-function vote(trips: readonly PastTrip[], prior: number, readings: (own: PastTrip[]) => number[]): number {
-  const ballots = [...groupBy(trips, (trip) => trip.driverId).values()].map(readings);
-  const votes = ballots.filter((ballot) => ballot.length > 0).map(median);
-  if (votes.length < FEWEST_DRIVERS) return prior;
-  const priorVotes = Math.max(0, 2 * FEWEST_DRIVERS - 1 - votes.length);
-  return median([...votes, ...Array.from({ length: priorVotes }, () => prior)]);
-}
 
 function exponentsIn(trips: PastTrip[]): number[] {
   const byLength = trips.sort((a, b) => a.distanceM - b.distanceM);
@@ -57,43 +48,88 @@ function exponentsIn(trips: PastTrip[]): number[] {
   });
 }
 
-function speedsFrom(trips: readonly PastTrip[], lengthExponent: number): number[] {
-  const speedsOf = (own: PastTrip[]): number[] =>
-    own.map((trip) => secondsAtOneKmh(trip.distanceM, lengthExponent) / trip.durationS);
-  const speeds = HOUR_GROUPS.reduce(
+/** Drivers vote on how much faster than `start` they are, so an hour with no trips keeps its place in the day. */
+function speedsFrom(trips: readonly PastTrip[], lengthExponent: number, start: CityPace): number[] {
+  const gainOf = ({ distanceM, durationS, hourOfWeek }: PastTrip): number =>
+    secondsAtOneKmh(distanceM, lengthExponent) / durationS / start.speedsKmh[hourOfWeek]!;
+  const gains = HOUR_GROUPS.reduce(
     (priors, groupOf) => {
       const groups = groupBy(trips, (trip) => groupOf(trip.hourOfWeek));
       const settled = new Map<string, number>();
       return priors.map((prior, hour) => {
         const group = groupOf(hour);
-        if (!settled.has(group)) settled.set(group, vote(groups.get(group) ?? [], prior, speedsOf));
+        if (!settled.has(group))
+          settled.set(
+            group,
+            vote(groups.get(group) ?? [], prior, (own) => own.map(gainOf)),
+          );
         return settled.get(group)!;
       });
     },
-    Array.from({ length: HOURS_PER_WEEK }, () => STARTING_SPEED_KMH),
+    start.speedsKmh.map(() => 1),
   );
-  return speeds.map((speedKmh) => clamp(speedKmh, SLOWEST_KMH, FASTEST_KMH));
+  return gains.map((gain, hour) => clamp(gain * start.speedsKmh[hour]!, SLOWEST_KMH, FASTEST_KMH));
+}
+
+/** The level is put to the drivers' vote. The slopes are fitted, with no driver weighing more than a usual one. */
+function correctionFrom(
+  trips: readonly SurveyedTrip[],
+  start: Correction,
+  factorOf: (trip: SurveyedTrip) => number,
+): Correction {
+  const drivers = byDriver(trips);
+  const usualCount = median(drivers.map((own) => own.length));
+  const observations = drivers.flatMap((own) =>
+    own.map((trip) => ({
+      driverId: trip.driverId,
+      clues: cluesIn(trip.survey),
+      value: Math.log(factorOf(trip)),
+      weight: Math.min(1, usualCount / own.length),
+    })),
+  );
+  const levelWith = (slopes: number[]): Correction => ({
+    slopes,
+    level: vote(observations, start.level, (own) =>
+      own.map(({ value, clues }) => value - correctionOf({ level: 0, slopes }, clues)),
+    ),
+  });
+  const levelled = levelWith(start.slopes);
+  return drivers.length < DRIVERS_WHO_DECIDE ? levelled : levelWith(fitSlopes(observations, levelled));
+}
+
+function roadLessonsFrom(trips: readonly PastTrip[], pace: CityPace): RoadLessons | undefined {
+  const surveyed = trips.filter((trip): trip is SurveyedTrip => trip.survey !== null);
+  if (byDriver(surveyed).length < FEWEST_DRIVERS) return undefined;
+  const likelyM = (trip: SurveyedTrip): number => Math.max(1, likelyTrip(trip.survey).distanceM);
+  const likelyS = (trip: SurveyedTrip): number =>
+    Math.max(1, expectedDurationS(pace, likelyM(trip), trip.hourOfWeek));
+  const { distance, time } = STARTING_ROAD_LESSONS;
+  return {
+    distance: correctionFrom(surveyed, distance, (trip) => trip.distanceM / likelyM(trip)),
+    time: correctionFrom(surveyed, time, (trip) => trip.durationS / likelyS(trip)),
+  };
 }
 
 /** A trip that was cut short, or is too brief to time, says nothing about the roads. */
-function isLesson({ straightM, distanceM, durationS }: PastTrip): boolean {
+export function isLesson(trip: Pick<PastTrip, 'straightM' | keyof TripSize>): boolean {
+  const { straightM, distanceM, durationS } = trip;
   return straightM >= SHORTEST_LESSON_M && distanceM >= 0.95 * straightM && durationS > 0;
 }
 
 /** A city's pace, worked out afresh from its completed trips in any order. */
-export function learnPace(pastTrips: readonly PastTrip[]): CityPace {
+export function learnPace(pastTrips: readonly PastTrip[], start = STARTING_PACE): CityPace {
   const trips = pastTrips.filter(isLesson);
+  if (byDriver(trips).length < FEWEST_DRIVERS) return start;
   // The hour is taken out of each time first, or traffic would hide what length does.
-  const roughKmh = speedsFrom(trips, STARTING_PACE.lengthExponent);
+  const roughKmh = speedsFrom(trips, start.lengthExponent, start);
   const evened = trips.map((trip) => ({ ...trip, durationS: trip.durationS * roughKmh[trip.hourOfWeek]! }));
-  const exponent = vote(evened, STARTING_PACE.lengthExponent, exponentsIn);
+  const exponent = vote(evened, start.lengthExponent, exponentsIn);
   const lengthExponent = clamp(exponent, LOWEST_EXPONENT, HIGHEST_EXPONENT);
-  const detour = vote(trips, STARTING_PACE.detourFactor, (own) =>
-    own.map((trip) => trip.distanceM / trip.straightM),
-  );
-  return {
-    speedsKmh: speedsFrom(trips, lengthExponent),
+  const detour = vote(trips, start.detourFactor, (own) => own.map((trip) => trip.distanceM / trip.straightM));
+  const pace = {
+    speedsKmh: speedsFrom(trips, lengthExponent, start),
     lengthExponent,
     detourFactor: clamp(detour, STRAIGHTEST, MOST_WINDING),
   };
+  return { ...pace, roads: roadLessonsFrom(trips, pace) };
 }

@@ -47,6 +47,10 @@ describe('progress along a route', () => {
     expect(progressOn(path, 400, movedBy(start, 480, 0), 500).alongM).toBe(500);
   });
 
+  it('goes back with a car that has turned round', () => {
+    expect(progressOn(path, 400, movedBy(start, 200, 0), 500).etaS).toBe(360);
+  });
+
   it('follows the return leg of a road driven both ways', () => {
     const thereAndBack = pathThrough([start, corner, movedBy(start, 200, 0)]);
     expect(progressOn(thereAndBack, 180, movedBy(start, 700, 0), 1200).alongM).toBeCloseTo(1300, 0);

@@ -18,7 +18,7 @@ export function progressOn(path: Path, plannedS: number, car: Point, previousAlo
   const [start, end] = [path.points[0], path.points.at(-1)];
   if (!start || !end || path.lengthM === 0) return { alongM: 0, onRoute: false, etaS: 0 };
   if (offM <= OFF_ROUTE_M) {
-    const reachedM = Math.max(alongM, previousAlongM);
+    const reachedM = alongM < previousAlongM - BACKTRACK_M ? alongM : Math.max(alongM, previousAlongM);
     return { alongM: reachedM, onRoute: true, etaS: Math.round(plannedS * (1 - reachedM / path.lengthM)) };
   }
   // Off the route, the way left is taken to wind as much as the planned one, up to twice the straight line.

@@ -44,6 +44,7 @@ const REFUSALS = {
 
   INTERNAL_ERROR: [500, 'Something went wrong on the server.'],
   SMS_UNAVAILABLE: [503, 'The code could not be sent. Try again shortly.'],
+  BUSY: [503, 'The service is busy. Try again in a moment.'],
   SERVICE_UNAVAILABLE: [503, 'The service is briefly unavailable.'],
 } as const satisfies Record<string, readonly [number, string]>;
 

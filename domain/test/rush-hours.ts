@@ -1,6 +1,7 @@
 import { estimateRange, fareFor } from '../src/fare';
-import { expectedDurationS, HOURS_PER_WEEK, type CityPace } from '../src/pace';
+import { expectedDurationS, expectedTrip, HOURS_PER_WEEK, type CityPace } from '../src/pace';
 import type { PastTrip } from '../src/pace-learning';
+import type { RoadSurvey } from '../src/road-survey';
 import type { Tariff } from '../src/tariff';
 import { diceFrom, type Dice } from './dice';
 
@@ -13,6 +14,12 @@ const TARIFF: Tariff = {
   minimumMinor: 1100,
   commissionBp: 1500,
 };
+
+/** What a router says of a town trip that has one obvious way. */
+export function emptyRoads(distanceM: number): RoadSurvey {
+  const way = { distanceM, durationS: Math.round(30 + distanceM / 11.5) };
+  return { straightM: Math.round(distanceM / 1.4), shortest: way, fastest: way };
+}
 
 function bump(hourOfDay: number, peakHour: number, widthH: number): number {
   return Math.exp(-(((hourOfDay - peakHour) / widthH) ** 2));
@@ -39,37 +46,57 @@ function rushHourTrip(dice: Dice): PastTrip {
     driverId: `driver ${Math.floor(dice.between(0, DRIVERS))}`,
     hourOfWeek: Math.floor(startsAt),
     straightM,
+    survey: { ...emptyRoads(distanceM), straightM },
     distanceM,
     durationS: Math.round(usualS * Math.exp(0.15 * dice.normal()) * (dice.chance(1 / 30) ? 2 : 1)),
   };
 }
 
 export interface Quoting {
-  /** With roads the quoted distance is right; without, it is the straight line times the detour factor. */
+  /** Without roads, the quoted distance is the straight line times the detour factor. */
   hasRoads: boolean;
   /** A minimum fare puts short trips in range whatever their time, so leaving it out is the harder test. */
   hasMinimum: boolean;
 }
 
+export interface Outcomes {
+  inRangeShare: number;
+  cappedShare: number;
+  /** Of the quoted fare, as a share of the metered one. */
+  meanError: number;
+  /** What the cap takes off, as a share of the metered fares. */
+  lostShare: number;
+}
+
+/** How quotes would have held on trips, each quoted by `pace` or by the pace that it gives for that trip. */
 export function quoteOutcomes(
-  pace: CityPace,
+  pace: CityPace | ((trip: PastTrip) => CityPace),
   trips: readonly PastTrip[],
   { hasRoads, hasMinimum }: Quoting,
-): { inRangeShare: number; cappedShare: number } {
+): Outcomes {
   const tariff = hasMinimum ? TARIFF : { ...TARIFF, minimumMinor: 0 };
-  const outcomes = trips.map((trip) => {
-    const distanceM = hasRoads ? trip.distanceM : Math.round(trip.straightM * pace.detourFactor);
-    const range = estimateRange(tariff, {
-      distanceM,
-      durationS: expectedDurationS(pace, distanceM, trip.hourOfWeek),
-    });
-    const { fareMinor } = fareFor(tariff, trip, null);
-    if (fareMinor > range.highMinor) return 'capped';
-    return fareMinor < range.lowMinor ? 'under' : 'in range';
+  const fares = trips.map((trip) => {
+    const known = typeof pace === 'function' ? pace(trip) : pace;
+    const distanceM = Math.round(trip.straightM * known.detourFactor);
+    const quoted =
+      hasRoads && trip.survey
+        ? expectedTrip(known, trip.survey, trip.hourOfWeek)
+        : { distanceM, durationS: expectedDurationS(known, distanceM, trip.hourOfWeek) };
+    const [quote, meter] = [quoted, trip].map((size) => fareFor(tariff, size, null).fareMinor) as [
+      number,
+      number,
+    ];
+    return { ...estimateRange(tariff, quoted), quote, meter };
   });
-  const shareOf = (wanted: string): number =>
-    outcomes.filter((outcome) => outcome === wanted).length / trips.length;
-  return { inRangeShare: shareOf('in range'), cappedShare: shareOf('capped') };
+  const meanOf = (value: (fare: (typeof fares)[number]) => number | boolean): number =>
+    fares.reduce((sum, fare) => sum + Number(value(fare)), 0) / fares.length;
+  return {
+    inRangeShare: meanOf(({ meter, lowMinor, highMinor }) => meter >= lowMinor && meter <= highMinor),
+    cappedShare: meanOf(({ meter, highMinor }) => meter > highMinor),
+    meanError: meanOf(({ quote, meter }) => Math.abs(quote - meter) / meter),
+    lostShare:
+      meanOf(({ meter, highMinor }) => Math.max(0, meter - highMinor)) / meanOf(({ meter }) => meter),
+  };
 }
 
 export function rushHourTrips(seed: number, count: number): PastTrip[] {

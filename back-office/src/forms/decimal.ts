@@ -1,7 +1,7 @@
+import { readDecimal } from '@ride-hailing/domain/read-decimal';
 import { t } from 'i18next';
 import { z } from 'zod';
 import { typedNumber } from '../i18n/format';
-import { readDecimal } from './read-decimal';
 
 /** A typed number, held to the domain's own schema for it. */
 export function decimal(

@@ -35,7 +35,7 @@ const search = async (q: string, where: object) => (await get('/places', { q, ..
 const label = async (point: Point, language = 'en') =>
   (await (await get('/geocode/reverse', { ...point, language })).json()).label;
 const route = (id: string, from: Point, to: Point) =>
-  server.ctx.atlas.route(server.ctx.cities.get(id), { from, to }, 1.5);
+  server.ctx.atlas.route(server.ctx.cities.get(id), { from, to }, 1.5, 'BILL');
 
 async function tileLayers({ z, x, y }: TileId) {
   const reply = await fetch(`${server.url}/map/tiles/${z}/${x}/${y}`);

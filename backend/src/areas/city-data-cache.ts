@@ -56,7 +56,7 @@ export function openCityDataCache(cities: CityDirectory, root: string | undefine
     extractOf: (city) => importsInForce().find(({ cityId, kind }) => cityId === city.id && kind === 'osm'),
     bundledPlacesOf,
     async placesOf(city) {
-      const imported = importsInForce().filter(({ cityId }) => cityId === city.id);
+      const imported = importsInForce().filter(({ cityId, kind }) => cityId === city.id && kind !== 'trips');
       return { city, indexes: await Promise.all([bundledPlacesOf(city), ...imported.map(importedPlaces)]) };
     },
   };

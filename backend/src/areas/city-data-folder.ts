@@ -8,9 +8,9 @@ import { SEED_CITIES } from './seed-cities';
 // All that the importer and the server share. Each import is one folder, `CITY.KIND.NUMBER.RANDOM`, or
 // `CITY.KIND-NAME.NUMBER.RANDOM`, which gets that name only once it is complete. A dataset's highest number is in force.
 
-export type ImportKind = 'osm' | 'csv';
+export type ImportKind = 'osm' | 'csv' | 'trips';
 
-/** What one import replaces: a city's extract, its unnamed list, or one of its named lists. */
+/** What one import replaces: a city's extract, its past trips, its unnamed list, or one of its named lists. */
 export interface Dataset {
   cityId: string;
   kind: ImportKind;
@@ -27,7 +27,7 @@ export const SEA_FOLDER = 'sea';
 export const ROADS_FOLDER = 'roads';
 const ORIGIN_FILE = 'origin.json';
 const CIRCLES_FILE = 'cities.json';
-const IMPORT_NAME = /^([a-z0-9-]+)\.(osm|csv)(?:-([\w-]+))?\.(\d+)\.\w+$/;
+const IMPORT_NAME = /^([a-z0-9-]+)\.(osm|csv|trips)(?:-([\w-]+))?\.(\d+)\.\w+$/;
 
 /** The start of the names of its folders. */
 export function datasetKey({ cityId, kind, name }: Dataset): string {

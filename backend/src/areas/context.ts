@@ -1,14 +1,16 @@
 import type { DescribedPoint, FoundPlace, PlaceCoverage, Route } from '@ride-hailing/domain/api/areas';
 import type { Point } from '@ride-hailing/domain/geo';
+import type { RoadSurvey } from '@ride-hailing/domain/road-survey';
 import type { Language } from '@ride-hailing/domain/vocabulary';
 import type { PlatformContext } from '../platform/context';
 import type { CityDirectory } from './city-directory';
 import type { CityMap } from './map/city-map';
 import type { Journey } from './roads/journey';
+import type { Errand } from './roads/router-queue';
 import type { CityRow } from './tables';
 
 /** A route without its time, which comes from the city's learned pace. */
-export type Way = Omit<Route, 'durationS'>;
+export type Way = Omit<Route, 'durationS'> & { survey?: RoadSurvey };
 
 /** Places and roads: the bundled ones, and whatever was imported. */
 export interface Atlas {
@@ -22,7 +24,9 @@ export interface Atlas {
   describe(city: CityRow, point: Point, language: Language): Promise<string>;
   hasRoads(city: CityRow): boolean;
   /** By road where it can be; otherwise `straightWay`. */
-  route(city: CityRow, journey: Journey, detourFactor: number): Promise<Way>;
+  route(city: CityRow, journey: Journey, detourFactor: number, errand: Errand): Promise<Way>;
+  /** The folder of the past trips that were imported for a city. */
+  tripsImportOf(city: CityRow): string | undefined;
 }
 
 export interface AreasContext extends PlatformContext {

@@ -1,6 +1,4 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
-import { circleKey, cityDataFolder, ROADS_FOLDER, saveCircles } from './city-data-folder';
+import { circleKey, cityDataFolder, saveCircles } from './city-data-folder';
 import { openCityDataCache } from './city-data-cache';
 import type { AreasContext, Atlas } from './context';
 import { keepLatest } from './latest';
@@ -10,14 +8,14 @@ import { describePoint } from './places/describe-point';
 import { openWaterOn } from './places/open-water';
 import { suggestedPlaces } from './places/suggested-places';
 import { searchPlaces } from './places/search-places';
+import { graphIn } from './roads/graph-in';
 import { routeByRoad } from './roads/road-router';
-import { hasRouter } from './roads/valhalla';
 import { straightWay } from './straight-way';
 import type { CityRow } from './tables';
 
 /** With `imports: false` it has bundled places and straight lines only, and leaves the data folder alone. */
 export async function openAtlas(
-  { cities, settings, jobs, log }: Omit<AreasContext, 'atlas'>,
+  { cities, settings, jobs, log, clock }: Omit<AreasContext, 'atlas'>,
   { imports }: { imports: boolean },
 ): Promise<Atlas> {
   const root = imports ? cityDataFolder(settings.dataDir) : undefined;
@@ -32,11 +30,7 @@ export async function openAtlas(
     );
   }
 
-  function graphOf(city: CityRow): string | undefined {
-    const extract = cityData.extractOf(city);
-    const folder = extract && join(extract.folder, ROADS_FOLDER);
-    return folder && existsSync(folder) && hasRouter() ? folder : undefined;
-  }
+  const graphOf = (city: CityRow): string | undefined => graphIn(cityData.extractOf(city));
 
   const map = openCityMap(cities, cityData);
   const isOpenWater = openWaterOn(map);
@@ -58,9 +52,12 @@ export async function openAtlas(
     describe: async (city, point, language) =>
       describePoint(await cityData.placesOf(city), point, language).label,
     hasRoads: (city) => graphOf(city) !== undefined,
-    async route(city, journey, detourFactor) {
+    tripsImportOf: (city) =>
+      cityData.importsInForce().find(({ cityId, kind }) => cityId === city.id && kind === 'trips')?.folder,
+    async route(city, journey, detourFactor, errand) {
       const graph = graphOf(city);
-      const byRoad = graph === undefined ? undefined : await routeByRoad(graph, journey, log);
+      const byRoad =
+        graph === undefined ? undefined : await routeByRoad({ clock, log }, graph, journey, errand);
       return byRoad ?? straightWay(journey.from, journey.to, detourFactor);
     },
   };

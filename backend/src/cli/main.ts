@@ -14,6 +14,7 @@ const USAGE = `Usage: ride-hailing COMMAND
   serve                           Run the real service; needs SMS_WEBHOOK_URL
   import CITY FILE [--demo]       Load a city's .osm.pbf extract or list of places; FILE may be a URL
        [--as NAME]                Name the list, so that it replaces only the list of that name
+         [--trips]                The .csv holds past trips, for the city's quotes to learn from
   backup FILE [--demo]            Save all stored data, also beside a running server
   restore FILE [--demo]           Load a backup into a new DATA_DIR or an empty DATABASE_URL
   --help, --version
@@ -26,6 +27,7 @@ interface Options {
   drivers?: string;
   host?: string;
   as?: string;
+  trips?: boolean;
 }
 
 interface Command {
@@ -51,9 +53,15 @@ const COMMANDS: Record<string, Command> = {
   serve: { operandCount: 0, options: [], run: async () => (await import('./serve-command')).serveCommand() },
   import: {
     operandCount: 2,
-    options: ['demo', 'as'],
-    run: async ({ demo = false, as: listName }, cityId, file) =>
-      (await import('./import-command')).importCommand({ dataDir: dataFolder(demo), cityId, file, listName }),
+    options: ['demo', 'as', 'trips'],
+    run: async ({ demo = false, as: listName, trips: hasTrips }, cityId, file) =>
+      (await import('./import-command')).importCommand({
+        dataDir: dataFolder(demo),
+        cityId,
+        file,
+        listName,
+        hasTrips,
+      }),
   },
   backup: {
     operandCount: 1,
@@ -76,6 +84,7 @@ async function main(): Promise<void> {
       version: { ...flag, short: 'v' },
       memory: flag,
       demo: flag,
+      trips: flag,
       drivers: { type: 'string' },
       host: { type: 'string' },
       as: { type: 'string' },

@@ -65,7 +65,7 @@ export function createMemoryIndex({ clock, jobs }: Pick<PlatformContext, 'clock'
     return move;
   }
 
-  function nearest({ point, kind, limit, except }: NearbyQuery): NearbyDriver[] {
+  function nearest({ point, kind, limit, withinM = MATCH_RADIUS_M, except }: NearbyQuery): NearbyDriver[] {
     const staleAt = clock.now() - FIX_STALE_MS;
     const centre = cellAt(point.lat, point.lng);
     // Cells are narrowest from east to west, and narrower still on the side nearer the pole.
@@ -76,7 +76,7 @@ export function createMemoryIndex({ clock, jobs }: Pick<PlatformContext, 'clock'
       for (const { driverId, position, kinds } of cells.get(cell) ?? []) {
         if (position.ts <= staleAt || !kinds.includes(kind) || except?.has(driverId)) continue;
         const distanceM = metresBetween(point, position);
-        if (distanceM <= MATCH_RADIUS_M) found.push({ driverId, distanceM });
+        if (distanceM <= withinM) found.push({ driverId, distanceM });
       }
     }
 
@@ -87,7 +87,7 @@ export function createMemoryIndex({ clock, jobs }: Pick<PlatformContext, 'clock'
           collect(centre + row * CELLS_PER_ROW + column);
       }
       const searchedM = ring * cellWidthM;
-      if (searchedM >= MATCH_RADIUS_M) break;
+      if (searchedM >= withinM) break;
       if (found.length >= limit && found.filter((driver) => driver.distanceM <= searchedM).length >= limit)
         break;
     }

@@ -12,6 +12,8 @@ export interface NearbyQuery {
   point: Point;
   kind: ServiceKind;
   limit: number;
+  /** The match radius by default. */
+  withinM?: number;
   except?: ReadonlySet<string>;
 }
 

@@ -1,4 +1,4 @@
-import type { Route } from '@ride-hailing/domain/api/areas';
+import { isDeepStrictEqual } from 'node:util';
 import type { Place, PlaceInput } from '@ride-hailing/domain/api/common';
 import type { Estimate, EstimateRequest, FareOption } from '@ride-hailing/domain/api/pricing';
 import { estimateRange, fareFor } from '@ride-hailing/domain/fare';
@@ -7,12 +7,11 @@ import { breakdownOf } from '@ride-hailing/domain/receipt';
 import { cityOfTrip } from '@ride-hailing/domain/service-area';
 import { ratesOf } from '@ride-hailing/domain/tariff';
 import { QUOTE_LIFE_MS } from '@ride-hailing/domain/timings';
-import type { ServiceKind } from '@ride-hailing/domain/vocabulary';
 import type { CityRow } from '../areas/tables';
 import { isoTime } from '../platform/clock';
 import type { PricingContext } from './context';
 import { pickupEtaS } from './pickup-etas';
-import { planRoute } from './plan-route';
+import { quoteRoute } from './plan-route';
 import { sealQuote } from './quote';
 import type { FareRuleRow } from './tables';
 import { tariffOf } from './tariff-book';
@@ -31,21 +30,22 @@ export async function estimateFares(
   trip: EstimateRequest,
 ): Promise<Estimate> {
   const city = cityOfTrip(ctx.cities.active(), trip.pickup, trip.destination);
-  const routeFor = (kind?: ServiceKind): Promise<Route> =>
-    planRoute(ctx, city, trip.pickup, trip.destination, kind);
-  const [firstKind] = city.serviceKinds;
-  const [firstRoute, pickup, destination] = await Promise.all([
-    routeFor(firstKind),
+  const now = ctx.clock.now();
+  const rules = ctx.tariffs.offeredIn(city);
+  const [routes, pickup, destination] = await Promise.all([
+    Promise.all(
+      rules.map(({ kind }) => quoteRoute(ctx, city, { from: trip.pickup, to: trip.destination, kind }, now)),
+    ),
     labelled(ctx, city, trip.pickup),
     labelled(ctx, city, trip.destination),
   ]);
-  const now = ctx.clock.now();
+  const firstRoute = routes[0]!.route;
   const expiresAt = now + QUOTE_LIFE_MS;
 
-  async function optionFor(rule: FareRuleRow): Promise<FareOption> {
+  async function optionFor(rule: FareRuleRow, index: number): Promise<FareOption> {
     const { kind, capacity } = rule;
     const tariff = tariffOf(city, rule, now, trip);
-    const route = kind === firstKind ? firstRoute : await routeFor(kind);
+    const { route, survey } = routes[index]!;
     const { lowMinor, highMinor } = estimateRange(tariff, route);
     return {
       quoteId: sealQuote(ctx, riderId, {
@@ -54,6 +54,7 @@ export async function estimateFares(
         pickup,
         destination,
         route,
+        survey,
         tariff,
         expiresAt,
       }),
@@ -62,12 +63,12 @@ export async function estimateFares(
       estimateHigh: toMajor(highMinor, city.currency),
       pickupEtaS: await pickupEtaS(ctx, city, riderId, pickup, kind),
       capacity,
-      route: route.polyline === firstRoute.polyline ? undefined : route,
+      route: isDeepStrictEqual(route, firstRoute) ? undefined : route,
       rates: ratesOf(tariff),
       lines: breakdownOf(fareFor(tariff, route, highMinor), city.currency),
     };
   }
 
-  const options = await Promise.all(ctx.tariffs.offeredIn(city).map(optionFor));
+  const options = await Promise.all(rules.map(optionFor));
   return { ...firstRoute, cityId: city.id, currency: city.currency, expiresAt: isoTime(expiresAt), options };
 }

@@ -1,6 +1,7 @@
 import type { Route } from '@ride-hailing/domain/api/areas';
 import type { Place } from '@ride-hailing/domain/api/common';
 import { found, Refusal } from '@ride-hailing/domain/refusal';
+import type { RoadSurvey } from '@ride-hailing/domain/road-survey';
 import type { Tariff } from '@ride-hailing/domain/tariff';
 import type { ServiceKind } from '@ride-hailing/domain/vocabulary';
 import type { PlatformContext } from '../platform/context';
@@ -12,6 +13,7 @@ export interface Quote {
   pickup: Place;
   destination: Place;
   route: Route;
+  survey?: RoadSurvey;
   tariff: Tariff;
   expiresAt: number;
   /** Set on a change of destination. It has that ride's tariff, which may since have been edited. */

@@ -4,7 +4,7 @@ import { serve } from '../platform/http/serve';
 import type { PricingContext } from './context';
 import { estimateFares } from './estimate-fares';
 import { pickupEtas } from './pickup-etas';
-import { planRoute } from './plan-route';
+import { quoteRoute } from './plan-route';
 import { previewFare } from './preview-fare';
 import { readMeter } from './read-meter';
 import { fareRuleView } from './tariff-book';
@@ -15,13 +15,14 @@ export function registerPricingRoutes(app: Http, ctx: PricingContext): void {
     return ctx.tariffs.offeredIn(city).map((rule) => fareRuleView(city, rule));
   });
 
-  serve(app, 'GET /route', ({ query }) => {
+  serve(app, 'GET /route', async ({ query }) => {
     const [from, to] = [
       { lat: query.fromLat, lng: query.fromLng },
       { lat: query.toLat, lng: query.toLng },
     ];
     const city = cityOfTrip(ctx.cities.all(), from, to);
-    return planRoute(ctx, city, from, to, query.kind ?? city.serviceKinds[0]);
+    const journey = { from, to, kind: query.kind ?? city.serviceKinds[0] };
+    return (await quoteRoute(ctx, city, journey, query.at ? Date.parse(query.at) : undefined)).route;
   });
 
   serve(app, 'POST /estimates', ({ identity, body }) => estimateFares(ctx, identity.userId, body));

@@ -5,6 +5,7 @@ import { LANGUAGES, PLACE_KINDS } from '../vocabulary';
 import {
   CityId,
   Currency,
+  Instant,
   Latitude,
   Longitude,
   Place,
@@ -78,6 +79,8 @@ export const RouteQuery = z.object({
   toLng: queryNumber(Longitude),
   /** By default, the first kind that the city offers. */
   kind: ServiceKind.optional(),
+  /** When the trip starts; now by default. */
+  at: Instant.optional(),
 });
 
 export const Route = z.object({

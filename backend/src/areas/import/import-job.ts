@@ -7,6 +7,8 @@ export interface ImportRequest {
   file: string;
   /** A list replaces only the city's list of the same name. */
   listName?: string;
+  /** The file holds past trips to learn from. */
+  hasTrips?: boolean;
   /** Receives progress and skipped rows, a line at a time. */
   report(line: string): void;
 }

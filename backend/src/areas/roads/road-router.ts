@@ -1,34 +1,23 @@
-import { metresBetween } from '@ride-hailing/domain/geo';
-import { decodePolyline, encodePolyline } from '@ride-hailing/domain/path';
-import pLimit from 'p-limit';
-import type { Log } from '../../platform/log';
+import { Refusal } from '@ride-hailing/domain/refusal';
+import { likelyTrip } from '@ride-hailing/domain/road-survey';
+import type { PlatformContext } from '../../platform/context';
 import type { Way } from '../context';
-import { findRoute } from './find-route';
 import type { Journey } from './journey';
-import { openRoadGraph } from './valhalla';
+import type { Errand } from './router-queue';
+import { surveyRoads } from './survey-roads';
 
-/** Node has four worker threads, and files and compression need one. */
-const THREADS = 3;
-const MOST_WAITING = 500;
-
-const limit = pLimit(THREADS);
-
-/** Undefined when the roads cannot answer, so that the caller falls back to the straight line. */
-export async function routeByRoad(graphFolder: string, journey: Journey, log: Log): Promise<Way | undefined> {
-  if (limit.pendingCount >= MOST_WAITING) {
-    log.warn('the router is overloaded, so a route is approximate');
-    return undefined;
-  }
+/** Undefined when the roads cannot answer, so that the caller falls back to the straight line. Load is never a reason. */
+export async function routeByRoad(
+  { clock, log }: Pick<PlatformContext, 'clock' | 'log'>,
+  graphFolder: string,
+  journey: Journey,
+  errand: Errand,
+): Promise<Way | undefined> {
   try {
-    const trip = await limit(() => findRoute(openRoadGraph(graphFolder), journey));
-    if (!trip) return undefined;
-    return {
-      // Two ends beside the road can snap to almost the same point of it.
-      distanceM: Math.round(Math.max(trip.summary.length * 1000, metresBetween(journey.from, journey.to))),
-      polyline: encodePolyline(decodePolyline(trip.legs[0].shape, 6)),
-      approximate: false,
-    };
+    const roads = await surveyRoads(clock, graphFolder, journey, errand);
+    return roads && { ...roads, distanceM: likelyTrip(roads.survey).distanceM, approximate: false };
   } catch (error) {
+    if (error instanceof Refusal) throw error;
     log.error({ err: error }, 'routing failed');
     return undefined;
   }

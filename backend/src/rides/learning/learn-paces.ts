@@ -1,9 +1,10 @@
 import { metresBetween } from '@ride-hailing/domain/geo';
-import { learnPace, type PastTrip } from '@ride-hailing/domain/pace-learning';
+import type { PastTrip } from '@ride-hailing/domain/pace-learning';
 import { DAY_MS, MINUTE_MS } from '@ride-hailing/domain/timings';
 import { and, eq, isNotNull, not, sql } from 'drizzle-orm';
 import { cities, type CityRow } from '../../areas/tables';
 import { isoTime } from '../../platform/clock';
+import type { Database } from '../../platform/database/database';
 import type { PricingContext } from '../../pricing/context';
 import { hourOfWeek } from '../../pricing/local-time';
 import { cityPaces } from '../../pricing/tables';
@@ -29,7 +30,7 @@ async function citiesWithNewRides({ db }: PricingContext): Promise<CityRow[]> {
   return rows.map(({ city }) => city);
 }
 
-async function pastTrips({ db }: PricingContext, city: CityRow, now: number): Promise<PastTrip[]> {
+export async function pastTrips(db: Database, city: CityRow, now: number): Promise<PastTrip[]> {
   const isOrdinary = and(
     sql`${rides.flags} = '[]'::jsonb`,
     not(rides.destinationChanged),
@@ -62,23 +63,13 @@ async function pastTrips({ db }: PricingContext, city: CityRow, now: number): Pr
     straightM: metresBetween(row.pickup, row.destination),
     distanceM: row.distanceM!,
     durationS: row.durationS!,
+    survey: null,
   }));
 }
 
-/** Works out afresh the pace of each city that has completed a ride since it last learned. Any node may run it. */
-async function learnPaces(ctx: PricingContext): Promise<void> {
-  const learnedAt = ctx.clock.now();
-  const learners = await citiesWithNewRides(ctx);
-  for (const city of learners) {
-    const lesson = { pace: learnPace(await pastTrips(ctx, city, learnedAt)), learnedAt };
-    await ctx.db.orm
-      .insert(cityPaces)
-      .values({ cityId: city.id, ...lesson })
-      .onConflictDoUpdate({ target: cityPaces.cityId, set: lesson });
-  }
-  if (learners.length > 0) await ctx.pace.announceEdit();
-}
-
+/** Each city that has completed a ride since it last learned learns again. Any node may run it. */
 export function keepLearningPaces(ctx: PricingContext): void {
-  ctx.jobs.every('learn paces', LEARNING_PAUSE_MS, () => learnPaces(ctx));
+  ctx.jobs.every('learn paces', LEARNING_PAUSE_MS, async () => {
+    for (const city of await citiesWithNewRides(ctx)) await ctx.pace.learn(city);
+  });
 }

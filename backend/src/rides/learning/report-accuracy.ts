@@ -1,6 +1,6 @@
 import type { CityQuotes, QuoteAccuracy, QuoteOutcomes } from '@ride-hailing/domain/api/pricing';
 import { BASIS_POINTS, CURRENCY_RULES, roundDownTo, toMajor } from '@ride-hailing/domain/money';
-import { TYPICAL_TRIP_M } from '@ride-hailing/domain/pace';
+import { TYPICAL_TRIP_M } from '@ride-hailing/domain/town-driving';
 import { DAY_MS, HOUR_MS } from '@ride-hailing/domain/timings';
 import { and, count, eq, gte, not, sql, type SQL } from 'drizzle-orm';
 import type { CityRow } from '../../areas/tables';

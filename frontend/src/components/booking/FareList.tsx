@@ -24,8 +24,9 @@ export function FareList({ estimate, chosen, now }: FareListProps): ReactElement
   const { t } = useTranslation();
   const format = useFormat();
   const [explaining, setExplaining] = useState(false);
-  const trip = [format.distance(estimate.distanceM), format.duration(estimate.durationS)];
-  if (estimate.approximate) trip.push(t('booking.fares.approximate'));
+  const { distanceM, durationS, approximate } = chosen.route ?? estimate;
+  const trip = [format.distance(distanceM), format.duration(durationS)];
+  if (approximate) trip.push(t('booking.fares.approximate'));
   return (
     <Stack gap="sm">
       <Stack role="radiogroup" aria-label={t('booking.fares.kinds')} gap="sm">

@@ -1,8 +1,9 @@
 import type { Estimate, EstimateRequest, FareOption } from '@ride-hailing/domain/api/pricing';
 import { QUOTE_LIFE_MS, SECOND_MS } from '@ride-hailing/domain/timings';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { isUnanswered } from '../../services/api-error';
+import { failedWith, isUnanswered } from '../../services/api-error';
 import { fetchEstimate } from '../../services/api/pricing';
+import { RETRY_WHILE_BUSY } from '../../services/busy-retry';
 import { serverNow } from '../../services/server-clock';
 
 /** Early enough for the new quote to arrive over a slow link before the old one lapses. */
@@ -40,11 +41,12 @@ export function useQuotes(trip: EstimateRequest | null): Quotes {
         })
       : skipToken,
     gcTime: 0,
+    ...RETRY_WHILE_BUSY,
     staleTime: QUOTE_LIFE_MS - RENEW_EARLY_MS,
     refetchInterval: ({ state }) => state.data !== undefined && msToRenewal(state.data.estimate),
   });
-  // Without signal the last price stays in view. A refusal withdraws it.
-  const held = error && !isUnanswered(error) ? undefined : data;
+  // Without signal, or with the server busy, the last price stays in view. A refusal withdraws it.
+  const held = error && !isUnanswered(error) && !failedWith(error, 'BUSY') ? undefined : data;
   return {
     estimate: held?.estimate,
     earlierOptions: held?.earlierOptions ?? [],

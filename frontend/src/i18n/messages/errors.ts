@@ -49,6 +49,7 @@ export const en: Record<ErrorCode, string> = {
   EDITED_MEANWHILE: 'This was changed meanwhile. Try again.',
   INTERNAL_ERROR: 'Something went wrong on our side. Try again.',
   SMS_UNAVAILABLE: "We couldn't send the code. Try again shortly.",
+  BUSY: 'Many people are booking right now. Try again in a moment.',
   SERVICE_UNAVAILABLE: 'The service is briefly unavailable. Try again shortly.',
 };
 
@@ -99,5 +100,6 @@ export const fr: typeof en = {
   EDITED_MEANWHILE: 'Cela a changé entre-temps. Réessayez.',
   INTERNAL_ERROR: 'Un problème est survenu de notre côté. Réessayez.',
   SMS_UNAVAILABLE: 'Le code n’a pas pu être envoyé. Réessayez dans un instant.',
+  BUSY: 'Il y a beaucoup de demandes en ce moment. Réessayez dans un instant.',
   SERVICE_UNAVAILABLE: 'Le service est momentanément indisponible. Réessayez dans un instant.',
 };

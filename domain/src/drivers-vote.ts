@@ -1,0 +1,33 @@
+import { median } from './statistics';
+
+/** Fewer drivers than this move nothing. */
+export const FEWEST_DRIVERS = 5;
+/** Until there are this many, what was believed before votes too. */
+export const DRIVERS_WHO_DECIDE = 2 * FEWEST_DRIVERS - 1;
+
+export function groupBy<Item>(items: readonly Item[], keyOf: (item: Item) => string): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key)!.push(item);
+  }
+  return groups;
+}
+
+export function byDriver<Trip extends { driverId: string }>(trips: readonly Trip[]): Trip[][] {
+  return [...groupBy(trips, (trip) => trip.driverId).values()];
+}
+
+/** The median of the drivers' own medians: one vote each, however many trips they drove. */
+export function vote<Trip extends { driverId: string }>(
+  trips: readonly Trip[],
+  prior: number,
+  readings: (own: Trip[]) => number[],
+): number {
+  const ballots = byDriver(trips).map(readings);
+  const votes = ballots.filter((ballot) => ballot.length > 0).map(median);
+  if (votes.length < FEWEST_DRIVERS) return prior;
+  const priorVotes = Math.max(0, DRIVERS_WHO_DECIDE - votes.length);
+  return median([...votes, ...Array.from({ length: priorVotes }, () => prior)]);
+}
