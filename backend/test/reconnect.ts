@@ -1,4 +1,5 @@
 import { createDecoder } from 'fast-jwt';
+import { expect } from 'vitest';
 import type { Person } from './people';
 import type { TestServer } from './server';
 
@@ -16,4 +17,12 @@ export async function reconnect(server: TestServer, { id, socket }: Person) {
   // The server greets a socket with what it missed.
   await server.settle();
   await server.ctx.jobs.idle();
+}
+
+/** Drops a person's link, and resolves once the server knows. */
+export async function cutOff(server: TestServer, { id, socket }: Person) {
+  const isHeld = () => server.contexts().some(({ io }) => io.sockets.adapter.rooms.has(`user:${id}`));
+  socket.io.engine.close();
+  await expect.poll(isHeld, { interval: 5 }).toBe(false);
+  await server.settle();
 }

@@ -66,6 +66,7 @@ export const CALLER_SCENES: Record<string, Stage> = {
   'POST /auth/sign-out': asRider(),
   'GET /account': asRider(),
   'DELETE /account': asRider(),
+  'PUT /account/device': asRider(() => ({ body: { pushToken: 'token', language: 'fr' } })),
   'PATCH /account': asRider(async (_, server) => {
     const { code } = await (await newRider(server)).get('/referrals');
     return { body: { firstName: 'Awa', lastMode: 'RIDER', referralCode: code } };

@@ -12,7 +12,7 @@ export async function endSessionsOf(
 ): Promise<void> {
   const ended = await tx.orm
     .update(sessions)
-    .set({ endedAt: ctx.clock.now() })
+    .set({ endedAt: ctx.clock.now(), pushToken: null, language: null })
     .where(
       and(
         eq(sessions.userId, userId),

@@ -6,6 +6,7 @@ import type { Http } from '../platform/http/create-http';
 import { serve } from '../platform/http/serve';
 import { socketsOf } from '../platform/realtime';
 import type { AccountsContext } from './context';
+import { saveDevice } from './devices';
 import { endSessionsOf } from './end-sessions';
 import { ensureUser, servedNumber } from './ensure-user';
 import { RESEND_AFTER_S, sendCode } from './send-code';
@@ -39,6 +40,9 @@ export function registerAccountRoutes(app: Http, ctx: AccountsContext, parts: Si
   serve(app, 'POST /auth/refresh', ({ body }) => refreshSession(ctx, body.refreshToken));
   serve(app, 'POST /auth/sign-out', ({ identity }) =>
     ctx.db.transaction((tx) => endSessionsOf(ctx, tx, identity.userId, identity.sessionId)).then(() => DONE),
+  );
+  serve(app, 'PUT /account/device', ({ identity, body }) =>
+    saveDevice(ctx.db, identity, body).then(() => DONE),
   );
 
   // A session can end while its socket waits to be let in.

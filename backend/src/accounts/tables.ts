@@ -1,4 +1,4 @@
-import type { Role, SavedPlaceKind } from '@ride-hailing/domain/vocabulary';
+import type { Language, Role, SavedPlaceKind } from '@ride-hailing/domain/vocabulary';
 import { sql } from 'drizzle-orm';
 import { doublePrecision, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../platform/database/columns';
@@ -51,10 +51,16 @@ export const sessions = pgTable(
     generation: integer().notNull(),
     rotatedAt: instant().notNull(),
     endedAt: instant(),
+    /** The phone's address at the operator's push vendor, and its language. Both go when the session ends. */
+    pushToken: text(),
+    language: text().$type<Language>(),
   },
   (session) => [
     index('sessions_by_user').on(session.userId),
     index('sessions_by_last_use').on(session.rotatedAt),
+    index('sessions_by_push_token')
+      .using('hash', session.pushToken)
+      .where(sql`push_token is not null`),
     index('sessions_ended')
       .on(session.endedAt)
       .where(sql`ended_at is not null`),

@@ -35,6 +35,15 @@ export function offerView(ride: RideRow, now: number): Offer | undefined {
 export function announceOffer(ctx: RidesContext, tx: Transaction, ride: RideRow): void {
   tx.afterCommit(() => {
     const view = offerView(ride, ctx.clock.now());
-    if (view) ctx.io.to(driverPhoneRoom(openOfferOf(ride)!.driverId)).emit('ride:request', view);
+    if (!view) return;
+    const { driverId } = openOfferOf(ride)!;
+    ctx.io.to(driverPhoneRoom(driverId)).emit('ride:request', view);
+    ctx.bus.publish('offer-made', { rideId: ride.id, driverId });
   });
+}
+
+declare module '../platform/bus' {
+  interface BusEvents {
+    'offer-made': { rideId: string; driverId: string };
+  }
 }

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { sharedServer } from '../../test/each-test';
 import { newDriver, newRider, ops, PARIS, type Person } from '../../test/people';
-import { reconnect } from '../../test/reconnect';
+import { cutOff, reconnect } from '../../test/reconnect';
 import { accepted, northOf, request, started } from '../../test/rides';
 import { newId } from '../platform/ids';
 import { cancelFreely } from '../rides/steps/cancel-ride';
@@ -269,17 +269,9 @@ describe('a phone with no socket', () => {
       })),
     });
 
-  async function cutOff(driver: Person) {
-    const isHeld = () =>
-      server.contexts().some(({ io }) => io.sockets.adapter.rooms.has(`user:${driver.id}`));
-    driver.socket.io.engine.close();
-    await expect.poll(isHeld, { interval: 5 }).toBe(false);
-    await server.settle();
-  }
-
   test('is passed over, until it is heard again', async () => {
     const [near, far] = [await newDriver(server), await newDriver(server, { at: northOf(PARIS, 900) })];
-    await cutOff(near);
+    await cutOff(server, near);
     expect(await isMatchable(far)).toBe(true);
     await reconnect(server, near);
     await sendFix(near, 0);
@@ -288,7 +280,7 @@ describe('a phone with no socket', () => {
 
   test('takes an offer and drives a whole ride over HTTP', async () => {
     const [rider, driver] = [await newRider(server), await newDriver(server)];
-    await cutOff(driver);
+    await cutOff(server, driver);
     await server.advance(180_000);
     expect((await post(driver, [0, 0])).body).toEqual({ online: true, offer: null, ride: null });
     const { id } = (await request(rider)).body;
@@ -310,7 +302,7 @@ describe('a phone with no socket', () => {
     const [near, far] = [await newDriver(server), await newDriver(server, { at: northOf(PARIS, 900) })];
     const rider = await newRider(server);
     const { id } = (await request(rider)).body;
-    await cutOff(near);
+    await cutOff(server, near);
     await near.post('/driver/offline');
     expect(await far.heard('ride:request')).toMatchObject([{ rideId: id }]);
     expect((await post(near, [500, 0])).body).toEqual({ online: false, offer: null, ride: null });

@@ -29,6 +29,11 @@ export const ACCOUNT_ROUTES = {
     body: api.AccountChange,
     reply: api.User,
   },
+  'PUT /account/device': {
+    summary: "Set this phone's push token and language",
+    body: api.Device,
+    reply: Done,
+  },
   'DELETE /account': { summary: 'Delete the account and anonymise its rides', reply: Done },
   'GET /account/places': { summary: "The caller's Home and Work, where they are set", reply: SavedPlaces },
   'PUT /account/places/:kind': {
