@@ -5,7 +5,7 @@ import typescript from 'typescript-eslint';
 
 /** The backend's areas from the ground up. Each may import only those before it. */
 const AREAS =
-  'platform areas ledger accounts fleet pricing payments referrals rides dispatch tracking sharing earnings profile erasure operations retention backup demo cli'.split(
+  'platform areas ledger accounts fleet pricing payments referrals rides dispatch tracking alerts sharing earnings profile erasure operations retention backup demo cli'.split(
     ' ',
   );
 

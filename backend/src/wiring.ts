@@ -3,6 +3,7 @@ import type { CityPace } from '@ride-hailing/domain/pace';
 import { registerAccountRoutes } from './accounts/routes';
 import { openSessions } from './accounts/sessions';
 import type { SendSms } from './accounts/sms';
+import { sendAlerts } from './alerts/send-alerts';
 import { openCityDirectory } from './areas/city-directory';
 import { openAtlas } from './areas/open-atlas';
 import { registerAreaRoutes } from './areas/routes';
@@ -147,6 +148,7 @@ export async function buildServer(parts: ServerParts): Promise<RideServer> {
     publicUrl: () => settings.publicUrl ?? app.listeningOrigin,
   };
   await registerRoutes(app, ctx, demo);
+  sendAlerts(ctx);
   keepDeadlines(ctx);
   keepStoringTraces(ctx);
   keepRetryingCharges(ctx);

@@ -9,6 +9,7 @@ import { StartError } from '../platform/start-error';
 
 const WholeNumber = z.string().regex(/^\d+$/, 'must be a whole number').transform(Number);
 const WebAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
+const Switch = z.enum(['0', '1']).default('0');
 const Secret = z.string().min(16, 'must be at least 16 characters');
 
 const Environment = z.object({
@@ -28,8 +29,10 @@ const Environment = z.object({
   PUBLIC_URL: WebAddress.optional(),
   SMS_WEBHOOK_URL: WebAddress.optional(),
   SMS_HOURLY_LIMIT: WholeNumber.pipe(z.number().min(1)).default(2000),
+  SMS_ON_ARRIVAL: Switch,
+  PUSH_WEBHOOK_URL: WebAddress.optional(),
   CARD_VAULT: z.string().optional(),
-  TRUST_PROXY: z.enum(['0', '1']).default('0'),
+  TRUST_PROXY: Switch,
   SENTRY_DSN: WebAddress.optional(),
 });
 
@@ -89,6 +92,8 @@ export function readSettings(isDemo: boolean): Settings {
     publicUrl: env.PUBLIC_URL?.replace(/\/+$/, ''),
     smsWebhookUrl: env.SMS_WEBHOOK_URL,
     smsHourlyLimit: env.SMS_HOURLY_LIMIT,
+    smsOnArrival: env.SMS_ON_ARRIVAL === '1',
+    pushWebhookUrl: env.PUSH_WEBHOOK_URL,
     cardVault: env.CARD_VAULT,
     trustProxy: env.TRUST_PROXY === '1',
     sentryDsn: env.SENTRY_DSN,

@@ -10,6 +10,8 @@ export interface Settings {
   publicUrl?: string;
   smsWebhookUrl?: string;
   smsHourlyLimit: number;
+  smsOnArrival?: boolean;
+  pushWebhookUrl?: string;
   cardVault?: string;
   trustProxy: boolean;
   sentryDsn?: string;
