@@ -7,7 +7,7 @@ import { CURRENCIES, type Currency } from '@ride-hailing/domain/vocabulary';
 import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-import { and, desc, eq, gt, gte, or } from 'drizzle-orm';
+import { and, between, desc, eq, gt, lt, or, type SQL } from 'drizzle-orm';
 import { findDriver } from '../fleet/drivers';
 import { balancesOf } from '../ledger/balances';
 import { isoTime } from '../platform/clock';
@@ -15,6 +15,8 @@ import type { RidesContext } from '../rides/context';
 import { rides, type RideRow } from '../rides/tables';
 
 const LISTED_RIDES = 50;
+
+type DatedRide = RideRow & { date: string; time: string };
 
 const dateOf = (time: Date): string => lightFormat(time, 'yyyy-MM-dd');
 
@@ -37,34 +39,50 @@ function totalsOf(paid: RideRow[]): EarningsTotal[] {
   });
 }
 
-/** A ride counts on its end date in its own city's time zone; today and the week are those of the driver's city. */
-export async function earningsOf(ctx: RidesContext, driverId: string): Promise<Earnings> {
-  const driver = found(await findDriver(ctx.db, driverId));
-  const now = new TZDate(ctx.clock.now(), ctx.cities.get(driver.cityId).timeZone);
-  const monday = startOfISOWeek(now);
-  const dates = Array.from({ length: 7 }, (_, day) => dateOf(addDays(monday, day)));
-  const earned = or(eq(rides.status, 'COMPLETED'), gt(rides.driverNetMinor, 0));
-  const recent = await ctx.db.orm
+const earnedBy = (driverId: string): SQL | undefined =>
+  and(eq(rides.driverId, driverId), or(eq(rides.status, 'COMPLETED'), gt(rides.driverNetMinor, 0)));
+
+/** The rides of some days in a row, newest first. Each counts on its end date in its own city's time zone. */
+async function ridesOn(ctx: RidesContext, driverId: string, days: Date[]): Promise<DatedRide[]> {
+  const [from, to] = [days[0]!.getTime() - DAY_MS, days.at(-1)!.getTime() + 2 * DAY_MS];
+  const around = await ctx.db.orm
     .select()
     .from(rides)
-    .where(and(eq(rides.driverId, driverId), gte(rides.endedAt, monday.getTime() - DAY_MS), earned))
+    .where(and(earnedBy(driverId), between(rides.endedAt, from, to)))
     .orderBy(desc(rides.endedAt));
-  const week = recent
-    .map((ride) => ({
-      ...ride,
-      date: dateOf(new TZDate(ride.endedAt!, ctx.cities.get(ride.cityId).timeZone)),
-    }))
+  const dates = days.map(dateOf);
+  return around
+    .map((ride) => {
+      const local = new TZDate(ride.endedAt!, ctx.cities.get(ride.cityId).timeZone);
+      return { ...ride, date: dateOf(local), time: lightFormat(local, 'HH:mm') };
+    })
     .filter(({ date }) => dates.includes(date));
+}
+
+async function earnedBefore(ctx: RidesContext, driverId: string, time: Date): Promise<boolean> {
+  const earlier = and(earnedBy(driverId), lt(rides.endedAt, time.getTime()));
+  return (await ctx.db.orm.select({ id: rides.id }).from(rides).where(earlier).limit(1)).length > 0;
+}
+
+/** Today and the weeks are those of the driver's city. */
+export async function earningsOf(ctx: RidesContext, driverId: string, weeksAgo?: number): Promise<Earnings> {
+  const driver = found(await findDriver(ctx.db, driverId));
+  const now = new TZDate(ctx.clock.now(), ctx.cities.get(driver.cityId).timeZone);
+  const monday = addDays(startOfISOWeek(now), -7 * (weeksAgo ?? 0));
+  const days = Array.from({ length: 7 }, (_, day) => addDays(monday, day));
+  const week = await ridesOn(ctx, driverId, days);
   const totalsOn = (date: string): EarningsTotal[] => totalsOf(week.filter((ride) => ride.date === date));
 
   return {
-    today: totalsOn(dateOf(now)),
+    today: weeksAgo ? totalsOf(await ridesOn(ctx, driverId, [now])) : totalsOn(dateOf(now)),
     week: totalsOf(week),
-    days: dates.map((date) => ({ date, isToday: date === dateOf(now), totals: totalsOn(date) })),
-    rides: week.slice(0, LISTED_RIDES).map((ride) => ({
+    days: days.map(dateOf).map((date) => ({ date, isToday: date === dateOf(now), totals: totalsOn(date) })),
+    hasEarlier: await earnedBefore(ctx, driverId, monday),
+    rides: (weeksAgo === undefined ? week.slice(0, LISTED_RIDES) : week).map((ride) => ({
       ...totalOf(ride.tariff.currency, [ride]),
       id: ride.id,
       date: ride.date,
+      time: ride.time,
       endedAt: isoTime(ride.endedAt!),
       destinationLabel: ride.destination.label,
       paymentType: ride.paymentType,

@@ -73,6 +73,11 @@ test.each([
   const onMonday = await earningsOf(driver);
   expect(onMonday).toMatchObject({ today: ridesWorth(1), week: ridesWorth(1) });
   expect(onMonday.days[0]).toEqual({ date: monday, isToday: true, totals: ridesWorth(1) });
+
+  const lastWeek = await driver.get('/driver/earnings?weeksAgo=1');
+  expect(lastWeek).toMatchObject({ today: ridesWorth(1), week: ridesWorth(4), hasEarlier: false });
+  expect(lastWeek.rides.map(({ time }) => time)).toEqual(['23:59', '03:30', '00:01', '23:59']);
+  expect(onMonday.hasEarlier).toBe(true);
 });
 
 test("a ride abroad counts on its own city's date, in its own currency", async () => {

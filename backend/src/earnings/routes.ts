@@ -4,5 +4,7 @@ import type { RidesContext } from '../rides/context';
 import { earningsOf } from './earnings-of';
 
 export function registerEarningsRoutes(app: Http, ctx: RidesContext): void {
-  serve(app, 'GET /driver/earnings', ({ identity }) => earningsOf(ctx, identity.userId));
+  serve(app, 'GET /driver/earnings', ({ identity, query }) =>
+    earningsOf(ctx, identity.userId, query.weeksAgo),
+  );
 }

@@ -88,6 +88,11 @@ export function useDriverProfile(): UseQueryResult<Driver> {
   return useQuery({ queryKey: QUERY_KEYS.driver, queryFn: fetchDriver, staleTime: 0 });
 }
 
-export function useEarnings(): UseQueryResult<Earnings> {
-  return useQuery({ queryKey: QUERY_KEYS.earnings, queryFn: fetchEarnings, staleTime: 0 });
+/** With `weeksAgo`, that week and every ride in it. */
+export function useEarnings(weeksAgo?: number): UseQueryResult<Earnings> {
+  return useQuery({
+    queryKey: [...QUERY_KEYS.earnings, weeksAgo],
+    queryFn: () => fetchEarnings(weeksAgo),
+    staleTime: 0,
+  });
 }

@@ -1,11 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { TabBarShown } from '../components/kit/use-edge-insets';
 import { AccountScreen } from '../screens/AccountScreen';
 import { HomeScreen } from '../screens/rider/HomeScreen';
-import { useDriver } from '../store/driver';
+import { useDriver, useOpenOffer } from '../store/driver';
 import { useSession } from '../store/session';
-import type { TabRoutes } from './routes';
+import type { ScreenProps, TabRoutes } from './routes';
 import { laterScreen } from './screen-loader';
 import { TabBar } from './TabBar';
 
@@ -15,10 +15,17 @@ const DriverHomeScreen = laterScreen('DriverHome');
 const EarningsScreen = laterScreen('Earnings');
 const TripsScreen = laterScreen('Trips');
 
-export function Tabs(): ReactElement {
+export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
   const mode = useSession((state) => state.mode);
-  const isOnline = useDriver((state) => state.online);
-  const showsBar = mode === 'RIDER' || !isOnline;
+  const isOnDuty = useDriver((state) => state.online) && mode === 'DRIVER';
+  const offerId = useOpenOffer()?.offerId;
+  const showsBar = !(isOnDuty && offerId);
+
+  // An offer lasts 15 s, so it comes in front of whatever the driver is reading.
+  useEffect(() => {
+    if (isOnDuty && offerId) navigation.popTo('Tabs', { screen: 'DriverHome' });
+  }, [isOnDuty, offerId, navigation]);
+
   return (
     <TabBarShown value={showsBar}>
       <Tab.Navigator
@@ -36,7 +43,7 @@ export function Tabs(): ReactElement {
             <Tab.Screen name="Earnings" component={EarningsScreen} />
           </>
         )}
-        <Tab.Screen name="Account" component={AccountScreen} />
+        {!isOnDuty && <Tab.Screen name="Account" component={AccountScreen} />}
       </Tab.Navigator>
     </TabBarShown>
   );

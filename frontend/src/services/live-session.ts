@@ -1,5 +1,6 @@
 import { isOffline, useConnection } from '../store/connection';
 import { takePosition } from '../store/live-position';
+import { useSession } from '../store/session';
 import { fetchAccount } from './api/accounts';
 import { onForeground } from './app-state';
 import { applyRide } from './apply-ride';
@@ -10,6 +11,16 @@ import { runRideAlerts } from './ride-alerts';
 import { checkLink, onServerEvent, onSocketConnect } from './socket';
 import { keepSocketConnected } from './socket-connection';
 import { stopAll } from './stop-all';
+
+function refreshDriver(): void {
+  void refreshQueries('account', 'driver');
+}
+
+/** Such a driver sits watching the screen, and may have been verified while the link was down. */
+function isAwaitingVerification(): boolean {
+  const status = useSession.getState().user?.driverStatus;
+  return status === 'PENDING' || status === 'SUSPENDED';
+}
 
 /** What runs for as long as someone is signed in. Returns the function that stops it. */
 export function runLiveSession(): () => void {
@@ -24,7 +35,9 @@ export function runLiveSession(): () => void {
     onServerEvent('ride:status', applyRide),
     onServerEvent('driver:location', takePosition),
     onServerEvent('share:ended', () => void refreshQueries('shareLink')),
+    onServerEvent('driver:changed', refreshDriver),
     onSocketConnect(resync.request),
+    onSocketConnect(() => isAwaitingVerification() && refreshDriver()),
     // HTTP can time out and recover under a socket that never noticed.
     useConnection.subscribe((now, before) => {
       if (isOffline(before) && !isOffline(now) && before.socketConnected) resync.request();

@@ -36,7 +36,7 @@ export const OFFER: Offer = {
   paymentType: 'CASH',
 };
 
-const NO_EARNINGS: Earnings = { today: [], week: [], days: [], rides: [], balances: [] };
+const NO_EARNINGS: Earnings = { today: [], week: [], days: [], rides: [], hasEarlier: false, balances: [] };
 
 /** A ride as its driver is sent it. */
 export function forDriver(ride: Ride): Ride {

@@ -6,7 +6,11 @@ import type { RouteSpecs } from '../route';
 
 export const DRIVER_ROUTES = {
   'GET /driver': { summary: "The caller's driver record", reply: api.Driver },
-  'GET /driver/earnings': { summary: "Today's and this week's earnings", reply: api.Earnings },
+  'GET /driver/earnings': {
+    summary: "Today's and a week's earnings",
+    query: api.EarningsQuery,
+    reply: api.Earnings,
+  },
   'POST /driver/locations': {
     summary: "A driver's positions, for when there is no socket",
     body: PostedFixes,

@@ -23,8 +23,8 @@ export function EarnedRides({ rides }: Pick<Earnings, 'rides'>): ReactElement {
   }
   return (
     <Section title={t('driver.earnings.rides')}>
-      {rides.map(({ id, date, endedAt, destinationLabel, paymentType, net, currency }) => {
-        const when = `${format.weekday(noonOf(date))} ${format.time(endedAt)}`;
+      {rides.map(({ id, date, time, destinationLabel, paymentType, net, currency }) => {
+        const when = `${format.weekday(noonOf(date))} ${time}`;
         return (
           <ListRow
             key={id}

@@ -27,11 +27,13 @@ const EARNINGS: Earnings = {
       ...euros(50),
       id: 'a',
       date: MONDAY,
+      time: '23:45',
       endedAt: `${MONDAY}T10:00:00Z`,
       destinationLabel: 'Orly',
       paymentType: 'CASH',
     },
   ],
+  hasEarlier: true,
   balances: [{ currency: 'EUR', amount: -7, held: 3 }],
 };
 
@@ -58,7 +60,7 @@ test('earnings are shown by day and by week, one currency at a time', async () =
   expectTexts('€70.00', '€7.00', '€63.00', 'Orly');
 
   fireEvent.press(screen.getByLabelText('Mon, €45.00'));
-  expectTexts('4 Jan 2027', '€50.00', 'Orly');
+  expectTexts('4 Jan 2027', '€50.00', 'Orly', /Mon 23:45/);
 
   await tap('XOF', 'radio');
   expectTexts('2,418 F CFA', '363 F CFA', '2,055 F CFA');

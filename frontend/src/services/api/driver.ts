@@ -5,6 +5,6 @@ export function fetchDriver(): Promise<Driver> {
   return signedCall('GET /driver');
 }
 
-export function fetchEarnings(): Promise<Earnings> {
-  return signedCall('GET /driver/earnings');
+export function fetchEarnings(weeksAgo?: number): Promise<Earnings> {
+  return signedCall('GET /driver/earnings', { query: { weeksAgo } });
 }
