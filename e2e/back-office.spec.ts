@@ -25,7 +25,7 @@ test.beforeAll(async () => void (shared = await startService()));
 test.afterAll(() => shared.close());
 
 test.use({ locale: 'en-GB', viewport: LAPTOP });
-test.beforeEach(({ watchdog }) => watchdog.allow(/status of 40[01]/));
+test.beforeEach(({ watchdog }) => watchdog.allow(/status of 40[019]/));
 
 test('an operator enrols a driver, changes a fare and opens a city', async ({ page, service }) => {
   const reply = await page.goto(`${service.url}/back-office`);

@@ -2,19 +2,17 @@
 import type { RouteName } from './contract';
 import type { Method } from './route';
 
-type Values = Record<string, string | number | boolean | undefined>;
-
 /** Any route's `CallOf`, as the inside of a client sees it. */
 export interface AnyCall {
-  params?: Values;
-  query?: Values;
+  params?: object;
+  query?: object;
   headers?: object;
   body?: unknown;
 }
 
 /** Without `params`, the path keeps its placeholders. */
-export function addressOf(name: RouteName, params?: Values): { method: Method; path: string } {
+export function addressOf(name: RouteName, params?: object): { method: Method; path: string } {
   const [method, pattern] = name.split(' ') as [Method, string];
-  const path = params ? pattern.replace(/:(\w+)/g, (_, key) => encodeURIComponent(params[key]!)) : pattern;
-  return { method, path };
+  const fill = (_: string, key: string): string => encodeURIComponent(Reflect.get(params!, key));
+  return { method, path: params ? pattern.replace(/:(\w+)/g, fill) : pattern };
 }
