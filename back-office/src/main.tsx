@@ -2,6 +2,7 @@ import './forms/configure-zod';
 import './styles/base.css';
 import './styles/controls.css';
 import './styles/content.css';
+import './styles/plots.css';
 import './styles/trace.css';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createRoot } from 'react-dom/client';

@@ -22,7 +22,7 @@ const WORDS_OF: Record<string, string> = {
 
 function describe(field: string, value: unknown): string {
   if (typeof value === 'boolean') return t(value ? 'yes' : 'no');
-  if (typeof value === 'number') return field === 'commissionRate' ? percent(value) : typedNumber(value);
+  if (typeof value === 'number') return field.endsWith('Rate') ? percent(value) : typedNumber(value);
   if (typeof value === 'object')
     return Object.values(value ?? {})
       .map((part) => describe(field, part))
@@ -34,7 +34,9 @@ function describe(field: string, value: unknown): string {
 
 function Details({ details }: Pick<Change, 'details'>): ReactNode {
   const nameCity = useCityNames();
-  const shown = Object.keys(en.fields).filter((field) => field !== 'id' && (details[field] ?? '') !== '');
+  const shown = Object.keys(en.fields).filter(
+    (field) => field !== 'id' && String(details[field] ?? '') !== '',
+  );
   if (shown.length === 0) return null;
   return (
     <ul className="details">

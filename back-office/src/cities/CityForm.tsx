@@ -5,7 +5,7 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useLocation } from 'wouter';
 import { z } from 'zod';
-import { decimal } from '../forms/decimal';
+import { decimal, percentage } from '../forms/decimal';
 import { ChoicesField, NumberField, SelectField, TextField, TickField } from '../forms/fields';
 import { Form, useSavingForm } from '../forms/Form';
 import { typedNumber } from '../i18n/format';
@@ -38,6 +38,7 @@ const Fields = CityInput.pick({ name: true, currency: true, serviceKinds: true, 
   radiusKm: decimal(CityInput.shape.radiusKm, SMALL),
   cashStep: decimal(CityInput.shape.cashStep),
   referralReward: decimal(Amount),
+  vatRate: percentage(),
 });
 
 function typed(city?: PricedCity): z.input<typeof Fields> {
@@ -53,6 +54,7 @@ function typed(city?: PricedCity): z.input<typeof Fields> {
     radiusKm: number(city?.radiusKm),
     cashStep: number(city?.cashStep),
     referralReward: number(city?.referralReward),
+    vatRate: number(100 * (city?.vatRate ?? 0)),
     serviceKinds: city?.serviceKinds ?? [],
     cardsAllowed: city?.cardsAllowed ?? false,
   };
@@ -88,6 +90,7 @@ export function CityForm({ city }: { city?: PricedCity }): ReactNode {
       <NumberField name="radiusKm" unit="km" />
       <NumberField name="cashStep" unit={currency} hint={t('cities.cashStepHint')} />
       <NumberField name="referralReward" unit={currency} />
+      <NumberField name="vatRate" unit="%" hint={t('tariffs.vatHint')} />
       <ChoicesField
         name="serviceKinds"
         type="checkbox"

@@ -11,6 +11,7 @@ import { Loaded } from '../kit/Loaded';
 import { CityBadge } from './CitiesPage';
 import { CityForm } from './CityForm';
 import { FareCard } from './FareCard';
+import { QuotesCard } from './QuotesCard';
 import { changeCity } from './save-city';
 
 function CityDetails({ city }: { city: PricedCity }): ReactNode {
@@ -33,6 +34,7 @@ function CityDetails({ city }: { city: PricedCity }): ReactNode {
       {[...new Set([...city.serviceKinds, ...possible])].map((kind) => (
         <FareCard key={kind} city={city} kind={kind} />
       ))}
+      <QuotesCard city={city} />
       <Card title={t('cities.settings')}>
         <CityForm city={city} />
       </Card>

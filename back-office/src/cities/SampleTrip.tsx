@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { PricedCity } from '@ride-hailing/domain/api/operations';
-import { type FarePreviewRequest } from '@ride-hailing/domain/api/pricing';
+import type { DraftFareRule } from '@ride-hailing/domain/api/pricing';
 import { formatMoneyRange } from '@ride-hailing/domain/money-format';
 import type { ServiceKind } from '@ride-hailing/domain/vocabulary';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
@@ -25,7 +25,7 @@ interface SampleTripProps {
   city: PricedCity;
   kind: ServiceKind;
   /** The rule as typed, saved or not; undefined while a field cannot be read. */
-  draft: z.infer<typeof FarePreviewRequest>['draft'];
+  draft: DraftFareRule | undefined;
 }
 
 export function SampleTrip({ city: { id: cityId, currency }, kind, draft }: SampleTripProps): ReactNode {
@@ -42,9 +42,11 @@ export function SampleTrip({ city: { id: cityId, currency }, kind, draft }: Samp
     queryFn: body ? () => request('POST /ops/fare-preview', { body }) : skipToken,
     placeholderData: keepPreviousData,
   });
+  const hasExtras = !!(draft?.timeBands?.length || draft?.flatFares?.length);
   return (
     <div className="sample">
       <h3>{t('fares.sample')}</h3>
+      {hasExtras && <small>{t('tariffs.sampleHint')}</small>}
       <div className="pair">
         <FormProvider {...form}>
           <NumberField name="distanceM" unit="km" />

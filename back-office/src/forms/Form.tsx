@@ -20,6 +20,8 @@ import { useUnsavedWarning } from './unsaved';
 interface SavingForm<Typed extends FieldValues, Read> {
   methods: UseFormReturn<Typed, unknown, Read>;
   submit(event: FormEvent<HTMLFormElement>): void;
+  /** Takes what is typed as stored, so that leaving asks no question. */
+  markSaved(): void;
 }
 
 /**
@@ -41,20 +43,23 @@ export function useSavingForm<Typed extends FieldValues, Read extends FieldValue
   });
   const { mutateAsync } = useMutation({ mutationFn: (task: () => Promise<Saved>) => task() });
 
+  const markSaved = (): void => methods.reset(methods.getValues(), { keepDirtyValues: false });
+
   async function send(values: Read, button: string | undefined): Promise<void> {
     try {
       const saved = await mutateAsync(() => save(values, button));
-      methods.reset(methods.getValues(), { keepDirtyValues: false });
+      markSaved();
       onSaved?.(saved);
     } catch (error) {
       const named = error instanceof Refusal && (error.code === 'INVALID_PHONE' ? 'phone' : error.body.field);
-      const field = named && get(stored, named) !== undefined ? (named as Path<Typed>) : 'root';
+      const field = named && get(methods.getValues(), named) !== undefined ? (named as Path<Typed>) : 'root';
       methods.setError(field, { message: explainFailure(error) }, { shouldFocus: true });
     }
   }
 
   return {
     methods,
+    markSaved,
     submit(event) {
       event.preventDefault();
       if (methods.formState.isSubmitting) return;

@@ -22,3 +22,10 @@ export function decimal(
     })
     .pipe(range);
 }
+
+/** Typed from 0 to 100, and read as a share from 0 to 1. */
+export function percentage(): z.ZodType<number, string> {
+  return decimal(z.number().min(0).max(100), { neverThousands: true }).transform((percent) =>
+    Number((percent / 100).toPrecision(12)),
+  );
+}

@@ -20,12 +20,12 @@ export interface Choice {
   label: string;
 }
 
-interface FieldProps {
-  name: FieldName;
+/** A field in a list's row has a path for a name, and so brings its own label. */
+type FieldProps = ({ name: FieldName; label?: undefined } | { name: string; label: string }) & {
   hint?: string;
   /** Takes the whole row. */
   wide?: boolean;
-}
+};
 
 interface Wiring {
   label: string;
@@ -35,14 +35,15 @@ interface Wiring {
   remark: ReactNode;
 }
 
-function useField({ name, hint }: FieldProps): Wiring {
+function useField(field: FieldProps): Wiring {
+  const { name, hint } = field;
   const { t } = useTranslation();
   const id = useId();
   const { register } = useFormContext();
   const error: FieldError | undefined = get(useFormState({ name }).errors, name);
   return {
     id,
-    label: t(`fields.${name}`),
+    label: field.label === undefined ? t(`fields.${field.name}`) : field.label,
     control: { ...register(name), 'aria-invalid': error !== undefined, 'aria-describedby': `${id}-remark` },
     remark: (
       <small id={`${id}-remark`} className={error && 'problem'} aria-live="polite">
@@ -54,8 +55,9 @@ function useField({ name, hint }: FieldProps): Wiring {
 
 type TextProps = FieldProps & { unit?: string } & InputHTMLAttributes<HTMLInputElement>;
 
-export function TextField({ name, hint, wide, unit, ...input }: TextProps): ReactNode {
-  const { id, label, control, remark } = useField({ name, hint });
+export function TextField(props: TextProps): ReactNode {
+  const { hint: _hint, label: _label, wide, unit, ...input } = props;
+  const { id, label, control, remark } = useField(props);
   return (
     <div className={wide ? 'field wide' : 'field'}>
       <label htmlFor={id}>{unit ? `${label} (${unit})` : label}</label>

@@ -36,6 +36,12 @@ export function day(instant: string): string {
   return new Date(instant).toLocaleDateString(locale(), { dateStyle: 'medium', timeZone: 'UTC' });
 }
 
+/** From 1 for Monday. */
+export function weekday(dayOfWeek: number): string {
+  // 2024 began on a Monday.
+  return new Date(2024, 0, dayOfWeek).toLocaleDateString(locale(), { weekday: 'short' });
+}
+
 /** In the browser's time zone. */
 export function moment(instant: string, timeStyle: 'short' | 'medium' = 'short'): string {
   return new Date(instant).toLocaleString(locale(), { dateStyle: 'medium', timeStyle });

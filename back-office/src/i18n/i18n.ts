@@ -8,6 +8,7 @@ import * as problems from './problems';
 import * as reasons from './reasons';
 import * as rides from './rides';
 import * as setup from './setup';
+import * as tariffs from './tariffs';
 
 const LANGUAGE_KEY = 'back-office-language';
 const en = {
@@ -18,6 +19,7 @@ const en = {
   ...reasons.en,
   ...rides.en,
   ...setup.en,
+  ...tariffs.en,
 };
 const fr = {
   ...common.fr,
@@ -27,6 +29,7 @@ const fr = {
   ...reasons.fr,
   ...rides.fr,
   ...setup.fr,
+  ...tariffs.fr,
 };
 
 declare module 'i18next' {

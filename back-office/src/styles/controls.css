@@ -105,6 +105,25 @@ form {
 .field.wide {
   grid-column: 1 / -1;
 }
+.field.row {
+  display: grid;
+  justify-items: start;
+  gap: 12px;
+  padding: 8px 16px 16px;
+  border: 1px solid var(--border);
+  border-radius: 16px;
+}
+.field.row > legend {
+  margin: 0;
+  padding: 0 4px;
+}
+.field.row > .fields {
+  width: 100%;
+}
+.field.adding {
+  display: grid;
+  justify-items: start;
+}
 .field > :is(label, legend) {
   display: block;
   margin-bottom: 4px;

@@ -20,6 +20,9 @@ import {
 export const SplitCount = z.int().min(1).max(MAX_SPLIT);
 export const QuoteId = z.string().min(1).max(40_000);
 
+export const MOST_TIME_BANDS = 20;
+export const MOST_FLAT_FARES = 30;
+
 const TimeOfDay = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'must be a time such as 22:00');
 
 export const TimeBand = z.object({
@@ -51,8 +54,8 @@ export const FareRule = z.object({
   includedMin: z.number().min(0).max(600).optional(),
   bookingFee: Amount.optional(),
   /** Where several hold, the first counts. */
-  timeBands: z.array(TimeBand).max(20).optional(),
-  flatFares: z.array(FlatFare).max(30).optional(),
+  timeBands: z.array(TimeBand).max(MOST_TIME_BANDS).optional(),
+  flatFares: z.array(FlatFare).max(MOST_FLAT_FARES).optional(),
 });
 export type FareRule = z.infer<typeof FareRule>;
 
