@@ -54,7 +54,7 @@ export function location(): object {
     getForegroundPermissionsAsync: jest.fn(permission),
     requestForegroundPermissionsAsync: jest.fn(permission),
     watchPositionAsync: jest.fn(async (_options: object, report: (location: LocationObject) => void) => {
-      report(phone.location());
+      if (phone.hasGps) report(phone.location());
       return subscribe(phone.process.watchers, report);
     }),
     // LocationModule.kt: without the background permission it takes a foreground service, started from the front.

@@ -20,6 +20,7 @@ export class PhoneSystem {
 
   appState: 'active' | 'background' = 'active';
   hasNetwork = true;
+  hasGps = true;
   locationAccess: 'precise' | 'approximate' | 'refused' = 'precise';
   allowsNotifications = true;
   /** The Hôtel de Ville in Paris. */
