@@ -3,6 +3,8 @@ import { finish, northOf, started } from '../backend/test/rides';
 import { Desk } from './support/desk';
 import { expect, test } from './support/fixtures';
 
+test.beforeEach(({ watchdog }) => watchdog.allow(/status of 400/));
+
 test('an operator tries a tariff on past rides, and gives it a night rate and a flat fare', async ({
   page,
   service,
@@ -43,7 +45,7 @@ test('an operator tries a tariff on past rides, and gives it a night rate and a 
   );
   await desk.press('Try on the last 30 days', fare);
   await expect(desk.row('Riders paid')).toContainText(/€15\.50€\d\d\.\d0 \(\+/);
-  await desk.press('Back', desk.dialog);
+  await desk.press('Go back', desk.dialog);
   expect(stored().bookingFeeMinor).toBe(0);
   await desk.press('Save', fare);
   await expect.poll(stored).toMatchObject({

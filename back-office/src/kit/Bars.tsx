@@ -28,7 +28,7 @@ export function Bars({ title, series, bars, format }: BarsProps): ReactNode {
       <div className="bars">
         {bars.map(({ tick, description, values }) => (
           <div key={description} role="img" aria-label={description} title={description}>
-            <div className="stack">
+            <div className="pile">
               {series.map(({ name, tone }, index) => (
                 <i
                   key={name}

@@ -25,13 +25,13 @@
   display: flex;
   justify-content: center;
 }
-.stack {
+.pile {
   display: flex;
   flex-direction: column-reverse;
   height: 120px;
   border-bottom: 1px solid var(--idle);
 }
-.bars > div:hover .stack {
+.bars > div:hover .pile {
   background: var(--muted);
 }
 .legend {
