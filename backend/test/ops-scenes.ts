@@ -63,6 +63,7 @@ export const OPS_SCENES: Record<string, Stage | Stage[]> = {
     },
   }),
   'GET /ops/quote-accuracy': async () => ({ query: { days: 7 } }),
+  'GET /ops/cities/:id/data': async () => ({ params: { id: 'paris' } }),
   'GET /ops/cities/:id/quotes': async () => ({ params: { id: 'paris' }, query: { days: 7 } }),
   'POST /ops/fare-replay': async () => ({
     body: { cityId: 'paris', kind: 'VTC', draft: DraftFareRule.parse(CHECK_4_RULE) },

@@ -9,6 +9,7 @@ import { ConfirmButton } from '../kit/Dialog';
 import { Card, Page } from '../kit/layout';
 import { Loaded } from '../kit/Loaded';
 import { CityBadge } from './CitiesPage';
+import { CityDataCard } from './CityDataCard';
 import { CityForm } from './CityForm';
 import { FareCard } from './FareCard';
 import { QuotesCard } from './QuotesCard';
@@ -35,6 +36,7 @@ function CityDetails({ city }: { city: PricedCity }): ReactNode {
         <FareCard key={kind} city={city} kind={kind} />
       ))}
       <QuotesCard city={city} />
+      <CityDataCard cityId={city.id} />
       <Card title={t('cities.settings')}>
         <CityForm city={city} />
       </Card>

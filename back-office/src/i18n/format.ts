@@ -18,6 +18,10 @@ export function typedNumber(value: number): string {
   return value.toLocaleString(locale(), { useGrouping: false, maximumFractionDigits: 7 });
 }
 
+export function count(value: number): string {
+  return value.toLocaleString(locale());
+}
+
 export function percent(share: number): string {
   return share.toLocaleString(locale(), { style: 'percent', maximumFractionDigits: 2 });
 }

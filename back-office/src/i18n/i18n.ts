@@ -1,6 +1,7 @@
 import type { Language } from '@ride-hailing/domain/vocabulary';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import * as cityData from './city-data';
 import * as common from './common';
 import * as fields from './fields';
 import * as money from './money';
@@ -12,6 +13,7 @@ import * as tariffs from './tariffs';
 
 const LANGUAGE_KEY = 'back-office-language';
 const en = {
+  ...cityData.en,
   ...common.en,
   ...fields.en,
   ...money.en,
@@ -22,6 +24,7 @@ const en = {
   ...tariffs.en,
 };
 const fr = {
+  ...cityData.fr,
   ...common.fr,
   ...fields.fr,
   ...money.fr,

@@ -127,6 +127,22 @@ td:is(.short, .figure) {
   padding: 16px 0;
   text-align: center;
 }
+.command {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) auto;
+  align-items: center;
+  gap: 8px 12px;
+}
+.command h3 {
+  grid-column: 1 / -1;
+}
+.command code {
+  padding: 12px;
+  border-radius: 12px;
+  background: var(--muted);
+  font-size: 13px;
+  line-height: 20px;
+}
 .skeleton {
   height: 120px;
   border-radius: 16px;

@@ -3,6 +3,7 @@ import type { Point } from '@ride-hailing/domain/geo';
 import type { RoadSurvey } from '@ride-hailing/domain/road-survey';
 import type { Language } from '@ride-hailing/domain/vocabulary';
 import type { PlatformContext } from '../platform/context';
+import type { CityImport } from './city-data-folder';
 import type { CityDirectory } from './city-directory';
 import type { CityMap } from './map/city-map';
 import type { Journey } from './roads/journey';
@@ -22,6 +23,8 @@ export interface Atlas {
   inspect(city: CityRow, point: Point, language: Language): Promise<DescribedPoint>;
   /** A point in words. */
   describe(city: CityRow, point: Point, language: Language): Promise<string>;
+  /** Those in force. */
+  importsOf(city: CityRow): CityImport[];
   hasRoads(city: CityRow): boolean;
   /** By road where it can be; otherwise `straightWay`. */
   route(city: CityRow, journey: Journey, detourFactor: number, errand: Errand): Promise<Way>;

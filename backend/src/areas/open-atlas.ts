@@ -51,6 +51,7 @@ export async function openAtlas(
     },
     describe: async (city, point, language) =>
       describePoint(await cityData.placesOf(city), point, language).label,
+    importsOf: (city) => cityData.importsInForce().filter(({ cityId }) => cityId === city.id),
     hasRoads: (city) => graphOf(city) !== undefined,
     tripsImportOf: (city) =>
       cityData.importsInForce().find(({ cityId, kind }) => cityId === city.id && kind === 'trips')?.folder,

@@ -3,11 +3,14 @@ import { cityAt, cityHolds } from '@ride-hailing/domain/service-area';
 import type { Http } from '../platform/http/create-http';
 import { serve } from '../platform/http/serve';
 import type { AreasContext } from './context';
+import { describeCityData } from './describe-city-data';
 
 const OUTSIDE_EVERY_CITY = { en: 'Outside the served areas', fr: 'Hors des zones desservies' };
 const TILE_CACHE_S = 24 * 60 * 60;
 
-export function registerAreaRoutes(app: Http, { cities, atlas }: AreasContext): void {
+export function registerAreaRoutes(app: Http, ctx: AreasContext): void {
+  const { cities, atlas } = ctx;
+
   serve(app, 'GET /places', ({ query: { q, lat, lng, cityId } }) => {
     if ((lat === undefined) !== (lng === undefined)) throw invalidField('lat', { type: 'HALF_A_POINT' });
     const near = lat === undefined || lng === undefined ? undefined : { lat, lng };
@@ -31,6 +34,8 @@ export function registerAreaRoutes(app: Http, { cities, atlas }: AreasContext): 
       inWater: false,
     };
   });
+
+  serve(app, 'GET /ops/cities/:id/data', ({ params }) => describeCityData(ctx, cities.get(params.id)));
 
   serve(app, 'GET /map/sources', () => atlas.map.sources());
 

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { Refusal } from '@ride-hailing/domain/refusal';
+import { warmUp } from '../areas/warm-up';
 import { SECRET_FILES } from '../platform/data-folder';
 import { rootCause } from '../platform/log';
 import type { Settings } from '../platform/settings';
@@ -14,6 +15,7 @@ export async function launch(parts: ServerParts): Promise<{ server: RideServer; 
       ? new StartError(`DATABASE_URL: cannot use the database (${String(cause.cause)})`)
       : error;
   });
+  await warmUp(server.ctx);
   const url = await server.listen().catch((error: Error) => {
     throw new StartError(`HOST or PORT: ${error.message}`);
   });

@@ -1,3 +1,9 @@
+/** How the operator runs the command on this server's data. */
+export interface CommandLine {
+  program: string;
+  isDemo: boolean;
+}
+
 export interface Settings {
   host: string;
   port: number;
@@ -15,4 +21,6 @@ export interface Settings {
   cardVault?: string;
   trustProxy: boolean;
   sentryDsn?: string;
+  /** Absent where nothing can be imported. */
+  commandLine?: CommandLine;
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import * as api from '../areas';
+import { CityData } from '../city-data';
 import { CityId } from '../common';
 import type { RouteSpecs } from '../route';
 
@@ -24,6 +25,11 @@ export const AREA_ROUTES = {
     summary: 'Describe a point in words',
     query: api.ReverseQuery,
     reply: api.DescribedPoint,
+  },
+  'GET /ops/cities/:id/data': {
+    summary: "What was imported for a city, and the commands that import its streets and addresses",
+    params: z.object({ id: CityId }),
+    reply: CityData,
   },
   'GET /map/sources': { summary: "Where the map's tiles are", isPublic: true, reply: api.MapSources },
   'GET /map/tiles/:z/:x/:y': {
