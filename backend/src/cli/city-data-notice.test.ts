@@ -13,7 +13,10 @@ import { cityDataNotice } from './city-data-notice';
 import { commandLine } from './command-line';
 
 const installed = { program: 'ride-hailing', isDemo: false };
-const server = await startServer({ imports: true, settings: { commandLine: { ...installed, isDemo: true } } });
+const server = await startServer({
+  imports: true,
+  settings: { commandLine: { ...installed, isDemo: true } },
+});
 afterAll(() => server.close());
 afterEach(() => void vi.unstubAllEnvs());
 
@@ -51,7 +54,8 @@ test('the start and the back office say what a city has, and how to give it stre
 });
 
 test('every seeded city has an extract to download, and a city elsewhere is asked for a file', () => {
-  for (const city of SEED_CITIES) expect(importCommands(installed, city).extract, city.id).toContain('https://');
+  for (const city of SEED_CITIES)
+    expect(importCommands(installed, city).extract, city.id).toContain('https://');
   expect(importCommands(installed, { id: 'porto', countryCode: 'PT' })).toEqual({
     extract: 'ride-hailing import porto EXTRACT.osm.pbf',
     addresses: null,

@@ -16,7 +16,9 @@ export async function cityDataNotice(ctx: AreasContext): Promise<string> {
   const all = await Promise.all(
     ctx.cities.active().map(async (city) => ({ id: city.id, ...(await describeCityData(ctx, city)) })),
   );
-  const lines = all.filter(({ imports }) => imports.length > 0).map((city) => `${city.id}: ${summaryOf(city)}`);
+  const lines = all
+    .filter(({ imports }) => imports.length > 0)
+    .map((city) => `${city.id}: ${summaryOf(city)}`);
   const bare = all.filter(({ imports }) => !imports.some(({ kind }) => kind === 'EXTRACT'));
   const example = bare.find(({ id }) => id === EXAMPLE_CITY) ?? bare[0];
   if (example) {

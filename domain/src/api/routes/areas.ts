@@ -27,7 +27,7 @@ export const AREA_ROUTES = {
     reply: api.DescribedPoint,
   },
   'GET /ops/cities/:id/data': {
-    summary: "What was imported for a city, and the commands that import its streets and addresses",
+    summary: 'What was imported for a city, and the commands that import its streets and addresses',
     params: z.object({ id: CityId }),
     reply: CityData,
   },
