@@ -2,7 +2,7 @@ import type { Server as HttpServer } from 'node:http';
 import { setImmediate } from 'node:timers/promises';
 import type { ClientEvents } from '@ride-hailing/domain/api/events';
 import { Refusal } from '@ride-hailing/domain/refusal';
-import { REQUEST_TIMEOUT_MS, SECOND_MS } from '@ride-hailing/domain/timings';
+import { SECOND_MS } from '@ride-hailing/domain/timings';
 import pLimit from 'p-limit';
 import { Server, type Socket } from 'socket.io';
 import type { z } from 'zod';
@@ -16,7 +16,8 @@ import type { Realtime, UserSocket } from './socket-types';
 const MAX_MESSAGE_BYTES = 8192;
 const MAX_SOCKETS_PER_USER = 10;
 const HANDSHAKE_STEPS_PER_TURN = 64;
-const HEARTBEAT = { pingInterval: 12 * SECOND_MS, pingTimeout: REQUEST_TIMEOUT_MS };
+/** A beat costs about as much as a driver's ping, so they are as few as a 20 s limit allows. */
+const HEARTBEAT = { pingInterval: 14 * SECOND_MS, pingTimeout: 6 * SECOND_MS };
 /** The longest that either end takes to notice a link that died without closing. */
 export const DEAD_LINK_MS = HEARTBEAT.pingInterval + HEARTBEAT.pingTimeout;
 
