@@ -1,6 +1,6 @@
 import { metresBetween, pointBetween, roundedPoint, type Point } from '@ride-hailing/domain/geo';
 import { houseNumbersIn } from '../places/house-number';
-import type { Address } from '../places/place-gatherer';
+import type { Address } from '../places/address-table';
 
 const STEP_OF_RULE: Partial<Record<string, number>> = { odd: 2, even: 2, all: 1 };
 /** A longer run is a slip in one of its ends. */

@@ -1,8 +1,11 @@
 import { metresBetween, pointBetween, type Point } from '@ride-hailing/domain/geo';
 import { cityHolds, type Circle } from '@ride-hailing/domain/service-area';
 import type { PlaceKind } from '@ride-hailing/domain/vocabulary';
+import type { Address } from '../places/address-table';
+import { unpackPoints } from '../places/packed';
 import { IMPORTANCE_OF_KIND, labelFrom, middleOf, type KnownPlace, type Zone } from '../places/place';
-import { PlaceGatherer, type Address } from '../places/place-gatherer';
+import { PlaceGatherer } from '../places/place-gatherer';
+import { IdIndex } from './id-index';
 import type { OsmElement, OsmNode, OsmRelation, OsmWay, Tags } from './osm';
 import { airportsFrom, type Terminal } from './osm-airports';
 import { TownBoundaries } from './osm-boundaries';
@@ -42,9 +45,10 @@ export class OsmPlaces {
   private readonly boundaries = new TownBoundaries();
   private readonly airfields: KnownPlace[] = [];
   private readonly terminals: Terminal[] = [];
-  /** The ends of interpolation lines are among these. A house with no street has "" until a line or relation gives one. */
-  private readonly houseNodes = new Map<number, Address>();
-  private readonly streetlessOutlines = new Map<string, Address>();
+  /** Nodes come first in the file, so a node's slot here is its house's row in the gatherer. */
+  private readonly houseNodes = new IdIndex();
+  /** In France, a house's street is often given only by a relation, which comes later in the file. */
+  private readonly streetlessRows = new Map<string, number>();
 
   node(node: OsmNode): void {
     this.consider(node, () => ({ lat: node.lat, lng: node.lon }));
@@ -59,7 +63,7 @@ export class OsmPlaces {
     }
     const rule = tags['addr:interpolation'];
     if (rule !== undefined) {
-      const known = refs.map((ref) => this.houseNodes.get(ref));
+      const known = refs.map((ref) => this.houseOf('node', ref));
       const street = streetIn(tags) ?? known.find((house) => house?.street)?.street ?? '';
       const ends = known.flatMap((house) => (house?.street === '' ? [house] : []));
       for (const house of [...ends, ...interpolatedHouses(rule, known, line())]) {
@@ -74,9 +78,9 @@ export class OsmPlaces {
     const { members, tags = {} } = relation;
     if (tags.type === 'associatedStreet' && tags.name !== undefined) {
       for (const { type, ref } of members) {
-        const house = type === 'node' ? this.houseNodes.get(ref) : this.streetlessOutlines.get(type + ref);
+        const house = this.houseOf(type, ref);
         if (house?.street === '')
-          this.gatherer.addHouse({ ...house, street: tags.name, zone: house.zone ?? zoneIn(tags) });
+          this.gatherer.addHouse({ ...house, street: tags.name, zone: zoneIn(tags) ?? house.zone });
       }
     }
     this.boundaries.consider(relation, lineOf);
@@ -89,12 +93,17 @@ export class OsmPlaces {
 
   finish(city: Circle, advance?: Advance): KnownPlace[] {
     this.houseNodes.clear();
-    this.streetlessOutlines.clear();
+    this.streetlessRows.clear();
     for (const airport of airportsFrom(this.airfields, this.terminals)) this.gatherer.addPlace(airport);
     const isInside = (point: Point): boolean => cityHolds(city, point);
     return this.gatherer
       .finish((point) => this.boundaries.townAt(point), advance)
-      .filter((place) => isInside(place) || place.houses?.some(isInside) || place.course?.some(isInside));
+      .filter((place) => isInside(place) || unpackPoints(place.course ?? []).some(isInside));
+  }
+
+  private houseOf(type: OsmElement['type'], id: number): Address | undefined {
+    const row = type === 'node' ? this.houseNodes.slotOf(id) : this.streetlessRows.get(type + id);
+    return row === undefined ? undefined : this.gatherer.houseAt(row);
   }
 
   private consider({ type, id, tags }: OsmElement, locate: () => Point): void {
@@ -116,9 +125,9 @@ export class OsmPlaces {
     }
 
     if (number === undefined) return;
-    const house = { lat, lng, number, street: streetIn(tags) ?? '', zone };
-    this.gatherer.addHouse(house);
-    if (type === 'node') this.houseNodes.set(id, house);
-    else if (house.street === '') this.streetlessOutlines.set(type + id, house);
+    const street = streetIn(tags) ?? '';
+    const row = this.gatherer.addHouse({ lat, lng, number, street, zone });
+    if (type === 'node') this.houseNodes.add(id);
+    else if (street === '') this.streetlessRows.set(type + id, row);
   }
 }

@@ -77,7 +77,11 @@ const ALIAS_KEYS = 'name:fr name:en name:nl name:pt name:ar alt_name short_name 
 );
 
 export function aliasesIn(tags: Tags): string[] {
-  return [...new Set(ALIAS_KEYS.flatMap((key) => tags[key]?.split(';') ?? []))].filter(
-    (alias) => alias !== tags.name,
-  );
+  const aliases: string[] = [];
+  for (const key of ALIAS_KEYS) {
+    for (const alias of tags[key]?.split(';') ?? []) {
+      if (alias !== tags.name && !aliases.includes(alias)) aliases.push(alias);
+    }
+  }
+  return aliases;
 }

@@ -1,82 +1,41 @@
 import { METRES_PER_DEGREE, metresPerDegreeEast, type Point } from '@ride-hailing/domain/geo';
 import { PLACE_KINDS } from '@ride-hailing/domain/vocabulary';
-import { exactMatch, misspeltMatches, plainMatches, type WordMatch } from './lexicon';
-import { LIKENESS } from './likeness';
 import type { Mention } from './mentions';
 import type { PlaceIndex } from './place-index';
 import { nearness, WORTH } from './ranking';
-import type { Piece, Query } from './read-query';
-import { WEIGHT_OF_COMMON_WORD } from './word-meanings';
-import { isNumber } from './words';
-
-interface Term {
-  weight: number;
-  matches: WordMatch[];
-}
+import type { Query } from './read-query';
+import { spotsAround } from './spots';
+import { tally } from './tally';
+import { termsOf, type Term } from './terms';
 
 /** Of streets, and as many of other places, so that the shops of a street cannot crowd it out. */
-const MOST_CANDIDATES = 24;
+const MOST_CANDIDATES = 20;
 const MOST_FOCUSES = 4;
-const SHORTEST_PART = 4;
 const STREET = PLACE_KINDS.indexOf('street');
+/** "rue" is in most names of a region. The rarest terms are read up to this many names in all. */
+const MOST_READ = 12_000;
+/** Of the names that have only commoner terms, these are tried. */
+const SAMPLE = { first: 3000, mostImportant: 1000, nearest: { count: 80, withinM: 2000 } };
 
-// Kept between searches, which never overlap: clearing what one touched is cheaper than allocating.
-let tally = { sums: new Float32Array(), lastTerms: new Uint8Array(), touched: new Uint32Array() };
-
-/** "lafayette" holds "fayette", and "saintlazare" holds "saint" and "lazare". */
-function partsOf({ lexicon }: PlaceIndex, { text }: Piece): WordMatch[] {
-  if (isNumber(text)) return [];
-  return Array.from({ length: Math.max(0, text.length - SHORTEST_PART) }, (_, at) => SHORTEST_PART + at)
-    .flatMap((length) => [text.slice(0, length), text.slice(-length)])
-    .flatMap((part) => exactMatch(lexicon, part, part.length / text.length));
-}
-
-function termsOf(index: PlaceIndex, query: Query, mentions: readonly Mention[]): Term[] {
-  const { lexicon } = index;
-  const hasOnlySmallWords = query.weights.every((weight) => weight === 0);
-  const words = query.words.flatMap((word, at): Term[] => {
-    // "rue la" may be the start of "rue Lafayette".
-    const weight = query.weights[at] || (word.isLast || hasOnlySmallWords ? WEIGHT_OF_COMMON_WORD : 0);
-    if (weight === 0) return [];
-    const mayBeNoName =
-      isNumber(word.text) ||
-      query.isDetail[at] ||
-      mentions.some(({ piece, quality }) => quality === LIKENESS.same && piece.first <= at && at < piece.end);
-    const matches = [
-      ...plainMatches(lexicon, word),
-      ...misspeltMatches(lexicon, word),
-      ...partsOf(index, word),
-    ];
-    return [{ weight: mayBeNoName ? weight / 2 : weight, matches }];
+function addUp(index: PlaceIndex, terms: Term[], points: readonly Point[]): void {
+  tally.start(index);
+  let left = MOST_READ;
+  const common = terms.filter((term) => {
+    left -= term.spellingCount;
+    if (left >= 0) tally.read(index, term, term.weight, Infinity);
+    return left < 0;
   });
-  const joined = query.joined.map((piece) => ({ weight: 1, matches: plainMatches(lexicon, piece) }));
-  return [...words, ...joined].filter(({ matches }) => matches.length > 0);
-}
+  if (common.length === 0) return;
 
-/** Sums for each spelling the weight of the terms that it has, and returns the spellings that have any. */
-function addUp(
-  { spellingsOfWord: { content, starts }, placeOfSpelling }: PlaceIndex,
-  terms: Term[],
-): Uint32Array {
-  const size = placeOfSpelling.length;
-  if (tally.sums.length < size) {
-    tally = { sums: new Float32Array(size), lastTerms: new Uint8Array(size), touched: new Uint32Array(size) };
-  }
-  const { sums, lastTerms, touched } = tally;
-  let count = 0;
-  for (let term = 1; term <= terms.length; term++) {
-    const { weight, matches } = terms[term - 1]!;
-    for (const { first, end, quality } of matches.sort((a, b) => b.quality - a.quality)) {
-      for (let at = starts[first]!, stop = starts[end]!; at < stop; at++) {
-        const spelling = content[at]!;
-        if (lastTerms[spelling] === term) continue;
-        if (lastTerms[spelling] === 0) touched[count++] = spelling;
-        lastTerms[spelling] = term;
-        sums[spelling]! += weight * quality;
-      }
+  tally.read(index, common[0]!, 0, SAMPLE.first);
+  for (const spelling of index.firstSpellings.subarray(0, SAMPLE.mostImportant)) tally.include(spelling);
+  for (const spots of [index.spots.street, index.spots.landmark]) {
+    for (const point of points) {
+      for (const { placeId } of spotsAround(spots, point, SAMPLE.nearest))
+        tally.include(index.firstSpellings[placeId]!);
     }
   }
-  return touched.subarray(0, count);
+  for (const term of common) tally.lookUp(index, term);
 }
 
 class Shortlist {
@@ -116,13 +75,13 @@ export function candidatesIn(
     );
 
   const [streets, others] = [new Shortlist(), new Shortlist()];
-  const touched = addUp(index, termsOf(index, query, mentions));
-  const { sums, lastTerms } = tally;
-  for (let at = 0; at < touched.length; at++) {
-    const spelling = touched[at]!;
-    const id = placeOfSpelling[spelling]!;
+  addUp(index, termsOf(index, query, mentions), [near, ...focuses.slice(0, 1)]);
+  const { sums, spellings } = tally;
+  for (let at = 0; at < spellings.length; at++) {
+    const spelling = spellings[at]!;
     const sum = sums[spelling]!;
-    sums[spelling] = lastTerms[spelling] = 0;
+    if (sum === 0) continue;
+    const id = placeOfSpelling[spelling]!;
     const list = kinds[id] === STREET ? streets : others;
     const score =
       WORTH.word * sum +

@@ -1,8 +1,8 @@
 import { metresBetween, pointBetween, roundedPoint } from '@ride-hailing/domain/geo';
 import { areSameSuffix } from './house-number';
-import { numbered, startsOf } from './packed';
+import { numbered, pointAt, startsOf } from './packed';
 import type { House, HouseNumber, KnownPlace } from './place';
-import { indexSpots, spotAt, type Spots } from './spots';
+import { indexSpots, type Spots } from './spots';
 
 /** Houses are not searched by word. They hang from their street, in the order of their numbers. */
 export interface HouseIndex {
@@ -21,12 +21,12 @@ export interface HouseGuess {
   numbersAway: number;
 }
 
+const NO_HOUSES: number[] = [];
 /** Further apart, two houses say little about the road between them. */
 const LONGEST_GUESSED_STRETCH_M = 500;
 
 export function indexHouses(places: readonly KnownPlace[]): HouseIndex {
-  const ofPlace = places.map((place) => place.houses?.toSorted((a, b) => a.number - b.number) ?? []);
-  const starts = startsOf(ofPlace);
+  const starts = startsOf(places.map(({ houses }) => houses?.numbers ?? NO_HOUSES));
   const count = starts[places.length]!;
   const [numbers, suffixIds, approximates] = [
     new Uint32Array(count),
@@ -34,20 +34,19 @@ export function indexHouses(places: readonly KnownPlace[]): HouseIndex {
     new Uint8Array(count),
   ];
   const suffixes = numbered<string>(String);
-  let id = 0;
-  for (const houses of ofPlace) {
-    for (const { number, suffix, approximate } of houses) {
-      numbers[id] = number;
-      suffixIds[id] = suffixes.idOf(suffix);
-      approximates[id++] = approximate ? 1 : 0;
-    }
-  }
-  return { starts, spots: indexSpots(ofPlace), numbers, suffixIds, suffixes: suffixes.values, approximates };
+  places.forEach(({ houses }, id) => {
+    if (!houses) return;
+    numbers.set(houses.numbers, starts[id]);
+    suffixIds.set(houses.suffixes.map(suffixes.idOf), starts[id]);
+    approximates.set(houses.approximates.map(Number), starts[id]);
+  });
+  const spots = indexSpots(places, ({ houses }) => houses?.points);
+  return { starts, spots, numbers, suffixIds, suffixes: suffixes.values, approximates };
 }
 
 export function houseAt(index: HouseIndex, id: number): House {
   return {
-    ...spotAt(index.spots, id),
+    ...pointAt(index.spots.points, id),
     number: index.numbers[id]!,
     suffix: index.suffixes[index.suffixIds[id]!]!,
     approximate: index.approximates[id] === 1,
@@ -73,9 +72,9 @@ export function findHouse(index: HouseIndex, streetId: number, wanted: HouseNumb
   }
   if (nearest === undefined) return undefined;
 
-  let point = spotAt(index.spots, nearest);
+  let point = pointAt(index.spots.points, nearest);
   if (awayOf(nearest) > 0 && below !== undefined && above !== undefined) {
-    const [from, to] = [spotAt(index.spots, below), spotAt(index.spots, above)];
+    const [from, to] = [pointAt(index.spots.points, below), pointAt(index.spots.points, above)];
     const share = awayOf(below) / (awayOf(below) + awayOf(above));
     if (metresBetween(from, to) < LONGEST_GUESSED_STRETCH_M)
       point = roundedPoint(pointBetween(from, to, share));

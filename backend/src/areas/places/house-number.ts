@@ -23,19 +23,20 @@ export function areSameSuffix(a: string, b: string): boolean {
 
 /** The numbers that a door bears: two for "12-14" or "12;14", and none for "Villa 3". */
 export function houseNumbersIn(written: string): HouseNumber[] {
-  return written.split(/\s*[-;,]\s*(?=\d)/).flatMap((one) => {
+  const numbers: HouseNumber[] = [];
+  for (const one of written.split(/\s*[-;,]\s*(?=\d)/)) {
     const [, digits, suffix = ''] = /^(\d+)(.*)$/.exec(one.trim()) ?? [];
     const number = Number(digits);
-    return number > 0 && number <= HIGHEST_NUMBER && suffix.length <= LONGEST_SUFFIX
-      ? [{ number, suffix }]
-      : [];
-  });
+    if (number > 0 && number <= HIGHEST_NUMBER && suffix.length <= LONGEST_SUFFIX)
+      numbers.push({ number, suffix });
+  }
+  return numbers;
 }
 
 /** "12 bis Rue Pasteur" as its number and its street. */
 export function splitAddress(address: string): { number: string; street: string } | undefined {
-  const [, number, street] = NUMBER_THEN_STREET.exec(address) ?? [];
-  return number === undefined || street === undefined ? undefined : { number, street };
+  const [, number = '', street = ''] = NUMBER_THEN_STREET.exec(address) ?? [];
+  return houseNumbersIn(number).length > 0 ? { number, street } : undefined;
 }
 
 export function addressOf({ number, suffix }: HouseNumber, street: string): string {

@@ -67,6 +67,8 @@ interface Strays {
   /** Of the words that nothing explains, leaving out those before a house number. */
   weight: number;
   hasAny: boolean;
+  /** The rider typed "place", and this is an avenue. */
+  isOtherType: boolean;
 }
 
 /** What the words that are neither name, house number nor locality say against a place. */
@@ -77,7 +79,7 @@ function straysOf(
   where: readonly Mention[],
   house?: TypedNumber,
 ): Strays {
-  const strays = { cost: 0, weight: 0, hasAny: false };
+  const strays = { cost: 0, weight: 0, hasAny: false, isOtherType: false };
   const isStreet = place.kind === 'street' || place.kind === 'address';
   query.words.forEach(({ text, isLast }, at) => {
     if (!isFree[at]) return;
@@ -91,6 +93,7 @@ function straysOf(
       strays.cost += house ? COST.remark : COST.strayNumber;
     } else if (isStreet && isStreetType(text)) {
       strays.cost += COST.strayWord * weight;
+      strays.isOtherType ||= house === undefined || at >= house.end;
     } else {
       const isBeforeAddress = house !== undefined && at < house.first;
       strays.cost += weight * (isBeforeAddress ? COST.strayWordBeforeAddress : COST.strayWord);
@@ -175,5 +178,11 @@ export function judgeMatch(
     (match.isInOrder ? 0 : COST.outOfOrder) -
     (hasGap(match) ? COST.gap : 0) -
     strays.cost;
-  return { place, score, isDoubtful: strays.weight > 0 || fits.some((one) => one < LEAST_SURE_FIT) };
+  const isOtherStreet =
+    strays.isOtherType && match.name.some((word, at) => isStreetType(word) && !match.ofName[at]);
+  return {
+    place,
+    score,
+    isDoubtful: strays.weight > 0 || isOtherStreet || fits.some((one) => one < LEAST_SURE_FIT),
+  };
 }

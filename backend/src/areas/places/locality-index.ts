@@ -31,8 +31,11 @@ export function localityKey(words: readonly string[]): string {
 
 function statedLocalities(places: readonly KnownPlace[]): Locality[] {
   const members = new Map<string, KnownPlace[]>();
+  const hasStreets = places.some(({ kind, zone }) => kind === 'street' && zone);
   for (const place of places) {
-    const { towns = [], postcode } = place.zone ?? {};
+    // Streets cover a town more evenly than its shops do.
+    if (!place.zone || (place.kind !== 'street' && hasStreets)) continue;
+    const { towns, postcode } = place.zone;
     for (const name of postcode === undefined ? towns : [...towns, postcode]) {
       if (!members.get(name)?.push(place)) members.set(name, [place]);
     }

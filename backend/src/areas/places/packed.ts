@@ -1,3 +1,5 @@
+import type { Point } from '@ride-hailing/domain/geo';
+
 // Half a million places as objects would take seconds to load and slow every garbage collection.
 // Packed end to end, they load as a few blocks of memory.
 
@@ -13,15 +15,29 @@ export function startsOf(items: readonly { length: number }[]): Uint32Array {
   return starts;
 }
 
-export function packStrings(strings: readonly string[]): Packed<string> {
-  return { content: strings.join(''), starts: startsOf(strings) };
+/** Each point's latitude, then its longitude, in millionths of a degree. */
+export type PackedPoints = number[];
+const UNITS_PER_DEGREE = 1e6;
+
+export function packPoints(points: readonly Point[]): PackedPoints {
+  const packed = new Array<number>(2 * points.length);
+  points.forEach(({ lat, lng }, at) => {
+    packed[2 * at] = Math.round(lat * UNITS_PER_DEGREE);
+    packed[2 * at + 1] = Math.round(lng * UNITS_PER_DEGREE);
+  });
+  return packed;
 }
 
-export function packLists(lists: readonly number[][]): Packed<Uint32Array> {
-  const starts = startsOf(lists);
-  const content = new Uint32Array(starts[lists.length]!);
-  lists.forEach((list, index) => content.set(list, starts[index]));
-  return { content, starts };
+export function pointAt(packed: ArrayLike<number>, at: number): Point {
+  return { lat: packed[2 * at]! / UNITS_PER_DEGREE, lng: packed[2 * at + 1]! / UNITS_PER_DEGREE };
+}
+
+export function unpackPoints(packed: PackedPoints): Point[] {
+  return Array.from({ length: packed.length / 2 }, (_, at) => pointAt(packed, at));
+}
+
+export function packStrings(strings: readonly string[]): Packed<string> {
+  return { content: strings.join(''), starts: startsOf(strings) };
 }
 
 export function stringAt({ content, starts }: Packed<string>, index: number): string {
@@ -43,8 +59,9 @@ export function numbered<Value>(keyOf: (value: Value) => string): {
     values,
     idOf(value) {
       const key = keyOf(value);
-      if (!ids.has(key)) ids.set(key, values.push(value) - 1);
-      return ids.get(key)!;
+      let id = ids.get(key);
+      if (id === undefined) ids.set(key, (id = values.push(value) - 1));
+      return id;
     },
   };
 }

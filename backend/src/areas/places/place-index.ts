@@ -1,22 +1,19 @@
 import { PLACE_KINDS } from '@ride-hailing/domain/vocabulary';
 import type { Advance } from '../import/progress';
 import { indexHouses, type HouseIndex } from './house-index';
-import { lexiconOf, type Lexicon } from './lexicon';
 import { indexLocalities, type LocalityIndex } from './locality-index';
-import { numbered, packLists, packStrings, stringAt, type Packed } from './packed';
-import { groupOf, PLACE_GROUPS, zoneKey, type KnownPlace, type PlaceGroup, type Zone } from './place';
+import { indexNames, type NameIndex } from './name-index';
+import { numbered, packPoints, packStrings, stringAt, type Packed } from './packed';
+import {
+  groupOf,
+  NO_ZONE,
+  PLACE_GROUPS,
+  zoneKey,
+  type KnownPlace,
+  type PlaceGroup,
+  type Zone,
+} from './place';
 import { indexSpots, type Spots } from './spots';
-import { weightOf } from './word-meanings';
-import { wordsOf } from './words';
-
-/** Names by word. A spelling is a place's name or one of its aliases. */
-export interface NameIndex {
-  lexicon: Lexicon;
-  spellingsOfWord: Packed<Uint32Array>;
-  wordsOfSpelling: Packed<Uint32Array>;
-  placeOfSpelling: Uint32Array;
-  weightOfSpelling: Float32Array;
-}
 
 /** Places by word and by position, as plain data that can be saved. Places are numbered from the most important. */
 export interface PlaceIndex extends NameIndex {
@@ -35,58 +32,32 @@ export interface PlaceIndex extends NameIndex {
   spots: Record<PlaceGroup, Spots>;
 }
 
-const NO_ZONE: Zone = { towns: [] };
-
-function spellingsOf({ name, aliases = [], kind }: KnownPlace): string[][] {
-  // A terminal is seldom called an airport on the map, and it is what a rider means by one.
-  const spellings = [name, ...aliases, ...(kind === 'airport' ? [kind] : [])].map(wordsOf);
-  return [...new Map(spellings.map((words) => [words.join(), words])).values()];
-}
-
-function indexNames(places: readonly KnownPlace[], advance?: Advance): NameIndex {
-  const seen = numbered<string>(String);
-  const [spellings, placeOfSpelling, weights]: [number[][], number[], number[]] = [[], [], []];
-  places.forEach((place, id) => {
-    advance?.(id / places.length);
-    for (const words of spellingsOf(place)) {
-      spellings.push(words.map(seen.idOf));
-      placeOfSpelling.push(id);
-      weights.push(words.reduce((sum, word) => sum + weightOf(word), 0));
-    }
-  });
-
-  const { lexicon, idOf } = lexiconOf(seen.values);
-  const spellingsOfWord = seen.values.map((): number[] => []);
-  spellings.forEach((words, spelling) =>
-    words.forEach((seenAs, at) => {
-      words[at] = idOf.get(seen.values[seenAs]!)!;
-      spellingsOfWord[words[at]]!.push(spelling);
-    }),
-  );
-  return {
-    lexicon,
-    spellingsOfWord: packLists(spellingsOfWord),
-    wordsOfSpelling: packLists(spellings),
-    placeOfSpelling: Uint32Array.from(placeOfSpelling),
-    weightOfSpelling: Float32Array.from(weights),
-  };
-}
-
 export function indexPlaces(unsorted: readonly KnownPlace[], advance?: Advance): PlaceIndex {
   const places = unsorted.toSorted((a, b) => b.importance - a.importance);
   const zones = numbered(zoneKey);
   const spotsOf = (group: PlaceGroup): Spots =>
-    indexSpots(places.map((place) => (groupOf(place.kind) === group ? (place.course ?? [place]) : [])));
+    indexSpots(places, (place) =>
+      groupOf(place.kind) === group ? (place.course ?? packPoints([place])) : undefined,
+    );
+  // Unlike `from`, this makes no copy of a million places.
+  const column = <Column extends Record<number, number>>(
+    kind: new (length: number) => Column,
+    valueOf: (place: KnownPlace) => number,
+  ): Column => {
+    const values = new kind(places.length);
+    places.forEach((place, id) => ((values as Record<number, number>)[id] = valueOf(place)));
+    return values;
+  };
   return {
     ...indexNames(places, advance),
     names: packStrings(places.map((place) => place.name)),
-    lats: Float64Array.from(places, (place) => place.lat),
-    lngs: Float64Array.from(places, (place) => place.lng),
-    kinds: Uint8Array.from(places, (place) => PLACE_KINDS.indexOf(place.kind)),
-    importances: Float32Array.from(places, (place) => place.importance),
-    approximates: Uint8Array.from(places, (place) => Number(place.approximate ?? false)),
-    coresM: Uint16Array.from(places, (place) => place.coreM ?? 0),
-    zoneIds: Uint32Array.from(places, (place) => zones.idOf(place.zone ?? NO_ZONE)),
+    lats: column(Float64Array, (place) => place.lat),
+    lngs: column(Float64Array, (place) => place.lng),
+    kinds: column(Uint8Array, (place) => PLACE_KINDS.indexOf(place.kind)),
+    importances: column(Float32Array, (place) => place.importance),
+    approximates: column(Uint8Array, (place) => Number(place.approximate ?? false)),
+    coresM: column(Uint16Array, (place) => place.coreM ?? 0),
+    zoneIds: column(Uint32Array, (place) => zones.idOf(place.zone ?? NO_ZONE)),
     zones: zones.values,
     surveyedStreets: places.filter(({ kind, approximate }) => kind === 'street' && !approximate).length,
     houses: indexHouses(places),

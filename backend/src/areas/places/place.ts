@@ -1,6 +1,7 @@
 import { roundedPoint, type Point } from '@ride-hailing/domain/geo';
 import { MAX_LABEL_LENGTH } from '@ride-hailing/domain/text-limits';
 import type { PlaceKind } from '@ride-hailing/domain/vocabulary';
+import type { PackedPoints } from './packed';
 
 /** Where the post would send a letter, as a file or a boundary states it. */
 export interface Zone {
@@ -9,8 +10,10 @@ export interface Zone {
   postcode?: string;
 }
 
+export const NO_ZONE: Zone = { towns: [] };
+
 export function zoneKey({ towns, postcode }: Zone): string {
-  return `${postcode ?? ''}\n${towns.join('\n')}`;
+  return towns.length === 0 ? (postcode ?? '') : `${postcode ?? ''}\n${towns.join('\n')}`;
 }
 
 export interface HouseNumber {
@@ -24,6 +27,14 @@ export interface House extends Point, HouseNumber {
   approximate?: boolean;
 }
 
+/** A street's houses, in the order of their numbers. */
+export interface PackedHouses {
+  points: PackedPoints;
+  numbers: number[];
+  suffixes: string[];
+  approximates: boolean[];
+}
+
 export interface KnownPlace extends Point {
   name: string;
   kind: PlaceKind;
@@ -33,8 +44,8 @@ export interface KnownPlace extends Point {
   /** The position is unsurveyed, or is the middle of an airfield. */
   approximate?: boolean;
   /** For a street, points all along it, so that a pin anywhere on it takes its name. */
-  course?: Point[];
-  houses?: House[];
+  course?: PackedPoints;
+  houses?: PackedHouses;
   zone?: Zone;
   /** For a town or district, how far from its middle one is surely still in it. */
   coreM?: number;
@@ -68,7 +79,7 @@ export function groupOf(kind: PlaceKind): PlaceGroup {
 /** In words, for an import's report. */
 export function countsOf(places: readonly KnownPlace[]): string {
   const streets = places.filter(({ kind }) => kind === 'street').length;
-  const houses = places.reduce((sum, place) => sum + (place.houses?.length ?? 0), 0);
+  const houses = places.reduce((sum, place) => sum + (place.houses?.numbers.length ?? 0), 0);
   return `${streets} streets, ${houses} house numbers and ${places.length - streets} other places`;
 }
 
@@ -78,8 +89,12 @@ export function middleOf(points: readonly Point[]): Point {
   return roundedPoint({ lat: mean('lat'), lng: mean('lng') });
 }
 
+/** Most names are, and an import tidies millions. */
+const ALREADY_TIDY = /^(?:[!-~À-ÿ]+(?: (?=.)|$))*$/;
+
 /** One line of text that can be stored and shown. */
 export function tidyName(raw: string): string {
+  if (ALREADY_TIDY.test(raw)) return raw;
   return raw
     .normalize('NFC')
     .replace(/[\s\p{Cc}]+/gu, ' ')

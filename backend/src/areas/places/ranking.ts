@@ -23,7 +23,7 @@ export const COST = {
   straySmallWord: 0.015,
   /** A word is more likely part of a name than a remark about the place. */
   remark: 0.08,
-  outOfOrder: 0.06,
+  outOfOrder: 0.12,
   /** For leaving out a word in the middle of a name. */
   gap: 0.05,
 };

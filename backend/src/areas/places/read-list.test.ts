@@ -39,7 +39,7 @@ describe('a list as spreadsheets save it', () => {
     const { places } = await read('name,kind,lat,lng,aliases\nA,Gare,43.6,1.44,B| C\nD,bakery,43.6,1.44,');
     expect(places).toMatchObject([
       { kind: 'station', aliases: ['B', 'C'] },
-      { kind: 'landmark', aliases: [] },
+      { kind: 'landmark', aliases: undefined },
     ]);
   });
 });
@@ -122,7 +122,7 @@ describe('a file as it is published', () => {
         name: 'Rue Haute',
         kind: 'street',
         zone: { towns: ['Blagnac'], postcode: '31700' },
-        houses: [{ number: 12, suffix, lat: 43.6, lng: 1.44 }],
+        houses: { numbers: [12], suffixes: [suffix], points: [43_600_000, 1_440_000] },
       },
     ]);
   });

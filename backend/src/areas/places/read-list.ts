@@ -111,13 +111,10 @@ function addRow(row: Row, point: Point, gatherer: PlaceGatherer): RowFault | und
     if (WITHDRAWN.test(row.text('status')))
       return { reason: 'withdrawn', problem: `${name}: the address is withdrawn` };
     const number = `${row.text('number')} ${row.text('suffix')}`.trim();
-    gatherer.addHouse({
-      ...point,
-      number,
-      street: name,
-      streetAliases: translations.map(labelFrom),
-      zone: zoneIn(row),
-    });
+    gatherer.addHouse(
+      { lat: point.lat, lng: point.lng, number, street: name, zone: zoneIn(row) },
+      translations,
+    );
     return undefined;
   }
   const kind = kindIn(row);

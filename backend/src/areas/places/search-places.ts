@@ -8,7 +8,7 @@ import { localityPieces, mentionsIn } from './mentions';
 import { groupOf, type KnownPlace } from './place';
 import type { PlaceIndex } from './place-index';
 import { readQuery } from './read-query';
-import { townOf } from './town-of';
+import { townOf, withoutArrondissement } from './town-of';
 import { nameKey } from './words';
 
 export interface CityPlaces {
@@ -31,8 +31,8 @@ const STATION_WIDTH_M = 400;
 /** How far a guess at a house may be from the house, on another stretch of its street. */
 const LONG_STREET_M = 3000;
 
-export function areNamesakes(a: KnownPlace, b: KnownPlace, withinM = SOURCES_DIFFER_M): boolean {
-  return metresBetween(a, b) < withinM && nameKey(a.name) === nameKey(b.name);
+export function areNamesakes(a: KnownPlace, b: KnownPlace): boolean {
+  return metresBetween(a, b) < SOURCES_DIFFER_M && nameKey(a.name) === nameKey(b.name);
 }
 
 function hitsIn(index: PlaceIndex, source: CityPlaces, search: Search): CityHit[] {
@@ -43,28 +43,33 @@ function hitsIn(index: PlaceIndex, source: CityPlaces, search: Search): CityHit[
   });
 }
 
+/** Whether two hits with one name are one place. */
 function isRepeatOf(better: CityHit, other: CityHit): boolean {
   const [group, otherGroup] = [groupOf(better.place.kind), groupOf(other.place.kind)];
-  const isWithin = (withinM: number): boolean => areNamesakes(better.place, other.place, withinM);
+  const [town, otherTown] = [better.place.zone?.towns[0], other.place.zone?.towns[0]];
+  const apartM = metresBetween(better.place, other.place);
   if (group !== otherGroup) {
-    // A guess at a house repeats the house, unless the rider named the town that the guess is in.
+    // A guess at a house repeats the house, unless they are in two towns or the rider named another.
     const isGuessAndHouse = [group, otherGroup].sort().join() === 'address,street';
-    return isGuessAndHouse && (group === 'address' || !other.isDoubtful) && isWithin(LONG_STREET_M);
+    const areApart = town && otherTown && withoutArrondissement(town) !== withoutArrondissement(otherTown);
+    return (
+      isGuessAndHouse && !areApart && (group === 'address' || !other.isDoubtful) && apartM < LONG_STREET_M
+    );
   }
-  if (group === 'area') return isWithin(LONG_STREET_M);
-  if (better.index !== other.index) return isWithin(SOURCES_DIFFER_M);
-  if (group === 'street' && better.place.zone?.towns[0] === other.place.zone?.towns[0])
-    return isWithin(SOURCES_DIFFER_M);
-  return isWithin(other.place.kind === 'station' ? STATION_WIDTH_M : SAME_PLACE_M);
+  if (group === 'area') return apartM < LONG_STREET_M;
+  if (better.index !== other.index || (group === 'street' && town === otherTown))
+    return apartM < SOURCES_DIFFER_M;
+  return apartM < (other.place.kind === 'station' ? STATION_WIDTH_M : SAME_PLACE_M);
 }
 
 function withoutRepeats(hits: readonly CityHit[]): CityHit[] {
-  const kept: CityHit[] = [];
+  const kept: (CityHit & { key: string })[] = [];
   for (const hit of hits) {
     if (hit.score < hits[0]!.score - WIDEST_SCORE_GAP) break;
-    const twin = kept.find((better) => isRepeatOf(better, hit));
+    const key = nameKey(hit.place.name);
+    const twin = kept.find((better) => better.key === key && isRepeatOf(better, hit));
     if (!twin) {
-      if (kept.length < MOST_RESULTS) kept.push(hit);
+      if (kept.length < MOST_RESULTS) kept.push({ ...hit, key });
     } else if (twin.place.approximate && !hit.place.approximate) {
       // The surveyed position takes the rank that the bundled place earned.
       Object.assign(twin, { place: hit.place, index: hit.index, isDoubtful: hit.isDoubtful });

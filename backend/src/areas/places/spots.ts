@@ -1,14 +1,13 @@
 import { metresBetween, type Point } from '@ride-hailing/domain/geo';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
+import { pointAt, type PackedPoints } from './packed';
 
 /** Points that can be searched by position, each with the number of the place that it belongs to. */
 export interface Spots {
   tree: KDBush['data'];
   placeIds: Uint32Array;
-  /** In millionths of a degree. */
-  lats: Int32Array;
-  lngs: Int32Array;
+  points: Int32Array;
 }
 
 export interface Nearby {
@@ -17,47 +16,41 @@ export interface Nearby {
   distanceM: number;
 }
 
-const UNITS_PER_DEGREE = 1e6;
-
-/** The spots are numbered in the order given. `pointsOfPlace` has one list for each place. */
-export function indexSpots(pointsOfPlace: readonly (readonly Point[])[]): Spots {
-  const count = pointsOfPlace.reduce((sum, points) => sum + points.length, 0);
-  const [placeIds, lats, lngs] = [new Uint32Array(count), new Int32Array(count), new Int32Array(count)];
-  const tree = new KDBush(count, 32, Float32Array);
-  pointsOfPlace.forEach((points, placeId) => {
-    for (const { lat, lng } of points) {
-      const spot = tree.add(lng, lat);
-      placeIds[spot] = placeId;
-      lats[spot] = Math.round(lat * UNITS_PER_DEGREE);
-      lngs[spot] = Math.round(lng * UNITS_PER_DEGREE);
-    }
+/** The spots are numbered in the order of their places, and then as given. */
+export function indexSpots<Place>(
+  places: readonly Place[],
+  pointsOf: (place: Place) => PackedPoints | undefined,
+): Spots {
+  const count = places.reduce((sum, place) => sum + (pointsOf(place)?.length ?? 0), 0) / 2;
+  const [placeIds, points] = [new Uint32Array(count), new Int32Array(2 * count)];
+  let filled = 0;
+  places.forEach((place, id) => {
+    const own = pointsOf(place);
+    if (!own) return;
+    points.set(own, 2 * filled);
+    placeIds.fill(id, filled, (filled += own.length / 2));
   });
-  return { tree: tree.finish().data, placeIds, lats, lngs };
-}
-
-export function spotAt({ lats, lngs }: Spots, spot: number): Point {
-  return { lat: lats[spot]! / UNITS_PER_DEGREE, lng: lngs[spot]! / UNITS_PER_DEGREE };
+  const tree = new KDBush(count, 32, Float32Array);
+  for (let spot = 0; spot < count; spot++) {
+    const { lat, lng } = pointAt(points, spot);
+    tree.add(lng, lat);
+  }
+  return { tree: tree.finish().data, placeIds, points };
 }
 
 /** Nearest first. */
 export function spotsAround(
-  spots: Spots,
+  { tree, placeIds, points }: Spots,
   point: Point,
   limit: { count: number; withinM: number },
   isWanted?: (spot: number) => boolean,
 ): Nearby[] {
-  if (spots.placeIds.length === 0) return [];
-  const found = around(
-    KDBush.from(spots.tree),
-    point.lng,
-    point.lat,
-    limit.count,
-    limit.withinM / 1000,
-    isWanted,
+  if (placeIds.length === 0) return [];
+  return around(KDBush.from(tree), point.lng, point.lat, limit.count, limit.withinM / 1000, isWanted).map(
+    (spot) => ({
+      spot,
+      placeId: placeIds[spot]!,
+      distanceM: metresBetween(point, pointAt(points, spot)),
+    }),
   );
-  return found.map((spot) => ({
-    spot,
-    placeId: spots.placeIds[spot]!,
-    distanceM: metresBetween(point, spotAt(spots, spot)),
-  }));
 }

@@ -1,16 +1,18 @@
 import { metresBetween, roundedPoint, type Point } from '@ride-hailing/domain/geo';
-import { IMPORTANCE_OF_KIND, middleOf, type House, type KnownPlace, type Zone } from './place';
+import { packPoints } from './packed';
+import {
+  IMPORTANCE_OF_KIND,
+  middleOf,
+  type House,
+  type KnownPlace,
+  type PackedHouses,
+  type Zone,
+} from './place';
 
 /** A house with the number 0 only shows where its street is. */
-type ZonedHouse = House & { zone?: Zone };
+export type ZonedHouse = House & { zone: Zone };
 
-/** All the roads and houses of one street name, in every town. */
-export interface Namesakes {
-  name: string;
-  aliases: Set<string>;
-  stretches: Point[][];
-  houses: ZonedHouse[];
-}
+type Names = Pick<KnownPlace, 'name' | 'aliases'>;
 
 /** The names of the town whose boundary holds a point. */
 export type TownFinder = (point: Point) => string[] | undefined;
@@ -39,8 +41,8 @@ function joinedParts(cells: Map<number, Part>): Part[] {
       for (const step of TOUCHING) if (cells.has(cell + step)) reached.add(cell + step);
     const touching = [...reached].map((cell) => cells.get(cell)!);
     parts.push({
-      course: touching.flatMap(({ course }) => course),
-      houses: touching.flatMap(({ houses }) => houses),
+      course: ([] as Point[]).concat(...touching.map(({ course }) => course)),
+      houses: ([] as ZonedHouse[]).concat(...touching.map(({ houses }) => houses)),
     });
     for (const cell of reached) cells.delete(cell);
   }
@@ -54,8 +56,8 @@ function agreedOn<Value>(
   const votes = new Map<Value, { zone: Zone; count: number }>();
   let total = 0;
   for (const { zone } of houses) {
-    const value = zone && valueOf(zone);
-    if (!zone || value === undefined) continue;
+    const value = valueOf(zone);
+    if (value === undefined) continue;
     if (!votes.has(value)) votes.set(value, { zone, count: 0 });
     votes.get(value)!.count++;
     total++;
@@ -73,14 +75,19 @@ function withoutRepeats(houses: readonly ZonedHouse[]): House[] {
     // Two doors far apart bear one number, and nothing says which the rider means.
     else if (twin && !house.approximate && metresBetween(twin, house) > SAME_HOUSE_M) twin.approximate = true;
   }
-  return [...kept.values()];
+  return [...kept.values()].sort((a, b) => a.number - b.number);
 }
 
-function streetFrom(
-  { name, aliases }: Namesakes,
-  { course, houses }: Part,
-  boundedBy?: string[],
-): KnownPlace {
+function packHouses(houses: readonly House[]): PackedHouses {
+  return {
+    points: packPoints(houses),
+    numbers: houses.map(({ number }) => number),
+    suffixes: houses.map(({ suffix }) => suffix),
+    approximates: houses.map(({ approximate }) => approximate ?? false),
+  };
+}
+
+function streetFrom({ name, aliases }: Names, { course, houses }: Part, boundedBy?: string[]): KnownPlace {
   const points = course.length > 0 ? course : houses;
   const middle = middleOf(points);
   let [onStreet, leastM] = [points[0]!, Infinity];
@@ -94,10 +101,10 @@ function streetFrom(
     ...roundedPoint(onStreet),
     name,
     kind: 'street',
-    aliases: [...aliases],
+    aliases,
     importance: IMPORTANCE_OF_KIND.street + Math.min(LONGEST_STREET.importance, length),
-    course,
-    houses: doors,
+    course: packPoints(course),
+    houses: packHouses(doors),
     zone: {
       towns: boundedBy ?? agreedOn(houses, ({ towns }) => towns[0])?.towns ?? [],
       postcode: agreedOn(houses, ({ postcode }) => postcode)?.postcode,
@@ -106,7 +113,12 @@ function streetFrom(
 }
 
 /** One place for each street of a name, set on the street near its middle. Longer streets weigh more. */
-export function streetsOf(namesakes: Namesakes, townAt: TownFinder): KnownPlace[] {
+export function streetsOf(
+  names: Names,
+  roads: readonly Point[][],
+  houses: readonly ZonedHouse[],
+  townAt: TownFinder,
+): KnownPlace[] {
   const byTown = new Map<string | undefined, { boundedBy?: string[]; cells: Map<number, Part> }>();
   function partAt({ lat, lng }: Point, boundedBy?: string[], town = boundedBy?.[0]): Part {
     if (!byTown.has(town)) byTown.set(town, { boundedBy, cells: new Map() });
@@ -116,20 +128,19 @@ export function streetsOf(namesakes: Namesakes, townAt: TownFinder): KnownPlace[
     return cells.get(cell)!;
   }
 
-  for (const stretch of namesakes.stretches) {
+  for (const stretch of roads) {
     const boundedBy = townAt(stretch[stretch.length >> 1]!);
     for (const point of stretch) partAt(point, boundedBy).course.push(point);
   }
   // An address file gives every house its town. On a map only some have one, which would tear a street apart.
-  const areAllStated =
-    namesakes.stretches.length === 0 && namesakes.houses.every(({ zone }) => zone?.towns[0]);
-  for (const house of namesakes.houses) {
+  const areAllStated = roads.length === 0 && houses.every(({ zone }) => zone.towns.length > 0);
+  for (const house of houses) {
     const boundedBy = townAt(house);
-    partAt(house, boundedBy, boundedBy?.[0] ?? (areAllStated ? house.zone!.towns[0] : undefined)).houses.push(
+    partAt(house, boundedBy, boundedBy?.[0] ?? (areAllStated ? house.zone.towns[0] : undefined)).houses.push(
       house,
     );
   }
   return [...byTown.values()].flatMap(({ boundedBy, cells }) =>
-    joinedParts(cells).map((part) => streetFrom(namesakes, part, boundedBy)),
+    joinedParts(cells).map((part) => streetFrom(names, part, boundedBy)),
   );
 }

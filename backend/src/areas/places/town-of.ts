@@ -10,7 +10,7 @@ const USUAL_CORE_M = 500;
 /** A town can reach this many times further than its core. */
 const WIDEST_REACH = 2.5;
 
-function withoutArrondissement(town: string): string {
+export function withoutArrondissement(town: string): string {
   return town.replace(/\s+\d.*/, '');
 }
 

@@ -20,6 +20,10 @@ const STREET_TYPES = [
   'villa vla',
   'cite حي',
   'esplanade',
+  'galerie',
+  'promenade prom',
+  'lotissement lot',
+  'sentier sente',
   'ruelle',
   'voie',
 ];
@@ -90,14 +94,17 @@ const KIND_OF_WORD = new Map([
 
 const ORDINAL_ENDINGS = setOf('e er ere em eme ieme th');
 /** Articles and links, which people leave out or get wrong. */
-const SMALL_WORDS = setOf('a al au aux d da das de des do dos du el en et het l la le les of sur t the van');
+const SMALL_WORDS = setOf(
+  'a al au aux d da das de des do dos du el en et het l la le les of sous ss sur t the van',
+);
 
 /** Words for a part of a building or for the post. Each may have a number or a letter with it: "bât A", "3e étage". */
 const DETAIL_WORDS = setOf(
-  'app appart appartement appt apt apto arr arrondissement bat batiment bloc boite bp bte bureau bus cedex code cs ' +
+  'app appart appartement appt apt apto bat batiment bloc boite bp bte bureau bus cedex code cs ' +
     'digicode droite entree esc escalier etage etg floor gauche hall interphone porte rdc tsa verdieping',
 );
 const NUMBER_SIGNS = setOf('n no nr num numero رقم');
+const ARRONDISSEMENT = setOf('arrondissement arr arrdt');
 
 export function synonymsOf(word: string): readonly string[] {
   return SYNONYMS.get(word) ?? [];
@@ -120,7 +127,7 @@ export function isSmallWord(word: string): boolean {
 }
 
 export function isArrondissement(word: string): boolean {
-  return word === 'arrondissement' || word === 'arr';
+  return ARRONDISSEMENT.has(word);
 }
 
 export function isDetailWord(word: string): boolean {

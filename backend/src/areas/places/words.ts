@@ -6,11 +6,13 @@ const PLAIN_LETTERS: Record<string, string> = {
 const UNPLAIN_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 /** Accents, Arabic vowels and the tatweel, which only stretches a word. */
 const MARKS = /[\p{M}\u0640]/gu;
+const NEEDS_FOLDING = /[^ -~]/;
 const ARABIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const ARABIC_ARTICLE = /(?<!\p{L})ال(?=\p{L})/gu;
 
 /** Lower-case words and numbers, without accents, punctuation or the Arabic article. */
 export function wordsOf(text: string): string[] {
+  if (!NEEDS_FOLDING.test(text)) return text.toLowerCase().match(/[a-z]+|\d+/g) ?? [];
   const folded = text
     .normalize('NFKD')
     .toLowerCase()

@@ -1,0 +1,69 @@
+import { exactMatch, misspeltMatches, plainMatches, type Lexicon, type WordMatch } from './lexicon';
+import { LIKENESS } from './likeness';
+import type { Mention } from './mentions';
+import type { NameIndex } from './name-index';
+import type { Query } from './read-query';
+import { WEIGHT_OF_COMMON_WORD } from './word-meanings';
+import { isNumber } from './words';
+
+/** The words of an index that one typed word may stand for. */
+export interface Term {
+  weight: number;
+  /** Best first. */
+  matches: WordMatch[];
+  spellingCount: number;
+}
+
+const SHORTEST_PART = 4;
+const LONGEST_WORD = 40;
+
+/** "lafayette" holds "fayette", and "saintlazare" holds "saint" and "lazare". */
+function partsOf(lexicon: Lexicon, text: string): WordMatch[] {
+  const parts: WordMatch[] = [];
+  for (
+    let length = SHORTEST_PART;
+    length < Math.min(text.length, LONGEST_WORD) && !isNumber(text);
+    length++
+  ) {
+    const share = length / text.length;
+    parts.push(
+      ...exactMatch(lexicon, text.slice(0, length), share),
+      ...exactMatch(lexicon, text.slice(-length), share),
+    );
+  }
+  return parts;
+}
+
+/** Rarest first. */
+export function termsOf(
+  { lexicon, spellingsOfWord }: NameIndex,
+  query: Query,
+  mentions: readonly Mention[],
+): Term[] {
+  const termOf = (weight: number, matches: WordMatch[]): Term => ({
+    weight,
+    matches: matches.sort((a, b) => b.quality - a.quality),
+    spellingCount: matches.reduce(
+      (sum, { first, end }) => sum + spellingsOfWord.starts[end]! - spellingsOfWord.starts[first]!,
+      0,
+    ),
+  });
+  const hasOnlySmallWords = query.weights.every((weight) => weight === 0);
+  const words = query.words.flatMap((word, at) => {
+    // "rue la" may be the start of "rue Lafayette".
+    const weight = query.weights[at] || (word.isLast || hasOnlySmallWords ? WEIGHT_OF_COMMON_WORD : 0);
+    if (weight === 0) return [];
+    const mayBeNoName =
+      isNumber(word.text) ||
+      query.isDetail[at] ||
+      mentions.some(({ piece, quality }) => quality === LIKENESS.same && piece.first <= at && at < piece.end);
+    const matches = plainMatches(lexicon, word).concat(
+      misspeltMatches(lexicon, word),
+      partsOf(lexicon, word.text),
+    );
+    return termOf(mayBeNoName ? weight / 2 : weight, matches);
+  });
+  return [...words, ...query.joined.map((piece) => termOf(1, plainMatches(lexicon, piece)))]
+    .filter(({ spellingCount }) => spellingCount > 0)
+    .sort((a, b) => a.spellingCount - b.spellingCount);
+}
