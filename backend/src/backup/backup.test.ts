@@ -5,6 +5,7 @@ import { PassThrough, Writable } from 'node:stream';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { emptyPglite } from '../../test/empty-pglite';
+import { newRider, PARIS } from '../../test/people';
 import { freshPool, startServer } from '../../test/server';
 import { playStory } from '../../test/stored-data/story';
 import { cityDataFolder, importsIn } from '../areas/city-data-folder';
@@ -66,6 +67,7 @@ async function expectEmptyTarget() {
 }
 
 await playStory(server);
+await (await newRider(server)).send('PUT', '/account/places/HOME', PARIS);
 // More rows than one entry holds, and a JSON null, which is not SQL's.
 await source.db.query({
   text: `insert into operations_log (id, at, action, details)
@@ -95,6 +97,7 @@ test('every table, sequence, secret and import in force comes back', async () =>
   await restoreBackup(target, file);
   expect(await contentsOf(target.db)).toEqual(contents);
   expect(contents['rows of driver_photos']).toHaveLength(1);
+  expect(contents['rows of saved_places']).toHaveLength(1);
   const secret = path.join(target.dataDir, 'auth-secret');
   expect(fs.readFileSync(secret, 'utf8')).toBe('a secret that tokens depend on');
   expect(fs.statSync(secret).mode & 0o777).toBe(0o600);

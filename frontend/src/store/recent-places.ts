@@ -9,6 +9,8 @@ const MAX_RECENT_PLACES = 20;
 
 export interface RecentPlace extends Place {
   district?: string | null;
+  /** Its pin has yet to be confirmed. */
+  approximate?: boolean;
 }
 
 /** Newest first, kept on this phone only. */
@@ -16,6 +18,10 @@ export const useRecentPlaces = createSavedStore<{ places: RecentPlace[]; lastCit
   'recent-places',
   { places: [], lastCityId: null },
   { places: array(type(PLACE)), lastCityId: nullable(string()) },
+  // Version 0 kept the one point of a whole street or town as if it were a door.
+  ({ places }: { places: RecentPlace[] }) => ({
+    places: places.map((place) => ({ ...place, approximate: true })),
+  }),
 );
 
 /** Where to search when the phone's position is unknown. */

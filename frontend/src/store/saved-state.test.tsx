@@ -8,6 +8,7 @@ import { ServiceConfig } from '@ride-hailing/domain/api/service';
 import { MINUTE_MS } from '@ride-hailing/domain/timings';
 import { screen } from '@testing-library/react-native';
 import { App } from '../App';
+import { pinToCheck } from '../components/booking/pin-start';
 import { AppServices } from '../services/AppServices';
 import { QUERY_KEYS, queryClient } from '../services/query-client';
 import { localSocket } from '../testing/local-socket';
@@ -15,6 +16,7 @@ import { localSocket } from '../testing/local-socket';
 import SAVED from '../testing/saved-by-1.0.0.json';
 import { freshPhone, kill, launch, tap, type RiderServer } from '../testing/scripted-phone';
 import { UNREACHABLE } from '../testing/scripted-server';
+import { useRecentPlaces } from './recent-places';
 import { useRideStore } from './ride';
 import { SAVED_VERSION } from './saved-format';
 import { useSession } from './session';
@@ -66,6 +68,12 @@ describe('what release 1.0.0 saved', () => {
     await kill();
     await openOn(unsentEnd, <AppServices />);
     expect(Driver.parse(cached('driver')).cityId).toBe('paris');
+  });
+
+  test('a recent place is kept, and has its pin confirmed, since it may be a whole street', async () => {
+    await openOn(unpaidSummary, <AppServices />);
+    const [place] = unpaidSummary['session:recent-places'].state.places;
+    expect(pinToCheck(useRecentPlaces.getState().places[0]!)).toMatchObject(place!);
   });
 
   test('an unsent End shows the same amount, and is sent with its time and trace', async () => {

@@ -39,10 +39,9 @@ const DOUBT_BY_KIND: Partial<Record<PlaceKind, Doubt>> = {
 };
 
 /** The pin that the rider must confirm for a place, or undefined if it can be booked as it is. */
-export function pinToCheck(place: PlaceInput | FoundPlace): PinStart | undefined {
-  if (!('approximate' in place) || !place.approximate) return undefined;
-  const { lat, lng, label, district, kind } = place;
-  return { lat, lng, label, district, doubt: DOUBT_BY_KIND[kind] ?? 'unsurveyed' };
+export function pinToCheck(place: Point & Partial<FoundPlace>): PinStart | undefined {
+  const { lat, lng, label, district, kind = 'landmark', approximate } = place;
+  return approximate ? { lat, lng, label, district, doubt: DOUBT_BY_KIND[kind] ?? 'unsurveyed' } : undefined;
 }
 
 export function pinForTyped({ lat, lng }: Point, typed: string): PinStart {

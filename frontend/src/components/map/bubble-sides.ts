@@ -5,7 +5,7 @@ export type Side = 'above' | 'below' | 'left' | 'right';
 
 /** The room that a bubble needs around the route, when it is stacked on its end or beside it. */
 const STACKED = { x: 64, y: 56 };
-const BESIDE = { x: 132, y: 24 };
+const BESIDE = { x: 132, y: 32 };
 
 export interface BubbleLayout {
   margin: { x: number; y: number };
@@ -23,9 +23,10 @@ export function bubbleLayout(
   const scaleWithin = ({ x, y }: BubbleLayout['margin']): number =>
     Math.min((opening.width - 2 * x) / widthM, (opening.height - 2 * y) / heightM);
 
-  if (scaleWithin(BESIDE) > scaleWithin(STACKED)) {
+  const beside = { x: BESIDE.x, y: Math.min(BESIDE.y, opening.height / 5) };
+  if (scaleWithin(beside) > scaleWithin(STACKED)) {
     const middle = (southWest.lng + northEast.lng) / 2;
-    return { margin: BESIDE, sideOf: ({ lng }) => (lng < middle ? 'left' : 'right') };
+    return { margin: beside, sideOf: ({ lng }) => (lng < middle ? 'left' : 'right') };
   }
   const middle = (southWest.lat + northEast.lat) / 2;
   return { margin: STACKED, sideOf: ({ lat }) => (lat < middle ? 'below' : 'above') };

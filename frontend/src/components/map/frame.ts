@@ -18,7 +18,7 @@ export function frameAround(points: readonly Point[], spanM: number): Frame {
 }
 
 /** However high the sheet is pulled, the camera keeps this much height to work in. */
-const LEAST_OPENING = 140;
+const LEAST_OPENING = 100;
 /** Room for a pin's bubble. */
 const MARGIN = { x: 64, y: 60 };
 

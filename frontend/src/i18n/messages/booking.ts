@@ -170,7 +170,7 @@ export const fr: typeof en = {
     noResult: 'Aucun lieu trouvé',
     noResultHint: 'Vérifiez l’orthographe, essayez un lieu connu à côté ou placez le repère vous-même.',
     noStreets:
-      'Nous n’avons pas encore les rues à {{city}}. Essayez un lieu connu ou un quartier, ou placez le repère vous-même.',
+      'Nous n’avons pas encore le plan des rues pour {{city}}. Essayez un lieu connu ou un quartier, ou placez le repère vous-même.',
     keepTyped: 'Garder «\u00a0{{typed}}\u00a0»',
     keepTypedHint: 'Puis placer le repère sur la carte',
     otherCities: 'Dans d’autres villes',

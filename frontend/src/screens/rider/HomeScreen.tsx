@@ -25,8 +25,8 @@ import { useMapInset } from '../../components/map/use-map-inset';
 import { abandonTrip, type TripEnd } from '../../store/booking-draft';
 import { useSession } from '../../store/session';
 
-/** A short phone shows fewer, to leave room for the map. */
-const SHORTCUTS_SHOWN = { short: 1, tall: 3 };
+/** A short phone shows one fewer, to leave room for the map. */
+const SHORTCUTS_SHOWN = { short: 2, tall: 3 };
 const TALL_FROM = 720;
 const CITY_SPAN_M = 12_000;
 
