@@ -4,6 +4,7 @@ import { registerAccountRoutes } from './accounts/routes';
 import { openSessions } from './accounts/sessions';
 import type { SendSms } from './accounts/sms';
 import { sendAlerts } from './alerts/send-alerts';
+import { registerCitiesRoute } from './areas/cities-route';
 import { openCityDirectory } from './areas/city-directory';
 import { openAtlas } from './areas/open-atlas';
 import { registerAreaRoutes } from './areas/routes';
@@ -97,6 +98,7 @@ async function registerRoutes(app: Http, ctx: ServerContext, demo: ServerParts['
     welcome: (tx, user) => inheritDebts(ctx, tx, user),
     revealsCodes: demo !== undefined,
   });
+  registerCitiesRoute(app, ctx.cities, { hasVault: ctx.vault !== undefined });
   registerAreaRoutes(app, ctx);
   registerFleetRoutes(app, ctx);
   registerPricingRoutes(app, ctx);

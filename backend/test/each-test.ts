@@ -1,4 +1,5 @@
-import { afterAll, afterEach, beforeAll, expect } from 'vitest';
+import { afterAll, afterEach, beforeAll } from 'vitest';
+import { checkBooks } from './books';
 import { startServer, type TestServer } from './server';
 
 /** One server for a test file. After each test its drivers go stale, and its books must balance. */
@@ -8,14 +9,7 @@ export function sharedServer(options: Parameters<typeof startServer>[0] = {}) {
   afterAll(() => server.close());
   afterEach(async () => {
     await server.advance(100_000);
-    const rowsOf = (text: string) => server.ctx.db.query({ text });
-    expect(
-      await rowsOf('select currency from ledger_entries group by 1 having sum(amount_minor) <> 0'),
-    ).toEqual([]);
-    expect(
-      await rowsOf(`select * from balances b where amount_minor <> (select coalesce(sum(amount_minor), 0)
-        from ledger_entries e where (e.user_id, e.holder, e.currency) = (b.user_id, b.role, b.currency))`),
-    ).toEqual([]);
+    await checkBooks(server);
   });
   return server;
 }

@@ -76,6 +76,10 @@ export const OPS_SCENES: Record<string, Stage | Stage[]> = {
     params: { id },
     body: { action: 'CORRECT', received: 5, note: 'Seen on the receipt' },
   })),
+  'POST /ops/rides/:id/payment/preview': onRide('cash', ({ id }) => ({
+    params: { id },
+    body: { action: 'CORRECT', received: 5 },
+  })),
   'POST /ops/rides/:id/review': [onRide('end'), onRide('accept')],
   'GET /ops/rides': onRide('end', ({ rider }) => ({
     query: { show: 'FLAGGED', phone: rider.phone, cursor: MAX },

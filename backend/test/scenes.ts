@@ -76,6 +76,7 @@ export const CALLER_SCENES: Record<string, Stage> = {
   'DELETE /account/places/:kind': asRider(() => ({ params: { kind: 'HOME' } })),
   'GET /referrals': asRider(),
   'GET /standing': asRider(() => ({ query: { currency: 'EUR' } })),
+  'GET /balance': asRider(() => ({ query: { role: 'DRIVER', cursor: 1000 } })),
   'GET /places': asRider(() => ({ query: { q: 'gare', lat, lng, cityId: 'paris' } })),
   'GET /places/suggested': asRider(() => ({ query: { cityId: 'paris' } })),
   'GET /places/coverage': asRider(() => ({ query: { cityId: 'paris' } })),

@@ -7,6 +7,8 @@ export const MAX_SPLIT = 4;
 const CREDIT_MINIMUM_FARES = 2;
 /** …unless the driver already owes more than this many. */
 const DRIVER_DEBT_MINIMUM_FARES = 30;
+/** A rider can carry a further debt while they owe at most this many. */
+const CARRIED_MINIMUM_FARES = 2;
 
 /** amount + carriedDebt − credit − rounding = total, exactly. */
 export interface Bill {
@@ -16,19 +18,19 @@ export interface Bill {
   totalMinor: number;
 }
 
-export interface Standing {
+export interface CreditAndDebt {
   creditMinor: number;
   carriedDebtMinor: number;
 }
 
-/** What is left to pay once the rider's standing is counted. A card's `stepMinor` is 1. */
-export function billFor(amountMinor: number, standing: Standing, stepMinor: number): Bill {
-  const grossMinor = amountMinor + standing.carriedDebtMinor;
-  const creditMinor = Math.min(standing.creditMinor, grossMinor);
+/** What is left to pay once the rider's credit and debt are counted. A card's `stepMinor` is 1. */
+export function billFor(amountMinor: number, counted: CreditAndDebt, stepMinor: number): Bill {
+  const grossMinor = amountMinor + counted.carriedDebtMinor;
+  const creditMinor = Math.min(counted.creditMinor, grossMinor);
   const owedMinor = grossMinor - creditMinor;
   const totalMinor = roundDownTo(owedMinor, stepMinor);
   return {
-    carriedDebtMinor: standing.carriedDebtMinor,
+    carriedDebtMinor: counted.carriedDebtMinor,
     creditMinor,
     roundingMinor: owedMinor - totalMinor,
     totalMinor,
@@ -56,10 +58,20 @@ export function coinParts(
   return parts;
 }
 
-/** The most that a driver may keep as the rider's credit for lack of change. */
+/** The most that a rider can owe and still carry a further debt, in the unit of `minimumFare`. */
+export function carryLimit(minimumFare: number): number {
+  return CARRIED_MINIMUM_FARES * minimumFare;
+}
+
+/** The most that any driver may keep as the rider's credit for lack of change. */
+export function mostCredit(minimumFareMinor: number): number {
+  return CREDIT_MINIMUM_FARES * minimumFareMinor;
+}
+
+/** The same for a driver with this balance. */
 export function creditAllowance(minimumFareMinor: number, driverBalanceMinor: number): number {
   const owesTooMuch = -driverBalanceMinor > DRIVER_DEBT_MINIMUM_FARES * minimumFareMinor;
-  return owesTooMuch ? 0 : CREDIT_MINIMUM_FARES * minimumFareMinor;
+  return owesTooMuch ? 0 : mostCredit(minimumFareMinor);
 }
 
 /** Whether the driver has yet to state the cash received. */

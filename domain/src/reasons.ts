@@ -30,10 +30,10 @@ const STAFF_REASONS = {
   NOT_A_PICTURE: 'is not a JPEG, PNG or WebP picture',
   PICTURE_TOO_LARGE: ({ mostPx }: { mostPx: number }) => `must be at most ${mostPx} pixels a side`,
 
-  KEY_REUSED: 'was used for another settlement',
+  KEY_REUSED: 'was used for another amount',
   NOTHING_TO_PAY: 'This ride has nothing to pay.',
   NO_CASH_TO_CORRECT: 'Only a completed trip has cash to correct.',
-  PAYMENT_PENDING: "Wait for the card's outcome or the driver's statement.",
+  PAYMENT_PENDING: "Wait for the card's outcome.",
   DEBT_CARRIED: ({ rideId }: { rideId: string }) => `This debt is on the bill of ride ${rideId}.`,
   RIDER_DELETED: 'The rider has deleted their account.',
 } satisfies Record<string, Wording>;

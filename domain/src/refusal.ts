@@ -26,8 +26,12 @@ const REFUSALS = {
   CASH_IS_PERMANENT: [400, 'Cash cannot be deleted.'],
   CASH_REQUIRED: [409, 'This ride must be paid in cash.'],
   UNPAID_RIDE: [409, 'A past ride is unpaid.'],
-  DEBT_ALREADY_CARRIED: [409, 'This debt was carried once already. Pay it by card or contact operations.'],
+  DEBT_ALREADY_CARRIED: [
+    409,
+    'Too much is owed to carry this debt too. Pay the operator, or by card where cards are taken.',
+  ],
   CREDIT_TOO_LARGE: [400, 'That is too much to keep as credit. Give change.'],
+  BALANCE_CHANGED: [409, 'The balance is no longer the expected one.'],
   DISPUTE_NOT_ALLOWED: [409, 'Another dispute is open, or this one was decided.'],
 
   RIDE_ALREADY_ACTIVE: [409, 'A ride is already active.'],
@@ -56,6 +60,10 @@ export interface RefusalDetails {
   field?: string;
   /** With CANCELLATION_FEE_APPLIES, in major units. */
   fee?: number;
+  /** With CREDIT_TOO_LARGE: the largest amount that would be accepted. */
+  most?: number;
+  /** With BALANCE_CHANGED: the balance as it is. */
+  balance?: number;
   /** With TOO_MANY_REQUESTS. */
   retryInS?: number;
   /** With UNPAID_RIDE and RIDE_ALREADY_ACTIVE: the ride in the way. */

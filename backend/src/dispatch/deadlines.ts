@@ -1,16 +1,16 @@
-import { awaitsCash } from '@ride-hailing/domain/cash';
-import { isBeforePickup, offerDeadline } from '@ride-hailing/domain/ride-rules';
+import { isActive, offerDeadline } from '@ride-hailing/domain/ride-rules';
 import { DRIVER_VANISHED_MS, SECOND_MS } from '@ride-hailing/domain/timings';
 import { and, lte, sql } from 'drizzle-orm';
 import pMap from 'p-map';
 import { statement } from '../platform/database/statement';
 import type { RidesContext } from '../rides/context';
-import { enterCash } from '../rides/money/record-cash';
+import { changePayment } from '../rides/money/change-payment';
 import { openOfferOf } from '../rides/offers';
 import { approachOf, lastFixOn } from '../rides/steps/approach-of';
 import { cancelFreely } from '../rides/steps/cancel-ride';
 import { endOpenTrip } from '../rides/steps/end-trip';
 import { lockRide } from '../rides/store/find-ride';
+import { RIDE_COLUMNS } from '../rides/store/ride-columns';
 import { noteOnRide } from '../rides/store/save-ride';
 import { rides, type RideRow } from '../rides/tables';
 import { continueSearch } from './continue-search';
@@ -32,7 +32,7 @@ const selectSearches = statement({}, (orm) =>
 );
 const selectOverdue = statement({ now: dueAt }, (orm, { now }) =>
   orm
-    .select()
+    .select(RIDE_COLUMNS)
     .from(rides)
     .where(and(lte(dueAt, now), sql`${rides.status} <> 'REQUESTED'`))
     .orderBy(dueAt)
@@ -54,15 +54,20 @@ async function tendSearch(ctx: RidesContext, seen: Search): Promise<void> {
   });
 }
 
+function tendPayment(ctx: RidesContext, rideId: string): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
+    const { ride } = await changePayment(ctx, tx, rideId, () => ({ command: { type: 'DEADLINE' } }));
+    if (ride.dueAt !== null) noteOnRide(tx, ride, { dueAt: null });
+  });
+}
+
 async function tendOverdue(ctx: RidesContext, seen: RideRow): Promise<unknown> {
   if (seen.status === 'IN_PROGRESS') return endOpenTrip(ctx, seen, { actor: 'SYSTEM' });
-  const lastFix = isBeforePickup(seen.status) ? await lastFixOn(ctx, seen) : undefined;
+  if (!isActive(seen.status)) return tendPayment(ctx, seen.id);
+  const lastFix = await lastFixOn(ctx, seen);
   return ctx.db.transaction(async (tx) => {
     const ride = await lockRide(tx, seen.id);
     if (ride?.version !== seen.version) return undefined;
-    if (awaitsCash(ride))
-      return enterCash(ctx, tx, ride, ride.cashDueMinor!, { actor: 'SYSTEM', type: 'CASH_ASSUMED' });
-    if (!isBeforePickup(ride.status)) return noteOnRide(tx, ride, { dueAt: null });
     const vanishedAt = approachOf(ride, lastFix).lastHeardAt + DRIVER_VANISHED_MS;
     if (vanishedAt > ctx.clock.now()) return noteOnRide(tx, ride, { dueAt: vanishedAt });
     return cancelFreely(ctx, tx, ride, 'DRIVER_SILENT', { actor: 'SYSTEM' });

@@ -6,6 +6,7 @@ import { openQuote } from '../pricing/quote';
 import { announceOffer } from '../rides/announce-offer';
 import type { RidesContext } from '../rides/context';
 import { draftRide } from '../rides/steps/draft-ride';
+import { RIDE_COLUMNS } from '../rides/store/ride-columns';
 import { insertRide } from '../rides/store/save-ride';
 import { seatedRide } from '../rides/store/seats';
 import { rides, type RideRow } from '../rides/tables';
@@ -37,7 +38,7 @@ async function rideWithKey(
 ): Promise<RideRow | undefined> {
   if (key === null) return undefined;
   const sameKey = and(eq(rides.riderId, riderId), eq(rides.idempotencyKey, key));
-  return (await ctx.db.orm.select().from(rides).where(sameKey))[0];
+  return (await ctx.db.orm.select(RIDE_COLUMNS).from(rides).where(sameKey))[0];
 }
 
 /** A repeat always fails to book, so the key is looked up only then. */

@@ -1,6 +1,7 @@
 import { TZDate } from '@date-fns/tz';
 import type { Earnings, EarningsTotal } from '@ride-hailing/domain/api/drivers';
 import { toMajor } from '@ride-hailing/domain/money';
+import { priceOf } from '@ride-hailing/domain/payment/payment';
 import { found } from '@ride-hailing/domain/refusal';
 import { DAY_MS } from '@ride-hailing/domain/timings';
 import { CURRENCIES, type Currency } from '@ride-hailing/domain/vocabulary';
@@ -9,9 +10,10 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { and, between, desc, eq, gt, lt, or, type SQL } from 'drizzle-orm';
 import { findDriver } from '../fleet/drivers';
-import { balancesOf } from '../ledger/balances';
+import { balanceAmounts, balancesOf } from '../ledger/balances';
 import { isoTime } from '../platform/clock';
 import type { RidesContext } from '../rides/context';
+import { RIDE_COLUMNS } from '../rides/store/ride-columns';
 import { rides, type RideRow } from '../rides/tables';
 
 const LISTED_RIDES = 50;
@@ -21,7 +23,7 @@ type DatedRide = RideRow & { date: string; time: string };
 const dateOf = (time: Date): string => lightFormat(time, 'yyyy-MM-dd');
 
 function totalOf(currency: Currency, paid: RideRow[]): EarningsTotal {
-  const grossMinor = paid.reduce((total, ride) => total + (ride.fare?.fareMinor ?? ride.feeMinor), 0);
+  const grossMinor = paid.reduce((total, ride) => total + priceOf(ride), 0);
   const netMinor = paid.reduce((total, ride) => total + (ride.driverNetMinor ?? 0), 0);
   const major = (amountMinor: number): number => toMajor(amountMinor, currency);
   return {
@@ -46,7 +48,7 @@ const earnedBy = (driverId: string): SQL | undefined =>
 async function ridesOn(ctx: RidesContext, driverId: string, days: Date[]): Promise<DatedRide[]> {
   const [from, to] = [days[0]!.getTime() - DAY_MS, days.at(-1)!.getTime() + 2 * DAY_MS];
   const around = await ctx.db.orm
-    .select()
+    .select(RIDE_COLUMNS)
     .from(rides)
     .where(and(earnedBy(driverId), between(rides.endedAt, from, to)))
     .orderBy(desc(rides.endedAt));
@@ -85,12 +87,8 @@ export async function earningsOf(ctx: RidesContext, driverId: string, weeksAgo?:
       time: ride.time,
       endedAt: isoTime(ride.endedAt!),
       destinationLabel: ride.destination.label,
-      paymentType: ride.paymentType,
+      paymentType: ride.payment.method.type,
     })),
-    balances: (await balancesOf(ctx.db, driverId, 'DRIVER')).map(({ currency, amountMinor, heldMinor }) => ({
-      currency,
-      amount: toMajor(amountMinor, currency),
-      held: toMajor(heldMinor, currency),
-    })),
+    balances: (await balancesOf(ctx.db, driverId, 'DRIVER')).map(balanceAmounts),
   };
 }

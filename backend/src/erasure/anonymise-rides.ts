@@ -1,17 +1,11 @@
-import { and, eq, inArray, isNotNull, ne, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { NIL } from 'uuid';
 import { users } from '../accounts/tables';
 import type { Orm, Transaction } from '../platform/database/database';
-import { isUnsettled } from '../rides/money/standing';
-import {
-  HAS_OPEN_DISPUTE,
-  OFFERED_DRIVERS,
-  rideEvents,
-  rides,
-  rideTraces,
-  WAS_PASSED_UP,
-} from '../rides/tables';
+import { HAS_OPEN_DISPUTE, IS_UNSETTLED, payments } from '../rides/money/tables';
+import { paymentWhere } from '../rides/store/ride-columns';
+import { OFFERED_DRIVERS, rideEvents, rides, rideTraces, WAS_PASSED_UP } from '../rides/tables';
 
 /** A place with no label, to about a kilometre. */
 function blurred(place: PgColumn): SQL {
@@ -29,13 +23,20 @@ export function ridesOf(userId: string): SQL | undefined {
 
 /** Takes deleted accounts' ids off these rides, except where money can still move: a debt, or an open dispute. */
 export async function unlinkDeleted(orm: Orm, chosen: SQL | undefined): Promise<void> {
-  for (const party of ['payerId', 'driverId'] as const) {
-    const isDeleted = sql`(select deleted_at is not null from ${users} where ${users.id} = ${rides[party]})`;
-    await orm
-      .update(rides)
-      .set({ [party]: null })
-      .where(and(chosen, isDeleted, not(isUnsettled), not(HAS_OPEN_DISPUTE)));
-  }
+  const isDeleted = (party: PgColumn): SQL =>
+    sql`(select deleted_at is not null from ${users} where ${users.id} = ${party})`;
+  const isClosed = sql`not (${IS_UNSETTLED} or ${HAS_OPEN_DISPUTE})`;
+  const chosenIds = orm.select({ id: rides.id }).from(rides).where(chosen);
+  // A ride is locked before its payment, as everywhere, and its payment is read only then.
+  await orm.select({ id: rides.id }).from(rides).where(chosen).for('update');
+  await orm
+    .update(payments)
+    .set({ payerId: null })
+    .where(and(inArray(payments.rideId, chosenIds), isDeleted(payments.payerId), isClosed));
+  await orm
+    .update(rides)
+    .set({ driverId: null })
+    .where(and(chosen, isDeleted(rides.driverId), paymentWhere(isClosed)));
 }
 
 export async function anonymiseRides(tx: Transaction, userId: string): Promise<void> {
@@ -59,12 +60,14 @@ export async function anonymiseRides(tx: Transaction, userId: string): Promise<v
     .where(or(asDriver, passedUp));
   await unlinkDeleted(tx.orm, ridesOf(userId));
   await tx.orm
+    .update(payments)
+    .set({ method: { type: 'CARD', card: null } })
+    .where(and(among(payments.rideId, asRider), sql`method->>'type' = 'CARD'`));
+  await tx.orm
     .update(rides)
     .set({
       riderId: null,
       idempotencyKey: null,
-      paymentMethodId: null,
-      card: null,
       pickup: blurred(rides.pickup),
       destination: blurred(rides.destination),
       pickupNote: null,

@@ -13,7 +13,7 @@ import { cards } from '../payments/tables';
 import type { Transaction } from '../platform/database/database';
 import { referrals } from '../referrals/tables';
 import type { RidesContext } from '../rides/context';
-import { unsettledRides } from '../rides/money/standing';
+import { unsettledRides } from '../rides/money/read-payer';
 import { seatedRide } from '../rides/store/seats';
 import { rides } from '../rides/tables';
 import { storeFixes } from '../rides/trace/traces';

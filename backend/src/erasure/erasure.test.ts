@@ -61,7 +61,7 @@ test("a rider's deletion leaves amounts, and nothing that names or places them",
   expect([ride.pickup, ride.rating]).toEqual([{ lat: 48.86, lng: 2.34, label: '' }, { stars: 2 }]);
   expect((await ops(server, 'GET', `/ops/ledger?rideId=${id}`)).body).toEqual(ledger);
   expect((await driver.get('/driver/earnings')).balances).toEqual([
-    { currency: 'EUR', amount: driverNet, held: 0 },
+    { currency: 'EUR', amount: driverNet, held: 0, payable: driverNet },
   ]);
 
   const again = await signIn(server, rider.phone);

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { phoneHash } from '../accounts/phone-hash';
 import { users, type UserRow } from '../accounts/tables';
 import { post } from '../ledger/post';
@@ -6,7 +6,7 @@ import { balances } from '../ledger/tables';
 import { lockPayer } from '../payments/payer-lock';
 import type { Transaction } from '../platform/database/database';
 import type { RidesContext } from '../rides/context';
-import { isUnsettled } from '../rides/money/standing';
+import { IS_UNSETTLED, payments } from '../rides/money/tables';
 import { rides } from '../rides/tables';
 
 /** A number that signs up again takes back what its deleted account owed. */
@@ -18,10 +18,20 @@ export async function inheritDebts(ctx: RidesContext, tx: Transaction, user: Use
     .where(sameNumber)
     .returning({ id: users.id })) {
     lockPayer(tx, id);
+    const owed = await tx.orm
+      .update(payments)
+      .set({ payerId: user.id })
+      .where(and(eq(payments.payerId, id), IS_UNSETTLED))
+      .returning({ rideId: payments.rideId });
     await tx.orm
       .update(rides)
-      .set({ riderId: user.id, payerId: user.id, hiddenForRider: true })
-      .where(and(eq(rides.payerId, id), isUnsettled));
+      .set({ riderId: user.id, hiddenForRider: true })
+      .where(
+        inArray(
+          rides.id,
+          owed.map(({ rideId }) => rideId),
+        ),
+      );
     for (const { role, currency, amountMinor } of await tx.orm
       .select()
       .from(balances)

@@ -6,16 +6,17 @@ import { users } from '../accounts/tables';
 import { balances } from '../ledger/tables';
 import { isoTime } from '../platform/clock';
 import type { Executor, Transaction } from '../platform/database/database';
-import { HAS_OPEN_DISPUTE, rideEvents, rides } from '../rides/tables';
+import { HAS_OPEN_DISPUTE, payments } from '../rides/money/tables';
+import { rideEvents, rides } from '../rides/tables';
 import { storedTrace } from '../rides/trace/traces';
 import { keptContacts, keptEvidence, type Evidence } from './tables';
 
 export const LONGEST_KEEP_MS = 365 * DAY_MS;
 
 const isOn = (userId: SQLWrapper | string): SQL | undefined =>
-  or(eq(rides.payerId, userId), eq(rides.driverId, userId));
+  or(eq(payments.payerId, userId), eq(rides.driverId, userId));
 const anyDisputed = (chosen: SQL | undefined): SQL =>
-  sql`exists (select from ${rides} where ${and(HAS_OPEN_DISPUTE, chosen)})`;
+  sql`exists (select from ${payments} join ${rides} on rides.id = payments.ride_id where ${and(HAS_OPEN_DISPUTE, chosen)})`;
 
 function needsContact(userId: SQLWrapper | string): SQL {
   const unsettled = and(
@@ -43,6 +44,7 @@ export async function keepOpenMatters(tx: Transaction, user: LivingUser, keptFro
   const disputed = await tx.orm
     .select({ rideId: id, riderId, pickup, pickupNote, destination, polyline, rating })
     .from(rides)
+    .innerJoin(payments, eq(payments.rideId, rides.id))
     .where(and(HAS_OPEN_DISPUTE, isOn(userId)));
   for (const { rideId, ...ride } of disputed) {
     const events = await tx.orm.select().from(rideEvents).where(eq(rideEvents.rideId, rideId));

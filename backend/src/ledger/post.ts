@@ -1,28 +1,17 @@
+import type { EntryReason, PlatformAccount, Transfer } from '@ride-hailing/domain/payment/transfers';
 import type { Currency, Role } from '@ride-hailing/domain/vocabulary';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../platform/database/database';
 import { json, statement } from '../platform/database/statement';
-import { balances, ledgerEntries, type EntryReason, type PlatformAccount } from './tables';
+import { balances, ledgerEntries } from './tables';
 
 export type Account = { holder: Role; userId: string } | { holder: PlatformAccount; userId?: undefined };
-
-export const riderAccount = (userId: string): Account => ({ holder: 'RIDER', userId });
-export const driverAccount = (userId: string): Account => ({ holder: 'DRIVER', userId });
-export const platformAccount = (holder: PlatformAccount): Account => ({ holder });
-
-/** Lowers one balance and raises another, so entries sum to zero by construction. A negative amount runs backwards. */
-export interface Transfer {
-  from: Account;
-  to: Account;
-  amountMinor: number;
-  reason: EntryReason;
-}
 
 export interface Posting {
   at: number;
   currency: Currency;
   rideId: string | null;
-  transfers: Transfer[];
+  transfers: Transfer<Account>[];
   /** A change to the held part of a driver's balance. */
   hold?: { driverId: string; changeMinor: number };
 }

@@ -1,21 +1,8 @@
+import type { EntryReason, PlatformAccount } from '@ride-hailing/domain/payment/transfers';
 import type { Currency, Role } from '@ride-hailing/domain/vocabulary';
 import { sql } from 'drizzle-orm';
 import { bigint, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, minor } from '../platform/database/columns';
-
-export type PlatformAccount = 'COMMISSION' | 'ROUNDING' | 'CARDS' | 'REFERRALS' | 'WAIVERS' | 'SETTLEMENTS';
-
-export type EntryReason =
-  | 'FARE'
-  | 'CANCELLATION_FEE'
-  | 'ROUNDING'
-  | 'CASH'
-  | 'CARD'
-  | 'REFERRAL_REWARD'
-  | 'WAIVER'
-  | 'CORRECTION'
-  | 'SETTLEMENT'
-  | 'INHERITED_DEBT';
 
 /** Append-only: a trigger refuses updates and deletions. */
 export const ledgerEntries = pgTable(

@@ -5,13 +5,15 @@ import { and, desc, eq, lt, type SQL } from 'drizzle-orm';
 import { MAX, NIL } from 'uuid';
 import { users } from '../accounts/tables';
 import type { Executor } from '../platform/database/database';
-import { HAS_OPEN_DISPUTE, HAS_OPEN_FLAGS, rides } from '../rides/tables';
+import { HAS_OPEN_DISPUTE } from '../rides/money/tables';
+import { paymentWhere, RIDE_COLUMNS } from '../rides/store/ride-columns';
+import { HAS_OPEN_FLAGS, rides } from '../rides/tables';
 import { readPage, type Page } from './page';
 import { flaggedView } from './ride-file';
 
 function shown(show: RidesQuery['show']): SQL | undefined {
   if (show === 'FLAGGED') return HAS_OPEN_FLAGS;
-  if (show === 'DISPUTED') return HAS_OPEN_DISPUTE;
+  if (show === 'DISPUTED') return paymentWhere(HAS_OPEN_DISPUTE);
   return show && eq(rides.status, show);
 }
 
@@ -27,7 +29,7 @@ export async function listRides(
   { show, phone, cursor = MAX }: RidesQuery,
 ): Promise<Page<ListedRide>> {
   const query = executor.orm
-    .select()
+    .select(RIDE_COLUMNS)
     .from(rides)
     .where(and(lt(rides.id, cursor), shown(show), phone ? await takenBy(executor, phone) : undefined))
     .orderBy(desc(rides.id));

@@ -1,10 +1,10 @@
 import type { Balance, Person, PersonFile } from '@ride-hailing/domain/api/operations';
-import { toMajor } from '@ride-hailing/domain/money';
 import { found } from '@ride-hailing/domain/refusal';
 import { eq, inArray } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { keptPeople } from '../erasure/kept';
 import { findDriver } from '../fleet/drivers';
+import { balanceAmounts } from '../ledger/balances';
 import { balances, type BalanceRow } from '../ledger/tables';
 import type { PlatformContext } from '../platform/context';
 import type { Executor } from '../platform/database/database';
@@ -29,8 +29,8 @@ export async function personNamed(executor: Executor, id: string): Promise<Perso
   return found(person);
 }
 
-export function balanceView({ role, currency, amountMinor, heldMinor }: BalanceRow): Balance {
-  return { role, currency, amount: toMajor(amountMinor, currency), held: toMajor(heldMinor, currency) };
+export function balanceView(row: BalanceRow): Balance {
+  return { ...balanceAmounts(row), role: row.role };
 }
 
 export async function personFile({ db, clock }: PlatformContext, id: string): Promise<PersonFile> {

@@ -4,7 +4,7 @@ import { isoTime } from '../platform/clock';
 import type { Http } from '../platform/http/create-http';
 import { serve } from '../platform/http/serve';
 import type { RidesContext } from '../rides/context';
-import { decidePayment } from '../rides/money/decide-payment';
+import { previewRuling, ruleOnPayment } from '../rides/money/rule-on-payment';
 import { rideView } from '../rides/ride-view';
 import { cancelFreely } from '../rides/steps/cancel-ride';
 import { endOpenTrip, previewOpenTrip } from '../rides/steps/end-trip';
@@ -50,7 +50,7 @@ export function registerRideOversight(app: Http, ctx: RidesContext): void {
   );
   serve(app, 'POST /ops/rides/:id/payment', ({ params: { id }, body }) =>
     ctx.db.transaction(async (tx) => {
-      const ride = await decidePayment(ctx, tx, id, body);
+      const ride = await ruleOnPayment(ctx, tx, id, body);
       await logChange(ctx, tx, 'DECIDE_PAYMENT', {
         ...body,
         note: undefined,
@@ -59,6 +59,9 @@ export function registerRideOversight(app: Http, ctx: RidesContext): void {
       });
       return rideView(ride, 'OPERATIONS');
     }),
+  );
+  serve(app, 'POST /ops/rides/:id/payment/preview', ({ params, body }) =>
+    previewRuling(ctx, params.id, body),
   );
   serve(app, 'POST /ops/rides/:id/review', ({ params: { id } }) =>
     ctx.db.transaction(async (tx) => {

@@ -18,13 +18,17 @@ import { operationsLog } from './tables';
 async function settleOnce(
   ctx: RidesContext,
   tx: Transaction,
-  given: z.output<typeof SettlementInput>,
+  { expectedBalance, ...given }: z.output<typeof SettlementInput>,
   key: string,
 ): Promise<void> {
   const amountMinor = readAmount('amount', given.amount, given.currency);
+  const expectedMinor =
+    expectedBalance === undefined
+      ? undefined
+      : readAmount('expectedBalance', expectedBalance, given.currency);
   const { id: userId } = await personNamed(tx, given.userId);
   if (await logChange(ctx, tx, 'SETTLE', { ...given, userId }, key))
-    return settleBalance(ctx, tx, { ...given, userId, amountMinor });
+    return settleBalance(ctx, tx, { ...given, userId, amountMinor, expectedMinor });
 
   const [first] = await tx.orm.select().from(operationsLog).where(eq(operationsLog.idempotencyKey, key));
   if (!isDeepStrictEqual({ ...first?.details, note: '' }, { ...given, userId, note: '' }))

@@ -1,5 +1,6 @@
 import type { PaymentMethod } from '@ride-hailing/domain/api/payments';
 import { hasExpired } from '@ride-hailing/domain/card-expiry';
+import type { Method } from '@ride-hailing/domain/payment/payment';
 import { found, Refusal } from '@ride-hailing/domain/refusal';
 import { eq } from 'drizzle-orm';
 import type { CityRow } from '../areas/tables';
@@ -8,6 +9,8 @@ import { statement } from '../platform/database/statement';
 import type { PaymentsContext } from './context';
 import { lockPayer } from './payer-lock';
 import { cards, type CardRow } from './tables';
+
+export type SavedMethod = { type: 'CASH' } | { type: 'CARD'; card: CardRow };
 
 const NO_CARD = { brand: null, last4: null, expMonth: null, expYear: null, providerRef: null };
 
@@ -30,33 +33,46 @@ export async function listMethods(executor: Executor, userId: string): Promise<P
   return [{ ...NO_CARD, id: userId, userId, type: 'CASH', isFavorite }, ...saved.map(cardView)];
 }
 
-/** The card that a method's id names, or null for Cash. */
-export async function cardNamed(
+export async function methodNamed(
   executor: Executor,
   userId: string,
   methodId: string,
-): Promise<CardRow | null> {
-  if (methodId === userId) return null;
-  return found((await cardsOf(executor, userId)).find((card) => card.id === methodId));
+): Promise<SavedMethod> {
+  if (methodId === userId) return { type: 'CASH' };
+  return { type: 'CARD', card: found((await cardsOf(executor, userId)).find(({ id }) => id === methodId)) };
 }
 
-export function takesCards(ctx: PaymentsContext, city: CityRow): boolean {
-  return ctx.vault !== undefined && city.cardsAllowed;
+/** What a ride keeps of a method. */
+export function methodOnRide(method: SavedMethod): Method {
+  switch (method.type) {
+    case 'CASH':
+      return method;
+    case 'CARD': {
+      const { id, brand, last4 } = method.card;
+      return { type: 'CARD', card: { id, brand, last4 } };
+    }
+  }
 }
 
-export function checkCardUsable(ctx: PaymentsContext, card: CardRow, city: CityRow): void {
-  if (!takesCards(ctx, city)) throw new Refusal('CARDS_NOT_ALLOWED');
-  if (hasExpired(card, ctx.clock.now())) throw new Refusal('CARD_EXPIRED');
+export function checkUsable(
+  { vault, clock }: Pick<PaymentsContext, 'vault' | 'clock'>,
+  method: SavedMethod,
+  city: CityRow,
+): void {
+  if (method.type === 'CASH') return;
+  if (!vault || !city.cardsAllowed) throw new Refusal('CARDS_NOT_ALLOWED');
+  if (hasExpired(method.card, clock.now())) throw new Refusal('CARD_EXPIRED');
 }
 
 export async function chooseFavorite(
-  ctx: PaymentsContext,
+  ctx: Pick<PaymentsContext, 'clock'>,
   tx: Transaction,
   userId: string,
   methodId: string,
 ): Promise<void> {
   lockPayer(tx, userId);
-  const card = await cardNamed(tx, userId, methodId);
+  const method = await methodNamed(tx, userId, methodId);
+  const card = method.type === 'CARD' && method.card;
   if (card && hasExpired(card, ctx.clock.now())) throw new Refusal('CARD_EXPIRED');
   await tx.orm.update(cards).set({ isFavorite: false }).where(eq(cards.userId, userId));
   if (card) await tx.orm.update(cards).set({ isFavorite: true }).where(eq(cards.id, card.id));

@@ -1,8 +1,6 @@
-import type { Currency } from '@ride-hailing/domain/vocabulary';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
-import { instant, minor } from '../platform/database/columns';
 
 /** Cash has no row: it always exists, and is the favorite when no card is. */
 export const cards = pgTable(
@@ -27,25 +25,3 @@ export const cards = pgTable(
   ],
 );
 export type CardRow = typeof cards.$inferSelect;
-
-/** An attempt to charge, stored before the vault is called. Its id is the vault's idempotency key. */
-export const charges = pgTable(
-  'charges',
-  {
-    id: uuid().primaryKey(),
-    rideId: uuid().notNull(),
-    providerRef: text().notNull(),
-    amountMinor: minor().notNull(),
-    currency: text().$type<Currency>().notNull(),
-    state: text().$type<'PENDING' | 'SUCCEEDED' | 'DECLINED'>().notNull(),
-    createdAt: instant().notNull(),
-    retryAt: instant().notNull(),
-  },
-  (charge) => [
-    index('charges_by_ride').on(charge.rideId),
-    uniqueIndex('one_pending_charge')
-      .on(charge.rideId)
-      .where(sql`state = 'PENDING'`),
-  ],
-);
-export type ChargeRow = typeof charges.$inferSelect;

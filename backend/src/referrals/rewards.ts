@@ -1,9 +1,10 @@
 import type { Referrals } from '@ride-hailing/domain/api/accounts';
+import type { Money } from '@ride-hailing/domain/api/common';
 import { toMajor } from '@ride-hailing/domain/money';
-import { and, count, eq, sum } from 'drizzle-orm';
+import type { Currency } from '@ride-hailing/domain/vocabulary';
+import { and, count, eq, sql, type SQL } from 'drizzle-orm';
 import { livingUser } from '../accounts/find-user';
 import type { CityRow } from '../areas/tables';
-import { platformAccount, post, riderAccount } from '../ledger/post';
 import type { Executor, Transaction } from '../platform/database/database';
 import { statement } from '../platform/database/statement';
 import { referrals } from './tables';
@@ -37,39 +38,49 @@ export async function qualifyReferral(
   return qualified?.referrerId;
 }
 
-/** Turns the reward into credit, once its qualifying ride is paid. */
-export async function payReward(tx: Transaction, now: number, rideId: string): Promise<void> {
-  const [paid] = await tx.orm
+export interface DueReward {
+  referrerId: string;
+  currency: Currency;
+  amountMinor: number;
+}
+
+/** Takes the reward that waited for a ride to be paid or waived. The caller credits it in the same transaction. */
+export async function claimReward(tx: Transaction, rideId: string): Promise<DueReward | undefined> {
+  const [due] = await tx.orm
     .update(referrals)
     .set({ awaitedRideId: null })
     .where(eq(awaitedRideId, rideId))
     .returning();
-  if (!paid?.currency || !paid.rewardMinor) return;
-  const [from, to] = [platformAccount('REFERRALS'), riderAccount(paid.referrerId)];
-  post(tx, {
-    at: now,
-    currency: paid.currency,
-    rideId,
-    transfers: [{ from, to, amountMinor: paid.rewardMinor, reason: 'REFERRAL_REWARD' }],
-  });
+  if (!due?.currency || !due.rewardMinor) return undefined;
+  return { referrerId: due.referrerId, currency: due.currency, amountMinor: due.rewardMinor };
+}
+
+function rewardsWhere(condition: SQL): SQL<number> {
+  return sql`coalesce(sum(${rewardMinor}) filter (where ${condition}), 0)`.mapWith(Number);
 }
 
 export async function referralsOf(executor: Executor, userId: string): Promise<Referrals> {
   const [user, byCurrency] = await Promise.all([
     livingUser(executor, userId),
     executor.orm
-      .select({ currency, friends: count(), totalMinor: sum(rewardMinor).mapWith(Number) })
+      .select({
+        currency,
+        friends: count(),
+        credited: rewardsWhere(sql`${awaitedRideId} is null`),
+        onItsWay: rewardsWhere(sql`${awaitedRideId} is not null`),
+      })
       .from(referrals)
       .where(and(eq(referrals.referrerId, userId), eq(referrals.status, 'QUALIFIED')))
       .groupBy(currency)
       .orderBy(currency),
   ]);
+  const amounts = (minorOf: (row: (typeof byCurrency)[number]) => number): Money[] =>
+    byCurrency.map((row) => ({ currency: row.currency!, amount: toMajor(minorOf(row), row.currency!) }));
   return {
     code: user.referralCode,
     friendsWhoRode: byCurrency.reduce((total, { friends }) => total + friends, 0),
-    totals: byCurrency.map((row) => ({
-      currency: row.currency!,
-      amount: toMajor(row.totalMinor, row.currency!),
-    })),
+    totals: amounts((row) => row.credited + row.onItsWay),
+    credited: amounts((row) => row.credited).filter(({ amount }) => amount > 0),
+    onItsWay: amounts((row) => row.onItsWay).filter(({ amount }) => amount > 0),
   };
 }

@@ -100,8 +100,8 @@ test(
     const at = `case when n <= ${due} then ${now} - interval '400 days' else ${now} end`;
     const each = `generate_series(1, ${RIDES}) as n`;
     await run(`insert into rides select copy.* from rides, ${each}, jsonb_populate_record(rides, jsonb_build_object(
-      'id', md5(n::text), 'rider_id', md5('r' || n), 'driver_id', md5('d' || n), 'payer_id', md5('r' || n),
-      'idempotency_key', n, 'created_at', ${at}, 'payment_status', 'PAID', 'flags', '[]'::jsonb)) as copy
+      'id', md5(n::text), 'rider_id', md5('r' || n), 'driver_id', md5('d' || n),
+      'idempotency_key', n, 'created_at', ${at}, 'flags', '[]'::jsonb)) as copy
       where rides.id = '${id}'`);
     await run(`insert into ride_traces select md5(n::text)::uuid, '[]', ${at} from ${each}`);
     await run(`insert into sign_in_codes select n, null, ${at}, '[]' from ${each}`);
@@ -113,6 +113,9 @@ test(
     await run(`with people as (
         insert into users (id, country_code, created_at) select md5('r' || n)::uuid, 'FR', ${at} from ${each} returning *)
       insert into sessions select id, id, 1, created_at, nullif(created_at, ${now}) from people`);
+    await run(`insert into payments select copy.* from payments, ${each}, jsonb_populate_record(payments, jsonb_build_object(
+      'ride_id', md5(n::text), 'payer_id', md5('r' || n), 'state', 'WAIVED', 'waived_minor', total_minor,
+      'outstanding_minor', 0, 'held_minor', 0)) as copy where payments.ride_id = '${id}'`);
     await run('analyze');
 
     for (const [name, retention] of Object.entries(RETENTIONS)) {
@@ -125,7 +128,8 @@ test(
     for (const query of [...filters, { phone: rider.phone }])
       expect
         .soft(await rowsReadBy((tx) => listRides(tx, query)), JSON.stringify(query))
-        .toBeLessThan(2 * PAGE_SIZE);
+        // A ride and its payment are two rows.
+        .toBeLessThan(3 * PAGE_SIZE);
     expect.soft(await rowsReadBy((tx) => listChanges(tx)), 'changes').toBeLessThan(2 * PAGE_SIZE);
     for (const person of [rider, driver])
       expect.soft(await rowsReadBy((tx) => eraseAccount(server.ctx, tx, person.id))).toBeLessThan(200);

@@ -9,8 +9,9 @@ import { keptContacts, keptEvidence } from '../erasure/tables';
 import { balances } from '../ledger/tables';
 import { operationsLog } from '../operations/tables';
 import type { Orm } from '../platform/database/database';
-import { isUnsettled } from '../rides/money/standing';
-import { HAS_OPEN_DISPUTE, HAS_OPEN_FLAGS, rides, rideTraces } from '../rides/tables';
+import { HAS_OPEN_DISPUTE, IS_UNSETTLED, payments } from '../rides/money/tables';
+import { paymentWhere } from '../rides/store/ride-columns';
+import { HAS_OPEN_FLAGS, rides, rideTraces } from '../rides/tables';
 import { shareLinks } from '../sharing/tables';
 
 /** How long some rows are kept. `only` narrows them, and must repeat the condition of the index that finds them. */
@@ -32,7 +33,7 @@ async function expireTraces(orm: Orm, isInBatch: SQL, now: number): Promise<void
   const needingRide = orm
     .select({ id: rides.id })
     .from(rides)
-    .where(and(eq(rides.id, rideTraces.rideId), or(HAS_OPEN_DISPUTE, isFlagged)));
+    .where(and(eq(rides.id, rideTraces.rideId), or(paymentWhere(HAS_OPEN_DISPUTE), isFlagged)));
   const dueBefore = now - TRACE_LIFE_MS;
   await orm
     .update(rideTraces)
@@ -63,7 +64,7 @@ export const RETENTIONS: Record<string, Retention> = {
     lifeMs: 0,
     only: sql`${users.debtorHash} is not null
       and not exists (select from ${balances} where user_id = users.id and amount_minor < 0)
-      and not exists (select from ${rides} where payer_id = users.id and ${isUnsettled})`,
+      and not exists (select from ${payments} where payer_id = users.id and ${IS_UNSETTLED})`,
     expire: (orm, isInBatch) => orm.update(users).set({ debtorHash: null }).where(isInBatch),
   },
   'contacts no longer needed': { since: keptContacts.keptFrom, lifeMs: 0, only: not(CONTACT_IS_NEEDED) },

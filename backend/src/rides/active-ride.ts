@@ -1,17 +1,19 @@
 import type { ActiveRide } from '@ride-hailing/domain/api/rides';
-import { getTableColumns, sql } from 'drizzle-orm';
+import { blocksBooking } from '@ride-hailing/domain/payment/payment';
+import { sql } from 'drizzle-orm';
 import type { Executor } from '../platform/database/database';
 import { ID_LIST, idArray, readTogether } from '../platform/database/read-together';
 import { statement } from '../platform/database/statement';
-import { blocksRequests, isUnsettled } from './money/standing';
+import { IS_UNSETTLED, payments } from './money/tables';
 import { rideView } from './ride-view';
+import { RIDE_COLUMNS } from './store/ride-columns';
 import { rides, seats, type SeatRole } from './tables';
 
 // Every reconnection asks for this, so the ride that a person is busy with and those that they owe come in one query.
 const selectOpen = statement({ ids: ID_LIST }, (orm, { ids }) =>
   orm
     .select({
-      ...getTableColumns(rides),
+      ...RIDE_COLUMNS,
       userId: sql<string>`own.user_id`,
       seatRole: sql<SeatRole | null>`own.role`,
     })
@@ -19,7 +21,7 @@ const selectOpen = statement({ ids: ID_LIST }, (orm, { ids }) =>
     .innerJoin(
       sql`(select user_id, ride_id, role from ${seats} where user_id = any(${idArray(ids)})
            union all
-           select payer_id, id, null from ${rides} where payer_id = any(${idArray(ids)}) and ${isUnsettled}) as own`,
+           select payer_id, ride_id, null from ${payments} where payer_id = any(${idArray(ids)}) and ${IS_UNSETTLED}) as own`,
       sql`${rides.id} = own.ride_id`,
     )
     .orderBy(rides.createdAt),
@@ -32,7 +34,7 @@ export function activeRideReader(executor: Executor): (userId: string) => Promis
     const seated = open.find(({ seatRole }) => seatRole !== null);
     if (seated?.seatRole === 'COLLECTING') return { ride: null, awaitingPayment: rideView(seated, 'DRIVER') };
     if (seated?.seatRole && seated.seatRole !== 'OFFERED') return { ride: rideView(seated, seated.seatRole) };
-    const unpaid = open.find((ride) => ride.payerId === userId && blocksRequests(ride));
+    const unpaid = open.find(({ payment }) => payment.payerId === userId && blocksBooking(payment));
     return { ride: null, awaitingPayment: unpaid && rideView(unpaid, 'RIDER') };
   };
 }

@@ -10,7 +10,7 @@ import type { RideRow } from './tables';
 export function offerView(ride: RideRow, now: number): Offer | undefined {
   const offer = openOfferOf(ride);
   if (!offer || offer.expiresAt <= now) return undefined;
-  const { tariff, kind, pickup, destination, distanceM, durationS, paymentType } = ride;
+  const { tariff, kind, pickup, destination, distanceM, durationS } = ride;
   const { currency } = tariff;
   return {
     offerId: offerIdOf(ride.id, ride.offers.length - 1),
@@ -27,7 +27,7 @@ export function offerView(ride: RideRow, now: number): Offer | undefined {
     distanceM,
     durationS,
     currency,
-    paymentType,
+    paymentType: ride.payment.method.type,
   };
 }
 

@@ -1,15 +1,19 @@
 import type { Role, RideStatus } from '@ride-hailing/domain/vocabulary';
 import type { PaymentsContext } from '../payments/context';
+import type { PricingContext } from '../pricing/context';
 import type { CountRide } from './ride-metrics';
 import type { Actor } from './tables';
 import type { TripMeasure } from './trace/measure-trip';
 import type { TraceBuffer } from './trace/trace-buffer';
 
-export interface RidesContext extends PaymentsContext {
+export interface RidesContext extends PricingContext, PaymentsContext {
   traces: TraceBuffer;
   measureTrip: TripMeasure;
   countRide: CountRide;
 }
+
+/** What it takes to save a ride and tell of it. */
+export type RideWriter = Pick<RidesContext, 'clock' | 'bus' | 'io' | 'countRide'>;
 
 /** Who changed a ride, and why. */
 export interface RideEvent {

@@ -8,6 +8,7 @@ import { statement } from '../platform/database/statement';
 import type { RidesContext } from './context';
 import { rideView } from './ride-view';
 import { lockRide, rideOf } from './store/find-ride';
+import { RIDE_COLUMNS } from './store/ride-columns';
 import { noteOnRide } from './store/save-ride';
 import { rides } from './tables';
 
@@ -15,7 +16,7 @@ const PAGE_SIZE = 20;
 
 const selectPage = statement({ riderId: rides.riderId, cursor: rides.id }, (orm, { riderId, cursor }) =>
   orm
-    .select()
+    .select(RIDE_COLUMNS)
     .from(rides)
     .where(and(eq(rides.riderId, riderId), lt(rides.id, cursor), not(rides.hiddenForRider)))
     .orderBy(desc(rides.id))

@@ -41,10 +41,8 @@ function registerSteps(app: Http, ctx: RidesContext): void {
   });
   serve(app, 'POST /rides/:id/cancel', step(cancelRide));
   serve(app, 'POST /rides/:id/destination', step(changeDestination));
-  serve(
-    app,
-    'POST /rides/:id/cash',
-    step((_, driverId, id, { received }) => recordCash(ctx, driverId, id, received)),
+  serve(app, 'POST /rides/:id/cash', async ({ identity: { userId }, params, body, headers }) =>
+    seenBy(userId, await recordCash(ctx, userId, params.id, { ...body, key: headers['idempotency-key'] })),
   );
   serve(
     app,

@@ -1,16 +1,13 @@
 import type { Route } from '@ride-hailing/domain/api/areas';
 import type { Place } from '@ride-hailing/domain/api/common';
 import type { DriverContact, Rating, RiderContact } from '@ride-hailing/domain/api/rides';
-import type { Bill, Standing } from '@ride-hailing/domain/cash';
 import type { Fare } from '@ride-hailing/domain/fare';
 import type { Point } from '@ride-hailing/domain/geo';
 import type { Tariff } from '@ride-hailing/domain/tariff';
+import type { Payment } from '@ride-hailing/domain/payment/payment';
 import type {
   CancelCause,
-  DisputeStatus,
   OfferOutcome,
-  PaymentStatus,
-  PaymentType,
   RideFlag,
   RideStatus,
   Role,
@@ -41,7 +38,6 @@ export interface RideOffer {
 
 // A query uses a partial index only if it repeats that index's condition.
 export const HAS_OPEN_FLAGS = sql`jsonb_array_length(flags) > reviewed_flags`;
-export const HAS_OPEN_DISPUTE = sql`dispute_status = 'OPEN'`;
 export const WAS_PASSED_UP = sql`offers @? '$[*].outcome ? (@ != null && @ != "ACCEPTED")'`;
 export const OFFERED_DRIVERS = sql`jsonb_path_query_array(offers, '$[*].driverId')`;
 
@@ -54,8 +50,6 @@ export const rides = pgTable(
     /** When the server must next act by itself: the end of an offer, a search, a silence, a trip or a cash prompt. */
     dueAt: instant(),
     riderId: uuid(),
-    /** Whose balance the ride is on: the rider, or their deleted account while something is owed. */
-    payerId: uuid(),
     driverId: uuid(),
     idempotencyKey: text(),
     riderContact: jsonb().$type<RiderContact>(),
@@ -81,29 +75,10 @@ export const rides = pgTable(
     cashStepMinor: minor().notNull(),
     estimateLowMinor: minor().notNull(),
     estimateHighMinor: minor().notNull(),
-    /** The rider's credit and carried debt at the request. */
-    standing: jsonb().$type<Standing>().notNull(),
     fare: jsonb().$type<Fare>(),
     feeMinor: minor().notNull(),
     driverNetMinor: minor(),
-    bill: jsonb().$type<Bill>(),
-
-    paymentMethodId: uuid(),
-    paymentType: text().$type<PaymentType>().notNull(),
-    card: jsonb().$type<{ brand: string; last4: string }>(),
-    paymentStatus: text().$type<PaymentStatus>().notNull(),
     splitCount: integer().notNull(),
-    cashDueMinor: minor(),
-    cashReceivedMinor: minor(),
-    /** The part of the payer's negative balance that this ride accounts for. */
-    outstandingMinor: minor().notNull(),
-    /** The part of the driver's held balance that this ride accounts for. */
-    heldMinor: minor().notNull(),
-    /** The later ride whose bill took over this one's debt. */
-    carriedToRideId: uuid(),
-    disputeStatus: text().$type<DisputeStatus>().notNull(),
-    /** A referral's reward waits for this ride to be paid. */
-    rewardPending: boolean().notNull(),
 
     createdAt: instant().notNull(),
     acceptedAt: instant(),
@@ -131,23 +106,19 @@ export const rides = pgTable(
     index('rides_due')
       .on(ride.dueAt)
       .where(sql`due_at is not null`),
-    index('rides_unsettled')
-      .on(ride.payerId)
-      .where(sql`payment_status in ('PENDING', 'UNPAID', 'CARRIED')`),
     // A driver's deletion finds the offers that they did not take. Most rides have none, and so cost this index nothing.
     index('rides_passed_up').using('gin', OFFERED_DRIVERS).where(WAS_PASSED_UP),
     index('rides_flagged').on(ride.id).where(HAS_OPEN_FLAGS),
-    index('rides_disputed').on(ride.id).where(HAS_OPEN_DISPUTE),
     uniqueIndex('one_ride_per_key')
       .on(ride.riderId, ride.idempotencyKey)
       .where(sql`idempotency_key is not null`),
     index('ride_keys_by_age')
       .on(ride.createdAt)
       .where(sql`idempotency_key is not null`),
-    uniqueIndex('one_open_dispute').on(ride.payerId).where(HAS_OPEN_DISPUTE),
   ],
 );
-export type RideRow = typeof rides.$inferSelect;
+/** Read one with `RIDE_COLUMNS`. */
+export type RideRow = typeof rides.$inferSelect & { payment: Payment };
 
 /** OFFERED holds an open offer; COLLECTING has yet to state the cash received. */
 export type SeatRole = Role | 'OFFERED' | 'COLLECTING';

@@ -1,14 +1,15 @@
 import { MINUTE_MS } from '@ride-hailing/domain/timings';
-import { getTableColumns, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { PlatformContext } from '../platform/context';
 import { json, statement } from '../platform/database/statement';
 import type { RideAnnouncement } from '../rides/context';
 import { announceRide } from '../rides/store/save-ride';
+import { RIDE_COLUMNS } from '../rides/store/ride-columns';
 import { rides } from '../rides/tables';
 
 const selectNewer = statement({ versions: json<Record<string, number>>() }, (orm, { versions }) =>
   orm
-    .select(getTableColumns(rides))
+    .select(RIDE_COLUMNS)
     .from(rides)
     .innerJoin(
       sql`jsonb_each_text(${versions}::text::jsonb) as heard`,

@@ -113,8 +113,8 @@ export class Town {
 
   private async read(jobs: Job[]) {
     const rows = (await this.server.ctx.db.query({
-      text: `select id, status, driver_id as "driverId", payment_status = 'PENDING' as "awaitsCash", offers
-             from rides where id = any($1::uuid[])`,
+      text: `select id, status, driver_id as "driverId", state = 'AWAITING_CASH' as "awaitsCash", offers
+             from rides join payments on ride_id = id where id = any($1::uuid[])`,
       values: [jobs.map(({ id }) => id)],
     })) as (Stored & { id: string })[];
     return new Map(

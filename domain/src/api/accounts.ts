@@ -66,5 +66,13 @@ export const Device = z.object({
 });
 export type Device = z.infer<typeof Device>;
 
-export const Referrals = z.object({ code: z.string(), friendsWhoRode: z.int(), totals: z.array(Money) });
+export const Referrals = z.object({
+  code: z.string(),
+  friendsWhoRode: z.int(),
+  /** `credited` and `onItsWay` together. */
+  totals: z.array(Money),
+  credited: z.array(Money),
+  /** Waits for a friend's first ride to be paid or waived. */
+  onItsWay: z.array(Money),
+});
 export type Referrals = z.infer<typeof Referrals>;

@@ -57,7 +57,7 @@ type QueryOf<Name extends RouteName> = Unencoded<Written<Name, 'query'>, Read<Na
 
 type Field<Key extends Part, Value> = [Value] extends [never]
   ? { [_ in Key]?: never }
-  : object extends Value
+  : Record<never, never> extends Value
     ? { [_ in Key]?: Value }
     : Record<Key, Value>;
 

@@ -58,7 +58,12 @@ export const EarningsTotal = z.object({
 });
 export type EarningsTotal = z.infer<typeof EarningsTotal>;
 
-export const DriverBalance = Money.extend({ held: z.number() });
+export const DriverBalance = Money.extend({
+  /** Waits for riders to pay. */
+  held: z.number(),
+  /** What can be paid out now. */
+  payable: z.number(),
+});
 export type DriverBalance = z.infer<typeof DriverBalance>;
 
 /** Ten years. */

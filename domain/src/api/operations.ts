@@ -83,6 +83,8 @@ export const SettlementInput = z.object({
   role: z.enum(ROLES),
   currency: Currency,
   amount: z.number().min(-MAX_AMOUNT).max(MAX_AMOUNT),
+  /** The balance that the amount was worked out from. If it has moved since, the call is refused with BALANCE_CHANGED. */
+  expectedBalance: z.number().optional(),
   note: text(500),
 });
 
@@ -232,7 +234,7 @@ export const Reward = z.object({
   currency: Currency,
   amount: z.number(),
   qualifiedAt: Instant,
-  /** False until the qualifying ride is paid. */
+  /** False until the qualifying ride is paid or waived. */
   credited: z.boolean(),
 });
 export type Reward = z.infer<typeof Reward>;

@@ -1,18 +1,28 @@
 import { z } from 'zod';
-import { PAYMENT_TYPES } from '../vocabulary';
-import { CityId, Currency, Id } from './common';
+import { CASH_DECIDERS, PAYMENT_STATES, RULINGS, SETTLEMENT_KINDS } from '../payment/states';
+import { CityId, Currency, Id, Instant } from './common';
 
-export const PaymentMethod = z.object({
-  id: Id,
-  userId: Id,
-  type: z.enum(PAYMENT_TYPES),
-  brand: z.string().nullable(),
-  last4: z.string().nullable(),
-  expMonth: z.int().nullable(),
-  expYear: z.int().nullable(),
-  providerRef: z.string().nullable(),
-  isFavorite: z.boolean(),
-});
+const owned = { id: Id, userId: Id, isFavorite: z.boolean() };
+export const PaymentMethod = z.discriminatedUnion('type', [
+  z.object({
+    ...owned,
+    type: z.literal('CASH'),
+    brand: z.null(),
+    last4: z.null(),
+    expMonth: z.null(),
+    expYear: z.null(),
+    providerRef: z.null(),
+  }),
+  z.object({
+    ...owned,
+    type: z.literal('CARD'),
+    brand: z.string(),
+    last4: z.string(),
+    expMonth: z.int(),
+    expYear: z.int(),
+    providerRef: z.string(),
+  }),
+]);
 export type PaymentMethod = z.infer<typeof PaymentMethod>;
 
 export const NewCard = z.object({
@@ -26,10 +36,10 @@ export const NewCard = z.object({
 });
 export type NewCard = z.infer<typeof NewCard>;
 
-export const StandingQuery = z.object({ currency: Currency });
+export const NextRideQuery = z.object({ currency: Currency });
 
 /** What a rider's past rides mean for the next one in a currency. */
-export const RiderStanding = z.object({
+export const NextRideTerms = z.object({
   credit: z.number(),
   /** Collected with the next ride, outside its cap and split. */
   carriedDebt: z.number(),
@@ -37,5 +47,51 @@ export const RiderStanding = z.object({
   cashOnly: z.boolean(),
   /** A request would be refused with UNPAID_RIDE. */
   unpaidRideId: Id.nullable(),
+  /** Disputing any other ride would be refused with DISPUTE_NOT_ALLOWED. */
+  openDisputeRideId: Id.nullable(),
 });
-export type RiderStanding = z.infer<typeof RiderStanding>;
+export type NextRideTerms = z.infer<typeof NextRideTerms>;
+
+/** Operations' last word on a payment, and so the outcome of its dispute. */
+export const PaymentDecision = z.object({
+  action: z.enum(RULINGS),
+  /** What it gave the rider; negative if it took something back. */
+  amount: z.number(),
+  at: Instant,
+});
+export type PaymentDecision = z.infer<typeof PaymentDecision>;
+
+/** Once billed, the receipt's total = the sum of `settledBy` + `owed` − `keptAsCredit`. */
+export const RidePayment = z.object({
+  state: z.enum(PAYMENT_STATES),
+  blocksBooking: z.boolean(),
+  /** The earlier debt that this ride collects. It is known from the request on. */
+  carriedDebt: z.number(),
+  /** The credit that this ride uses or, before it ends, the most that it can. */
+  credit: z.number(),
+  /** For a split cash ride: parts that coins can pay and that add up to `cashDue`, the booker's first. */
+  parts: z.array(z.number()).nullable(),
+  /** After a switch to cash: until when the driver can still take it. */
+  cashUntil: Instant.nullable(),
+  cashDecidedBy: z.enum(CASH_DECIDERS).nullable(),
+  settledBy: z.array(z.object({ kind: z.enum(SETTLEMENT_KINDS), amount: z.number() })),
+  owed: z.number(),
+  keptAsCredit: z.number(),
+  /** Not for the driver: the ride whose bill took over this one's debt. */
+  laterRideId: Id.nullable(),
+  decision: PaymentDecision.nullable(),
+  /** Not for the rider: the part of the driver's net that waits for the rider to pay. */
+  held: z.number().optional(),
+  /** With STATE_CASH or CORRECT: the largest `received`. A driver deep in debt is held to `cashDue`. */
+  mostCash: z.number().optional(),
+});
+export type RidePayment = z.infer<typeof RidePayment>;
+
+const moved = z.object({ change: z.number(), balance: z.number() });
+/** A payment and the balances as a decision would leave them. The three changes add up to zero. */
+export const PaymentPreview = RidePayment.pick({ state: true, owed: true, keptAsCredit: true }).extend({
+  rider: moved,
+  driver: moved.extend({ heldChange: z.number() }),
+  platform: moved.pick({ change: true }),
+});
+export type PaymentPreview = z.infer<typeof PaymentPreview>;

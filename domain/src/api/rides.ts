@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ADJUSTMENT_KINDS } from '../line-kinds';
+import { RIDE_ACTIONS } from '../ride-actions';
 import { MAX_COMMENT_LENGTH, MAX_DISPUTE_NOTE_LENGTH, MAX_PICKUP_NOTE_LENGTH } from '../text-limits';
 import {
   CANCEL_CAUSES,
@@ -26,6 +27,7 @@ import {
   Trace,
 } from './common';
 import { Vehicle } from './drivers';
+import { RidePayment } from './payments';
 import { FareBreakdown, QuoteId, Rates, SplitCount } from './pricing';
 
 /** fare + cancellationFee + carriedDebt − credit − rounding = total. */
@@ -81,6 +83,12 @@ export const Ride = z.object({
   cancellationFee: z.number(),
   receipt: Receipt.nullable(),
 
+  payment: RidePayment,
+  /** What this viewer may do, where a time is given only from or until then. */
+  actions: z.array(
+    z.object({ action: z.enum(RIDE_ACTIONS), from: Instant.optional(), until: Instant.optional() }),
+  ),
+
   paymentMethodId: Id.nullable(),
   paymentType: z.enum(PAYMENT_TYPES),
   card: z.object({ brand: z.string(), last4: z.string() }).nullable(),
@@ -94,7 +102,7 @@ export const Ride = z.object({
   cashReceived: z.number().nullable(),
   /** What is still to be paid on this ride. */
   outstanding: z.number(),
-  /** False once this ride's bill holds a debt that was carried before. */
+  /** False for an unpaid ride that is too much to carry. */
   canSwitchToCash: z.boolean(),
   disputeStatus: z.enum(DISPUTE_STATUSES),
 
@@ -116,7 +124,7 @@ export const Ride = z.object({
   rider: RiderContact.nullish(),
   /** For the driver. */
   driverNet: z.number().nullish(),
-  /** For the driver: the rider's credit and carried debt at the request, to work out a provisional amount offline. */
+  /** For the driver: `payment`'s credit and carried debt. */
   standing: z.object({ credit: z.number(), carriedDebt: z.number() }).optional(),
 });
 export type Ride = z.infer<typeof Ride>;

@@ -1,7 +1,7 @@
 import type { Referrals, User } from '@ride-hailing/domain/api/accounts';
 import type { City } from '@ride-hailing/domain/api/areas';
 import type { Driver, Earnings } from '@ride-hailing/domain/api/drivers';
-import type { PaymentMethod, RiderStanding } from '@ride-hailing/domain/api/payments';
+import type { PaymentMethod, NextRideTerms } from '@ride-hailing/domain/api/payments';
 import type { Ride, RidePage } from '@ride-hailing/domain/api/rides';
 import type { ServiceConfig } from '@ride-hailing/domain/api/service';
 import type { Currency } from '@ride-hailing/domain/vocabulary';
@@ -47,7 +47,7 @@ export function usePaymentMethods(): UseQueryResult<PaymentMethod[]> {
   return useQuery({ queryKey: QUERY_KEYS.paymentMethods, queryFn: fetchPaymentMethods });
 }
 
-export function useStanding(currency: Currency | undefined): UseQueryResult<RiderStanding> {
+export function useStanding(currency: Currency | undefined): UseQueryResult<NextRideTerms> {
   return useQuery({
     queryKey: [...QUERY_KEYS.standing, currency],
     queryFn: currency ? () => fetchStanding(currency) : skipToken,

@@ -1,4 +1,5 @@
 import type { Receipt, Ride } from '@ride-hailing/domain/api/rides';
+import { withPayment } from './migrate-payment';
 
 export type ReceiptOfVersion0 = Omit<Receipt, 'items' | 'adjustments'>;
 
@@ -88,5 +89,7 @@ export function migrateReceipt(saved: ReceiptOfVersion0): Receipt {
 
 /** Good enough to show and to end a trip without signal. The server's copy replaces it at the first contact. */
 export function migrateRide(saved: RideOfVersion0): Ride {
-  return { ...saved, receipt: saved.receipt && migrateReceipt(saved.receipt) };
+  const receipt = saved.receipt && migrateReceipt(saved.receipt);
+  // Only the driver's copy has `standing`.
+  return withPayment({ ...saved, receipt }, saved.standing ? 'DRIVER' : 'RIDER');
 }

@@ -6,6 +6,7 @@ import type { Estimate } from '@ride-hailing/domain/api/pricing';
 import type { Ride } from '@ride-hailing/domain/api/rides';
 import { movedBy } from '@ride-hailing/domain/geo';
 import { encodePolyline } from '@ride-hailing/domain/path';
+import { withPayment } from '../store/migrate-payment';
 import { migrateReceipt, type ReceiptOfVersion0 } from '../store/migrate-ride';
 
 const START = '2027-01-06T10:00:00.000Z';
@@ -77,6 +78,7 @@ export function cardEnding(last4: string): PaymentMethod {
     last4,
     expMonth: 12,
     expYear: 2099,
+    providerRef: last4,
     isFavorite: false,
   };
 }
@@ -104,96 +106,108 @@ export function estimateOf(estimateLow: number, estimateHigh: number): Estimate 
 
 /** A 5 km, 10 minute cash ride, quoted at €9.00–€11.50. */
 export function requestedAt(now: number): Ride {
-  return {
-    ...ROUTE,
-    id: 'ride',
-    version: 1,
-    riderId: RIDER.id,
-    driverId: null,
-    cityId: 'paris',
-    kind: 'VTC',
-    status: 'REQUESTED',
-    pickup: PICKUP,
-    pickupNote: null,
-    destination: DESTINATION,
-    destinationChanged: false,
-    approach: null,
-    actualDistanceM: null,
-    actualDurationS: null,
-    currency: 'EUR',
-    rates: RATES,
-    cashStep: 0.01,
-    estimateLow: 9,
-    estimateHigh: 11.5,
-    finalFare: null,
-    cancellationFee: 0,
-    receipt: null,
-    paymentMethodId: CASH.id,
-    paymentType: 'CASH',
-    card: null,
-    paymentStatus: 'NONE',
-    splitCount: 1,
-    sharePerPerson: null,
-    cashDue: null,
-    cashParts: null,
-    cashReceived: null,
-    outstanding: 0,
-    canSwitchToCash: true,
-    disputeStatus: 'NONE',
-    createdAt: new Date(now).toISOString(),
-    acceptedAt: null,
-    arrivedAt: null,
-    startedAt: null,
-    endedAt: null,
-    cancelledBy: null,
-    cancelCause: null,
-    hiddenForRider: false,
-  };
+  return withPayment(
+    {
+      ...ROUTE,
+      id: 'ride',
+      version: 1,
+      riderId: RIDER.id,
+      driverId: null,
+      cityId: 'paris',
+      kind: 'VTC',
+      status: 'REQUESTED',
+      pickup: PICKUP,
+      pickupNote: null,
+      destination: DESTINATION,
+      destinationChanged: false,
+      approach: null,
+      actualDistanceM: null,
+      actualDurationS: null,
+      currency: 'EUR',
+      rates: RATES,
+      cashStep: 0.01,
+      estimateLow: 9,
+      estimateHigh: 11.5,
+      finalFare: null,
+      cancellationFee: 0,
+      receipt: null,
+      paymentMethodId: CASH.id,
+      paymentType: 'CASH',
+      card: null,
+      paymentStatus: 'NONE',
+      splitCount: 1,
+      sharePerPerson: null,
+      cashDue: null,
+      cashParts: null,
+      cashReceived: null,
+      outstanding: 0,
+      canSwitchToCash: true,
+      disputeStatus: 'NONE',
+      createdAt: new Date(now).toISOString(),
+      acceptedAt: null,
+      arrivedAt: null,
+      startedAt: null,
+      endedAt: null,
+      cancelledBy: null,
+      cancelCause: null,
+      hiddenForRider: false,
+    },
+    'RIDER',
+  );
 }
 
 /** The driver is 2 km and 8 minutes south of the pickup. */
 export function acceptedAt(now: number): Ride {
   const polyline = encodePolyline([movedBy(PICKUP, 2000, 180), PICKUP]);
   const vehicle = { model: 'Toyota Corolla', colour: 'Grey', plate: 'AB-123-CD' };
-  return {
-    ...requestedAt(now),
-    version: 2,
-    status: 'ACCEPTED',
-    acceptedAt: new Date(now).toISOString(),
-    driverId: 'driver',
-    driver: { firstName: 'Karim', phone: '+33698765432', photoUrl: '/photos/driver', vehicle },
-    approach: { distanceM: 2000, durationS: 480, polyline, approximate: false },
-  };
+  return withPayment(
+    {
+      ...requestedAt(now),
+      version: 2,
+      status: 'ACCEPTED',
+      acceptedAt: new Date(now).toISOString(),
+      driverId: 'driver',
+      driver: { firstName: 'Karim', phone: '+33698765432', photoUrl: '/photos/driver', vehicle },
+      approach: { distanceM: 2000, durationS: 480, polyline, approximate: false },
+    },
+    'RIDER',
+  );
 }
 
 export function startedAt(now: number): Ride {
   const at = new Date(now).toISOString();
-  return {
-    ...acceptedAt(now),
-    version: 4,
-    status: 'IN_PROGRESS',
-    arrivedAt: at,
-    startedAt: at,
-    approach: null,
-  };
+  return withPayment(
+    {
+      ...acceptedAt(now),
+      version: 4,
+      status: 'IN_PROGRESS',
+      arrivedAt: at,
+      startedAt: at,
+      approach: null,
+    },
+    'RIDER',
+  );
 }
 
 /** Billed €10.00 unless `lines` say otherwise, with the cash not yet stated. */
 export function completedAt(now: number, lines: Partial<ReceiptOfVersion0> = {}): Ride {
   const receipt = migrateReceipt({ ...BILL, ...lines });
-  return {
-    ...startedAt(now),
-    version: 5,
-    status: 'COMPLETED',
-    endedAt: new Date(now).toISOString(),
-    driver: null,
-    actualDistanceM: 5000,
-    actualDurationS: 600,
-    receipt,
-    finalFare: receipt.fare,
-    sharePerPerson: receipt.fare,
-    cashDue: receipt.total,
-    outstanding: receipt.total,
-    paymentStatus: 'PENDING',
-  };
+  return withPayment(
+    {
+      ...startedAt(now),
+      version: 5,
+      status: 'COMPLETED',
+      endedAt: new Date(now).toISOString(),
+      driver: null,
+      actualDistanceM: 5000,
+      actualDurationS: 600,
+      receipt,
+      finalFare: receipt.fare,
+      sharePerPerson: receipt.fare,
+      cashDue: receipt.total,
+      outstanding: receipt.total,
+      paymentStatus: 'PENDING',
+    },
+    'RIDER',
+  );
 }

@@ -7,6 +7,7 @@ import type { CityRow } from '../../areas/tables';
 import type { PricingContext } from '../../pricing/context';
 import { readFareRule } from '../../pricing/save-fare-rule';
 import { tariffOf } from '../../pricing/tariff-book';
+import { payments } from '../money/tables';
 import { rides } from '../tables';
 import { isCompleted } from './learn-paces';
 
@@ -29,7 +30,7 @@ const FACTS = {
   cashStepMinor: rides.cashStepMinor,
   driverNetMinor: rides.driverNetMinor,
   fareMinor: sql<number>`(${rides.fare}->>'fareMinor')::float8`,
-  inCash: sql<boolean>`${rides.paymentType} = 'CASH'`,
+  inCash: sql<boolean>`(select method->>'type' = 'CASH' from ${payments} where payments.ride_id = rides.id)`,
 };
 
 class Till {

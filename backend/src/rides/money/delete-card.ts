@@ -1,6 +1,7 @@
+import { cardOf } from '@ride-hailing/domain/payment/payment';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { eq } from 'drizzle-orm';
-import { cardNamed } from '../../payments/methods';
+import { methodNamed } from '../../payments/methods';
 import { lockPayer } from '../../payments/payer-lock';
 import { cards } from '../../payments/tables';
 import type { Transaction } from '../../platform/database/database';
@@ -8,8 +9,9 @@ import { seatedRide } from '../store/seats';
 
 export async function deleteCard(tx: Transaction, userId: string, methodId: string): Promise<void> {
   lockPayer(tx, userId);
-  const card = await cardNamed(tx, userId, methodId);
-  if (!card) throw new Refusal('CASH_IS_PERMANENT');
-  if ((await seatedRide(tx, userId))?.paymentMethodId === card.id) throw new Refusal('CARD_IN_USE');
-  await tx.orm.delete(cards).where(eq(cards.id, card.id));
+  const method = await methodNamed(tx, userId, methodId);
+  if (method.type === 'CASH') throw new Refusal('CASH_IS_PERMANENT');
+  const seated = await seatedRide(tx, userId);
+  if (seated && cardOf(seated.payment.method)?.id === method.card.id) throw new Refusal('CARD_IN_USE');
+  await tx.orm.delete(cards).where(eq(cards.id, method.card.id));
 }

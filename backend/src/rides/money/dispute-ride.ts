@@ -1,26 +1,26 @@
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { brokenUniqueness } from '../../platform/database/database';
-import type { RidesContext } from '../context';
-import { lockRide, rideOf } from '../store/find-ride';
-import { saveRide } from '../store/save-ride';
+import { rideOf } from '../store/find-ride';
 import type { RideRow } from '../tables';
+import { changePayment } from './change-payment';
+import type { MoneyContext } from './context';
 
-/** A decided dispute cannot be opened again, or a debt could be suspended for ever. */
-export function disputeRide(
-  ctx: RidesContext,
+/** A rider has one open dispute at most, across all currencies, which the database sees to. */
+export async function disputeRide(
+  ctx: MoneyContext,
   riderId: string,
   rideId: string,
   note: string,
 ): Promise<RideRow> {
-  return ctx.db
-    .transaction(async (tx) => {
-      const ride = rideOf({ userId: riderId, role: 'RIDER' }, await lockRide(tx, rideId));
-      if (ride.disputeStatus === 'OPEN') return ride;
-      if (ride.paymentStatus === 'NONE') throw new Refusal('WRONG_RIDE_STATUS');
-      if (ride.disputeStatus === 'DECIDED') throw new Refusal('DISPUTE_NOT_ALLOWED');
-      return saveRide(ctx, tx, ride, { disputeStatus: 'OPEN' }, { actor: 'RIDER', type: 'DISPUTED', note });
-    })
+  const changed = await ctx.db
+    .transaction((tx) =>
+      changePayment(ctx, tx, rideId, (ride) => {
+        rideOf({ userId: riderId, role: 'RIDER' }, ride);
+        return { command: { type: 'DISPUTE' }, event: { note } };
+      }),
+    )
     .catch((error: unknown) => {
       throw brokenUniqueness(error) === 'one_open_dispute' ? new Refusal('DISPUTE_NOT_ALLOWED') : error;
     });
+  return changed.ride;
 }

@@ -44,7 +44,7 @@ test('a cash fare is metered, rounded to the step, and entered once', async () =
   await Promise.all([driver.post(`/rides/${ride.id}/end`), pay(), pay()]);
   expect(await rider.get(`/rides/${ride.id}`)).toMatchObject({ paymentStatus: 'PAID', cashDue: 1200 });
   expect((await driver.get('/driver/earnings')).balances).toEqual([
-    { currency: 'XOF', amount: -176, held: 0 },
+    { currency: 'XOF', amount: -176, held: 0, payable: 0 },
   ]);
 });
 

@@ -1,28 +1,38 @@
 import { DONE } from '@ride-hailing/domain/api/common';
+import type { NextRideTerms } from '@ride-hailing/domain/api/payments';
 import { toMajor } from '@ride-hailing/domain/money';
+import { creditAndDebt } from '@ride-hailing/domain/payment/payer';
+import type { Currency } from '@ride-hailing/domain/vocabulary';
+import type { Database } from '../../platform/database/database';
 import type { Http } from '../../platform/http/create-http';
 import { serve } from '../../platform/http/serve';
-import type { RidesContext } from '../context';
+import { balanceHistoryOf } from './balance-history';
 import { deleteCard } from './delete-card';
-import { creditAndDebt, standingOf } from './standing';
+import { bookingTermsOf, disputedRideId } from './read-payer';
 
-export function registerPayerRoutes(app: Http, ctx: RidesContext): void {
-  serve(app, 'GET /standing', async ({ identity, query: { currency } }) => {
-    const { freeMinor, carried, cashOnly, blockingRide } = await standingOf(
-      ctx.db,
-      identity.userId,
-      currency,
-    );
-    const { creditMinor, carriedDebtMinor } = creditAndDebt(freeMinor, carried);
-    return {
-      credit: toMajor(creditMinor, currency),
-      carriedDebt: toMajor(carriedDebtMinor, currency),
-      cashOnly,
-      unpaidRideId: blockingRide?.id ?? null,
-    };
-  });
+async function nextRideTerms(db: Database, riderId: string, currency: Currency): Promise<NextRideTerms> {
+  const [{ payer, cashOnly, blockingRide }, openDisputeRideId] = await Promise.all([
+    bookingTermsOf(db, riderId, currency),
+    disputedRideId(db, riderId),
+  ]);
+  const { creditMinor, carriedDebtMinor } = creditAndDebt(payer, { type: 'CASH' });
+  return {
+    credit: toMajor(creditMinor, currency),
+    carriedDebt: toMajor(carriedDebtMinor, currency),
+    cashOnly,
+    unpaidRideId: blockingRide?.id ?? null,
+    openDisputeRideId,
+  };
+}
+
+export function registerPayerRoutes(app: Http, { db }: { db: Database }): void {
+  serve(app, 'GET /standing', ({ identity, query }) => nextRideTerms(db, identity.userId, query.currency));
+
+  serve(app, 'GET /balance', ({ identity: { userId }, query: { role, cursor } }) =>
+    balanceHistoryOf(db, { userId, role }, cursor),
+  );
 
   serve(app, 'DELETE /payment-methods/:id', ({ identity, params }) =>
-    ctx.db.transaction((tx) => deleteCard(tx, identity.userId, params.id)).then(() => DONE),
+    db.transaction((tx) => deleteCard(tx, identity.userId, params.id)).then(() => DONE),
   );
 }

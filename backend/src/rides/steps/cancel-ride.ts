@@ -2,15 +2,16 @@ import type { Fix } from '@ride-hailing/domain/api/common';
 import type { CancelRequest } from '@ride-hailing/domain/api/rides';
 import { driverNet } from '@ride-hailing/domain/fare';
 import { toMajor } from '@ride-hailing/domain/money';
+import { METHOD_RULES } from '@ride-hailing/domain/payment/methods';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { driverSharesFee, isBeforePickup, riderCancelCause } from '@ride-hailing/domain/ride-rules';
 import type { CancelCause } from '@ride-hailing/domain/vocabulary';
 import type { Transaction } from '../../platform/database/database';
 import type { RideEvent, RidesContext } from '../context';
-import { billRide, type Billed } from '../money/bill-ride';
+import { changePayment, type Order } from '../money/change-payment';
 import { collectCharge } from '../money/collect-charge';
 import { closeOffer } from '../offers';
-import { findRide, lockRide, rideOf } from '../store/find-ride';
+import { findRide, rideOf } from '../store/find-ride';
 import { saveRide, type RideChanges } from '../store/save-ride';
 import { freeAllSeats } from '../store/seats';
 import type { RideRow } from '../tables';
@@ -44,26 +45,29 @@ function driverCause(ride: RideRow, reason: string | undefined, fixes: Fix[], no
   return 'NO_SHOW';
 }
 
-async function cancelAsRider(
+function cancelAsRider(
   ctx: RidesContext,
   tx: Transaction,
   ride: RideRow,
   { reason, acceptFee }: CancelRequest,
   lastFix: Fix | undefined,
-): Promise<Billed> {
+): Order | RideRow {
   const by: Canceller = { actor: 'RIDER', note: reason };
-  if (!isBeforePickup(ride.status)) return { ride: cancelFreely(ctx, tx, ride, 'RIDER_CHOICE', by) };
+  if (!isBeforePickup(ride.status)) return cancelFreely(ctx, tx, ride, 'RIDER_CHOICE', by);
   const approach = approachOf(ride, lastFix);
   const cause = riderCancelCause(approach, ctx.clock.now());
-  const feeMinor = cause === 'RIDER_LATE' && ride.paymentType === 'CARD' ? ride.tariff.minimumMinor : 0;
-  if (feeMinor === 0) return { ride: cancelFreely(ctx, tx, ride, cause, by) };
+  const feeMinor =
+    cause === 'RIDER_LATE' && METHOD_RULES[ride.payment.method.type].paysFees ? ride.tariff.minimumMinor : 0;
+  if (feeMinor === 0) return cancelFreely(ctx, tx, ride, cause, by);
   if (!acceptFee)
     throw new Refusal('CANCELLATION_FEE_APPLIES', { fee: toMajor(feeMinor, ride.tariff.currency) });
 
   const driverNetMinor = driverSharesFee(approach) ? driverNet(ride.tariff, feeMinor) : 0;
-  const fee = { reason: 'CANCELLATION_FEE', amountMinor: feeMinor, driverNetMinor } as const;
-  const changes = { ...release(ctx, tx, ride, cause), feeMinor };
-  return billRide(ctx, tx, ride, fee, changes, { ...by, type: `CANCELLED_${cause}` });
+  return {
+    command: { type: 'BILL', earnsReward: false },
+    changes: { ...release(ctx, tx, ride, cause), feeMinor, driverNetMinor },
+    event: { ...by, type: `CANCELLED_${cause}` },
+  };
 }
 
 /** A cancellation by the rider or the driver. */
@@ -76,13 +80,15 @@ export async function cancelRide(
   const seen = rideOf({ userId }, await findRide(ctx.db, rideId));
   const lastFix = await lastFixOn(ctx, seen);
   const trace = userId === seen.driverId ? await traceOf(ctx, rideId) : [];
-  const billed = await ctx.db.transaction(async (tx) => {
-    const ride = rideOf({ userId }, await lockRide(tx, rideId));
-    if (userId === ride.riderId) return cancelAsRider(ctx, tx, ride, request, lastFix);
-    if (ride.status === 'CANCELLED') return { ride };
-    if (!isBeforePickup(ride.status)) throw new Refusal('WRONG_RIDE_STATUS');
-    const cause = driverCause(ride, request.reason, lastFix ? [lastFix, ...trace] : trace, ctx.clock.now());
-    return { ride: cancelFreely(ctx, tx, ride, cause, { actor: 'DRIVER', note: request.reason }) };
-  });
-  return collectCharge(ctx, billed);
+  const changed = await ctx.db.transaction((tx) =>
+    changePayment(ctx, tx, rideId, (locked) => {
+      const ride = rideOf({ userId }, locked);
+      if (userId === ride.riderId) return cancelAsRider(ctx, tx, ride, request, lastFix);
+      if (ride.status === 'CANCELLED') return ride;
+      if (!isBeforePickup(ride.status)) throw new Refusal('WRONG_RIDE_STATUS');
+      const cause = driverCause(ride, request.reason, lastFix ? [lastFix, ...trace] : trace, ctx.clock.now());
+      return cancelFreely(ctx, tx, ride, cause, { actor: 'DRIVER', note: request.reason });
+    }),
+  );
+  return collectCharge(ctx, changed);
 }

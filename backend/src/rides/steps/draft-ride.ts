@@ -1,15 +1,17 @@
 import type { RideRequest } from '@ride-hailing/domain/api/rides';
 import { estimateRange } from '@ride-hailing/domain/fare';
+import { METHOD_RULES } from '@ride-hailing/domain/payment/methods';
+import { creditAndDebt } from '@ride-hailing/domain/payment/payer';
+import { NOTHING_BILLED } from '@ride-hailing/domain/payment/payment';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { livingUser } from '../../accounts/find-user';
-import { cardNamed, checkCardUsable } from '../../payments/methods';
+import { checkUsable, methodNamed, methodOnRide } from '../../payments/methods';
 import { lockPayer } from '../../payments/payer-lock';
 import type { Transaction } from '../../platform/database/database';
 import { newId } from '../../platform/ids';
 import type { Quote } from '../../pricing/quote';
 import type { RidesContext } from '../context';
-import { paidWith } from '../money/pay-ride';
-import { creditAndDebt, standingOf } from '../money/standing';
+import { bookingTermsOf } from '../money/read-payer';
 import { seatRider } from '../store/seats';
 import type { RideRow } from '../tables';
 
@@ -27,15 +29,6 @@ const NOT_BEGUN = {
   fare: null,
   feeMinor: 0,
   driverNetMinor: null,
-  bill: null,
-  paymentStatus: 'NONE',
-  cashDueMinor: null,
-  cashReceivedMinor: null,
-  outstandingMinor: 0,
-  heldMinor: 0,
-  carriedToRideId: null,
-  disputeStatus: 'NONE',
-  rewardPending: false,
   acceptedAt: null,
   arrivedAt: null,
   startedAt: null,
@@ -67,24 +60,23 @@ export async function draftRide(
   const city = ctx.cities.get(quote.cityId);
 
   lockPayer(tx, riderId);
-  const [seated, rider, card, standing] = await Promise.all([
+  const [seated, rider, saved, { payer, blockingRide, cashOnly }] = await Promise.all([
     seatRider(tx, riderId, id),
     livingUser(tx, riderId),
-    cardNamed(tx, riderId, request.paymentMethodId),
-    standingOf(tx, riderId, city.currency),
+    methodNamed(tx, riderId, request.paymentMethodId),
+    bookingTermsOf(tx, riderId, city.currency),
   ]);
   if (!seated) throw new Refusal('RIDE_ALREADY_ACTIVE');
-  if (standing.blockingRide) throw new Refusal('UNPAID_RIDE', { rideId: standing.blockingRide.id });
-  if (card) checkCardUsable(ctx, card, city);
-  if (card && standing.cashOnly) throw new Refusal('CASH_REQUIRED');
+  if (blockingRide) throw new Refusal('UNPAID_RIDE', { rideId: blockingRide.id });
+  checkUsable(ctx, saved, city);
+  if (cashOnly && !METHOD_RULES[saved.type].isHandedOver) throw new Refusal('CASH_REQUIRED');
+  const method = methodOnRide(saved);
 
   return {
     ...NOT_BEGUN,
     ...termsOf(quote),
-    ...paidWith(riderId, card),
     id,
     riderId,
-    payerId: riderId,
     idempotencyKey: request.idempotencyKey,
     riderContact: { firstName: rider.firstName, phone: rider.phone },
     offers: [],
@@ -95,7 +87,7 @@ export async function draftRide(
     pickup: quote.pickup,
     pickupNote: request.pickupNote || null,
     cashStepMinor: city.cashStepMinor,
-    standing: creditAndDebt(standing.freeMinor, standing.carried),
+    payment: { ...NOTHING_BILLED, ...creditAndDebt(payer, method), payerId: riderId, method },
     splitCount: request.splitCount,
     createdAt,
   };

@@ -1,18 +1,17 @@
 import type { EndRequest } from '@ride-hailing/domain/api/rides';
-import { awaitsCash } from '@ride-hailing/domain/cash';
 import type { TripSize } from '@ride-hailing/domain/fare';
 import { toMinor } from '@ride-hailing/domain/money';
-import { found, Refusal } from '@ride-hailing/domain/refusal';
+import { METHOD_RULES } from '@ride-hailing/domain/payment/methods';
+import { Refusal } from '@ride-hailing/domain/refusal';
 import { riderMayEndAt } from '@ride-hailing/domain/ride-rules';
 import { settleFare, type SettledFare } from '@ride-hailing/domain/shown-fare';
-import { CASH_ANSWER_MS } from '@ride-hailing/domain/timings';
 import type { RideFlag } from '@ride-hailing/domain/vocabulary';
 import type { Transaction } from '../../platform/database/database';
 import { qualifyReferral } from '../../referrals/rewards';
 import type { RideEvent, RidesContext } from '../context';
-import { billRide, type Billed } from '../money/bill-ride';
+import { changePayment, type Order } from '../money/change-payment';
 import { collectCharge } from '../money/collect-charge';
-import { findRide, lockRide, rideOf } from '../store/find-ride';
+import { findRide, rideOf } from '../store/find-ride';
 import { changeSeat, freeAllSeats, freeSeat } from '../store/seats';
 import type { RideRow } from '../tables';
 import { tripEndedByDriver, tripLeftOpen } from '../trace/driven-trip';
@@ -34,7 +33,7 @@ const FLAG_FOR_ENDER = {
 
 function fareOf(ride: RideRow, trip: MeasuredTrip, actor: RideEvent['actor']): SettledFare {
   const uncapped = ride.destinationChanged && actor !== 'SYSTEM';
-  const isPromised = trip.shownFare !== undefined && ride.paymentType === 'CASH';
+  const isPromised = trip.shownFare !== undefined && METHOD_RULES[ride.payment.method.type].isHandedOver;
   const shownMinor = isPromised ? toMinor(trip.shownFare!, ride.tariff.currency) : undefined;
   return settleFare(ride.tariff, trip, uncapped ? null : ride.estimateHighMinor, shownMinor);
 }
@@ -45,25 +44,21 @@ async function complete(
   ride: RideRow,
   trip: MeasuredTrip,
   event: RideEvent,
-): Promise<Billed> {
+): Promise<Order> {
   const now = ctx.clock.now();
   const { fare, driverNetMinor, isFarUnderMeter } = fareOf(ride, trip, event.actor);
   const city = ctx.cities.get(ride.cityId);
   const referrerId = await qualifyReferral(tx, now, { id: ride.id, refereeId: ride.riderId!, city });
 
-  const billed = await billRide(
-    ctx,
-    tx,
-    ride,
-    { reason: 'FARE', amountMinor: fare.fareMinor, driverNetMinor },
-    {
+  return {
+    command: { type: 'BILL', earnsReward: referrerId !== undefined },
+    changes: {
       status: 'COMPLETED',
       endedAt: trip.endedAt,
-      dueAt: now + CASH_ANSWER_MS,
       actualDistanceM: trip.distanceM,
       actualDurationS: trip.durationS,
       fare,
-      rewardPending: referrerId !== undefined,
+      driverNetMinor,
       flags: [
         ...ride.flags,
         ...trip.flags,
@@ -72,14 +67,14 @@ async function complete(
       ],
     },
     event,
-  );
-  if (awaitsCash(billed.ride)) {
-    freeSeat(tx, ride.riderId!, ride.id);
-    changeSeat(tx, ride.driverId!, ride.id, 'COLLECTING');
-  } else {
-    freeAllSeats(tx, ride.id);
-  }
-  return billed;
+  };
+}
+
+/** The driver gets no offers until the cash is answered. The rider is never kept waiting. */
+function leaveSeats(tx: Transaction, ride: RideRow): void {
+  if (ride.payment.state !== 'AWAITING_CASH') return freeAllSeats(tx, ride.id);
+  freeSeat(tx, ride.riderId!, ride.id);
+  changeSeat(tx, ride.driverId!, ride.id, 'COLLECTING');
 }
 
 /** The trip is measured beforehand, since that may call the router; so the status is checked again under the lock. */
@@ -90,13 +85,18 @@ async function finish(
   event: RideEvent,
   alongside?: Alongside,
 ): Promise<RideRow> {
-  const billed = await ctx.db.transaction(async (tx) => {
-    const ride = found(await lockRide(tx, rideId));
-    if (ride.status === 'COMPLETED') return { ride };
-    await alongside?.(tx);
-    return complete(ctx, tx, ride, trip, event);
+  const ended = await ctx.db.transaction(async (tx) => {
+    let isRepeat = false;
+    const changed = await changePayment(ctx, tx, rideId, async (ride) => {
+      isRepeat = ride.status === 'COMPLETED';
+      if (isRepeat) return ride;
+      await alongside?.(tx);
+      return complete(ctx, tx, ride, trip, event);
+    });
+    if (!isRepeat) leaveSeats(tx, changed.ride);
+    return changed;
   });
-  return collectCharge(ctx, billed);
+  return collectCharge(ctx, ended);
 }
 
 function isOver(ride: RideRow): boolean {

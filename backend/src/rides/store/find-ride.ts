@@ -6,29 +6,45 @@ import type { Executor, Transaction } from '../../platform/database/database';
 import { statement } from '../../platform/database/statement';
 import { isId } from '../../platform/ids';
 import type { Party } from '../context';
+import { payments } from '../money/tables';
 import { rides, type RideRow } from '../tables';
+import { JOINED_RIDE_COLUMNS, RIDE_COLUMNS } from './ride-columns';
 
 const BY_ID = { id: rides.id };
-const selectRide = statement(BY_ID, (orm, { id }) => orm.select().from(rides).where(eq(rides.id, id)));
+const selectRide = statement(BY_ID, (orm, { id }) =>
+  orm.select(RIDE_COLUMNS).from(rides).where(eq(rides.id, id)),
+);
+// Joined, because only a locked row is read again after a wait: a subquery would give the payment as it was before.
+const selectRideLocked = statement(BY_ID, (orm, { id }) =>
+  orm
+    .select(JOINED_RIDE_COLUMNS)
+    .from(rides)
+    .innerJoin(payments, eq(payments.rideId, rides.id))
+    .where(eq(rides.id, id))
+    .for('update'),
+);
 const lockPayerOfRide = statement(BY_ID, (orm, { id }) =>
   orm
-    .select({ locked: payerLock(rides.payerId) })
-    .from(rides)
-    .where(eq(rides.id, id)),
-);
-const selectRideLocked = statement(BY_ID, (orm, { id }) =>
-  orm.select().from(rides).where(eq(rides.id, id)).for('update'),
+    .select({ payerId: payments.payerId, locked: payerLock(payments.payerId) })
+    .from(payments)
+    .where(eq(payments.rideId, id)),
 );
 
 export async function findRide(executor: Executor, id: string): Promise<RideRow | undefined> {
   return isId(id) ? (await selectRide(executor, { id }))[0] : undefined;
 }
 
-/** Locks the ride's payer and then its row, until the transaction ends. Every change starts here. */
+/** Locks the ride until the transaction ends. Every change starts here, or with `changePayment` if money may move. */
 export async function lockRide(tx: Transaction, id: string): Promise<RideRow | undefined> {
+  return isId(id) ? (await selectRideLocked(tx, { id }))[0] : undefined;
+}
+
+/** Locks the ride's payer, and then the ride. */
+export async function lockRideAndPayer(tx: Transaction, id: string): Promise<RideRow | undefined> {
   if (!isId(id)) return undefined;
-  tx.queue(lockPayerOfRide.with({ id }));
-  return (await selectRideLocked(tx, { id }))[0];
+  const [[locked], ride] = await Promise.all([lockPayerOfRide(tx, { id }), lockRide(tx, id)]);
+  // A deleted account's debt may have passed to a new one during the wait.
+  return !ride || ride.payment.payerId === locked?.payerId ? ride : lockRideAndPayer(tx, id);
 }
 
 export function roleOn(ride: RideRow, userId: string): Role | undefined {

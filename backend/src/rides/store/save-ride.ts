@@ -1,16 +1,15 @@
-import { awaitsCash } from '@ride-hailing/domain/cash';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { canBecome, isActive } from '@ride-hailing/domain/ride-rules';
 import { eq, getTableColumns, type SQL } from 'drizzle-orm';
-import type { PlatformContext } from '../../platform/context';
 import type { Orm, Transaction } from '../../platform/database/database';
 import { statement, type Statement } from '../../platform/database/statement';
 import { userRoom } from '../../platform/realtime';
-import type { RideEvent, RideAnnouncement, RidesContext } from '../context';
+import type { RideEvent, RideAnnouncement, RideWriter } from '../context';
+import { payments } from '../money/tables';
 import { rideView } from '../ride-view';
 import { rideEvents, rides, type RideRow } from '../tables';
 
-export type RideChanges = Partial<Omit<RideRow, 'id' | 'version'>>;
+export type RideChanges = Partial<Omit<RideRow, 'id' | 'version' | 'payment'>>;
 
 type EventValues = Omit<typeof rideEvents.$inferSelect, 'rideId' | 'version'>;
 type Update = Statement<Partial<RideRow & EventValues> & Pick<RideRow, 'id'>, never>;
@@ -27,11 +26,15 @@ function withEvent(orm: Orm, { id, version, at, actor, type, note }: Given): Ret
 
 const insertRow = statement(INPUTS, (orm, given) => withEvent(orm, given).insert(rides).values(given));
 
+const insertPayment = statement(getTableColumns(payments), (orm, given) =>
+  orm.insert(payments).values(given),
+);
+
 /** One statement for each set of columns that some step changes: a few dozen in all. */
 const updates = new Map<string, Update>();
 
-function updateOf(changes: Partial<RideRow>): Update {
-  const keys = Object.keys(changes) as (keyof RideRow)[];
+function updateOf(changes: Partial<typeof rides.$inferSelect>): Update {
+  const keys = Object.keys(changes) as (keyof typeof changes)[];
   const shape = keys.join();
   let update = updates.get(shape);
   if (!update) {
@@ -48,27 +51,36 @@ function updateOf(changes: Partial<RideRow>): Update {
 
 export function announcementOf(ride: RideRow): RideAnnouncement {
   const { id, version, status, riderId, driverId, wasShared } = ride;
-  return { rideId: id, version, status, riderId, driverId, collecting: awaitsCash(ride), wasShared };
+  return {
+    rideId: id,
+    version,
+    status,
+    riderId,
+    driverId,
+    collecting: ride.payment.state === 'AWAITING_CASH',
+    wasShared,
+  };
 }
 
-export function announceRide(ctx: PlatformContext, ride: RideRow, event?: string): void {
+export function announceRide(ctx: Pick<RideWriter, 'bus' | 'io'>, ride: RideRow, event?: string): void {
   ctx.bus.publish('ride-changed', { ...announcementOf(ride), event });
   if (ride.riderId) ctx.io.to(userRoom(ride.riderId)).emit('ride:status', rideView(ride, 'RIDER'));
   if (ride.driverId) ctx.io.to(userRoom(ride.driverId)).emit('ride:status', rideView(ride, 'DRIVER'));
 }
 
-function eventValues(ctx: RidesContext, { actor, type, note }: RideEvent): EventValues {
+function eventValues(ctx: RideWriter, { actor, type, note }: RideEvent): EventValues {
   return { at: ctx.clock.now(), actor, type, note: note ?? null };
 }
 
-export function insertRide(ctx: RidesContext, tx: Transaction, ride: RideRow): void {
+export function insertRide(ctx: RideWriter, tx: Transaction, ride: RideRow): void {
   tx.queue(insertRow.with({ ...ride, ...eventValues(ctx, { actor: 'RIDER', type: 'REQUESTED' }) }));
+  tx.queue(insertPayment.with({ ...ride.payment, rideId: ride.id }));
   tx.afterCommit(() => announceRide(ctx, ride));
 }
 
 /** Changes a locked ride: raises its version, logs the event, and tells both phones after the commit. */
 export function saveRide(
-  ctx: RidesContext,
+  ctx: RideWriter,
   tx: Transaction,
   ride: RideRow,
   changes: RideChanges,

@@ -4,6 +4,7 @@ import { ID_LIST, idArray } from '../../platform/database/read-together';
 import { statement } from '../../platform/database/statement';
 import { rides, seats, type RideRow, type SeatRole } from '../tables';
 import { lockRide } from './find-ride';
+import { RIDE_COLUMNS } from './ride-columns';
 
 const SEAT = getTableColumns(seats);
 const isSeat = ({ rideId, userId }: Record<'rideId' | 'userId', SQL>): SQL | undefined =>
@@ -23,7 +24,7 @@ const deleteSeats = statement({ rideId: seats.rideId }, (orm, { rideId }) =>
 );
 export const selectSeatedRides = statement({ ids: ID_LIST }, (orm, { ids }) =>
   orm
-    .select({ ...getTableColumns(rides), seatRole: seats.role, userId: seats.userId })
+    .select({ ...RIDE_COLUMNS, seatRole: seats.role, userId: seats.userId })
     .from(seats)
     .innerJoin(rides, eq(rides.id, seats.rideId))
     .where(sql`${seats.userId} = any(${idArray(ids)})`),

@@ -3,6 +3,7 @@ import { CityId, Done, IdempotencyKey, IdParams } from '../common';
 import { Driver } from '../drivers';
 import { OpenTripBill, OpenTripEnd } from '../open-trip';
 import * as api from '../operations';
+import { PaymentPreview } from '../payments';
 import { Ride } from '../rides';
 import type { RouteSpecs } from '../route';
 
@@ -51,6 +52,12 @@ export const OPERATIONS_ROUTES = {
     ...onRide,
     summary: 'Waive, correct or uphold a payment',
     body: api.PaymentDecisionInput,
+  },
+  'POST /ops/rides/:id/payment/preview': {
+    summary: 'What a decision on a payment would move',
+    params: IdParams,
+    body: api.PaymentDecisionInput,
+    reply: PaymentPreview,
   },
 
   'GET /ops/ledger': {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { BalanceHistory, BalanceQuery } from '../balance';
 import { Done, IdParams } from '../common';
 import * as api from '../payments';
 import type { RouteSpecs } from '../route';
@@ -10,7 +11,12 @@ export const PAYMENT_ROUTES = {
   'DELETE /payment-methods/:id': { summary: 'Delete a card', params: IdParams, reply: Done },
   'GET /standing': {
     summary: "What the rider's past rides mean for the next",
-    query: api.StandingQuery,
-    reply: api.RiderStanding,
+    query: api.NextRideQuery,
+    reply: api.NextRideTerms,
+  },
+  'GET /balance': {
+    summary: "What moved the caller's balance in a role",
+    query: BalanceQuery,
+    reply: BalanceHistory,
   },
 } satisfies RouteSpecs;

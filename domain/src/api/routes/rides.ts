@@ -40,7 +40,12 @@ export const RIDE_ROUTES = {
     body: api.DestinationChange,
   },
 
-  'POST /rides/:id/cash': { ...onRide, summary: 'State the cash received', body: api.CashStatement },
+  'POST /rides/:id/cash': {
+    ...onRide,
+    summary: 'State the cash received',
+    headers: MaybeKeyed,
+    body: api.CashStatement,
+  },
   'POST /rides/:id/pay': {
     ...onRide,
     summary: 'Pay an unpaid ride by card, or switch it to cash',

@@ -1,5 +1,5 @@
 import type { City } from '@ride-hailing/domain/api/areas';
-import type { RiderStanding } from '@ride-hailing/domain/api/payments';
+import type { NextRideTerms } from '@ride-hailing/domain/api/payments';
 import type { Estimate, FareOption } from '@ride-hailing/domain/api/pricing';
 import { haveSameRange } from '@ride-hailing/domain/fare';
 import { cityAt } from '@ride-hailing/domain/service-area';
@@ -25,7 +25,7 @@ export interface Booking {
   /** The range that was on screen, if a renewal changed it. */
   earlierPrice: FareOption | undefined;
   payment: RidePayment | undefined;
-  standing: RiderStanding | undefined;
+  standing: NextRideTerms | undefined;
   /** Why the estimate, or something else that a request needs, is missing. */
   loadError: Error | null;
   reload: () => void;

@@ -80,7 +80,7 @@ export function EarningsReport({
           setPickedDate(date);
         }}
       />
-      <BalanceCard {...(balance ?? { currency, amount: 0, held: 0 })} />
+      <BalanceCard {...(balance ?? { currency, amount: 0, held: 0, payable: 0 })} />
       <EarnedRides
         rides={earnings.rides.filter(
           (ride) => ride.currency === currency && (!day || ride.date === day.date),

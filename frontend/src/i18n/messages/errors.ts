@@ -32,8 +32,9 @@ export const en: Record<ErrorCode, string> = {
   CASH_IS_PERMANENT: "Cash can't be deleted.",
   CASH_REQUIRED: 'This ride must be paid in cash.',
   UNPAID_RIDE: 'Settle your unpaid ride first.',
-  DEBT_ALREADY_CARRIED: 'This amount was already carried over once. Pay it by card or dispute it.',
+  DEBT_ALREADY_CARRIED: 'You owe too much to carry this amount to your next ride.',
   CREDIT_TOO_LARGE: "That's too much to keep as credit. Give change.",
+  BALANCE_CHANGED: 'This balance has changed.',
   DISPUTE_NOT_ALLOWED: 'You already have an open dispute, or this one was decided.',
 
   RIDE_ALREADY_ACTIVE: 'You already have a ride under way.',
@@ -82,8 +83,9 @@ export const fr: typeof en = {
   CASH_IS_PERMANENT: 'Le paiement en espèces ne peut pas être supprimé.',
   CASH_REQUIRED: 'Cette course doit être payée en espèces.',
   UNPAID_RIDE: 'Réglez d’abord votre course impayée.',
-  DEBT_ALREADY_CARRIED: 'Ce montant a déjà été reporté une fois. Réglez-le par carte ou contestez-le.',
+  DEBT_ALREADY_CARRIED: 'Votre dette est trop élevée pour reporter ce montant sur la prochaine course.',
   CREDIT_TOO_LARGE: 'C’est trop pour un avoir. Rendez la monnaie.',
+  BALANCE_CHANGED: 'Ce solde a changé.',
   DISPUTE_NOT_ALLOWED: 'Une contestation est déjà en cours, ou celle-ci a été tranchée.',
 
   RIDE_ALREADY_ACTIVE: 'Vous avez déjà une course en cours.',

@@ -34,7 +34,7 @@ const EARNINGS: Earnings = {
     },
   ],
   hasEarlier: true,
-  balances: [{ currency: 'EUR', amount: -7, held: 3 }],
+  balances: [{ currency: 'EUR', amount: -7, held: 3, payable: 0 }],
 };
 
 function expectTexts(...texts: (string | RegExp)[]) {

@@ -1,4 +1,4 @@
-import type { NewCard, PaymentMethod, RiderStanding } from '@ride-hailing/domain/api/payments';
+import type { NewCard, PaymentMethod, NextRideTerms } from '@ride-hailing/domain/api/payments';
 import type { Currency } from '@ride-hailing/domain/vocabulary';
 import { refreshQueries } from '../query-client';
 import { signedCall } from '../signed-call';
@@ -23,6 +23,6 @@ export async function deleteCard(methodId: string): Promise<void> {
   await refreshQueries('paymentMethods');
 }
 
-export function fetchStanding(currency: Currency): Promise<RiderStanding> {
+export function fetchStanding(currency: Currency): Promise<NextRideTerms> {
   return signedCall('GET /standing', { query: { currency } });
 }

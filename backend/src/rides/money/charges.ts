@@ -1,13 +1,16 @@
+import type { Call } from '@ride-hailing/domain/payment/decide-payment';
+import type { ChargeOutcome } from '@ride-hailing/domain/payment/pay';
+import { found } from '@ride-hailing/domain/refusal';
 import { HOUR_MS } from '@ride-hailing/domain/timings';
 import { and, eq, getTableColumns, lte } from 'drizzle-orm';
-import type { Transaction } from '../platform/database/database';
-import { statement } from '../platform/database/statement';
-import { newId } from '../platform/ids';
-import { askVault, VAULT_TIMEOUT_MS } from './ask-vault';
-import type { PaymentsContext } from './context';
+import { askVault, VAULT_TIMEOUT_MS } from '../../payments/ask-vault';
+import { cardsOf } from '../../payments/methods';
+import type { Transaction } from '../../platform/database/database';
+import { statement } from '../../platform/database/statement';
+import { newId } from '../../platform/ids';
+import type { RideRow } from '../tables';
+import type { ChargingContext } from './context';
 import { charges, type ChargeRow } from './tables';
-
-export type ChargeOutcome = 'SUCCEEDED' | 'DECLINED';
 
 const FIRST_RETRY_MS = 2 * VAULT_TIMEOUT_MS;
 const RETRY_BATCH = 50;
@@ -15,13 +18,18 @@ const RETRY_BATCH = 50;
 const insertCharge = statement(getTableColumns(charges), (orm, charge) => orm.insert(charges).values(charge));
 
 /** Stores the attempt with the change that calls for it, so that no crash can lose it. */
-export function openCharge(
+export async function openCharge(
   tx: Transaction,
   now: number,
-  order: Pick<ChargeRow, 'rideId' | 'providerRef' | 'amountMinor' | 'currency'>,
-): ChargeRow {
+  { payment, tariff }: RideRow,
+  { rideId, cardId, amountMinor }: Call,
+): Promise<ChargeRow> {
+  const { providerRef } = found((await cardsOf(tx, payment.payerId!)).find(({ id }) => id === cardId));
   const charge: ChargeRow = {
-    ...order,
+    rideId,
+    providerRef,
+    amountMinor,
+    currency: tariff.currency,
     id: newId(),
     state: 'PENDING',
     createdAt: now,
@@ -32,7 +40,10 @@ export function openCharge(
 }
 
 /** Asks the vault, outside any transaction. Null means that the outcome is unknown. */
-export async function attemptCharge(ctx: PaymentsContext, charge: ChargeRow): Promise<ChargeOutcome | null> {
+export async function attemptCharge(
+  ctx: Pick<ChargingContext, 'vault' | 'clock' | 'log'>,
+  charge: ChargeRow,
+): Promise<ChargeOutcome | null> {
   const { id, rideId, providerRef, amountMinor, currency } = charge;
   const { vault } = ctx;
   if (!vault) return null;
@@ -61,7 +72,7 @@ export async function closeCharge(
 }
 
 /** Takes the charges whose retry is due, and puts off the next one by as long as each has waited so far. */
-export function takeDueCharges(ctx: PaymentsContext): Promise<ChargeRow[]> {
+export function takeDueCharges(ctx: Pick<ChargingContext, 'db' | 'clock'>): Promise<ChargeRow[]> {
   const now = ctx.clock.now();
   return ctx.db.transaction(async (tx) => {
     const due = await tx.orm

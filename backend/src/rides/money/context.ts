@@ -1,0 +1,5 @@
+import type { RidesContext, RideWriter } from '../context';
+
+export type MoneyContext = RideWriter & Pick<RidesContext, 'db'>;
+/** For what may go on to call the vault. */
+export type ChargingContext = MoneyContext & Pick<RidesContext, 'vault' | 'log'>;
