@@ -1,5 +1,6 @@
 import { ServiceConfig } from '@ride-hailing/domain/api/service';
 import type { CityPace } from '@ride-hailing/domain/pace';
+import type { AccountsContext } from './accounts/context';
 import { registerAccountRoutes } from './accounts/routes';
 import { openSessions } from './accounts/sessions';
 import type { SendSms } from './accounts/sms';
@@ -73,7 +74,7 @@ export interface ServerParts {
   demo?: { measureTrip: TripMeasure; config: ServiceConfig['demo'] };
 }
 
-export type ServerContext = RidesContext & { publicUrl(): string };
+export type ServerContext = RidesContext & AccountsContext & { publicUrl(): string };
 
 export interface RideServer {
   ctx: ServerContext;

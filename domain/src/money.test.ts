@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { anyAmount } from '../test/any-money';
-import { readAmount, readRate, toMajor } from './money';
+import { toMajor } from './money';
+import { readAmount, readRate } from './read-money';
 import { formatMoney, formatMoneyRange } from './money-format';
 import { CURRENCIES } from './vocabulary';
 

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { movedBy } from './geo';
-import { cityAt, cityOfTrip } from './service-area';
+import { cityAt } from './service-area';
+import { cityOfTrip } from './city-of-trip';
 
 const large = { id: 'large', centre: { lat: 50.85, lng: 4.35 }, radiusKm: 15 };
 const east = (km: number) => movedBy(large.centre, km * 1000, 90);

@@ -1,8 +1,10 @@
-import type { AreasContext } from '../areas/context';
+import type { CityDirectory } from '../areas/city-directory';
+import type { PlatformContext } from '../platform/context';
 import type { Sessions } from './sessions';
 import type { SendSms } from './sms';
 
-export interface AccountsContext extends AreasContext {
+export interface AccountsContext extends PlatformContext {
+  cities: CityDirectory;
   sessions: Sessions;
   sendSms: SendSms;
 }

@@ -5,7 +5,7 @@ import { sessions } from './tables';
 
 /** Ends one of a person's sessions, or all of them. */
 export async function endSessionsOf(
-  ctx: AccountsContext,
+  ctx: Pick<AccountsContext, 'clock' | 'bus'>,
   tx: Transaction,
   userId: string,
   sessionId?: string,

@@ -11,7 +11,11 @@ import { users, type UserRow } from './tables';
 const CODE_LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 const MAX_DRAWS = 10;
 
-export function servedNumber(ctx: AccountsContext, typed: string, countryCode?: string): MobileNumber {
+export function servedNumber(
+  ctx: Pick<AccountsContext, 'clock' | 'cities'>,
+  typed: string,
+  countryCode?: string,
+): MobileNumber {
   const number = readMobileNumber(typed, countryCode);
   const served: string[] = [...HOME_COUNTRIES, ...ctx.cities.all().map((city) => city.countryCode)];
   if (!number || !served.includes(number.countryCode)) throw new Refusal('INVALID_PHONE');
@@ -19,7 +23,7 @@ export function servedNumber(ctx: AccountsContext, typed: string, countryCode?: 
 }
 
 export async function ensureUser(
-  ctx: AccountsContext,
+  ctx: Pick<AccountsContext, 'clock' | 'cities'>,
   tx: Transaction,
   typed: string,
 ): Promise<{ user: UserRow; created: boolean }> {

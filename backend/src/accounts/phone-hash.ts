@@ -1,6 +1,6 @@
 import { createHmac } from 'node:crypto';
 import type { AccountsContext } from './context';
 
-export function phoneHash(ctx: AccountsContext, e164: string): string {
+export function phoneHash(ctx: Pick<AccountsContext, 'sessions'>, e164: string): string {
   return createHmac('sha256', ctx.sessions.phoneKey).update(e164).digest('base64url');
 }

@@ -12,9 +12,9 @@ import { and, between, desc, eq, gt, lt, or, type SQL } from 'drizzle-orm';
 import { findDriver } from '../fleet/drivers';
 import { balanceAmounts, balancesOf } from '../ledger/balances';
 import { isoTime } from '../platform/clock';
-import type { RidesContext } from '../rides/context';
 import { RIDE_COLUMNS } from '../rides/store/ride-columns';
 import { rides, type RideRow } from '../rides/tables';
+import type { EarningsContext } from './context';
 
 const LISTED_RIDES = 50;
 
@@ -45,7 +45,7 @@ const earnedBy = (driverId: string): SQL | undefined =>
   and(eq(rides.driverId, driverId), or(eq(rides.status, 'COMPLETED'), gt(rides.driverNetMinor, 0)));
 
 /** The rides of some days in a row, newest first. Each counts on its end date in its own city's time zone. */
-async function ridesOn(ctx: RidesContext, driverId: string, days: Date[]): Promise<DatedRide[]> {
+async function ridesOn(ctx: EarningsContext, driverId: string, days: Date[]): Promise<DatedRide[]> {
   const [from, to] = [days[0]!.getTime() - DAY_MS, days.at(-1)!.getTime() + 2 * DAY_MS];
   const around = await ctx.db.orm
     .select(RIDE_COLUMNS)
@@ -61,13 +61,17 @@ async function ridesOn(ctx: RidesContext, driverId: string, days: Date[]): Promi
     .filter(({ date }) => dates.includes(date));
 }
 
-async function earnedBefore(ctx: RidesContext, driverId: string, time: Date): Promise<boolean> {
+async function earnedBefore(ctx: EarningsContext, driverId: string, time: Date): Promise<boolean> {
   const earlier = and(earnedBy(driverId), lt(rides.endedAt, time.getTime()));
   return (await ctx.db.orm.select({ id: rides.id }).from(rides).where(earlier).limit(1)).length > 0;
 }
 
 /** Today and the weeks are those of the driver's city. */
-export async function earningsOf(ctx: RidesContext, driverId: string, weeksAgo?: number): Promise<Earnings> {
+export async function earningsOf(
+  ctx: EarningsContext,
+  driverId: string,
+  weeksAgo?: number,
+): Promise<Earnings> {
   const driver = found(await findDriver(ctx.db, driverId));
   const now = new TZDate(ctx.clock.now(), ctx.cities.get(driver.cityId).timeZone);
   const monday = addDays(startOfISOWeek(now), -7 * (weeksAgo ?? 0));

@@ -12,16 +12,16 @@ import { lockPayer } from '../payments/payer-lock';
 import { cards } from '../payments/tables';
 import type { Transaction } from '../platform/database/database';
 import { referrals } from '../referrals/tables';
-import type { RidesContext } from '../rides/context';
 import { unsettledRides } from '../rides/money/read-payer';
 import { seatedRide } from '../rides/store/seats';
 import { rides } from '../rides/tables';
 import { storeFixes } from '../rides/trace/traces';
 import { deleteLinks } from '../sharing/links';
 import { anonymiseRides, ridesOf } from './anonymise-rides';
+import type { ErasureContext } from './context';
 import { keepOpenMatters } from './kept';
 
-export async function eraseAccount(ctx: RidesContext, tx: Transaction, userId: string): Promise<void> {
+export async function eraseAccount(ctx: ErasureContext, tx: Transaction, userId: string): Promise<void> {
   lockPayer(tx, userId);
   const user = await livingUser(tx, userId);
   await withdrawOffer(ctx, tx, userId);
@@ -48,7 +48,7 @@ export async function eraseAccount(ctx: RidesContext, tx: Transaction, userId: s
   tx.afterCommit(() => ctx.positions.forget(userId));
 }
 
-export async function deleteAccount(ctx: RidesContext, userId: string): Promise<void> {
+export async function deleteAccount(ctx: ErasureContext, userId: string): Promise<void> {
   // The last fixes of a trip may still be buffered, where the transaction could neither keep nor delete them.
   const recent = await ctx.db.orm
     .select({ id: rides.id })

@@ -1,16 +1,20 @@
 import { and, eq, inArray } from 'drizzle-orm';
+import type { AccountsContext } from '../accounts/context';
 import { phoneHash } from '../accounts/phone-hash';
 import { users, type UserRow } from '../accounts/tables';
 import { post } from '../ledger/post';
 import { balances } from '../ledger/tables';
 import { lockPayer } from '../payments/payer-lock';
 import type { Transaction } from '../platform/database/database';
-import type { RidesContext } from '../rides/context';
 import { IS_UNSETTLED, payments } from '../rides/money/tables';
 import { rides } from '../rides/tables';
 
 /** A number that signs up again takes back what its deleted account owed. */
-export async function inheritDebts(ctx: RidesContext, tx: Transaction, user: UserRow): Promise<void> {
+export async function inheritDebts(
+  ctx: Pick<AccountsContext, 'clock' | 'sessions'>,
+  tx: Transaction,
+  user: UserRow,
+): Promise<void> {
   const sameNumber = eq(users.debtorHash, phoneHash(ctx, user.phone!));
   for (const { id } of await tx.orm
     .update(users)

@@ -1,8 +1,10 @@
 import type { ServiceKind } from '@ride-hailing/domain/vocabulary';
-import type { AccountsContext } from '../accounts/context';
+import type { CityDirectory } from '../areas/city-directory';
+import type { PlatformContext } from '../platform/context';
 import type { PositionIndex } from './position-index';
 
-export interface FleetContext extends AccountsContext {
+export interface FleetContext extends PlatformContext {
+  cities: CityDirectory;
   positions: PositionIndex;
 }
 

@@ -1,15 +1,15 @@
 import { cityView } from '../areas/city-directory';
 import type { Http } from '../platform/http/create-http';
 import { serve } from '../platform/http/serve';
+import type { PricingContext } from '../pricing/context';
 import { fareRuleView } from '../pricing/tariff-book';
-import type { RidesContext } from '../rides/context';
 import { listChanges } from './list-changes';
 import { listDrivers } from './list-drivers';
 import { listBalances, listEntries, listRewards } from './list-money';
 import { listRides } from './list-rides';
 import { personFile } from './people';
 
-export function registerListRoutes(app: Http, ctx: RidesContext): void {
+export function registerListRoutes(app: Http, ctx: PricingContext): void {
   serve(app, 'GET /ops/drivers', ({ query }) => listDrivers(ctx, query));
   serve(app, 'GET /ops/rides', ({ query }) => listRides(ctx.db, query));
   serve(app, 'GET /ops/ledger', ({ query }) => listEntries(ctx.db, query));

@@ -1,6 +1,6 @@
+import type { ErasureContext } from '../erasure/context';
 import type { Http } from '../platform/http/create-http';
 import { serveFolder } from '../platform/http/serve-folder';
-import type { RidesContext } from '../rides/context';
 import { registerListRoutes } from './list-routes';
 import { registerPhotoRoutes } from './photo-routes';
 import { registerRideOversight } from './ride-routes';
@@ -12,7 +12,7 @@ const BACK_OFFICE_POLICY =
   "default-src 'none'; script-src 'self'; style-src 'self'; img-src 'self' data:; connect-src 'self'; " +
   "base-uri 'none'; form-action 'none'; frame-ancestors 'none'";
 
-export async function registerOperations(app: Http, ctx: RidesContext): Promise<void> {
+export async function registerOperations(app: Http, ctx: ErasureContext): Promise<void> {
   registerListRoutes(app, ctx);
   registerSetupRoutes(app, ctx);
   registerRideOversight(app, ctx);

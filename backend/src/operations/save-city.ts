@@ -1,6 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
 import type { CityInput } from '@ride-hailing/domain/api/operations';
-import { readAmount, readBasisPoints } from '@ride-hailing/domain/money';
+import { readAmount, readBasisPoints } from '@ride-hailing/domain/read-money';
 import { invalidField } from '@ride-hailing/domain/refusal';
 import { CARD_COUNTRIES, LVC_COUNTRY } from '@ride-hailing/domain/vocabulary';
 import { eq } from 'drizzle-orm';

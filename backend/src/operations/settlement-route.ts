@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { DONE } from '@ride-hailing/domain/api/common';
 import { SettlementInput } from '@ride-hailing/domain/api/operations';
-import { readAmount } from '@ride-hailing/domain/money';
+import { readAmount } from '@ride-hailing/domain/read-money';
 import { invalidField } from '@ride-hailing/domain/refusal';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';

@@ -4,6 +4,7 @@ import { ensureUser } from '../accounts/ensure-user';
 import { users } from '../accounts/tables';
 import { cityView } from '../areas/city-directory';
 import { applySuspension } from '../dispatch/suspend-driver';
+import type { ErasureContext } from '../erasure/context';
 import { inheritDebts } from '../erasure/inherit-debts';
 import { driverView, findDriver } from '../fleet/drivers';
 import { saveDriver } from '../fleet/save-driver';
@@ -11,11 +12,10 @@ import { isoTime } from '../platform/clock';
 import type { Http } from '../platform/http/create-http';
 import { serve } from '../platform/http/serve';
 import { saveFareRule } from '../pricing/save-fare-rule';
-import type { RidesContext } from '../rides/context';
 import { logChange } from './log-change';
 import { saveCity } from './save-city';
 
-export function registerSetupRoutes(app: Http, ctx: RidesContext): void {
+export function registerSetupRoutes(app: Http, ctx: ErasureContext): void {
   serve(app, 'PUT /ops/drivers', async ({ body: { phone, firstName, onlyIfNew, version, ...record } }) => {
     const driver = await ctx.db.transaction(async (tx) => {
       const { user, created } = await ensureUser(ctx, tx, phone);

@@ -4,7 +4,7 @@ import type { Estimate, EstimateRequest, FareOption } from '@ride-hailing/domain
 import { estimateRange, fareFor } from '@ride-hailing/domain/fare';
 import { toMajor } from '@ride-hailing/domain/money';
 import { breakdownOf } from '@ride-hailing/domain/receipt';
-import { cityOfTrip } from '@ride-hailing/domain/service-area';
+import { cityOfTrip } from '@ride-hailing/domain/city-of-trip';
 import { ratesOf } from '@ride-hailing/domain/tariff';
 import { QUOTE_LIFE_MS } from '@ride-hailing/domain/timings';
 import type { CityRow } from '../areas/tables';

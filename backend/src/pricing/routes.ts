@@ -1,4 +1,4 @@
-import { cityOfTrip } from '@ride-hailing/domain/service-area';
+import { cityOfTrip } from '@ride-hailing/domain/city-of-trip';
 import { TRACE_BODY_LIMIT_BYTES, type Http } from '../platform/http/create-http';
 import { serve } from '../platform/http/serve';
 import type { PricingContext } from './context';

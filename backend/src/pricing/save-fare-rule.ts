@@ -2,7 +2,8 @@ import type { FareRuleEdit, SavedFareRule } from '@ride-hailing/domain/api/opera
 import type { FareRule } from '@ride-hailing/domain/api/pricing';
 import { capUndercutsMinimum } from '@ride-hailing/domain/fare';
 import { metresBetween } from '@ride-hailing/domain/geo';
-import { BASIS_POINTS, readAmount, readBasisPoints, readRate } from '@ride-hailing/domain/money';
+import { BASIS_POINTS } from '@ride-hailing/domain/money';
+import { readAmount, readBasisPoints, readRate } from '@ride-hailing/domain/read-money';
 import { invalidField } from '@ride-hailing/domain/refusal';
 import type { FlatFare } from '@ride-hailing/domain/tariff';
 import { LVC_COUNTRY } from '@ride-hailing/domain/vocabulary';

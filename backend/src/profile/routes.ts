@@ -1,6 +1,7 @@
 import { AccountChange, User } from '@ride-hailing/domain/api/accounts';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { and, eq } from 'drizzle-orm';
+import type { AccountsContext } from '../accounts/context';
 import { livingUser } from '../accounts/find-user';
 import { users } from '../accounts/tables';
 import { findDriver } from '../fleet/drivers';
@@ -9,13 +10,14 @@ import type { Transaction } from '../platform/database/database';
 import type { Http } from '../platform/http/create-http';
 import { serve } from '../platform/http/serve';
 import { acceptReferralCode } from '../referrals/accept-code';
-import type { RidesContext } from '../rides/context';
 import { rides } from '../rides/tables';
 import { describeUser } from './describe-user';
 import { removeSavedPlace, savedPlacesOf, savePlace } from './saved-places';
 
+type ProfileContext = Pick<AccountsContext, 'db' | 'sessions'>;
+
 async function changeAccount(
-  ctx: RidesContext,
+  ctx: ProfileContext,
   tx: Transaction,
   userId: string,
   change: AccountChange,
@@ -37,7 +39,7 @@ async function changeAccount(
   return describeUser(tx, userId);
 }
 
-export function registerProfileRoutes(app: Http, ctx: RidesContext): void {
+export function registerProfileRoutes(app: Http, ctx: ProfileContext): void {
   serve(app, 'GET /account', ({ identity }) => describeUser(ctx.db, identity.userId));
   serve(app, 'PATCH /account', ({ identity, body }) =>
     ctx.db.transaction((tx) => changeAccount(ctx, tx, identity.userId, body)),

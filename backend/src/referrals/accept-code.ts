@@ -9,7 +9,7 @@ import { referrals } from './tables';
 
 /** Sending the same code again changes nothing. */
 export async function acceptReferralCode(
-  ctx: AccountsContext,
+  ctx: Pick<AccountsContext, 'sessions'>,
   tx: Transaction,
   referee: LivingUser & { hasRidden: boolean },
   typedCode: string,

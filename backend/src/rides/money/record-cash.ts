@@ -1,4 +1,4 @@
-import { readAmount } from '@ride-hailing/domain/money';
+import { readAmount } from '@ride-hailing/domain/read-money';
 import { eq } from 'drizzle-orm';
 import { amountIn, balancesOf } from '../../ledger/balances';
 import { statement } from '../../platform/database/statement';

@@ -1,6 +1,7 @@
 import type { PaymentDecisionInput } from '@ride-hailing/domain/api/operations';
 import type { PaymentPreview } from '@ride-hailing/domain/api/payments';
-import { readAmount, toMajor } from '@ride-hailing/domain/money';
+import { toMajor } from '@ride-hailing/domain/money';
+import { readAmount } from '@ride-hailing/domain/read-money';
 import { keptAsCredit } from '@ride-hailing/domain/payment/payment';
 import { changeFor } from '@ride-hailing/domain/payment/transfers';
 import { found, Refusal } from '@ride-hailing/domain/refusal';
