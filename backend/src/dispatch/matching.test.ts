@@ -148,10 +148,16 @@ test('operations can see why a search found nobody', async () => {
   });
 });
 
-test('a destination changed during the search reaches the offered driver', async () => {
+test('a destination changed during the search is a new offer', async () => {
   const { rider, driver, elsewhere: destination, offerId } = await offered(server);
   const { id } = (await rider.get('/rides/active')).ride;
   const { quoteId } = (await rider.post(`/rides/${id}/destination/preview`, { destination })).body;
   const { estimateHigh } = (await rider.post(`/rides/${id}/destination`, { destination, quoteId })).body;
-  expect((await driver.heard('ride:request')).at(-1)).toMatchObject({ offerId, destination, estimateHigh });
+  const renewed = (await driver.heard('ride:request')).at(-1);
+  expect(renewed).toMatchObject({ destination, estimateHigh, expiresInMs: 15_000 });
+  expect(await driver.heard('request:withdrawn')).toEqual([{ offerId }]);
+  expect(await driver.socket.emitWithAck('request:accept', { offerId })).toMatchObject({
+    code: 'OFFER_GONE',
+  });
+  expect((await driver.answer('request:accept')).ride).toMatchObject({ destination, estimateHigh });
 });

@@ -1,6 +1,5 @@
 import type { Route } from '@ride-hailing/domain/api/areas';
 import type { Point } from '@ride-hailing/domain/geo';
-import { decodePolyline, encodePolyline } from '@ride-hailing/domain/path';
 import type { RoadSurvey } from '@ride-hailing/domain/road-survey';
 import type { ServiceKind } from '@ride-hailing/domain/vocabulary';
 import type { Way } from '../areas/context';
@@ -53,13 +52,4 @@ export async function planRoute(
 /** For where the router cannot be waited for. */
 export function straightRoute(ctx: Planner, city: CityRow, from: Point, to: Point): Route {
   return timed(ctx, city, straightWay(from, to, ctx.pace.detourFactor(city)));
-}
-
-export function joinRoutes(first: Route, second: Route): Route {
-  return {
-    distanceM: first.distanceM + second.distanceM,
-    durationS: first.durationS + second.durationS,
-    polyline: encodePolyline([...decodePolyline(first.polyline), ...decodePolyline(second.polyline)]),
-    approximate: first.approximate || second.approximate,
-  };
 }

@@ -1,3 +1,5 @@
+import { offerDeadline } from '@ride-hailing/domain/ride-rules';
+import { SEARCH_MS } from '@ride-hailing/domain/timings';
 import type { OfferOutcome } from '@ride-hailing/domain/vocabulary';
 import { driverPhoneRoom } from '../fleet/drivers';
 import type { Transaction } from '../platform/database/database';
@@ -20,6 +22,11 @@ export function openOfferOf({ offers }: Pick<RideRow, 'offers'>): RideOffer | un
   return last?.outcome === null ? last : undefined;
 }
 
+function announceWithdrawal(ctx: RidesContext, tx: Transaction, ride: RideRow, offer: RideOffer): void {
+  const offerId = offerIdOf(ride.id, ride.offers.length - 1);
+  tx.afterCommit(() => ctx.io.to(driverPhoneRoom(offer.driverId)).emit('request:withdrawn', { offerId }));
+}
+
 /** Gives the open offer its outcome, if there is one, and returns the list for the caller to save. */
 export function closeOffer(
   ctx: RidesContext,
@@ -30,9 +37,23 @@ export function closeOffer(
   const offer = openOfferOf(ride);
   if (!offer) return ride.offers;
   if (outcome !== 'ACCEPTED') freeSeat(tx, offer.driverId, ride.id);
-  if (outcome === 'TIMED_OUT' || outcome === 'WITHDRAWN') {
-    const offerId = offerIdOf(ride.id, ride.offers.length - 1);
-    tx.afterCommit(() => ctx.io.to(driverPhoneRoom(offer.driverId)).emit('request:withdrawn', { offerId }));
-  }
+  if (outcome === 'TIMED_OUT' || outcome === 'WITHDRAWN') announceWithdrawal(ctx, tx, ride, offer);
   return ride.offers.with(-1, { ...offer, outcome });
+}
+
+/** For a ride whose terms change: its open offer, if any, is made afresh, so that an accept of the old one wins nothing. */
+export function renewOffer(
+  ctx: RidesContext,
+  tx: Transaction,
+  ride: RideRow,
+): Partial<Pick<RideRow, 'offers' | 'dueAt'>> {
+  const offer = openOfferOf(ride);
+  if (!offer) return {};
+  const offeredAt = ctx.clock.now();
+  const expiresAt = offerDeadline(ride.createdAt, offeredAt);
+  if (expiresAt === null)
+    return { offers: closeOffer(ctx, tx, ride, 'WITHDRAWN'), dueAt: ride.createdAt + SEARCH_MS };
+  announceWithdrawal(ctx, tx, ride, offer);
+  const earlier = ride.offers.with(-1, { ...offer, outcome: 'WITHDRAWN' });
+  return { offers: [...earlier, { ...offer, offeredAt, expiresAt }], dueAt: expiresAt };
 }

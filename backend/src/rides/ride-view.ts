@@ -32,6 +32,7 @@ export function rideView(ride: RideRow, viewer: Viewer): Ride {
     durationS: ride.durationS,
     polyline: ride.polyline,
     approximate: ride.approximate,
+    lastLeg: ride.lastLeg ?? undefined,
     approach: ride.approach,
     actualDistanceM: ride.actualDistanceM,
     actualDurationS: ride.actualDurationS,

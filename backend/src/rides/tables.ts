@@ -3,6 +3,7 @@ import type { Place } from '@ride-hailing/domain/api/common';
 import type { DriverContact, Rating, RiderContact } from '@ride-hailing/domain/api/rides';
 import type { Fare } from '@ride-hailing/domain/fare';
 import type { Point } from '@ride-hailing/domain/geo';
+import type { RoadSurvey } from '@ride-hailing/domain/road-survey';
 import type { Tariff } from '@ride-hailing/domain/tariff';
 import type { Payment } from '@ride-hailing/domain/payment/payment';
 import type {
@@ -13,6 +14,7 @@ import type {
   Role,
   ServiceKind,
 } from '@ride-hailing/domain/vocabulary';
+import type { LastLeg } from '@ride-hailing/domain/way-left';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -66,6 +68,9 @@ export const rides = pgTable(
     durationS: integer().notNull(),
     polyline: text().notNull(),
     approximate: boolean().notNull(),
+    /** What the router said of the quoted trip, for the city to learn from. */
+    survey: jsonb().$type<RoadSurvey>(),
+    lastLeg: jsonb().$type<LastLeg>(),
     approach: jsonb().$type<Route>(),
     startPoint: jsonb().$type<Point>(),
     actualDistanceM: integer(),

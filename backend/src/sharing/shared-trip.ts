@@ -2,6 +2,7 @@ import type { SharedTrip } from '@ride-hailing/domain/api/rides';
 import { decodePolyline, pathThrough } from '@ride-hailing/domain/path';
 import { progressOn } from '@ride-hailing/domain/progress';
 import { isUnderWay } from '@ride-hailing/domain/ride-rules';
+import { routeToFollow } from '@ride-hailing/domain/way-left';
 import { and, eq, gt } from 'drizzle-orm';
 import type { RidesContext } from '../rides/context';
 import { rides } from '../rides/tables';
@@ -21,13 +22,14 @@ export async function sharedTrip(ctx: RidesContext, token: string): Promise<Shar
 
   const { ride } = row;
   const position = await ctx.positions.get(ride.driverId!);
-  const leg = ride.status === 'ACCEPTED' ? ride.approach : ride;
+  const trip = routeToFollow(ride);
+  const leg = ride.status === 'ACCEPTED' ? ride.approach : trip;
   const progress =
     position && leg && progressOn(pathThrough(decodePolyline(leg.polyline)), leg.durationS, position);
-  const toDestinationS = progress && progress.etaS + (leg === ride ? 0 : ride.durationS);
+  const toDestinationS = progress && progress.etaS + (leg === trip ? 0 : trip.durationS);
   return {
     ended: false,
-    polyline: ride.polyline,
+    polyline: trip.polyline,
     position,
     plate: ride.driverContact?.vehicle.plate ?? null,
     etaS: toDestinationS,

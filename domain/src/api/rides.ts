@@ -71,6 +71,8 @@ export const Ride = z.object({
   approximate: z.boolean(),
   /** The driver's way to the pickup as of acceptance; null before it and from Start on. */
   approach: Route.nullable(),
+  /** After a change of destination during the trip: what was left to drive, from that point of `polyline` on. */
+  lastLeg: z.object({ fromIndex: z.int(), distanceM: z.int(), durationS: z.int() }).optional(),
   actualDistanceM: z.int().nullable(),
   actualDurationS: z.int().nullable(),
 
@@ -159,6 +161,10 @@ export const DestinationPreview = Route.extend({
   estimateHigh: z.number(),
   /** Before Start: send it with the change, and `estimateHigh` is the new cap. Null after Start, when the cap lifts. */
   quoteId: QuoteId.nullable(),
+  /** The estimate is a flat fare, which holds after Start too. */
+  isFlat: z.boolean(),
+  /** The place is the ride's destination already: these are its present terms, and confirming changes nothing. */
+  isUnchanged: z.boolean(),
 });
 export type DestinationPreview = z.infer<typeof DestinationPreview>;
 

@@ -42,6 +42,7 @@ export async function pastTrips(db: Database, city: CityRow, now: number): Promi
       pickup: rides.pickup,
       destination: rides.destination,
       startedAt: rides.startedAt,
+      survey: rides.survey,
       distanceM: rides.actualDistanceM,
       durationS: rides.actualDurationS,
     })
@@ -63,7 +64,7 @@ export async function pastTrips(db: Database, city: CityRow, now: number): Promi
     straightM: metresBetween(row.pickup, row.destination),
     distanceM: row.distanceM!,
     durationS: row.durationS!,
-    survey: null,
+    survey: row.survey,
   }));
 }
 

@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import type { PlaceInput } from '@ride-hailing/domain/api/common';
 import type { DestinationChange, DestinationPreview } from '@ride-hailing/domain/api/rides';
 import { estimateRange } from '@ride-hailing/domain/fare';
@@ -7,18 +6,15 @@ import { toMajor } from '@ride-hailing/domain/money';
 import { invalidField, Refusal } from '@ride-hailing/domain/refusal';
 import { isActive } from '@ride-hailing/domain/ride-rules';
 import { cityHolds, SAME_PLACE_M } from '@ride-hailing/domain/service-area';
-import { flatPriceOf, type Tariff } from '@ride-hailing/domain/tariff';
-import { QUOTE_LIFE_MS } from '@ride-hailing/domain/timings';
-import { carAt } from '../../areas/roads/journey';
-import { labelled } from '../../pricing/estimate-fares';
-import { joinRoutes, planRoute } from '../../pricing/plan-route';
-import { openQuote, sealQuote, type Quote } from '../../pricing/quote';
+import { openQuote, sealQuote } from '../../pricing/quote';
 import { announceOffer } from '../announce-offer';
 import type { RidesContext } from '../context';
+import { renewOffer } from '../offers';
 import { findRide, lockRide, rideOf } from '../store/find-ride';
 import { saveRide, type RideChanges } from '../store/save-ride';
 import type { RideRow } from '../tables';
 import { termsOf } from './draft-ride';
+import { quoteInForce, quoteTo, type RideQuote } from './requote';
 
 async function activeRideTo(
   ctx: RidesContext,
@@ -35,27 +31,8 @@ async function activeRideTo(
   return ride;
 }
 
-/** After Start a flat fare can only be kept: otherwise a long way round could end at a flat fare's zone, and cost that. */
-function tariffTo({ tariff, status, pickup }: RideRow, to: PlaceInput): Tariff {
-  const flat = flatPriceOf(tariff.flatFares ?? [], pickup, to);
-  const holds = status !== 'IN_PROGRESS' || isDeepStrictEqual(flat, tariff.flat);
-  return { ...tariff, flat: holds ? flat : undefined };
-}
-
-/** The whole trip on the ride's own tariff. After Start it passes through where the car is now. */
-async function quoteTo(ctx: RidesContext, ride: RideRow, to: PlaceInput): Promise<Quote> {
-  const city = ctx.cities.get(ride.cityId);
-  const car = ride.status === 'IN_PROGRESS' ? await ctx.positions.get(ride.driverId!) : null;
-  const via = car && cityHolds(city, car) && metresBetween(car, ride.pickup) >= SAME_PLACE_M ? car : null;
-  const [destination, ahead, behind] = await Promise.all([
-    labelled(ctx, city, to),
-    planRoute(ctx, city, via ? carAt(via) : ride.pickup, to, ride.kind),
-    via && planRoute(ctx, city, ride.pickup, carAt(via), ride.kind),
-  ]);
-  const { cityId, kind, pickup } = ride;
-  const tariff = tariffTo(ride, to);
-  const route = behind ? joinRoutes(behind, ahead) : ahead;
-  return { cityId, kind, pickup, destination, route, tariff, expiresAt: ctx.clock.now() + QUOTE_LIFE_MS };
+function isHeadedTo(ride: RideRow, to: PlaceInput): boolean {
+  return metresBetween(ride.destination, to) < SAME_PLACE_M;
 }
 
 export async function previewDestination(
@@ -65,7 +42,8 @@ export async function previewDestination(
   to: PlaceInput,
 ): Promise<DestinationPreview> {
   const ride = await activeRideTo(ctx, riderId, rideId, to);
-  const quote = await quoteTo(ctx, ride, to);
+  const isUnchanged = isHeadedTo(ride, to);
+  const quote = isUnchanged ? quoteInForce(ctx, ride) : await quoteTo(ctx, ride, to);
   const { lowMinor, highMinor } = estimateRange(quote.tariff, quote.route);
   return {
     ...quote.route,
@@ -73,6 +51,8 @@ export async function previewDestination(
     estimateHigh: toMajor(highMinor, quote.tariff.currency),
     quoteId:
       ride.status === 'IN_PROGRESS' ? null : sealQuote(ctx, riderId, { ...quote, onlyForRideId: ride.id }),
+    isFlat: quote.tariff.flat !== undefined,
+    isUnchanged,
   };
 }
 
@@ -94,6 +74,13 @@ function requoted(
   return termsOf(quote);
 }
 
+/** The cap is lifted, unless a flat fare still holds. */
+function rerouting(ride: RideRow, quote: RideQuote): RideChanges {
+  // Another phone has meanwhile ended the flat fare that this quote would keep.
+  if (quote.tariff.flat && !ride.tariff.flat) throw new Refusal('QUOTE_EXPIRED');
+  return { ...termsOf(quote), lastLeg: quote.lastLeg ?? null, destinationChanged: !quote.tariff.flat };
+}
+
 export async function changeDestination(
   ctx: RidesContext,
   riderId: string,
@@ -101,17 +88,18 @@ export async function changeDestination(
   change: DestinationChange,
 ): Promise<RideRow> {
   const seen = await activeRideTo(ctx, riderId, rideId, change.destination);
-  const uncapped =
-    seen.status === 'IN_PROGRESS' && !change.quoteId ? await quoteTo(ctx, seen, change.destination) : null;
+  const isAfterStart =
+    seen.status === 'IN_PROGRESS' && !change.quoteId && !isHeadedTo(seen, change.destination);
+  const onTheWay = isAfterStart ? await quoteTo(ctx, seen, change.destination) : null;
   return ctx.db.transaction(async (tx) => {
     const ride = rideOf({ userId: riderId, role: 'RIDER' }, await lockRide(tx, rideId));
-    if (metresBetween(ride.destination, change.destination) < SAME_PLACE_M) return ride;
+    if (isHeadedTo(ride, change.destination)) return ride;
     // A rider who previewed before Start was promised a cap, and a change after Start would lift it.
-    if (!isActive(ride.status) || (ride.status === 'IN_PROGRESS' && !uncapped))
+    if (!isActive(ride.status) || (ride.status === 'IN_PROGRESS' && !onTheWay))
       throw new Refusal('WRONG_RIDE_STATUS');
-    const changes = uncapped
-      ? { ...termsOf(uncapped), destinationChanged: true }
-      : requoted(ctx, ride, change);
+    const changes = onTheWay
+      ? rerouting(ride, onTheWay)
+      : { ...requoted(ctx, ride, change), ...renewOffer(ctx, tx, ride) };
     const changed = saveRide(ctx, tx, ride, changes, { actor: 'RIDER', type: 'DESTINATION_CHANGED' });
     announceOffer(ctx, tx, changed);
     return changed;

@@ -22,6 +22,7 @@ const NOT_BEGUN = {
   driverId: null,
   driverContact: null,
   destinationChanged: false,
+  lastLeg: null,
   approach: null,
   startPoint: null,
   actualDistanceM: null,
@@ -40,12 +41,19 @@ const NOT_BEGUN = {
 } satisfies Partial<RideRow>;
 
 type QuotedTerms = Quote['route'] &
-  Pick<RideRow, 'destination' | 'tariff' | 'estimateLowMinor' | 'estimateHighMinor'>;
+  Pick<RideRow, 'destination' | 'survey' | 'tariff' | 'estimateLowMinor' | 'estimateHighMinor'>;
 
 /** What a ride keeps from its quote. */
-export function termsOf({ destination, route, tariff }: Quote): QuotedTerms {
+export function termsOf({ destination, route, survey, tariff }: Quote): QuotedTerms {
   const { lowMinor, highMinor } = estimateRange(tariff, route);
-  return { ...route, destination, tariff, estimateLowMinor: lowMinor, estimateHighMinor: highMinor };
+  return {
+    ...route,
+    destination,
+    survey: survey ?? null,
+    tariff,
+    estimateLowMinor: lowMinor,
+    estimateHighMinor: highMinor,
+  };
 }
 
 /** Checks a request and seats its rider. The ride that it returns is not stored yet. */

@@ -70,6 +70,15 @@ export async function tripEndedByDriver(
   return { ride, startedAt, endedAt, fixes: [...live, ...fillers].sort(byTime), endPoint, fillers };
 }
 
+/** A trip under way, up to now and to where the car was last heard. */
+export async function tripSoFar(ctx: RidesContext, ride: RideRow): Promise<DrivenTrip> {
+  const startedAt = ride.startedAt!;
+  const city = ctx.cities.get(ride.cityId);
+  const fixes = await liveFixes(ctx, ride);
+  const endPoint = fixes.findLast((fix) => cityHolds(city, fix) && !isVague(fix)) ?? ride.pickup;
+  return { ride, startedAt, endedAt: Math.max(startedAt, ctx.clock.now()), fixes, endPoint };
+}
+
 /** A trip that its driver never ended stops at its last movement, so the time since is not billed. */
 export async function tripLeftOpen(
   ctx: RidesContext,

@@ -9,6 +9,7 @@ import { errorText } from '../../i18n/error-text';
 import { useFormat } from '../../i18n/format';
 import { failedWith, isUnanswered } from '../../services/api-error';
 import { changeDestination, previewDestination } from '../../services/api/rides';
+import { RETRY_WHILE_BUSY } from '../../services/busy-retry';
 import { useIsOffline } from '../../store/connection';
 import { Button } from '../kit/Button';
 import { ModalSheet } from '../kit/ModalSheet';
@@ -36,6 +37,7 @@ export function DestinationPreviewSheet(props: DestinationPreviewSheetProps): Re
     queryKey: ['destination-preview', ride.id, ride.startedAt, destination],
     queryFn: ({ signal }) => previewDestination(ride.id, destination, signal),
     gcTime: 0,
+    ...RETRY_WHILE_BUSY,
     // A quote lapses, and a trip under way keeps adding to its fare.
     refetchInterval: MINUTE_MS,
     staleTime: Infinity,
@@ -54,6 +56,7 @@ export function DestinationPreviewSheet(props: DestinationPreviewSheetProps): Re
     onError: (error) => isOutdated(error) && preview.refetch(),
   });
   const error = preview.error ?? change.error;
+  const isUnchanged = preview.data?.isUnchanged === true;
 
   return (
     <ModalSheet
@@ -61,12 +64,14 @@ export function DestinationPreviewSheet(props: DestinationPreviewSheetProps): Re
       onClose={onClose}
       footer={
         <>
-          <Button
-            label={t('ride.change.confirm')}
-            disabled={!preview.isSuccess || isUnread || isOffline}
-            busy={change.isPending}
-            onPress={change.mutate}
-          />
+          {!isUnchanged && (
+            <Button
+              label={t('ride.change.confirm')}
+              disabled={!preview.isSuccess || isUnread || isOffline}
+              busy={change.isPending}
+              onPress={change.mutate}
+            />
+          )}
           <Button label={t('ride.change.other')} variant="link" compact onPress={onClose} />
         </>
       }
@@ -75,13 +80,17 @@ export function DestinationPreviewSheet(props: DestinationPreviewSheetProps): Re
         pickup={ride.pickup}
         destination={{ label: destination.label ?? t('booking.pinnedPoint') }}
       />
-      {preview.data ? <NewPrice ride={ride} preview={preview.data} /> : !error && <Skeleton height={140} />}
+      {isUnchanged && <Notice tone="green" icon="shield-checkmark" message={t('ride.change.same')} />}
+      {preview.data && !isUnchanged && <NewPrice ride={ride} preview={preview.data} />}
+      {!preview.data && !error && <Skeleton height={140} />}
       {error && (
         <Notice
           tone="red"
           message={error === change.error && isOutdated(error) ? t('ride.change.outdated') : errorText(error)}
           action={
-            isUnanswered(preview.error) ? { label: t('common.retry'), onPress: preview.refetch } : undefined
+            isUnanswered(preview.error) || failedWith(preview.error, 'BUSY')
+              ? { label: t('common.retry'), onPress: preview.refetch }
+              : undefined
           }
         />
       )}
@@ -105,11 +114,11 @@ function NewPrice({ ride, preview }: { ride: Ride; preview: DestinationPreview }
           {format.moneyRange(preview.estimateLow, preview.estimateHigh, ride.currency)}
         </Text>
       </Stack>
-      {preview.quoteId ? (
+      {preview.quoteId || preview.isFlat ? (
         <Notice
           tone="green"
           icon="shield-checkmark"
-          message={t('ride.change.capMoves', { amount, before })}
+          message={t(preview.isFlat ? 'ride.change.flat' : 'ride.change.capMoves', { amount, before })}
         />
       ) : (
         <Notice

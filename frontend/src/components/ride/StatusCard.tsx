@@ -1,6 +1,7 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
 import { NO_SHOW_WAIT_MS, SECOND_MS } from '@ride-hailing/domain/timings';
 import type { RideStatus } from '@ride-hailing/domain/vocabulary';
+import { routeToFollow } from '@ride-hailing/domain/way-left';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -58,7 +59,7 @@ function Eta({ ride, tone }: { ride: Ride; tone: Tone | null }): ReactElement | 
   const { t } = useTranslation();
   const format = useFormat();
   const isOnTrip = ride.status === 'IN_PROGRESS';
-  const etaS = useEtaS(isOnTrip ? ride : ride.approach, useLivePosition().position);
+  const etaS = useEtaS(isOnTrip ? routeToFollow(ride) : ride.approach, useLivePosition().position);
   if (etaS === null) return null;
   return (
     <Stack gap="none" style={styles.eta}>

@@ -1,4 +1,5 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
+import { routeToFollow } from '@ride-hailing/domain/way-left';
 import { useLivePosition } from '../../store/live-position';
 import { carFeedOf } from '../map/car-feed';
 import type { RideMapProps } from '../map/RideMap';
@@ -26,7 +27,7 @@ export function mapViewOf(ride: Ride, isStale: boolean): RideMapProps {
       return {
         focus: [destination],
         destination,
-        route: polyline,
+        route: routeToFollow(ride).polyline,
         car: { feed, tone: isStale ? 'grey' : 'blue' },
       };
     case 'COMPLETED':
