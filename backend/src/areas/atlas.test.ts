@@ -131,6 +131,28 @@ describe('with no import', () => {
     expect(await (await get('/geocode/reverse', { lat: 0, lng: 0 })).json()).toMatchObject({ cityId: null });
   });
 
+  test('a pin in the open sea is in water, and one that may be on the shore is not', async () => {
+    const inWater = async (point: Point) => (await (await get('/geocode/reverse', point)).json()).inWater;
+    const points = [
+      movedBy(centreOf('dakar'), 5000, 225),
+      { lat: 14.7405, lng: -17.5295 },
+      centreOf('dakar'),
+    ];
+    expect(await Promise.all(points.map(inWater))).toEqual([true, false, false]);
+  });
+
+  test('a town answers to its other language, and no street is said to be loaded', async () => {
+    expect((await search('وهران', { cityId: 'oran' }))[0]).toMatchObject({
+      label: 'Oran',
+      approximate: true,
+    });
+    expect((await search('elsene', { cityId: 'brussels' }))[0].label).toBe('Ixelles');
+    expect(await (await get('/places/coverage', { cityId: 'oran' })).json()).toEqual({
+      streets: 0,
+      houses: 0,
+    });
+  });
+
   test('a route is the straight line times the detour factor', async () => {
     const from = centreOf('dakar');
     expect(await route('dakar', from, movedBy(from, 2000, 0))).toMatchObject({
@@ -167,6 +189,10 @@ describe('an extract', () => {
     expect(await label(inLyon(1.5, 1.04))).toBe('12 Rue des Bleuets');
     expect(await label(inLyon(3.5, 5.05))).toBe('Rue des Figuiers');
     expect(await search('lucy halt', { cityId: 'nantes' })).toEqual([]);
+    expect(await (await get('/places/coverage', { cityId: 'lyon' })).json()).toEqual({
+      streets: 14,
+      houses: 2,
+    });
   });
 
   test('gives a map of streets', async () => {

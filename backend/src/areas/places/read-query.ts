@@ -19,6 +19,8 @@ export interface Query {
 
 const MOST_WORDS = 20;
 const MOST_JOINED = 3;
+/** "10-12 rue Collange" is looked for as number 10. */
+const END_OF_RANGE = /(?<=\d)(?:[-–/]\d{1,4}){1,3}(?=,? +\p{L})/gu;
 
 export function pieceOf(text: string, first: number, end: number, wordCount: number): Piece {
   const { sound } = spoken(text);
@@ -39,7 +41,7 @@ function detailsIn(words: readonly string[]): boolean[] {
 }
 
 export function readQuery(text: string): Query {
-  const typed = wordsOf(text).slice(0, MOST_WORDS);
+  const typed = wordsOf(text.replace(END_OF_RANGE, '')).slice(0, MOST_WORDS);
   const joined: Piece[] = [];
   for (let first = 0; first < typed.length; first++) {
     for (let end = first + 2; end <= Math.min(typed.length, first + MOST_JOINED); end++) {

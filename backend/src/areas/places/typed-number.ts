@@ -21,7 +21,7 @@ export function mayBePostcode(word: string): boolean {
 
 /**
  * The house number among the words that a street's name left free: before the name as in France, or else just after it
- * as in Belgium. Of a range, it is the first.
+ * as in Belgium.
  */
 export function houseNumberIn(query: Query, isFree: readonly boolean[]): TypedNumber | undefined {
   const textAt = (at: number): string => (isFree[at] ? query.words[at]!.text : '');
@@ -41,8 +41,7 @@ export function houseNumberIn(query: Query, isFree: readonly boolean[]): TypedNu
   }
 
   for (let at = nameFirst - 1; at >= Math.max(0, nameFirst - 1 - MOST_WORDS_BETWEEN); at--) {
-    const isShort = (word: number): boolean => isCandidate(word) && textAt(word).length <= POSTCODE_DIGITS;
-    if (isShort(at)) return numberAt(isShort(at - 1) && !mayBePostcode(textAt(at - 1)) ? at - 1 : at);
+    if (isCandidate(at) && textAt(at).length <= POSTCODE_DIGITS) return numberAt(at);
   }
   let after = nameLast + 1;
   while (isSmallWord(textAt(after))) after++;
