@@ -18,7 +18,7 @@ export function registerRideOversight(app: Http, ctx: RidesContext): void {
   serve(app, 'GET /ops/rides/:id/end', async ({ params: { id } }) => {
     const ride = found(await findRide(ctx.db, id));
     const [now, { currency }] = [ctx.clock.now(), ride.tariff];
-    const { endedAt, distanceM, durationS, flags, fare } = await previewOpenTrip(ctx, ride, now);
+    const { endedAt, distanceM, durationS, flags, fareMinor } = await previewOpenTrip(ctx, ride, now);
     return {
       asOf: isoTime(now),
       endedAt: isoTime(endedAt),
@@ -26,7 +26,7 @@ export function registerRideOversight(app: Http, ctx: RidesContext): void {
       durationS,
       byRoute: flags.includes('NO_TRACE'),
       currency,
-      fare: toMajor(fare.fareMinor, currency),
+      fare: toMajor(fareMinor, currency),
     };
   });
   serve(app, 'POST /ops/rides/:id/end', async ({ params: { id }, body }) => {

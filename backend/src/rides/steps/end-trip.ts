@@ -1,11 +1,6 @@
 import type { EndRequest } from '@ride-hailing/domain/api/rides';
-import type { TripSize } from '@ride-hailing/domain/fare';
-import { toMinor } from '@ride-hailing/domain/money';
-import { METHOD_RULES } from '@ride-hailing/domain/payment/methods';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { riderMayEndAt } from '@ride-hailing/domain/ride-rules';
-import { settleFare, type SettledFare } from '@ride-hailing/domain/shown-fare';
-import type { RideFlag } from '@ride-hailing/domain/vocabulary';
 import type { Transaction } from '../../platform/database/database';
 import { qualifyReferral } from '../../referrals/rewards';
 import type { RideEvent, RidesContext } from '../context';
@@ -16,13 +11,9 @@ import { changeSeat, freeAllSeats, freeSeat } from '../store/seats';
 import type { RideRow } from '../tables';
 import { tripEndedByDriver, tripLeftOpen } from '../trace/driven-trip';
 import { packFix, storeFixes } from '../trace/traces';
+import { lowerToShownFare, priceTrip, type EndedTrip } from './trip-fare';
 
-type MeasuredTrip = TripSize & {
-  endedAt: number;
-  flags: RideFlag[];
-  /** In major units: what the driver's phone showed the rider. */
-  shownFare?: number;
-};
+type MeasuredTrip = EndedTrip & { endedAt: number };
 type Alongside = (tx: Transaction) => Promise<unknown>;
 
 const FLAG_FOR_ENDER = {
@@ -30,13 +21,6 @@ const FLAG_FOR_ENDER = {
   RIDER: 'ENDED_BY_RIDER',
   OPERATIONS: 'ENDED_BY_OPERATIONS',
 } as const;
-
-function fareOf(ride: RideRow, trip: MeasuredTrip, actor: RideEvent['actor']): SettledFare {
-  const uncapped = ride.destinationChanged && actor !== 'SYSTEM';
-  const isPromised = trip.shownFare !== undefined && METHOD_RULES[ride.payment.method.type].isHandedOver;
-  const shownMinor = isPromised ? toMinor(trip.shownFare!, ride.tariff.currency) : undefined;
-  return settleFare(ride.tariff, trip, uncapped ? null : ride.estimateHighMinor, shownMinor);
-}
 
 async function complete(
   ctx: RidesContext,
@@ -46,7 +30,7 @@ async function complete(
   event: RideEvent,
 ): Promise<Order> {
   const now = ctx.clock.now();
-  const { fare, driverNetMinor, isFarUnderMeter } = fareOf(ride, trip, event.actor);
+  const { fare, driverNetMinor, flags } = priceTrip(ride, trip);
   const city = ctx.cities.get(ride.cityId);
   const referrerId = await qualifyReferral(tx, now, { id: ride.id, refereeId: ride.riderId!, city });
 
@@ -59,12 +43,7 @@ async function complete(
       actualDurationS: trip.durationS,
       fare,
       driverNetMinor,
-      flags: [
-        ...ride.flags,
-        ...trip.flags,
-        ...(isFarUnderMeter ? ['SHOWN_FARE_LOWER' as const] : []),
-        ...(referrerId === ride.driverId ? ['REFERRER_DROVE' as const] : []),
-      ],
+      flags: referrerId === ride.driverId ? [...flags, 'REFERRER_DROVE'] : flags,
     },
     event,
   };
@@ -114,10 +93,10 @@ export async function previewOpenTrip(
   ctx: RidesContext,
   ride: RideRow,
   asOf: number,
-): Promise<MeasuredTrip & SettledFare> {
+): Promise<MeasuredTrip & { fareMinor: number }> {
   if (isOver(ride)) throw new Refusal('WRONG_RIDE_STATUS');
   const trip = await measureOpenTrip(ctx, ride, asOf);
-  return { ...trip, ...fareOf(ride, trip, 'OPERATIONS') };
+  return { ...trip, fareMinor: priceTrip(ride, trip).fare.fareMinor };
 }
 
 /** Ends a trip in its driver's place, at its last movement up to `asOf`. `alongside` writes in the same transaction. */
@@ -133,20 +112,8 @@ export async function endOpenTrip(
   return finish(ctx, ride.id, trip, { actor, type: 'COMPLETED', note }, alongside);
 }
 
-export async function endTrip(
-  ctx: RidesContext,
-  userId: string,
-  rideId: string,
-  request: EndRequest,
-): Promise<RideRow> {
-  const ride = rideOf({ userId }, await findRide(ctx.db, rideId));
+async function endAsDriver(ctx: RidesContext, ride: RideRow, request: EndRequest): Promise<RideRow> {
   if (isOver(ride)) return ride;
-  if (userId === ride.riderId) {
-    if (ctx.clock.now() < riderMayEndAt(ride.startedAt!, ride.durationS))
-      throw new Refusal('TOO_EARLY_TO_END');
-    return endOpenTrip(ctx, ride, { actor: 'RIDER' });
-  }
-
   const { fillers, ...driven } = await tripEndedByDriver(ctx, ride, request);
   const trip = {
     ...(await ctx.measureTrip(ctx, driven)),
@@ -162,4 +129,18 @@ export async function endTrip(
     { actor: 'DRIVER', type: 'COMPLETED' },
     fillers.length ? storeFillers : undefined,
   );
+}
+
+export async function endTrip(
+  ctx: RidesContext,
+  userId: string,
+  rideId: string,
+  request: EndRequest,
+): Promise<RideRow> {
+  const ride = rideOf({ userId }, await findRide(ctx.db, rideId));
+  if (userId === ride.driverId)
+    return lowerToShownFare(ctx, await endAsDriver(ctx, ride, request), request.shownFare);
+  if (!isOver(ride) && ctx.clock.now() < riderMayEndAt(ride.startedAt!, ride.durationS))
+    throw new Refusal('TOO_EARLY_TO_END');
+  return endOpenTrip(ctx, ride, { actor: 'RIDER' });
 }

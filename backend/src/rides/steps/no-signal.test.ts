@@ -1,7 +1,7 @@
 import { distanceWithoutRoads } from '@ride-hailing/domain/meter/without-roads';
 import { describe, expect, test } from 'vitest';
 import { sharedServer } from '../../../test/each-test';
-import { DAKAR, newDriver, newRider, ops, PARIS, type TestDriver } from '../../../test/people';
+import { DAKAR, newDriver, newRider, ops, PARIS, type Person, type TestDriver } from '../../../test/people';
 import { accepted, addCard, northOf, request, started } from '../../../test/rides';
 
 const server = sharedServer();
@@ -83,6 +83,21 @@ describe('the fare shown at an End with no signal', () => {
     expect(await flagsOf(ride.id)).toEqual(['SHOWN_FARE_LOWER']);
     expect((await driver.post(`/rides/${ride.id}/cash`, { received: 900 })).body.paymentStatus).toBe('PAID');
     expect((await request(rider)).body.status).toBe('REQUESTED');
+  });
+
+  test("is honoured when End's first reply was lost, until the cash is stated", async () => {
+    const { rider, driver, ride } = await endShowing(undefined);
+    const end = async (by: Person, shownFare: number) =>
+      (await by.post(`/rides/${ride.id}/end`, { shownFare })).body;
+    expect((await end(rider, 900)).finalFare).toBe(ride.finalFare);
+    const lowered = await end(driver, 900);
+    expect(lowered).toMatchObject({ finalFare: 900, cashDue: 900, driverNet: 765 });
+    expect([(await end(driver, 900)).version, await flagsOf(ride.id)]).toEqual([
+      lowered.version,
+      ['SHOWN_FARE_LOWER'],
+    ]);
+    await driver.post(`/rides/${ride.id}/cash`, { received: 900 });
+    expect(await end(driver, 700)).toMatchObject({ finalFare: 900, paymentStatus: 'PAID' });
   });
 
   test('counts for nothing on a card ride', async () => {
