@@ -62,16 +62,18 @@ export function PlaceMatches({ query, near, city, onChoose, onSetOnMap }: PlaceM
   const isEmpty = matches?.here.length === 0;
   const isCurrent = matches?.q === query;
   if (!matches || (isEmpty && !isCurrent)) return <Skeleton rows={3} height={52} />;
+  const hasRows = !isEmpty || matches.elsewhere.length > 0;
   return (
     <>
-      {isEmpty ? <NothingFound city={city} /> : <SetOnMapRow onPress={() => onSetOnMap()} />}
+      {isEmpty && <NothingFound city={city} />}
+      {hasRows && <SetOnMapRow onPress={() => onSetOnMap(isEmpty ? query : undefined)} />}
       <PlaceRows places={matches.here} {...{ query, onChoose }} from={near} />
-      {isCurrent && keepTyped}
       {matches.elsewhere.length > 0 && (
         <Section title={t('booking.search.otherCities')}>
           <PlaceRows places={matches.elsewhere} {...{ query, onChoose }} from={near} />
         </Section>
       )}
+      {isCurrent && keepTyped}
     </>
   );
 }
