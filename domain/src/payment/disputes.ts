@@ -20,7 +20,12 @@ function rule(
   edit: PaymentEdit,
   transfers: Transfer[],
 ): void {
-  const decision = { action, at, amountMinor: changeFor('RIDER', transfers) };
+  const { waivedMinor } = { ...ride.payment, ...edit };
+  const decision = {
+    action,
+    at,
+    amountMinor: action === 'WAIVE' ? waivedMinor : changeFor('RIDER', transfers),
+  };
   const disputeStatus = isSuspended(ride.payment) ? 'DECIDED' : ride.payment.disputeStatus;
   const event = { actor: 'OPERATIONS', type: `PAYMENT_${action}` } as const;
   draft.edit(ride, event, { ...edit, decision, disputeStatus }, transfers);
@@ -32,7 +37,11 @@ export function uphold(draft: Draft, ride: PayableRide, at: number): void {
 
 /** The platform pays: it forgives what is owed or, on a paid ride, gives the fare back as credit. */
 export function waive(draft: Draft, ride: PayableRide, at: number): void {
-  if (ride.payment.state === 'WAIVED') return uphold(draft, ride, at);
+  if (ride.payment.state === 'WAIVED') {
+    // Nothing more is given, but it answers a dispute that was opened since.
+    if (isSuspended(ride.payment)) rule(draft, ride, { action: 'WAIVE', at }, {}, []);
+    return;
+  }
   checkAllowed('WAIVE', ride);
   const amountMinor = ride.payment.outstandingMinor || priceOf(ride);
   rule(draft, ride, { action: 'WAIVE', at }, { state: 'WAIVED', waivedMinor: amountMinor }, [
@@ -48,6 +57,7 @@ export function correct(draft: Draft, ride: PayableRide, receivedMinor: number, 
     throw new Refusal('CREDIT_TOO_LARGE', { most: toMajor(mostMinor, ride.tariff.currency) });
 
   const amountMinor = receivedMinor - (ride.payment.cashReceivedMinor ?? 0);
+  if (amountMinor === 0 && ride.payment.cashDecidedBy === 'OPERATIONS' && !isSuspended(ride.payment)) return;
   // The rider agreed to carry this debt, but not a larger one.
   const state = ride.payment.state === 'CARRIED' && amountMinor >= 0 ? 'CARRIED' : 'UNPAID';
   const edit = { state, cashReceivedMinor: receivedMinor, cashDecidedBy: 'OPERATIONS' } as const;

@@ -13,6 +13,7 @@ export interface CashStatement {
 
 /** What is known of the driver when they state cash. */
 export interface Collector {
+  /** It matters only if they state more than is due. */
   balanceMinor: number;
   /** Their earlier statements on this ride. */
   statements: readonly CashStatement[];

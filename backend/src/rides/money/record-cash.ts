@@ -26,9 +26,11 @@ export async function recordCash(
     changePayment(ctx, tx, rideId, async (ride) => {
       const { currency } = rideOf({ userId: driverId, role: 'DRIVER' }, ride).tariff;
       const receivedMinor = readAmount('received', received, currency);
+      const { cashReceivedMinor, cashDueMinor } = ride.payment;
+      // The usual statement is a ride's first, for the amount due, and needs neither read.
       const [statements, balances] = await Promise.all([
-        selectStatements(tx, { rideId }),
-        balancesOf(tx, driverId, 'DRIVER'),
+        cashReceivedMinor === null ? [] : selectStatements(tx, { rideId }),
+        receivedMinor === cashDueMinor ? [] : balancesOf(tx, driverId, 'DRIVER'),
       ]);
       return {
         command: {
