@@ -187,11 +187,23 @@ test('an operator deals with stuck and disputed rides, and settles', async ({ pa
   await openRide('Flagged', stuck);
   await desk.sees('Operations ended the trip.');
   await desk.confirm('Mark as reviewed');
-  await desk.sees('Reviewed flags');
+  await desk.sees('Reviewed flags', 'Awaiting the driver');
+  await desk.confirm('Correct the cash');
+  await desk.sees('Paid');
 
   await openRide('Disputed', disputed);
   await desk.sees(MARKUP);
-  await desk.confirm('Correct the cash', { 'Cash received (EUR)': '10,50' });
+  await test.step('a correction has a bound, and shows what it moves before it is made', async () => {
+    await desk.sees('Stated by the driver');
+    await desk.press('Correct the cash');
+    await desk.fill({ 'Cash received (EUR)': '1100' });
+    await desk.press('Correct the cash', desk.dialog);
+    await desk.seesBeside('Cash received (EUR)', 'At most 33.');
+    await desk.fill({ 'Cash received (EUR)': '10,50' });
+    await expect(desk.dialog).toContainText(/Rider\+€10.50New balance: −€0.50Driver−€10.50/);
+    await desk.press('Correct the cash', desk.dialog);
+    await desk.sees('Set by operations');
+  });
   await expect(desk.card('Payment')).toContainText('Still owed€0.50');
   await expect(desk.card('Ledger')).toContainText('Correction');
 
@@ -214,6 +226,18 @@ test('an operator deals with stuck and disputed rides, and settles', async ({ pa
     await desk.press('Record the settlement');
     await expect(desk.dialog).toBeHidden();
     expect(await balance()).toBeCloseTo(before + 0.5);
+  });
+
+  await test.step('a sum that another desk has just recorded is not recorded again', async () => {
+    await desk.press('Settle', desk.row(disputed.driver.phone));
+    await expect(desk.dialog).toContainText('Last settlement€0.50 received');
+    const sum = { userId: disputed.driver.id, role: 'DRIVER', currency: 'EUR', amount: 0.65, note: '' };
+    await ops(service, 'POST', '/ops/settlements', sum, newKey());
+    await desk.press('Record the settlement');
+    await desk.sees(/^Nothing was recorded, because the balance has changed/);
+    await expect(desk.dialog).toContainText('Last settlement€0.65 received');
+    await desk.press('Go back');
+    await expect(desk.row(disputed.driver.phone).getByRole('strong')).toHaveText('€0.00');
   });
 
   await test.step('a list that could not load is tried again', async () => {

@@ -10,6 +10,8 @@ const PROBLEMS: Partial<Record<RefusalCode, keyof typeof en.problems>> = {
   INVALID_INPUT: 'invalid',
   INVALID_PHONE: 'phone',
   EDITED_MEANWHILE: 'editedMeanwhile',
+  BALANCE_CHANGED: 'balanceChanged',
+  CREDIT_TOO_LARGE: 'tooMuchCash',
   WRONG_RIDE_STATUS: 'rideMovedOn',
 };
 

@@ -71,6 +71,11 @@ export function useSavingForm<Typed extends FieldValues, Read extends FieldValue
   };
 }
 
+/** On a phone, a failure can appear below the edge of a long dialog. */
+function bringIntoView(element: HTMLElement | null): void {
+  element?.scrollIntoView({ block: 'nearest' });
+}
+
 interface FormProps<Typed extends FieldValues, Read> {
   form: SavingForm<Typed, Read>;
   submitLabel?: string;
@@ -91,7 +96,7 @@ export function Form<Typed extends FieldValues, Read>(props: FormProps<Typed, Re
       <form onSubmit={form.submit} noValidate>
         {children && <div className="fields">{children}</div>}
         {errors.root && (
-          <p className="failure" role="alert">
+          <p className="failure" role="alert" ref={bringIntoView}>
             {errors.root.message}
           </p>
         )}

@@ -13,6 +13,10 @@ export function money(amount: number, currency: Currency): string {
   return formatMoney(amount, currency, language());
 }
 
+export function signedMoney(amount: number, currency: Currency): string {
+  return (amount > 0 ? '+' : '') + money(amount, currency);
+}
+
 /** As it would be typed into a field. */
 export function typedNumber(value: number): string {
   return value.toLocaleString(locale(), { useGrouping: false, maximumFractionDigits: 7 });

@@ -20,7 +20,10 @@ export const en = {
     cityId: 'Use lower-case letters, digits and hyphens, starting with a letter.',
     editedMeanwhile:
       'Nothing was saved, because this was changed meanwhile. It now shows those changes along with yours. Check it, then save again.',
-    rideMovedOn: 'The ride has moved on since this page loaded. Reload it.',
+    rideMovedOn: 'The ride has changed since this opened, perhaps by your last try. Go back and check it.',
+    balanceChanged:
+      'Nothing was recorded, because the balance has changed since this opened. This sum may be recorded already: check the last settlement, then go back.',
+    tooMuchCash: 'That is too far above the bill.',
   },
 };
 
@@ -46,6 +49,9 @@ export const fr: typeof en = {
     cityId: 'Utilisez des minuscules, des chiffres et des tirets, en commençant par une lettre.',
     editedMeanwhile:
       'Rien n’a été enregistré\u00a0: cette fiche a été modifiée entre-temps. Elle montre maintenant ces changements avec les vôtres. Vérifiez, puis enregistrez à nouveau.',
-    rideMovedOn: 'La course a changé depuis l’ouverture de cette page. Rechargez-la.',
+    rideMovedOn: 'La course a changé entre-temps, peut-être par votre dernier essai. Revenez la vérifier.',
+    balanceChanged:
+      'Rien n’a été enregistré\u00a0: le solde a changé entre-temps. Cette somme est peut-être déjà notée. Vérifiez le dernier règlement, puis revenez au solde.',
+    tooMuchCash: 'Ce montant dépasse trop la facture.',
   },
 };

@@ -1,4 +1,5 @@
 import { PAGE_SIZE, type LedgerEntry } from '@ride-hailing/domain/api/operations';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useList } from '../api/queries';
@@ -7,9 +8,16 @@ import { Card } from '../kit/layout';
 import { RideLink } from '../kit/links';
 import { PagedTable, type Column } from '../kit/Table';
 
-export function Ledger({ of }: { of: { rideId: string } | { userId: string } }): ReactNode {
+type Owner = { rideId: string } | { userId: string };
+
+/** Newest first. */
+export function useLedger(of: Owner): UseInfiniteQueryResult<LedgerEntry[]> {
+  return useList('GET /ops/ledger', { ...of, limit: PAGE_SIZE }, (entries) => entries.toReversed());
+}
+
+export function Ledger({ of }: { of: Owner }): ReactNode {
   const { t } = useTranslation();
-  const list = useList('GET /ops/ledger', { ...of, limit: PAGE_SIZE }, (entries) => entries.toReversed());
+  const list = useLedger(of);
   const ride: Column<LedgerEntry> = {
     title: t('rides.ride'),
     kind: 'short',

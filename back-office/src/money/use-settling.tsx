@@ -1,60 +1,9 @@
-import { Amount } from '@ride-hailing/domain/api/common';
-import { SettlementInput, type ListedBalance } from '@ride-hailing/domain/api/operations';
+import type { ListedBalance } from '@ride-hailing/domain/api/operations';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as randomKey } from 'uuid';
-import { z } from 'zod';
-import { request } from '../api/request';
-import { decimal } from '../forms/decimal';
-import { ChoicesField, NumberField, TextField } from '../forms/fields';
-import { money, typedNumber } from '../i18n/format';
-import { FormDialog } from '../kit/Dialog';
-import { personName } from '../kit/links';
+import { money } from '../i18n/format';
 import type { Column } from '../kit/Table';
-
-const DIRECTIONS = ['IN', 'OUT'] as const;
-const Fields = z.object({
-  direction: z.enum(DIRECTIONS),
-  amount: decimal(Amount.positive()),
-  note: SettlementInput.shape.note,
-});
-
-function SettleDialog({ balance, onClose }: { balance: ListedBalance; onClose(): void }): ReactNode {
-  const { t } = useTranslation();
-  // One key for as long as the dialog is open, so that no retry can pay twice.
-  const [key] = useState(() => randomKey());
-  const { person, role, currency, amount, held } = balance;
-  const due = amount < 0 ? -amount : Math.max(0, amount - held);
-  return (
-    <FormDialog
-      title={t('settle.title', { name: personName(person) })}
-      consequence={t('settle.consequence', { balance: money(amount, currency) })}
-      label={t('settle.submit')}
-      schema={Fields}
-      start={{ direction: amount < 0 ? 'IN' : 'OUT', amount: due ? typedNumber(due) : '', note: '' }}
-      onClose={onClose}
-      act={({ direction, amount: paid, note }) =>
-        request('POST /ops/settlements', {
-          headers: { 'idempotency-key': key },
-          body: { userId: person.id, role, currency, amount: direction === 'IN' ? paid : -paid, note },
-        })
-      }
-    >
-      <ChoicesField
-        name="direction"
-        type="radio"
-        choices={DIRECTIONS.map((value) => ({ value, label: t(`settle.${value}`) }))}
-      />
-      <NumberField
-        name="amount"
-        unit={currency}
-        hint={held ? t('settle.held', { held: money(held, currency) }) : undefined}
-        wide
-      />
-      <TextField name="note" hint={t('settle.noteHint')} wide />
-    </FormDialog>
-  );
-}
+import { SettleDialog } from './SettleDialog';
 
 /** The columns of a table of balances, and the dialog that they open. It stands outside the table, whose rows can go. */
 export function useSettling(): { columns: Column<ListedBalance>[]; dialog: ReactNode } {
@@ -74,6 +23,11 @@ export function useSettling(): { columns: Column<ListedBalance>[]; dialog: React
         ),
       },
       { title: t('balances.held'), kind: 'figure', cell: ({ held, currency }) => money(held, currency) },
+      {
+        title: t('balances.payable'),
+        kind: 'figure',
+        cell: ({ payable, currency }) => money(payable, currency),
+      },
       {
         title: t('ledger.reasons.SETTLEMENT'),
         kind: 'figure',

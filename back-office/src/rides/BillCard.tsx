@@ -1,124 +1,115 @@
-import { Amount } from '@ride-hailing/domain/api/common';
-import { SettlementInput, type RideFile } from '@ride-hailing/domain/api/operations';
+import type { RideFile } from '@ride-hailing/domain/api/operations';
 import { formatMoneyRange } from '@ride-hailing/domain/money-format';
+import { RULINGS, type PaymentState } from '@ride-hailing/domain/payment/states';
+import { actionOn } from '@ride-hailing/domain/ride-actions';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { request } from '../api/request';
-import { decimal } from '../forms/decimal';
-import { NumberField, TextField } from '../forms/fields';
-import { money, percent, typedNumber } from '../i18n/format';
+import { moment, money, percent, signedMoney, typedNumber } from '../i18n/format';
 import { language } from '../i18n/i18n';
-import { FormDialog } from '../kit/Dialog';
-import { Card, Facts, type Fact } from '../kit/layout';
+import { Card, Facts, Pill, type Fact, type Tone } from '../kit/layout';
+import { RideLink } from '../kit/links';
+import { DecisionDialog, type Decision } from './DecisionDialog';
 
-type Decision = 'WAIVE' | 'CORRECT' | 'UPHOLD';
+const TONES: Record<PaymentState, Tone> = {
+  NOT_BILLED: 'grey',
+  AWAITING_CASH: 'amber',
+  AWAITING_BANK: 'amber',
+  UNPAID: 'red',
+  CARRIED: 'red',
+  ON_LATER_BILL: 'amber',
+  PAID: 'green',
+  WAIVED: 'grey',
+};
 
-const Fields = z.object({ received: decimal(Amount), note: SettlementInput.shape.note });
-
-/** The receipt's lines, each with the sign that it has in the total. */
-const LINES = [
-  ['base', 1],
-  ['distance', 1],
-  ['time', 1],
-  ['minimumTopUp', 1],
-  ['capSaving', -1],
-  ['cancellationFee', 1],
-  ['carriedDebt', 1],
-  ['credit', -1],
-  ['rounding', -1],
-] as const;
-
-function decisionsOn({ status, paymentStatus, disputeStatus }: RideFile): Decision[] {
-  const isBilled = ['PAID', 'UNPAID', 'CARRIED'].includes(paymentStatus);
-  const open = {
-    WAIVE: isBilled,
-    CORRECT: isBilled && status === 'COMPLETED',
-    UPHOLD: disputeStatus === 'OPEN',
-  };
-  return (['CORRECT', 'WAIVE', 'UPHOLD'] as const).filter((decision) => open[decision]);
+function Bill({ ride }: { ride: RideFile }): ReactNode {
+  const { t } = useTranslation();
+  const { currency, receipt, tariff } = ride;
+  const terms = { factor: typedNumber(tariff.factor ?? 1), flatFare: tariff.flatFare?.name };
+  const lines = receipt ? [...receipt.items, ...receipt.adjustments] : [];
+  return (
+    <Facts
+      facts={[
+        [t('bill.quoted'), formatMoneyRange(ride.estimateLow, ride.estimateHigh, currency, language())],
+        ...lines.map(({ kind, amount }): Fact => [t(`bill.lines.${kind}`, terms), money(amount, currency)]),
+        [t('bill.total'), receipt && <strong>{money(receipt.total, currency)}</strong>],
+        [t('bill.vat'), receipt?.vat && money(receipt.vat, currency)],
+      ]}
+    />
+  );
 }
 
-function DecisionDialog({
-  ride,
-  action,
-  onClose,
-}: {
-  ride: RideFile;
-  action: Decision;
-  onClose(): void;
-}): ReactNode {
+/** What became of the bill's total. */
+function Outcome({ ride }: { ride: RideFile }): ReactNode {
   const { t } = useTranslation();
-  const isRefund = action === 'WAIVE' && ride.outstanding === 0;
-  const amount = money(ride.outstanding || (ride.finalFare ?? ride.cancellationFee), ride.currency);
+  const { currency, card, payment, cashReceived } = ride;
+  const { cashDecidedBy, decision, laterRideId } = payment;
+  const amount = (value?: number | null): ReactNode => value && money(value, currency);
+  // The cash has a line of its own, which also shows a statement of nothing.
+  const others = payment.settledBy.filter(({ kind }) => kind !== 'CASH' || cashReceived === null);
   return (
-    <FormDialog
-      title={t(`decide.actions.${action}`)}
-      label={t(`decide.actions.${action}`)}
-      consequence={t(`decide.${isRefund ? 'REFUND' : action}`, { amount })}
-      destructive={action === 'WAIVE'}
-      schema={Fields}
-      start={{ received: typedNumber(ride.cashReceived ?? 0), note: '' }}
-      act={({ received, note }) =>
-        request('POST /ops/rides/:id/payment', {
-          params: { id: ride.id },
-          body: { action, received, note: note || undefined, version: ride.version },
-        })
-      }
-      onClose={onClose}
-    >
-      {action === 'CORRECT' && <NumberField name="received" unit={ride.currency} wide />}
-      <TextField name="note" hint={t('decide.noteHint')} wide />
-    </FormDialog>
+    <Facts
+      facts={[
+        [t('bill.method'), card ? `${card.brand} •••• ${card.last4}` : t(`bill.methods.${ride.paymentType}`)],
+        [
+          t('bill.settledBy.CASH'),
+          cashReceived !== null && (
+            <>
+              {money(cashReceived, currency)}
+              {cashDecidedBy && <small>{t(`bill.cashDecidedBy.${cashDecidedBy}`)}</small>}
+            </>
+          ),
+        ],
+        ...others.map((part): Fact => [t(`bill.settledBy.${part.kind}`), amount(part.amount)]),
+        [t('bill.owed'), payment.owed && <strong>{amount(payment.owed)}</strong>],
+        [t('bill.laterRide'), laterRideId && <RideLink id={laterRideId} />],
+        [t('bill.keptAsCredit'), amount(payment.keptAsCredit)],
+        [t('bill.driverNet'), amount(ride.driverNet)],
+        [t('bill.held'), amount(payment.held)],
+        [t('fields.commissionRate'), percent(ride.tariff.commissionRate)],
+        [
+          t('bill.decision'),
+          decision && (
+            <>
+              {t(`events.PAYMENT_${decision.action}`)}
+              {decision.amount !== 0 && (
+                <small>{t('bill.forRider', { amount: signedMoney(decision.amount, currency) })}</small>
+              )}
+              <small>{moment(decision.at)}</small>
+            </>
+          ),
+        ],
+      ]}
+    />
   );
 }
 
 export function BillCard({ ride }: { ride: RideFile }): ReactNode {
   const { t } = useTranslation();
-  // The dialog keeps the ride as it was when it opened, so that what is confirmed is what was read.
-  const [decision, decide] = useState<{ action: Decision; ride: RideFile }>();
-  const { currency, receipt, tariff } = ride;
-  const amount = (value: number | null | undefined): string | null =>
-    value == null ? null : money(value, currency);
-  const lines = LINES.map(([line, sign]): Fact => [
-    t(`bill.${line}`),
-    amount(sign * (receipt?.[line] ?? 0) || null),
-  ]);
+  const [decision, decide] = useState<Decision>();
+  const { currency, tariff, payment } = ride;
   const complaint = ride.events.findLast(({ type }) => type === 'DISPUTED');
   const rates = t('bill.rates', {
-    base: amount(tariff.baseFare),
-    perKm: amount(tariff.perKm),
-    perMin: amount(tariff.perMin),
-    minimum: amount(tariff.minimumFare),
+    base: money(tariff.baseFare, currency),
+    perKm: money(tariff.perKm, currency),
+    perMin: money(tariff.perMin, currency),
+    minimum: money(tariff.minimumFare, currency),
   });
   return (
-    <Card title={t('bill.title')} lead={rates}>
+    <Card
+      title={t('bill.title')}
+      badges={<Pill tone={TONES[payment.state]}>{t(`bill.states.${payment.state}`)}</Pill>}
+      lead={tariff.flatFare ? undefined : rates}
+    >
       {ride.disputeStatus === 'OPEN' && (
         <blockquote>
           <strong>{t('bill.complaint')}</strong>
           {complaint?.note}
         </blockquote>
       )}
-      <Facts
-        facts={[
-          [t('bill.quoted'), formatMoneyRange(ride.estimateLow, ride.estimateHigh, currency, language())],
-          ...lines,
-          [t('bill.total'), receipt && <strong>{amount(receipt.total)}</strong>],
-          [
-            t('bill.method'),
-            ride.card
-              ? `${ride.card.brand} •••• ${ride.card.last4}`
-              : t(`ledger.reasons.${ride.paymentType}`),
-          ],
-          [t('status'), t(`bill.status.${ride.paymentStatus}`)],
-          [t('fields.received'), amount(ride.cashReceived)],
-          [t('bill.outstanding'), amount(ride.outstanding || null)],
-          [t('bill.driverNet'), amount(ride.driverNet)],
-          [t('fields.commissionRate'), percent(tariff.commissionRate)],
-        ]}
-      />
+      <Bill ride={ride} />
+      <Outcome ride={ride} />
       <div className="buttons">
-        {decisionsOn(ride).map((action) => (
+        {RULINGS.filter((action) => actionOn(ride, action)).map((action) => (
           <button key={action} onClick={() => decide({ action, ride })}>
             {t(`decide.actions.${action}`)}
           </button>

@@ -1,5 +1,6 @@
 import type { RideFile } from '@ride-hailing/domain/api/operations';
-import { canBecome, isActive } from '@ride-hailing/domain/ride-rules';
+import { actionOn } from '@ride-hailing/domain/ride-actions';
+import { isActive } from '@ride-hailing/domain/ride-rules';
 import { SECOND_MS } from '@ride-hailing/domain/timings';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -67,8 +68,8 @@ function RideDetails({ ride }: { ride: RideFile }): ReactNode {
       lead={moment(ride.createdAt)}
       actions={
         <>
-          {canBecome(ride.status, 'COMPLETED') && <EndTripButton id={ride.id} />}
-          {canBecome(ride.status, 'CANCELLED') && <StepButton ride={ride} step="cancel" />}
+          {actionOn(ride, 'END') && <EndTripButton id={ride.id} />}
+          {actionOn(ride, 'CANCEL') && <StepButton ride={ride} step="cancel" />}
         </>
       }
     >

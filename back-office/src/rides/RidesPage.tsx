@@ -51,7 +51,7 @@ export function RidesPage(): ReactNode {
               cell: ({ finalFare, currency, paymentType }) => (
                 <>
                   {finalFare !== null && money(finalFare, currency)}
-                  <small>{t(`ledger.reasons.${paymentType}`)}</small>
+                  <small>{t(`bill.methods.${paymentType}`)}</small>
                 </>
               ),
             },

@@ -182,6 +182,9 @@ blockquote {
 .sample dd {
   font-weight: 600;
 }
+.sample small {
+  font-weight: 400;
+}
 .pair {
   display: grid;
   grid-template-columns: 1fr 1fr;

@@ -102,7 +102,7 @@ form {
   padding: 0;
   border: 0;
 }
-.field.wide {
+.fields > .wide {
   grid-column: 1 / -1;
 }
 .field.row {
