@@ -9,7 +9,7 @@ import { placeAt, type PlaceIndex } from './place-index';
 import { COST, nearness, WORTH } from './ranking';
 import type { Query } from './read-query';
 import { houseNumberIn, mayBePostcode, type TypedNumber } from './typed-number';
-import { isStreetType, kindNamedBy, WEIGHT_OF_COMMON_WORD, weightOf } from './word-meanings';
+import { isOrdinalEnding, isStreetType, kindNamedBy, WEIGHT_OF_COMMON_WORD, weightOf } from './word-meanings';
 import { isNumber } from './words';
 
 export interface Search {
@@ -84,11 +84,11 @@ function straysOf(
   query.words.forEach(({ text, isLast }, at) => {
     if (!isFree[at]) return;
     const weight = query.weights[at]!;
-    const isArrondissement = isNumber(text) && where.some(({ piece }) => piece.end === at);
+    const isArrondissement = isNumber(text) && (isOrdinalEnding(query.words[at + 1]?.text ?? '') || where.some(({ piece }) => piece.end === at));
     if (query.isDetail[at] || mayBePostcode(text) || isArrondissement || kindNamedBy(text) === place.kind) {
       strays.cost += COST.remark * (query.isDetail[at] ? weight : WEIGHT_OF_COMMON_WORD);
     } else if (weight === 0) {
-      strays.cost += isLast ? COST.strayWord * WEIGHT_OF_COMMON_WORD : COST.straySmallWord;
+      strays.cost += isLast && !isOrdinalEnding(text) ? COST.strayWord * WEIGHT_OF_COMMON_WORD : COST.straySmallWord;
     } else if (isNumber(text)) {
       strays.cost += house ? COST.remark : COST.strayNumber;
     } else if (isStreet && isStreetType(text)) {
@@ -111,7 +111,7 @@ function canOutweigh(
   isStreet: boolean,
   hasNumber: boolean,
 ): boolean {
-  const isTyped = (at: number): boolean => ofName[at]! >= LIKENESS.slip;
+  const isTyped = (at: number): boolean => ofName[at]! >= LIKENESS.slipInSound;
   const weights = name.map(weightOf);
   const typedWeight = sum(weights.filter((_, at) => isTyped(at)));
   const isWhole = weights.every((weight, at) => weight === 0 || isTyped(at));
@@ -149,7 +149,7 @@ export function judgeMatch(
   const isBare = !hasName && !hasNamedNumber;
   if (isFree.every(Boolean) || (isBare && isFree.some((free, at) => free && isTelling(at)))) return undefined;
 
-  const house = isStreet ? houseNumberIn(query, isFree) : undefined;
+  const house = isStreet ? houseNumberIn(query, isFree, match.ofName.at(-1) !== 0) : undefined;
   if (house) isFree.fill(false, house.first, house.end);
   const { place, worth } = house ? asAddress(index, id, named, house) : { place: named, worth: 0 };
   const where = takeMentions(mentions, isFree, query);
@@ -178,11 +178,8 @@ export function judgeMatch(
     (match.isInOrder ? 0 : COST.outOfOrder) -
     (hasGap(match) ? COST.gap : 0) -
     strays.cost;
-  const isOtherStreet =
-    strays.isOtherType && match.name.some((word, at) => isStreetType(word) && !match.ofName[at]);
-  return {
-    place,
-    score,
-    isDoubtful: strays.weight > 0 || isOtherStreet || fits.some((one) => one < LEAST_SURE_FIT),
-  };
+  const isOtherStreet = strays.isOtherType && match.name.some((word, at) => isStreetType(word) && !match.ofName[at]);
+  const isFarFetched = match.ofTyped.some((quality) => quality > 0 && quality < LIKENESS.slip);
+  const isElsewhere = fits.some((one) => one < LEAST_SURE_FIT);
+  return { place, score, isDoubtful: strays.weight > 0 || isOtherStreet || isFarFetched || isElsewhere };
 }

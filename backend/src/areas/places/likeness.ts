@@ -9,6 +9,7 @@ export const LIKENESS = {
   shortened: 0.62,
   slipInLongWord: 0.6,
   slip: 0.5,
+  slipInSound: 0.45,
   twoSlips: 0.4,
   unfinishedWithSlip: 0.35,
 };
@@ -72,9 +73,9 @@ function likenessWithSlips(typed: TypedWord, word: Word): number {
   const isTooShort = length < 3 || Math.max(length, word.text.length) < 4;
   if (isTooShort && !(length > 1 && word.text.length > 2 && isStreetType(word.text))) return 0;
   const most = slipsAllowedIn(typed.text);
-  let slips = slipsBetween(typed.text, word.text, most);
-  if (slips > 1 && typed.sound.length >= 5 && slipsBetween(typed.sound, word.sound, 1) === 1) slips = 1;
+  const slips = slipsBetween(typed.text, word.text, most);
   if (slips === 1) return length >= 6 ? LIKENESS.slipInLongWord : LIKENESS.slip;
+  if (typed.sound.length >= 5 && slipsBetween(typed.sound, word.sound, 1) === 1) return LIKENESS.slipInSound;
   if (slips <= most) return LIKENESS.twoSlips;
   const mayBeUnfinished = typed.isLast && length >= SHORTEST_UNFINISHED_WITH_SLIP;
   return mayBeUnfinished && slipsBetween(typed.text, word.text, 1, true) === 1

@@ -44,7 +44,7 @@ function answersTo(word: Word, { words, joined }: Query): Answered['answers'] {
     if (quality > 0) answers.push({ piece, quality });
   }
   for (const piece of joined) {
-    const quality = joinedLikeness(piece, word);
+    const quality = piece.sound[0] === word.sound[0] ? joinedLikeness(piece, word) : 0;
     if (quality > 0) answers.push({ piece, quality });
   }
   return answers;

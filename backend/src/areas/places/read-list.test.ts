@@ -95,6 +95,7 @@ describe('a file as it is published', () => {
       'id;numero;rep;nom_voie;code_postal;code_insee;nom_commune;x;y;lon;lat;alias;nom_ld',
       [
         'a;12;b;Rue Haute;31700;31069;Blagnac;574000.5;6280000.1;1.44;43.6;;',
+        'c;12;b;12B Rue Haute;31700;31069;Blagnac;1;1;1.44;43.6;;',
         'b;99999;;Rue Haute;31700;31069;Blagnac;1;1;1.441;43.6;;',
       ],
       ' b',

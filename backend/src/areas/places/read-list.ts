@@ -93,6 +93,12 @@ function zoneIn(row: Row): Zone {
   return { towns: row.texts('town').map(labelFrom), postcode: labelFrom(row.raw('postcode')) || undefined };
 }
 
+/** Some rows of BAN repeat their number in the street's name: 15, p1, "15P1 Rue Pierre Larousse". */
+function withoutNumber(street: string, number: string): string {
+  const repeated = `${number.replace(' ', '')} `.toLowerCase();
+  return /\d.*[a-z]/.test(repeated) && street.toLowerCase().startsWith(repeated) ? street.slice(repeated.length) : street;
+}
+
 function addRow(row: Row, point: Point, gatherer: PlaceGatherer): RowFault | undefined {
   if (row.has('stopId') && STOP_TYPE.inside.test(row.text('stopType'))) {
     return { reason: 'inside stations', problem: `${row.title} is a part of a station` };
@@ -112,7 +118,7 @@ function addRow(row: Row, point: Point, gatherer: PlaceGatherer): RowFault | und
       return { reason: 'withdrawn', problem: `${name}: the address is withdrawn` };
     const number = `${row.text('number')} ${row.text('suffix')}`.trim();
     gatherer.addHouse(
-      { lat: point.lat, lng: point.lng, number, street: name, zone: zoneIn(row) },
+      { lat: point.lat, lng: point.lng, number, street: withoutNumber(name, number), zone: zoneIn(row) },
       translations,
     );
     return undefined;

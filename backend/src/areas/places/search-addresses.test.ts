@@ -24,7 +24,7 @@ function street(name: string, numbers: string, zone = ZONES.ninth, eastM = 0) {
     gatherer.addHouse({ ...at(eastM + 10 * parseInt(number), northM), number, street: name, zone });
   }
 }
-street('Rue des Tanneurs', '2,10,12,12 b,12 t,20,31-33');
+street('Rue des Tanneurs', '2,10,12,12 b,12 t,12 p2,20,31-33');
 street('Rue La Bruyère', '5,44');
 street('Rue du Huit Mai 1945', '8,9');
 street('Rue du Mail', '8');
@@ -75,6 +75,7 @@ test.each([
   ['12 rue des tanneurs', '12 Rue des Tanneurs'],
   ['12 bis rue des tanneurs', '12 b Rue des Tanneurs'],
   ['12ter rue des tanneurs', '12 t Rue des Tanneurs'],
+  ['12p2 rue des tanneurs', '12 p2 Rue des Tanneurs'],
   ['8 rue du 8 mai 1945', '8 Rue du Huit Mai 1945'],
   ['3 rue du 29 juillet', '3 Rue du Vingt-Neuf Juillet'],
   ['12 av du onze novembre', '12 Avenue du 11 Novembre'],
@@ -97,6 +98,7 @@ test.each([
   ['10 place des tanneurs', '10 Rue des Tanneurs'],
   ['10 rue des tanneurs beauvais', '10 Rue des Tanneurs'],
   ['10 rue des tanneurs st maur', '10 Rue des Tanneurs'],
+  ['10 rue des tamneors', '10 Rue des Tanneurs'],
   ['wakam', 'Ouakam'],
   ['رويبة', 'Rouiba'],
   ['الرغايه', 'Reghaia'],

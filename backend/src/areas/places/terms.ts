@@ -48,6 +48,7 @@ export function termsOf(
       0,
     ),
   });
+  const typedIds = query.words.flatMap(({ text }) => exactMatch(lexicon, text, 1)).map(({ first }) => first);
   const hasOnlySmallWords = query.weights.every((weight) => weight === 0);
   const words = query.words.flatMap((word, at) => {
     // "rue la" may be the start of "rue Lafayette".
@@ -57,10 +58,9 @@ export function termsOf(
       isNumber(word.text) ||
       query.isDetail[at] ||
       mentions.some(({ piece, quality }) => quality === LIKENESS.same && piece.first <= at && at < piece.end);
-    const matches = plainMatches(lexicon, word).concat(
-      misspeltMatches(lexicon, word),
-      partsOf(lexicon, word.text),
-    );
+    // In "rue de roue", the second word is not the first again.
+    const guesses = misspeltMatches(lexicon, word).filter(({ first }) => !typedIds.includes(first));
+    const matches = plainMatches(lexicon, word).concat(guesses, partsOf(lexicon, word.text));
     return termOf(mayBeNoName ? weight / 2 : weight, matches);
   });
   return [...words, ...query.joined.map((piece) => termOf(1, plainMatches(lexicon, piece)))]

@@ -23,26 +23,35 @@ export function mayBePostcode(word: string): boolean {
  * The house number among the words that a street's name left free: before the name as in France, or else just after it
  * as in Belgium.
  */
-export function houseNumberIn(query: Query, isFree: readonly boolean[]): TypedNumber | undefined {
+export function houseNumberIn(query: Query, isFree: readonly boolean[], isNameFinished: boolean): TypedNumber | undefined {
   const textAt = (at: number): string => (isFree[at] ? query.words[at]!.text : '');
   const isCandidate = (at: number): boolean => isNumber(textAt(at)) && !query.isDetail[at];
+  /** As in "15 p1". */
+  const isCompound = (at: number): boolean =>
+    isCandidate(at - 1) && /^[b-z]$/.test(textAt(at)) && !isSmallWord(textAt(at)) && /^\d{1,2}$/.test(textAt(at + 1));
   const isInName = (free: boolean, at: number): boolean => !free && query.weights[at]! > 0;
   const [nameFirst, nameLast] = [isFree.findIndex(isInName), isFree.findLastIndex(isInName)];
 
+  function suffixAt(at: number): string[] {
+    const word = textAt(at);
+    const isBeforeType = at + 1 === nameFirst && isStreetType(query.words[nameFirst]!.text);
+    // Otherwise "r" is "rue", and "d" or "l" an article.
+    if (isStreetType(word) || (at + 1 === nameFirst && !isBeforeType && /^[dl]$/.test(word))) return [];
+    if (isCompound(at)) return [word, textAt(at + 1)];
+    return isSuffix(word) || (isBeforeType && /^[a-z]{2}$/.test(word) && !isSmallWord(word)) ? [word] : [];
+  }
+
   function numberAt(first: number): TypedNumber | undefined {
-    const next = textAt(first + 1);
-    // Before a name that starts without its type, "r" is "rue" and "l" an article.
-    const isOtherWord =
-      isStreetType(next) ||
-      (first + 2 === nameFirst && /^[dl]$/.test(next) && !isStreetType(query.words[nameFirst]!.text));
-    const suffix = isSuffix(next) && !isOtherWord ? (next.length > 1 ? ` ${next}` : next.toUpperCase()) : '';
-    const [house] = houseNumbersIn(textAt(first) + suffix);
-    return house && { ...house, first, end: first + (suffix ? 2 : 1) };
+    const words = suffixAt(first + 1);
+    const suffix = words.join('');
+    const [house] = houseNumbersIn(textAt(first) + (/^[a-z]{3,}$/.test(suffix) ? ` ${suffix}` : suffix.toUpperCase()));
+    return house && { ...house, first, end: first + 1 + words.length };
   }
 
   for (let at = nameFirst - 1; at >= Math.max(0, nameFirst - 1 - MOST_WORDS_BETWEEN); at--) {
-    if (isCandidate(at) && textAt(at).length <= POSTCODE_DIGITS) return numberAt(at);
+    if (isCandidate(at) && textAt(at).length <= POSTCODE_DIGITS) return numberAt(isCompound(at - 1) ? at - 2 : at);
   }
+  if (!isNameFinished) return undefined;
   let after = nameLast + 1;
   while (isSmallWord(textAt(after))) after++;
   const isHouse = isCandidate(after) && !mayBePostcode(textAt(after)) && !isOrdinalEnding(textAt(after + 1));
