@@ -52,7 +52,7 @@ export const listColumnsIn: TableReader<ListColumns>['columnsIn'] = (cells, line
   // Beside latitudes and longitudes, x and y are in a national grid.
   if (!has('lat') && !has('lng') && !has('point')) Object.assign(columns, { lat: columns.y, lng: columns.x });
   const lacks = [
-    ...(has('name') || has('street') || has('town') ? [] : ['name']),
+    ...(has('name') || has('street') ? [] : ['name']),
     ...(['lat', 'lng'] as const).filter((column) => !has(column) && !has('point')),
   ];
   if (lacks.length > 0) return { lacks };

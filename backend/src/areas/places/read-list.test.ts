@@ -117,6 +117,12 @@ describe('a file as it is published', () => {
       ['1.44,43.6,12 BIS,Rue Haute,,Blagnac,,,31700,,f00'],
       ' BIS',
     ],
+    [
+      "a spreadsheet's copy",
+      'numero;nom_voie;code_postal;commune;lon;lat',
+      ['12,0;Rue Haute;31 700;Blagnac;1,44;43,6', '12;RUE HAUTE;31700.0;BLAGNAC;1,44;43,6'],
+      '',
+    ],
   ])('%s gives a street with its houses', async (_, header, rows, suffix) => {
     expect((await read([header, ...rows].join('\n'))).places).toMatchObject([
       {

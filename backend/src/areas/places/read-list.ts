@@ -52,10 +52,17 @@ class Row {
     return tidyName(this.raw(column));
   }
 
+  /** A number that a spreadsheet may have written as "31 000" or "12.0". */
+  code(column: Column): string {
+    return this.text(column)
+      .replace(/^(\d{1,2})[ .,](?=\d{3}\b)/, '$1')
+      .replace(/^(\d+)[.,]0+$/, '$1');
+  }
+
   /** What a message calls it. */
   get title(): string {
-    const { name, street, town } = this.columns;
-    const at = [name, street, town].flatMap((all) => all.find((one) => this.cells[one]) ?? [])[0] ?? -1;
+    const { name, street } = this.columns;
+    const at = [name, street].flatMap((all) => all.find((one) => this.cells[one]) ?? [])[0] ?? -1;
     return labelFrom(this.cells[at] ?? '');
   }
 }
@@ -84,13 +91,12 @@ function pointIn(row: Row, city: Circle): Point | RowFault {
 
 function kindIn(row: Row): PlaceKind {
   if (row.text('stopType') === STOP_TYPE.station) return 'station';
-  if (!row.has('name')) return 'town';
   const word = nameKey(row.raw('kind'));
   return PLACE_KINDS.find((kind) => kind === word) ?? kindNamedBy(word) ?? 'landmark';
 }
 
 function zoneIn(row: Row): Zone {
-  return { towns: row.texts('town').map(labelFrom), postcode: labelFrom(row.raw('postcode')) || undefined };
+  return { towns: row.texts('town').map(labelFrom), postcode: labelFrom(row.code('postcode')) || undefined };
 }
 
 /** Some rows of BAN repeat their number in the street's name: 15, p1, "15P1 Rue Pierre Larousse". */
@@ -104,8 +110,7 @@ function addRow(row: Row, point: Point, gatherer: PlaceGatherer): RowFault | und
     return { reason: 'inside stations', problem: `${row.title} is a part of a station` };
   }
   const [names, streets] = [row.texts('name'), row.texts('street')];
-  const isTown = !row.has('name') && !row.has('street');
-  const [name, ...translations] = names.length > 0 ? names : isTown ? row.texts('town') : streets;
+  const [name, ...translations] = names.length > 0 ? names : streets;
   if (name === undefined) return { reason: 'with no name', problem: 'no name' };
   if (name.length > MAX_LABEL_LENGTH) {
     return {
@@ -113,10 +118,10 @@ function addRow(row: Row, point: Point, gatherer: PlaceGatherer): RowFault | und
       problem: `the name is longer than ${MAX_LABEL_LENGTH} characters`,
     };
   }
-  if (names.length === 0 && !isTown) {
+  if (names.length === 0) {
     if (WITHDRAWN.test(row.text('status')))
       return { reason: 'withdrawn', problem: `${name}: the address is withdrawn` };
-    const number = `${row.text('number')} ${row.text('suffix')}`.trim();
+    const number = `${row.code('number')} ${row.text('suffix')}`.trim();
     gatherer.addHouse(
       { lat: point.lat, lng: point.lng, number, street: withoutNumber(name, number), zone: zoneIn(row) },
       translations,

@@ -8,6 +8,7 @@ import {
   type PackedHouses,
   type Zone,
 } from './place';
+import { nameKey } from './words';
 
 /** A house with the number 0 only shows where its street is. */
 export type ZonedHouse = House & { zone: Zone };
@@ -31,6 +32,13 @@ const SAME_HOUSE_M = 150;
 /** A street is given the town or postcode that this share of its houses name. */
 const CLEAR_MAJORITY = 0.8;
 const LONGEST_STREET = { points: 2000, houses: 2000, importance: 0.15 };
+
+const townKeys = new Map<string, string>();
+/** "TOULOUSE" is Toulouse. There are few towns and many houses. */
+function townKey(name: string): string {
+  if (!townKeys.has(name)) townKeys.set(name, nameKey(name));
+  return townKeys.get(name)!;
+}
 
 function joinedParts(cells: Map<number, Part>): Part[] {
   const parts: Part[] = [];
@@ -106,7 +114,7 @@ function streetFrom({ name, aliases }: Names, { course, houses }: Part, boundedB
     course: packPoints(course),
     houses: packHouses(doors),
     zone: {
-      towns: boundedBy ?? agreedOn(houses, ({ towns }) => towns[0])?.towns ?? [],
+      towns: boundedBy ?? agreedOn(houses, ({ towns: [town] }) => town && townKey(town))?.towns ?? [],
       postcode: agreedOn(houses, ({ postcode }) => postcode)?.postcode,
     },
   };
@@ -120,7 +128,8 @@ export function streetsOf(
   townAt: TownFinder,
 ): KnownPlace[] {
   const byTown = new Map<string | undefined, { boundedBy?: string[]; cells: Map<number, Part> }>();
-  function partAt({ lat, lng }: Point, boundedBy?: string[], town = boundedBy?.[0]): Part {
+  function partAt({ lat, lng }: Point, boundedBy?: string[], named = boundedBy?.[0]): Part {
+    const town = named && townKey(named);
     if (!byTown.has(town)) byTown.set(town, { boundedBy, cells: new Map() });
     const { cells } = byTown.get(town)!;
     const cell = Math.floor(lng / CELL_DEGREES) * CELL_ROWS + Math.floor(lat / CELL_DEGREES);
