@@ -1,15 +1,14 @@
 import { METRES_PER_DEGREE, metresPerDegreeEast, type Point } from '@ride-hailing/domain/geo';
 import { PLACE_KINDS } from '@ride-hailing/domain/vocabulary';
-import type { Mention } from './mentions';
+import type { Search } from './judge-match';
 import type { PlaceIndex } from './place-index';
 import { nearness, WORTH } from './ranking';
-import type { Query } from './read-query';
 import { spotsAround } from './spots';
 import { tally } from './tally';
 import { termsOf, type Term } from './terms';
 
 /** Of streets, and as many of other places, so that the shops of a street cannot crowd it out. */
-const MOST_CANDIDATES = 20;
+const MOST_CANDIDATES = 28;
 const MOST_FOCUSES = 4;
 const STREET = PLACE_KINDS.indexOf('street');
 /** "rue" is in most names of a region. The rarest terms are read up to this many names in all. */
@@ -38,27 +37,33 @@ function addUp(index: PlaceIndex, terms: Term[], points: readonly Point[]): void
   for (const term of common) tally.lookUp(index, term);
 }
 
-class Shortlist {
-  readonly entries: { spelling: number; score: number }[] = [];
+/** One index, and the search as it is put to that index's city. */
+interface Scope extends Search {
+  index: PlaceIndex;
+}
+
+interface Candidate<In> {
+  scope: In;
+  spelling: number;
+  score: number;
+}
+
+class Shortlist<In> {
+  readonly entries: Candidate<In>[] = [];
   toBeat = -Infinity;
 
-  offer(spelling: number, score: number): void {
+  offer(scope: In, spelling: number, score: number): void {
     if (score <= this.toBeat) return;
     const { entries } = this;
     let at = entries.length;
     while (at > 0 && entries[at - 1]!.score < score) at--;
-    entries.splice(at, 0, { spelling, score });
+    entries.splice(at, 0, { scope, spelling, score });
     if (entries.length > MOST_CANDIDATES) this.toBeat = entries.pop()!.score;
   }
 }
 
-/** The spellings most worth a close look, by a rough form of the final ranking. They need not have every typed word. */
-export function candidatesIn(
-  index: PlaceIndex,
-  query: Query,
-  mentions: readonly Mention[],
-  near: Point,
-): number[] {
+function offerFrom<In extends Scope>(scope: In, streets: Shortlist<In>, others: Shortlist<In>): void {
+  const { index, query, mentions, near } = scope;
   const focuses = mentions
     .filter(({ isWholeCity }) => !isWholeCity)
     .sort((a, b) => b.quality - a.quality)
@@ -74,7 +79,6 @@ export function candidatesIn(
       ),
     );
 
-  const [streets, others] = [new Shortlist(), new Shortlist()];
   addUp(index, termsOf(index, query, mentions), [near, ...focuses.slice(0, 1)]);
   const { sums, spellings } = tally;
   for (let at = 0; at < spellings.length; at++) {
@@ -90,7 +94,13 @@ export function candidatesIn(
     if (score + mostForPosition <= list.toBeat) continue;
     let inFocus = 0;
     for (const focus of focuses) inFocus = Math.max(inFocus, nearnessTo(focus, id));
-    list.offer(spelling, score + WORTH.nearness * nearnessTo(near, id) + WORTH.locality * inFocus);
+    list.offer(scope, spelling, score + WORTH.nearness * nearnessTo(near, id) + WORTH.locality * inFocus);
   }
-  return [...streets.entries, ...others.entries].map(({ spelling }) => spelling);
+}
+
+/** The spellings most worth a close look, by a rough form of the final ranking. They need not have every typed word. */
+export function candidatesIn<In extends Scope>(scopes: readonly In[]): Candidate<In>[] {
+  const [streets, others] = [new Shortlist<In>(), new Shortlist<In>()];
+  for (const scope of scopes) offerFrom(scope, streets, others);
+  return [...streets.entries, ...others.entries];
 }

@@ -24,34 +24,30 @@ const KINDS =
     ' ',
   ) as PlaceKind[];
 
-function byPlace<Item>(
-  placeIds: Uint32Array,
-  from: number,
-  itemAt: (at: number) => Item,
-): Map<number, Item[]> {
-  const items = new Map<number, Item[]>();
-  for (let at = from; at < placeIds.length; at++) {
-    if (!items.get(placeIds[at]!)?.push(itemAt(at))) items.set(placeIds[at]!, [itemAt(at)]);
+function aliasesByPlace(old: FirstFormat): Map<number, string[]> {
+  const aliases = new Map<number, string[]>();
+  for (let spelling = countOf(old.names); spelling < old.placeOfSpelling.length; spelling++) {
+    const words = Array.from(listAt(old.wordsOfSpelling, spelling), (word) => stringAt(old.words, word));
+    const id = old.placeOfSpelling[spelling]!;
+    aliases.set(id, [...(aliases.get(id) ?? []), words.join(' ')]);
   }
-  return items;
+  return aliases;
 }
 
 /** That release kept each house as a place named "12 Rue Pasteur". Here they go back to their streets. */
 export function placesInFirstFormat(bytes: Buffer): KnownPlace[] {
   const old = deserialize(bytes) as FirstFormat;
   const { street } = old.spots;
-  const aliasesOf = byPlace(old.placeOfSpelling, countOf(old.names), (spelling) =>
-    Array.from(listAt(old.wordsOfSpelling, spelling), (word) => stringAt(old.words, word)).join(' '),
-  );
-  const courseOf = byPlace(street.placeIds, 0, (at): Point => ({
-    lat: street.lats[at]!,
-    lng: street.lngs[at]!,
-  }));
-
+  const aliasesOf = aliasesByPlace(old);
   const gatherer = new PlaceGatherer();
+  // The streets' points are in the order of their places.
+  let spot = 0;
   for (let id = 0; id < countOf(old.names); id++) {
-    const [name, aliases, course] = [stringAt(old.names, id), aliasesOf.get(id), courseOf.get(id)];
-    if (course && course.length > 1) {
+    const [name, aliases] = [stringAt(old.names, id), aliasesOf.get(id)];
+    const course: Point[] = [];
+    for (; street.placeIds[spot] === id; spot++)
+      course.push({ lat: street.lats[spot]!, lng: street.lngs[spot]! });
+    if (course.length > 1) {
       gatherer.addRoad(name, aliases ?? [], course);
     } else {
       const [lat, lng, importance] = [old.lats[id]!, old.lngs[id]!, old.importances[id]!];

@@ -84,11 +84,14 @@ function straysOf(
   query.words.forEach(({ text, isLast }, at) => {
     if (!isFree[at]) return;
     const weight = query.weights[at]!;
-    const isArrondissement = isNumber(text) && (isOrdinalEnding(query.words[at + 1]?.text ?? '') || where.some(({ piece }) => piece.end === at));
+    const isArrondissement =
+      isNumber(text) &&
+      (isOrdinalEnding(query.words[at + 1]?.text ?? '') || where.some(({ piece }) => piece.end === at));
     if (query.isDetail[at] || mayBePostcode(text) || isArrondissement || kindNamedBy(text) === place.kind) {
       strays.cost += COST.remark * (query.isDetail[at] ? weight : WEIGHT_OF_COMMON_WORD);
     } else if (weight === 0) {
-      strays.cost += isLast && !isOrdinalEnding(text) ? COST.strayWord * WEIGHT_OF_COMMON_WORD : COST.straySmallWord;
+      strays.cost +=
+        isLast && !isOrdinalEnding(text) ? COST.strayWord * WEIGHT_OF_COMMON_WORD : COST.straySmallWord;
     } else if (isNumber(text)) {
       strays.cost += house ? COST.remark : COST.strayNumber;
     } else if (isStreet && isStreetType(text)) {
@@ -178,7 +181,8 @@ export function judgeMatch(
     (match.isInOrder ? 0 : COST.outOfOrder) -
     (hasGap(match) ? COST.gap : 0) -
     strays.cost;
-  const isOtherStreet = strays.isOtherType && match.name.some((word, at) => isStreetType(word) && !match.ofName[at]);
+  const isOtherStreet =
+    strays.isOtherType && match.name.some((word, at) => isStreetType(word) && !match.ofName[at]);
   const isFarFetched = match.ofTyped.some((quality) => quality > 0 && quality < LIKENESS.slip);
   const isElsewhere = fits.some((one) => one < LEAST_SURE_FIT);
   return { place, score, isDoubtful: strays.weight > 0 || isOtherStreet || isFarFetched || isElsewhere };

@@ -102,7 +102,9 @@ function zoneIn(row: Row): Zone {
 /** Some rows of BAN repeat their number in the street's name: 15, p1, "15P1 Rue Pierre Larousse". */
 function withoutNumber(street: string, number: string): string {
   const repeated = `${number.replace(' ', '')} `.toLowerCase();
-  return /\d.*[a-z]/.test(repeated) && street.toLowerCase().startsWith(repeated) ? street.slice(repeated.length) : street;
+  return /\d.*[a-z]/.test(repeated) && street.toLowerCase().startsWith(repeated)
+    ? street.slice(repeated.length)
+    : street;
 }
 
 function addRow(row: Row, point: Point, gatherer: PlaceGatherer): RowFault | undefined {

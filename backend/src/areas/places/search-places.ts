@@ -2,7 +2,7 @@ import type { FoundPlace } from '@ride-hailing/domain/api/areas';
 import { metresBetween, type Point } from '@ride-hailing/domain/geo';
 import { cityHolds, SAME_PLACE_M, type Circle } from '@ride-hailing/domain/service-area';
 import { candidatesIn } from './candidates';
-import { judgeMatch, type Hit, type Search } from './judge-match';
+import { judgeMatch, type Hit } from './judge-match';
 import { nameMatcher } from './match-name';
 import { localityPieces, mentionsIn } from './mentions';
 import { groupOf, type KnownPlace } from './place';
@@ -35,12 +35,20 @@ export function areNamesakes(a: KnownPlace, b: KnownPlace): boolean {
   return metresBetween(a, b) < SOURCES_DIFFER_M && nameKey(a.name) === nameKey(b.name);
 }
 
-function hitsIn(index: PlaceIndex, source: CityPlaces, search: Search): CityHit[] {
-  const matchOf = nameMatcher(index, search.query);
-  return candidatesIn(index, search.query, search.mentions, search.near).flatMap((spelling) => {
-    const hit = judgeMatch(index, index.placeOfSpelling[spelling]!, matchOf(spelling), search);
-    return hit && cityHolds(source.city, hit.place) ? [{ ...hit, source, index }] : [];
+function hitsFor(text: string, sources: readonly CityPlaces[], near: Point | undefined): CityHit[] {
+  const query = readQuery(text);
+  const pieces = localityPieces(query);
+  const scopes = sources.flatMap((source) => {
+    const search = { source, query, mentions: mentionsIn(pieces, source), near: near ?? source.city.centre };
+    return source.indexes.map((index) => ({ ...search, index, matchOf: nameMatcher(index, query) }));
   });
+  const hits: CityHit[] = [];
+  for (const { scope, spelling } of candidatesIn(scopes)) {
+    const { source, index, matchOf } = scope;
+    const hit = judgeMatch(index, index.placeOfSpelling[spelling]!, matchOf(spelling), scope);
+    if (hit && cityHolds(source.city, hit.place)) hits.push({ ...hit, source, index });
+  }
+  return hits.sort((a, b) => b.score - a.score);
 }
 
 /** Whether two hits with one name are one place. */
@@ -94,13 +102,7 @@ export function foundPlace(place: KnownPlace, { city, indexes }: CityPlaces, isD
 
 /** Best first, by match, importance and nearness. Without `near`, nearness is to each city's centre. */
 export function searchPlaces(text: string, sources: readonly CityPlaces[], near?: Point): FoundPlace[] {
-  const query = readQuery(text);
-  const pieces = localityPieces(query);
-  const hits = sources.flatMap((source) => {
-    const search = { query, mentions: mentionsIn(pieces, source), near: near ?? source.city.centre };
-    return source.indexes.flatMap((index) => hitsIn(index, source, search));
-  });
-  return withoutRepeats(hits.sort((a, b) => b.score - a.score)).map(({ place, source, isDoubtful }) =>
+  return withoutRepeats(hitsFor(text, sources, near)).map(({ place, source, isDoubtful }) =>
     foundPlace(place, source, isDoubtful),
   );
 }

@@ -23,12 +23,19 @@ export function mayBePostcode(word: string): boolean {
  * The house number among the words that a street's name left free: before the name as in France, or else just after it
  * as in Belgium.
  */
-export function houseNumberIn(query: Query, isFree: readonly boolean[], isNameFinished: boolean): TypedNumber | undefined {
+export function houseNumberIn(
+  query: Query,
+  isFree: readonly boolean[],
+  isNameFinished: boolean,
+): TypedNumber | undefined {
   const textAt = (at: number): string => (isFree[at] ? query.words[at]!.text : '');
   const isCandidate = (at: number): boolean => isNumber(textAt(at)) && !query.isDetail[at];
   /** As in "15 p1". */
   const isCompound = (at: number): boolean =>
-    isCandidate(at - 1) && /^[b-z]$/.test(textAt(at)) && !isSmallWord(textAt(at)) && /^\d{1,2}$/.test(textAt(at + 1));
+    isCandidate(at - 1) &&
+    /^[b-z]$/.test(textAt(at)) &&
+    !isSmallWord(textAt(at)) &&
+    /^\d{1,2}$/.test(textAt(at + 1));
   const isInName = (free: boolean, at: number): boolean => !free && query.weights[at]! > 0;
   const [nameFirst, nameLast] = [isFree.findIndex(isInName), isFree.findLastIndex(isInName)];
 
@@ -44,12 +51,15 @@ export function houseNumberIn(query: Query, isFree: readonly boolean[], isNameFi
   function numberAt(first: number): TypedNumber | undefined {
     const words = suffixAt(first + 1);
     const suffix = words.join('');
-    const [house] = houseNumbersIn(textAt(first) + (/^[a-z]{3,}$/.test(suffix) ? ` ${suffix}` : suffix.toUpperCase()));
+    const [house] = houseNumbersIn(
+      textAt(first) + (/^[a-z]{3,}$/.test(suffix) ? ` ${suffix}` : suffix.toUpperCase()),
+    );
     return house && { ...house, first, end: first + 1 + words.length };
   }
 
   for (let at = nameFirst - 1; at >= Math.max(0, nameFirst - 1 - MOST_WORDS_BETWEEN); at--) {
-    if (isCandidate(at) && textAt(at).length <= POSTCODE_DIGITS) return numberAt(isCompound(at - 1) ? at - 2 : at);
+    if (isCandidate(at) && textAt(at).length <= POSTCODE_DIGITS)
+      return numberAt(isCompound(at - 1) ? at - 2 : at);
   }
   if (!isNameFinished) return undefined;
   let after = nameLast + 1;
