@@ -96,7 +96,7 @@ for (const handset of handsetsFor('fr-360')) {
     await driver.post(`/rides/${accepted.id}/cash`, { received: cashDue });
     await phone.tap(/^4 /, 'radio');
     await phone.type(summary.rating.comment, NOTE);
-    await inspect('rating', like(summary.cash.recorded));
+    await inspect('rating', like(summary.cash.decidedBy.DRIVER));
     await phone.tap(common.done);
     await inspect('home-again', summary.rating.thanks);
 
@@ -180,7 +180,7 @@ for (const handset of handsetsFor('en-390')) {
     const trip = await started(rider, driver, { paymentMethodId, splitCount: 2 });
     await inspect('on-trip', ride.status.IN_PROGRESS);
     await finish(service, driver, trip, 4000);
-    await inspect('unpaid', summary.unpaid.cardFailed);
+    await inspect('unpaid', summary.unpaid.cause.CARD);
     await phone.tap(summary.unpaid.toCash);
     await inspect('switched', like(summary.payment.carried));
     await phone.tap(common.done);

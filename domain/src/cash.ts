@@ -1,6 +1,5 @@
 import { CURRENCY_RULES, roundDownTo } from './money';
-import { LATE_CASH_MS } from './timings';
-import type { Currency, PaymentStatus, PaymentType, RideStatus } from './vocabulary';
+import type { Currency } from './vocabulary';
 
 export const MAX_SPLIT = 4;
 /** Change that a driver could not give becomes credit up to this many minimum fares… */
@@ -72,26 +71,6 @@ export function mostCredit(minimumFareMinor: number): number {
 export function creditAllowance(minimumFareMinor: number, driverBalanceMinor: number): number {
   const owesTooMuch = -driverBalanceMinor > DRIVER_DEBT_MINIMUM_FARES * minimumFareMinor;
   return owesTooMuch ? 0 : mostCredit(minimumFareMinor);
-}
-
-/** Whether the driver has yet to state the cash received. */
-export function awaitsCash(ride: { paymentType: PaymentType; paymentStatus: PaymentStatus }): boolean {
-  return ride.paymentType === 'CASH' && ride.paymentStatus === 'PENDING';
-}
-
-/** What the server's row and the API's ride have in common. */
-interface RideDebt {
-  status: RideStatus;
-  paymentStatus: PaymentStatus;
-  /** In any unit. */
-  outstanding: number;
-  endedAt: number | string | null;
-}
-
-/** Until when the driver may take the cash of a rider who switched to it after the trip, or null. */
-export function lateCashDeadline({ status, paymentStatus, outstanding, endedAt }: RideDebt): number | null {
-  const isCarried = status === 'COMPLETED' && paymentStatus === 'CARRIED' && outstanding > 0;
-  return isCarried && endedAt !== null ? new Date(endedAt).getTime() + LATE_CASH_MS : null;
 }
 
 const BANKNOTES: Record<Currency, number[]> = {

@@ -1,10 +1,11 @@
 import type { Referrals, User } from '@ride-hailing/domain/api/accounts';
 import type { City } from '@ride-hailing/domain/api/areas';
+import type { BalanceHistory } from '@ride-hailing/domain/api/balance';
 import type { Driver, Earnings } from '@ride-hailing/domain/api/drivers';
 import type { PaymentMethod, NextRideTerms } from '@ride-hailing/domain/api/payments';
 import type { Ride, RidePage } from '@ride-hailing/domain/api/rides';
 import type { ServiceConfig } from '@ride-hailing/domain/api/service';
-import type { Currency } from '@ride-hailing/domain/vocabulary';
+import type { Currency, Role } from '@ride-hailing/domain/vocabulary';
 import {
   skipToken,
   useInfiniteQuery,
@@ -16,7 +17,7 @@ import {
 import { fetchAccount, fetchReferrals } from '../services/api/accounts';
 import { fetchCities } from '../services/api/areas';
 import { fetchDriver, fetchEarnings } from '../services/api/driver';
-import { fetchPaymentMethods, fetchStanding } from '../services/api/payments';
+import { fetchBalanceHistory, fetchNextRideTerms, fetchPaymentMethods } from '../services/api/payments';
 import { fetchHistory, fetchRide } from '../services/api/rides';
 import { fetchConfig } from '../services/api/service';
 import { QUERY_KEYS, queryClient } from '../services/query-client';
@@ -47,10 +48,20 @@ export function usePaymentMethods(): UseQueryResult<PaymentMethod[]> {
   return useQuery({ queryKey: QUERY_KEYS.paymentMethods, queryFn: fetchPaymentMethods });
 }
 
-export function useStanding(currency: Currency | undefined): UseQueryResult<NextRideTerms> {
+export function useNextRideTerms(currency: Currency | undefined): UseQueryResult<NextRideTerms> {
   return useQuery({
-    queryKey: [...QUERY_KEYS.standing, currency],
-    queryFn: currency ? () => fetchStanding(currency) : skipToken,
+    queryKey: [...QUERY_KEYS.nextRideTerms, currency],
+    queryFn: currency ? () => fetchNextRideTerms(currency) : skipToken,
+    staleTime: 0,
+  });
+}
+
+export function useBalanceHistory(role: Role): UseInfiniteQueryResult<InfiniteData<BalanceHistory>> {
+  return useInfiniteQuery({
+    queryKey: [...QUERY_KEYS.balance, role],
+    queryFn: ({ pageParam }) => fetchBalanceHistory(role, pageParam ?? undefined),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
     staleTime: 0,
   });
 }

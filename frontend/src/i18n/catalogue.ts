@@ -1,5 +1,6 @@
 import * as account from './messages/account';
 import * as auth from './messages/auth';
+import * as balance from './messages/balance';
 import * as booking from './messages/booking';
 import * as common from './messages/common';
 import * as driver from './messages/driver';
@@ -17,6 +18,7 @@ import type { Language } from '@ride-hailing/domain/vocabulary';
 const AREAS = {
   account,
   auth,
+  balance,
   booking,
   common,
   driver,

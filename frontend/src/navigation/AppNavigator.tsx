@@ -46,6 +46,7 @@ const SCREENS: Record<Stage, ReactElement> = {
       <Stack.Screen name="FareOptions" component={laterScreen('FareOptions')} />
       <Stack.Screen name="TripDetail" component={laterScreen('TripDetail')} />
       <Stack.Screen name="Referral" component={laterScreen('Referral')} />
+      <Stack.Screen name="Balance" component={laterScreen('Balance')} />
       <Stack.Screen name="DriverApplication" component={laterScreen('DriverApplication')} />
       {PAYMENT_SCREENS}
     </>

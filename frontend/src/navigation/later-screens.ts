@@ -1,3 +1,4 @@
+import { BalanceScreen } from '../screens/BalanceScreen';
 import { DriverApplicationScreen } from '../screens/driver/DriverApplicationScreen';
 import { DriverHomeScreen } from '../screens/driver/DriverHomeScreen';
 import { DriverTripScreen } from '../screens/driver/DriverTripScreen';
@@ -19,6 +20,7 @@ import { UnpaidRideScreen } from '../screens/rider/UnpaidRideScreen';
  * share back into the first download.
  */
 export const LATER_SCREENS = {
+  Balance: BalanceScreen,
   ChangeDestination: ChangeDestinationScreen,
   DriverApplication: DriverApplicationScreen,
   DriverHome: DriverHomeScreen,

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CodeSent } from '@ride-hailing/domain/api/accounts';
-import type { SavedPlaceKind } from '@ride-hailing/domain/vocabulary';
+import type { Role, SavedPlaceKind } from '@ride-hailing/domain/vocabulary';
 import type { PinStart } from '../components/booking/pin-start';
 import type { TripEnd } from '../store/booking-draft';
 
@@ -29,6 +29,7 @@ export type Routes = {
   TripDetail: { rideId: string };
   UnpaidRide: { rideId: string };
   Referral: undefined;
+  Balance: { role: Role };
   /** Driver home, as a driver who is not verified reaches it from Account. */
   DriverApplication: undefined;
 

@@ -15,6 +15,7 @@ import { Section } from '../components/kit/Section';
 import { Text } from '../components/kit/Text';
 import { useAccount } from '../hooks/server-data';
 import { refreshQueries } from '../services/query-client';
+import { useSession } from '../store/session';
 
 // A tab stays mounted, while balances and a driver's status change elsewhere.
 function reloadAccount(): void {
@@ -25,6 +26,7 @@ export function AccountScreen(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useAccount();
+  const mode = useSession((state) => state.mode);
   useFocusEffect(reloadAccount);
   if (!user) return null;
 
@@ -34,6 +36,12 @@ export function AccountScreen(): ReactElement | null {
       {user.driverStatus && <DriverEntry status={user.driverStatus} />}
       <Section title={t('account.payments')}>
         <BalanceRows balances={user.balances} />
+        <ListRow
+          icon="receipt-outline"
+          title={t('balance.open')}
+          chevron
+          onPress={() => navigation.navigate('Balance', { role: mode })}
+        />
         <ListRow
           icon="card-outline"
           title={t('payments.title')}

@@ -179,7 +179,13 @@ describe('Account', () => {
 
   test('the referral code can be copied and shared', async () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
-    server.on('GET /referrals', () => ({ code: RIDER.referralCode, friendsWhoRode: 0, totals: [] }));
+    server.on('GET /referrals', () => ({
+      code: RIDER.referralCode,
+      friendsWhoRode: 0,
+      totals: [],
+      credited: [],
+      onItsWay: [],
+    }));
     await openAccount();
     await tap(/^Refer friends/);
     await tap(/^Copy/);

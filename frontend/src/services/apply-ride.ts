@@ -21,7 +21,7 @@ export function applyRide(ride: Ride, source: CopySource = 'update'): Ride {
   const hasLeftLastRide = shownBefore && (shown?.id !== shownBefore.id || !isActive(shown.status));
   if (hasLeftLastRide) useLivePosition.setState({ position: null });
   if (!isActive(ride.status) && ride.version !== versionBefore) {
-    void refreshQueries('history', 'standing', 'account', 'earnings', 'referrals');
+    void refreshQueries('history', 'nextRideTerms', 'account', 'earnings', 'balance', 'referrals');
   }
   return ride;
 }

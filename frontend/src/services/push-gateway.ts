@@ -49,7 +49,8 @@ function messageFor({ id: rideId, status, driver, cancelledBy, cancelCause }: Ri
         title: i18n.t('ride.over.cancelled'),
         body: i18n.t(`ride.over.cause.${cancelCause}`),
       };
-    default:
+    case 'REQUESTED':
+    case 'IN_PROGRESS':
       return null;
   }
 }

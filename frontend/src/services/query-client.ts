@@ -12,13 +12,14 @@ export const QUERY_KEYS = {
   account: ['account'],
   savedPlaces: ['saved-places'],
   paymentMethods: ['payment-methods'],
-  standing: ['standing'],
+  nextRideTerms: ['next-ride-terms'],
   history: ['history'],
   ride: ['ride'],
   shareLink: ['share-link'],
   referrals: ['referrals'],
   driver: ['driver'],
   earnings: ['earnings'],
+  balance: ['balance'],
 } as const;
 
 // "always" makes a call fail at once without signal. The default would hold it and send it later.

@@ -1,6 +1,7 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
 import type { Role } from '@ride-hailing/domain/vocabulary';
 import { acceptedAt, completedAt, requestedAt } from '../testing/samples';
+import { withPayment } from './migrate-payment';
 import { reduceRide, type CopySource, type RideEvent } from './ride-reducer';
 
 const NOW = Date.parse('2027-01-06T10:00:00Z');
@@ -9,9 +10,9 @@ const copy = (role: Role, ride: Ride, source: CopySource = 'update') =>
   ({ type: 'copy', ride, role, source, now: NOW }) as const;
 
 const accepted = acceptedAt(NOW);
-const completed = completedAt(NOW);
+const completed = withPayment(completedAt(NOW), 'DRIVER');
 const next = { ...acceptedAt(NOW + 1000), id: 'next' };
-const lateCash: Ride = { ...completed, id: 'late', version: 7, paymentStatus: 'CARRIED' };
+const lateCash = withPayment({ ...completed, id: 'late', version: 7, paymentStatus: 'CARRIED' }, 'DRIVER');
 const nobody: Ride = { ...requestedAt(NOW), version: 2, status: 'NO_DRIVER' };
 
 test.each<[string, RideEvent[], Ride | null]>([

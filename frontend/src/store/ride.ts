@@ -2,9 +2,9 @@ import type { Ride, RideRequest } from '@ride-hailing/domain/api/rides';
 import { isActive } from '@ride-hailing/domain/ride-rules';
 import type { Role } from '@ride-hailing/domain/vocabulary';
 import { array, nullable, number, string, tuple, type } from 'superstruct';
-import { migrateRide, type RideOfVersion0 } from './migrate-ride';
+import { migrateRide } from './migrate-ride';
 import { reduceRide, versionSeen, type RideEvent, type ShownRide } from './ride-reducer';
-import { SAVED_RIDE } from './saved-format';
+import { migrated, SAVED_RIDE } from './saved-format';
 import { useSession } from './session';
 import { createSavedStore } from './session-stores';
 
@@ -24,7 +24,10 @@ export const useRideStore = createSavedStore<RideState>(
     versions: array(tuple([string(), number()])),
     unanswered: nullable(type({ key: string(), request: REQUEST })),
   },
-  (saved: { ride: RideOfVersion0 | null }) => ({ ...saved, ride: saved.ride && migrateRide(saved.ride) }),
+  (saved: { ride: unknown }, version) => ({
+    ...saved,
+    ride: saved.ride && migrated(saved.ride, version, migrateRide),
+  }),
 );
 
 export function useCurrentRide(): Ride | null {

@@ -5,6 +5,7 @@ import type { Point } from '@ride-hailing/domain/geo';
 import { act } from '@testing-library/react-native';
 import { useDeviceLocation } from '../store/device-location';
 import { useSession } from '../store/session';
+import { asSent } from './as-sent';
 import { localSocket } from './local-socket';
 import { DESTINATION, PICKUP, RIDER } from './samples';
 import { freshPhone, type RiderServer } from './scripted-phone';
@@ -40,7 +41,7 @@ const NO_EARNINGS: Earnings = { today: [], week: [], days: [], rides: [], hasEar
 
 /** A ride as its driver is sent it. */
 export function forDriver(ride: Ride): Ride {
-  return { ...ride, driver: undefined, rider: { firstName: 'Awa', phone: RIDER.phone } };
+  return asSent({ ...ride, driver: undefined, rider: { firstName: 'Awa', phone: RIDER.phone } }, 'DRIVER');
 }
 
 /** A verified driver's phone, parked at the pickup and not yet launched. */

@@ -7,6 +7,7 @@ import { queryClient } from '../services/query-client';
 import { beginSession, endSession } from '../services/session-life';
 import { useConnection } from '../store/connection';
 import { clearSessionStores } from '../store/session-stores';
+import { asSent } from './as-sent';
 import { localSocket } from './local-socket';
 import { phone } from './phone/system';
 import { CASH, PARIS, RIDER } from './samples';
@@ -30,8 +31,16 @@ export class RiderServer extends ScriptedServer {
       }));
   }
 
+  override on(...[route, script]: Parameters<ScriptedServer['on']>): this {
+    return super.on(route, async (call) => {
+      const reply = await script(call);
+      return reply instanceof Object && 'paymentStatus' in reply ? asSent(reply as Ride) : reply;
+    });
+  }
+
   /** Keeps a ride without announcing it. */
-  store(ride: Ride): Ride {
+  store(plain: Ride): Ride {
+    const ride = asSent(plain);
     this.rides.set(ride.id, ride);
     this.on(`GET /rides/${ride.id}`, () => ride);
     return ride;

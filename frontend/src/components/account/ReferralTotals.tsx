@@ -1,4 +1,5 @@
 import type { User } from '@ride-hailing/domain/api/accounts';
+import type { Money } from '@ride-hailing/domain/api/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCities, useReferrals } from '../../hooks/server-data';
@@ -19,17 +20,27 @@ export function ReferralTotals({ user }: { user: User }): ReactElement {
     const retry = { label: t('common.retry'), onPress: () => void refetch() };
     return error ? <Notice message={errorText(error)} action={retry} /> : <Skeleton height={76} />;
   }
-  const totals = data.totals.length > 0 ? data.totals : [{ amount: 0, currency: homeCurrency ?? 'EUR' }];
+  const amounts = (list: Money[]): string[] => list.map(({ amount, currency }) => money(amount, currency));
+  const credited =
+    data.credited.length > 0
+      ? data.credited
+      : [{ amount: 0, currency: data.onItsWay[0]?.currency ?? homeCurrency ?? 'EUR' }];
   return (
-    <Row>
-      <Tile
-        label={t('referral.friendsWhoRode')}
-        value={t('referral.friends', { count: data.friendsWhoRode })}
-      />
-      <Tile
-        label={t('referral.rewardsEarned')}
-        value={totals.map(({ amount, currency }) => money(amount, currency)).join('\n')}
-      />
-    </Row>
+    <>
+      <Row>
+        <Tile
+          label={t('referral.friendsWhoRode')}
+          value={t('referral.friends', { count: data.friendsWhoRode })}
+        />
+        <Tile label={t('referral.rewardsEarned')} value={amounts(credited).join('\n')} />
+      </Row>
+      {data.onItsWay.length > 0 && (
+        <Notice
+          icon="time-outline"
+          title={t('referral.onItsWay', { amount: amounts(data.onItsWay).join(' + ') })}
+          message={t('referral.onItsWayHint')}
+        />
+      )}
+    </>
   );
 }

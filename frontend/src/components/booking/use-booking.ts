@@ -5,7 +5,7 @@ import { haveSameRange } from '@ride-hailing/domain/fare';
 import { cityAt } from '@ride-hailing/domain/service-area';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useCity, usePaymentMethods, useStanding } from '../../hooks/server-data';
+import { useCity, usePaymentMethods, useNextRideTerms } from '../../hooks/server-data';
 import { failedWith, isUnanswered } from '../../services/api-error';
 import { refreshQueries } from '../../services/query-client';
 import { requestRide } from '../../services/request-ride';
@@ -43,7 +43,7 @@ export function useBooking(): Booking {
   const cities = useServedCities();
   const city = useCity(estimate?.cityId) ?? (pickup ? cityAt(cities, pickup) : undefined);
   const methods = usePaymentMethods();
-  const standing = useStanding(estimate?.currency ?? city?.currency);
+  const standing = useNextRideTerms(estimate?.currency ?? city?.currency);
   const isOffline = useIsOffline();
 
   const option = estimate?.options.find((offered) => offered.kind === kind) ?? estimate?.options[0];
@@ -70,7 +70,7 @@ export function useBooking(): Booking {
       }
     },
     onError: (error) => {
-      if (!isUnanswered(error)) void refreshQueries('standing', 'paymentMethods', 'cities');
+      if (!isUnanswered(error)) void refreshQueries('nextRideTerms', 'paymentMethods', 'cities');
     },
   });
 
@@ -93,7 +93,7 @@ export function useBooking(): Booking {
     loadError:
       quotes.error ?? (methods.data ? null : methods.error) ?? (standing.data ? null : standing.error),
     reload: () => {
-      void refreshQueries('standing', 'paymentMethods');
+      void refreshQueries('nextRideTerms', 'paymentMethods');
       // A second failure shows as `loadError` again.
       if (!estimate) quotes.renew().catch(() => undefined);
     },

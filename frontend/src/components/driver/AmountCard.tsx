@@ -1,5 +1,5 @@
 import type { Currency } from '@ride-hailing/domain/vocabulary';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useFormat } from '../../i18n/format';
 import type { Tone } from '../../theme/theme';
 import { Card } from '../kit/Card';
@@ -11,10 +11,17 @@ interface AmountCardProps {
   amount: number;
   currency: Currency;
   tone?: Tone;
+  children?: ReactNode;
 }
 
 /** One amount, large enough to show to the back seat. */
-export function AmountCard({ label, amount, currency, tone = 'green' }: AmountCardProps): ReactElement {
+export function AmountCard({
+  label,
+  amount,
+  currency,
+  tone = 'green',
+  children,
+}: AmountCardProps): ReactElement {
   const format = useFormat();
   return (
     <Card tone={tone}>
@@ -26,6 +33,7 @@ export function AmountCard({ label, amount, currency, tone = 'green' }: AmountCa
           {format.money(amount, currency)}
         </Text>
       </Stack>
+      {children}
     </Card>
   );
 }

@@ -1,13 +1,12 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
-import { creditAllowance } from '@ride-hailing/domain/cash';
 import { toMajor, toMinor } from '@ride-hailing/domain/money';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEarnings } from '../../hooks/server-data';
 import { errorText } from '../../i18n/error-text';
 import { useFormat } from '../../i18n/format';
-import { confirmCash } from '../../services/driver/trip-steps';
+import { failedWith } from '../../services/api-error';
+import { confirmCash } from '../../services/driver/confirm-cash';
 import { haptic } from '../../services/haptics';
 import { Button } from '../kit/Button';
 import { Notice } from '../kit/Notice';
@@ -26,22 +25,22 @@ export function CashActions({ ride, due, handed }: CashActionsProps): ReactEleme
   const { t } = useTranslation();
   const format = useFormat();
   const { currency } = ride;
-  const balance = useEarnings().data?.balances.find((entry) => entry.currency === currency)?.amount ?? 0;
   const state = useMutation({
-    mutationFn: (received: number) => confirmCash(ride.id, received),
+    mutationFn: (received: number) => confirmCash(ride, received),
     onSuccess: (_, received) => {
       haptic('success');
       showToast(t('driver.cash.recorded', { amount: format.money(received, currency) }));
+    },
+    // The prompt has moved on by then, so a notice here would not be seen.
+    onError: (error) => {
+      if (failedWith(error, 'INVALID_INPUT', 'WRONG_RIDE_STATUS'))
+        showToast(t('driver.cash.notRecorded'), 'error');
     },
   });
 
   const kept = Math.min(handed ?? due, due);
   const overMinor = toMinor(handed ?? due, currency) - toMinor(due, currency);
   const difference = format.money(toMajor(Math.abs(overMinor), currency), currency);
-  const allowanceMinor = creditAllowance(
-    toMinor(ride.rates.minimumFare, currency),
-    toMinor(balance - due, currency),
-  );
   const confirmLabel =
     overMinor < 0
       ? t('driver.cash.confirmShort', { amount: format.money(kept, currency) })
@@ -65,7 +64,7 @@ export function CashActions({ ride, due, handed }: CashActionsProps): ReactEleme
         busy={state.isPending && state.variables === kept}
         onPress={() => state.mutate(kept)}
       />
-      {handed !== null && overMinor > 0 && overMinor <= allowanceMinor && (
+      {handed !== null && overMinor > 0 && handed <= (ride.payment.mostCash ?? due) && (
         <Button
           label={t('driver.cash.noChange', { amount: difference })}
           variant="secondary"

@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Earnings, EarningsTotal } from '@ride-hailing/domain/api/drivers';
 import type { Currency } from '@ride-hailing/domain/vocabulary';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/format';
+import { Button } from '../kit/Button';
 import { Segmented } from '../kit/Segmented';
 import { Row, Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
@@ -30,6 +32,7 @@ export function EarningsReport({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const navigation = useNavigation();
   const [period, setPeriod] = useState<'day' | 'week'>('day');
   const [pickedDate, setPickedDate] = useState<string | null>(null);
   const { days } = earnings;
@@ -80,7 +83,14 @@ export function EarningsReport({
           setPickedDate(date);
         }}
       />
-      <BalanceCard {...(balance ?? { currency, amount: 0, held: 0, payable: 0 })} />
+      <BalanceCard balance={balance ?? { currency, amount: 0, held: 0, payable: 0 }}>
+        <Button
+          label={t('balance.open')}
+          variant="muted"
+          compact
+          onPress={() => navigation.navigate('Balance', { role: 'DRIVER' })}
+        />
+      </BalanceCard>
       <EarnedRides
         rides={earnings.rides.filter(
           (ride) => ride.currency === currency && (!day || ride.date === day.date),

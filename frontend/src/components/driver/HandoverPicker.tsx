@@ -14,15 +14,24 @@ import { Text } from '../kit/Text';
 interface HandoverPickerProps {
   due: number;
   currency: Currency;
+  /** Offered as a choice, where the rider may have paid another amount than is due. */
+  expected: number;
   /** Null while what is typed is not an amount. */
   handed: number | null;
   onChange: (handed: number | null) => void;
 }
 
 /** What the rider handed over: the exact amount, a likely note, or another amount. */
-export function HandoverPicker({ due, currency, handed, onChange }: HandoverPickerProps): ReactElement {
+export function HandoverPicker({
+  due,
+  currency,
+  expected,
+  handed,
+  onChange,
+}: HandoverPickerProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const offered = [...new Set([due, expected, ...likelyHandovers(due, currency)])];
   const [typed, setTyped] = useState<string | null>(null);
   const type = (text: string): void => {
     setTyped(text);
@@ -41,7 +50,7 @@ export function HandoverPicker({ due, currency, handed, onChange }: HandoverPick
         {t('driver.cash.handedOver')}
       </Text>
       <Row gap="sm" style={styles.wrap}>
-        {[due, ...likelyHandovers(due, currency)].map((amount) => (
+        {offered.map((amount) => (
           <Chip
             key={amount}
             label={amount === due ? t('driver.cash.exact') : format.money(amount, currency)}

@@ -1,6 +1,7 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
 import { metresBetween } from '@ride-hailing/domain/geo';
 import { AT_PICKUP_M } from '@ride-hailing/domain/ride-rules';
+import type { RideStatus } from '@ride-hailing/domain/vocabulary';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,17 @@ import { Dialog } from '../kit/Dialog';
 import { showErrorToast } from '../kit/Toast';
 import { OWN_CAR } from './own-car';
 
+// By status and not by the server's actions: with no signal, the phone takes the ride further than the server knows.
+const NEXT_STEPS: Record<RideStatus, 'arrive' | 'start' | 'end' | null> = {
+  REQUESTED: null,
+  ACCEPTED: 'arrive',
+  ARRIVED: 'start',
+  IN_PROGRESS: 'end',
+  COMPLETED: null,
+  CANCELLED: null,
+  NO_DRIVER: null,
+};
+
 interface NextStepButtonProps {
   ride: Ride;
   isEnding: boolean;
@@ -19,10 +31,11 @@ interface NextStepButtonProps {
 }
 
 /** "Arrived", "Start trip" or "End trip". Key it by the ride's status. */
-export function NextStepButton({ ride, isEnding, onEnd }: NextStepButtonProps): ReactElement {
+export function NextStepButton({ ride, isEnding, onEnd }: NextStepButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const [isAsking, setIsAsking] = useState(false);
-  const isApproaching = ride.status === 'ACCEPTED';
+  const next = NEXT_STEPS[ride.status];
+  const isApproaching = next === 'arrive';
   const step = useMutation({
     mutationFn: () => (isApproaching ? arrive : start)(ride.id),
     onMutate: () => setIsAsking(false),
@@ -30,7 +43,8 @@ export function NextStepButton({ ride, isEnding, onEnd }: NextStepButtonProps): 
     onError: showErrorToast,
   });
 
-  if (ride.status === 'IN_PROGRESS') {
+  if (!next) return null;
+  if (next === 'end') {
     return <Button label={t('driver.trip.end')} busy={isEnding} onPress={onEnd} />;
   }
 
@@ -42,7 +56,6 @@ export function NextStepButton({ ride, isEnding, onEnd }: NextStepButtonProps): 
     <>
       <Button
         label={t(isApproaching ? 'driver.trip.arrived' : 'driver.trip.start')}
-
         busy={step.isPending}
         onPress={stepIfNear}
       />

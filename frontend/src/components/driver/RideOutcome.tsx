@@ -1,25 +1,53 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
+import type { PaymentState } from '@ride-hailing/domain/payment/states';
+import type { TFunction } from 'i18next';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat, type Formatters } from '../../i18n/format';
 import { haptic } from '../../services/haptics';
 import { dismissRide } from '../../store/ride';
+import type { Tone } from '../../theme/theme';
 import { Button } from '../kit/Button';
 import { EmptyState } from '../kit/EmptyState';
+import type { IconName } from '../kit/Icon';
+import { Notice } from '../kit/Notice';
 import { Screen } from '../kit/Screen';
 import { AmountCard } from './AmountCard';
 
-function settlementOf({ paymentType, paymentStatus }: Ride): 'card' | 'cardFailed' | 'owed' | 'settled' {
-  if (paymentStatus === 'UNPAID' && paymentType === 'CARD') return 'cardFailed';
-  if (paymentStatus === 'UNPAID' || paymentStatus === 'CARRIED') return 'owed';
-  return paymentType === 'CARD' && paymentStatus !== 'WAIVED' ? 'card' : 'settled';
+/** What became of the money, when there is none to collect. */
+const OUTCOMES = {
+  NOT_BILLED: { icon: 'checkmark', tone: 'green' },
+  AWAITING_CASH: { icon: 'time-outline', tone: 'amber' },
+  AWAITING_BANK: { icon: 'time-outline', tone: 'blue' },
+  UNPAID: { icon: 'time-outline', tone: 'amber' },
+  CARRIED: { icon: 'time-outline', tone: 'amber' },
+  ON_LATER_BILL: { icon: 'time-outline', tone: 'amber' },
+  PAID: { icon: 'checkmark', tone: 'green' },
+  WAIVED: { icon: 'checkmark', tone: 'green' },
+} as const satisfies Record<PaymentState, { icon: IconName; tone: Tone }>;
+
+function settlementOf(
+  { payment, paymentType, cashReceived, currency }: Ride,
+  t: TFunction,
+  format: Formatters,
+): string {
+  const { state, cashDecidedBy, settledBy } = payment;
+  const amount = format.money(cashReceived ?? 0, currency);
+  const cash = cashDecidedBy && t(`driver.ended.decidedBy.${cashDecidedBy}`, { amount });
+  const rest = (): string => {
+    if (state === 'PAID' && settledBy.some(({ kind }) => kind === 'CARD')) return t('driver.ended.byCard');
+    if (state === 'UNPAID' && paymentType === 'CARD') return t('driver.ended.cardFailed');
+    return t(`driver.ended.state.${state}`);
+  };
+  return cash ? `${cash} ${rest()}` : rest();
 }
 
 /** A ride that is over with no cash to answer for: cancelled, or paid another way. */
 export function RideOutcome({ ride }: { ride: Ride }): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const isCancelled = ride.status === 'CANCELLED';
-  const settlement = settlementOf(ride);
-  const isOwed = settlement === 'cardFailed' || settlement === 'owed';
+  const { state, held } = ride.payment;
   useEffect(() => haptic(isCancelled ? 'warning' : 'success'), [isCancelled]);
 
   return (
@@ -36,10 +64,9 @@ export function RideOutcome({ ride }: { ride: Ride }): ReactElement {
         />
       ) : (
         <EmptyState
-          icon={isOwed ? 'time-outline' : 'checkmark'}
-          tone={isOwed ? 'amber' : 'green'}
+          {...OUTCOMES[state]}
           title={t('driver.ended.nothing')}
-          message={t(`driver.ended.${settlement}`)}
+          message={settlementOf(ride, t, format)}
         />
       )}
       {ride.driverNet ? (
@@ -49,6 +76,9 @@ export function RideOutcome({ ride }: { ride: Ride }): ReactElement {
           amount={ride.driverNet}
           currency={ride.currency}
         />
+      ) : null}
+      {held ? (
+        <Notice message={t('driver.ended.held', { amount: format.money(held, ride.currency) })} />
       ) : null}
     </Screen>
   );

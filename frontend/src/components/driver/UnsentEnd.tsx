@@ -1,4 +1,5 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
+import { METHOD_RULES } from '@ride-hailing/domain/payment/methods';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { errorText } from '../../i18n/error-text';
@@ -12,6 +13,7 @@ import { Button } from '../kit/Button';
 import { Notice } from '../kit/Notice';
 import { Screen } from '../kit/Screen';
 import { ReceiptLines } from '../ride/ReceiptLines';
+import { CashParts } from '../ride/Shares';
 import { AmountCard } from './AmountCard';
 
 interface UnsentEndProps {
@@ -31,9 +33,10 @@ export function UnsentEnd({ ride, endedAt, error, busy, onRetry }: UnsentEndProp
   const [billed] = useState(
     () => billShownFor(ride.id) ?? billProvisionally(ride, logOf(ride.id).fixes, endedAt),
   );
+  const { isHandedOver } = METHOD_RULES[ride.paymentType];
   useEffect(() => {
-    if (billed.paymentType === 'CASH') useShownBill.setState({ bill: billed, isSent: false });
-  }, [billed]);
+    if (isHandedOver) useShownBill.setState({ bill: billed, isSent: false });
+  }, [billed, isHandedOver]);
 
   const footer = (
     <>
@@ -57,22 +60,24 @@ export function UnsentEnd({ ride, endedAt, error, busy, onRetry }: UnsentEndProp
   );
   return (
     <Screen title={t('driver.provisional.title')} footer={footer}>
-      {ride.paymentType === 'CASH' ? (
+      {isHandedOver ? (
         <AmountCard
           tone="amber"
           label={t('driver.provisional.due')}
           amount={billed.receipt.total}
           currency={ride.currency}
-        />
+        >
+          <CashParts ride={billed} role="DRIVER" />
+        </AmountCard>
       ) : (
-        <Notice tone="blue" title={t('driver.ended.nothing')} message={t('driver.ended.card')} />
+        <Notice tone="blue" title={t('driver.ended.nothing')} message={t('driver.provisional.card')} />
       )}
       <Notice
         tone="neutral"
         icon="time-outline"
         message={t('driver.provisional.explanation', { time: format.time(endedAt) })}
       />
-      {ride.paymentType === 'CASH' && <ReceiptLines ride={billed} />}
+      {isHandedOver && <ReceiptLines ride={billed} />}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
-import { NO_SHOW_WAIT_MS, SECOND_MS } from '@ride-hailing/domain/timings';
+import { actionOn } from '@ride-hailing/domain/ride-actions';
+import { SECOND_MS } from '@ride-hailing/domain/timings';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServerNow } from '../../hooks/use-server-time';
@@ -23,10 +24,11 @@ async function leaveRide(rideId: string, way: WayOut): Promise<void> {
 export function WaysOut({ ride }: { ride: Ride }): ReactElement {
   const { t } = useTranslation();
   const [asked, setAsked] = useState<WayOut | null>(null);
+  const noShowFrom = actionOn(ride, 'CANCEL_NO_SHOW')?.from;
 
   return (
     <Stack gap="xs">
-      {ride.arrivedAt && <NoShow arrivedAt={Date.parse(ride.arrivedAt)} onPress={() => setAsked('noShow')} />}
+      {noShowFrom && <NoShow from={Date.parse(noShowFrom)} onPress={() => setAsked('noShow')} />}
       <Button
         label={t('driver.trip.breakdown')}
         variant="dangerLink"
@@ -48,10 +50,10 @@ export function WaysOut({ ride }: { ride: Ride }): ReactElement {
   );
 }
 
-function NoShow({ arrivedAt, onPress }: { arrivedAt: number; onPress: () => void }): ReactElement {
+function NoShow({ from, onPress }: { from: number; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const leftS = Math.ceil((arrivedAt + NO_SHOW_WAIT_MS - useServerNow()) / SECOND_MS);
+  const leftS = Math.ceil((from - useServerNow()) / SECOND_MS);
   if (leftS <= 0)
     return <Button label={t('driver.trip.noShow')} variant="danger" compact onPress={onPress} />;
   return (

@@ -10,7 +10,7 @@ export function AmountRows({ rows, currency }: { rows: AmountRow[]; currency: Cu
   const format = useFormat();
   return (
     <Stack gap="sm">
-      {rows.map(({ label, amount, isSum }) => (
+      {rows.map(({ label, amount, isSum, note }) => (
         <Fragment key={label}>
           {isSum && <Divider />}
           <Row>
@@ -23,6 +23,11 @@ export function AmountRows({ rows, currency }: { rows: AmountRow[]; currency: Cu
               {format.money(amount, currency)}
             </Text>
           </Row>
+          {note ? (
+            <Text variant="label" color="secondary" numeric>
+              {note}
+            </Text>
+          ) : null}
         </Fragment>
       ))}
     </Stack>

@@ -1,8 +1,8 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
-import { riderMayEndAt } from '@ride-hailing/domain/ride-rules';
+import { allows } from '@ride-hailing/domain/ride-actions';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHasPassed } from '../../hooks/use-server-time';
+import { useTimedAnswer } from '../../hooks/use-server-time';
 import { endTrip } from '../../services/api/rides';
 import { ActionDialog } from '../kit/ActionDialog';
 import { Notice } from '../kit/Notice';
@@ -11,9 +11,7 @@ import { Notice } from '../kit/Notice';
 export function Overrun({ ride }: { ride: Ride }): ReactElement | null {
   const { t } = useTranslation();
   const [isAsking, setIsAsking] = useState(false);
-  const mayEnd = useHasPassed(
-    ride.startedAt ? riderMayEndAt(Date.parse(ride.startedAt), ride.durationS) : null,
-  );
+  const mayEnd = useTimedAnswer((now) => allows(ride, 'END', now));
   if (!mayEnd) return null;
   return (
     <>

@@ -2,36 +2,48 @@ import type { Ride } from '@ride-hailing/domain/api/rides';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/format';
-import { Divider } from '../kit/Card';
 import { Icon } from '../kit/Icon';
 import { Row, Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
 import { METHOD_LOOKS } from '../payments/method-text';
 import { paymentName } from './payment-name';
 
-/** How the ride will be paid, and the promise that its price came with. */
+/** A price that a debt or credit changes belongs in the sheet's footer, where a small phone cannot scroll it away. */
+export function isPriceAdjusted({ payment }: Ride): boolean {
+  return payment.carriedDebt > 0 || payment.credit > 0;
+}
+
+/** How the ride will be paid, the promise that its price came with, and what is outside that promise. */
 export function QuotedPrice({ ride }: { ride: Ride }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { carriedDebt, credit } = ride.payment;
   return (
-    <>
-      <Divider />
-      <Stack gap="xs">
-        <Row gap="sm">
-          <Icon name={METHOD_LOOKS[ride.paymentType].icon} />
-          <Stack grow>
-            <Text variant="captionStrong">{paymentName(ride)}</Text>
-          </Stack>
-          <Text variant="strong" numeric>
-            {format.moneyRange(ride.estimateLow, ride.estimateHigh, ride.currency)}
-          </Text>
-        </Row>
-        <Text variant="label" color="secondary">
-          {ride.destinationChanged
-            ? t('ride.price.uncapped')
-            : t('booking.fares.promise', { amount: format.money(ride.estimateHigh, ride.currency) })}
+    <Stack gap="xs">
+      <Row gap="sm">
+        <Icon name={METHOD_LOOKS[ride.paymentType].icon} />
+        <Stack grow>
+          <Text variant="captionStrong">{paymentName(ride)}</Text>
+        </Stack>
+        <Text variant="strong" numeric>
+          {format.moneyRange(ride.estimateLow, ride.estimateHigh, ride.currency)}
         </Text>
-      </Stack>
-    </>
+      </Row>
+      <Text variant="label" color="secondary">
+        {ride.destinationChanged
+          ? t('ride.price.uncapped')
+          : t('booking.fares.promise', { amount: format.money(ride.estimateHigh, ride.currency) })}
+      </Text>
+      {carriedDebt > 0 && (
+        <Text variant="captionStrong" color="amber" numeric>
+          {t('summary.quoted.debt', { amount: format.money(carriedDebt, ride.currency) })}
+        </Text>
+      )}
+      {credit > 0 && (
+        <Text variant="label" color="green" numeric>
+          {t('summary.quoted.credit', { amount: format.money(credit, ride.currency) })}
+        </Text>
+      )}
+    </Stack>
   );
 }

@@ -11,7 +11,6 @@ import { Notice } from '../kit/Notice';
 import { Sheet } from '../kit/Sheet';
 import { Row, Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
-import { mustSettle } from './payment-state';
 import { PaymentCard } from './PaymentCard';
 import type { RideSheetProps } from './ride-sheet-props';
 import { RouteSummary } from './RouteSummary';
@@ -42,7 +41,7 @@ export function RideOverSheet({ ride, onHeightChange }: RideSheetProps): ReactEl
           })}
         />
       )}
-      {mustSettle(ride) && (
+      {ride.payment.blocksBooking && (
         <SettleButton ride={ride} onPress={() => leaveRideFor('UnpaidRide', { rideId: ride.id })} />
       )}
       {ride.cancelledBy !== 'RIDER' && (

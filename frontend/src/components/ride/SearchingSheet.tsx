@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../store/connection';
 import { Button } from '../kit/Button';
+import { Divider } from '../kit/Card';
 import { Sheet } from '../kit/Sheet';
 import { Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
 import { showErrorToast } from '../kit/Toast';
-import { QuotedPrice } from './QuotedPrice';
+import { isPriceAdjusted, QuotedPrice } from './QuotedPrice';
 import type { RideSheetProps } from './ride-sheet-props';
 import { RouteSummary } from './RouteSummary';
 import { SearchProgress } from './SearchProgress';
@@ -16,18 +17,22 @@ export function SearchingSheet({ ride, onHeightChange }: RideSheetProps): ReactE
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const cancellation = useCancellation(ride.id);
+  const isPinned = isPriceAdjusted(ride);
   return (
     <Sheet
-      restingShare={0.62}
+      restingShare={isPinned ? 0.66 : 0.62}
       onHeightChange={onHeightChange}
       footer={
-        <Button
-          label={t('ride.searching.cancel')}
-          variant="danger"
-          disabled={isOffline}
-          busy={cancellation.isPending}
-          onPress={() => cancellation.mutate(false, { onError: showErrorToast })}
-        />
+        <>
+          {isPinned && <QuotedPrice ride={ride} />}
+          <Button
+            label={t('ride.searching.cancel')}
+            variant="danger"
+            disabled={isOffline}
+            busy={cancellation.isPending}
+            onPress={() => cancellation.mutate(false, { onError: showErrorToast })}
+          />
+        </>
       }
     >
       <Stack gap="xs">
@@ -40,7 +45,12 @@ export function SearchingSheet({ ride, onHeightChange }: RideSheetProps): ReactE
       </Stack>
       <SearchProgress requestedAt={ride.createdAt} />
       <RouteSummary pickup={ride.pickup} destination={ride.destination} lines={1} />
-      <QuotedPrice ride={ride} />
+      {!isPinned && (
+        <>
+          <Divider />
+          <QuotedPrice ride={ride} />
+        </>
+      )}
     </Sheet>
   );
 }

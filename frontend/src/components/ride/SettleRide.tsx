@@ -4,12 +4,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { errorText } from '../../i18n/error-text';
-import { useFormat } from '../../i18n/format';
 import { payRide } from '../../services/api/rides';
 import { haptic } from '../../services/haptics';
 import { useIsOffline } from '../../store/connection';
+import { useFormat } from '../../i18n/format';
 import { Button, type ButtonProps } from '../kit/Button';
-import { Card } from '../kit/Card';
 import { ChoiceCard } from '../kit/ChoiceCard';
 import { IconDisc } from '../kit/Icon';
 import { Notice } from '../kit/Notice';
@@ -19,10 +18,12 @@ import { Text } from '../kit/Text';
 import { showToast } from '../kit/Toast';
 import { CardSheet } from '../payments/CardSheet';
 import { isExpiredCard, methodName } from '../payments/method-text';
-import { useCardAcceptance } from '../payments/use-card-acceptance';
-import { paymentName } from './payment-name';
-import { awaitsBank } from './payment-state';
+import { DebtCard } from './DebtCard';
+import { DisputeNotice } from './DisputeNotice';
+import { PayAtDesk } from './PayAtDesk';
+import { paymentLine } from './payment-name';
 import { PaymentDispute } from './PaymentDispute';
+import { useWaysToPay } from './use-ways-to-pay';
 
 interface SettleRideProps {
   ride: Ride;
@@ -30,39 +31,40 @@ interface SettleRideProps {
   onLeave: () => void;
 }
 
-/** The ways out of an unpaid ride: the same card again, another card, cash, or a dispute. */
+/** The ways out of a debt: the same card again, another card, cash, the operator's desk, or a dispute. */
 export function SettleRide({ ride, methods, onLeave }: SettleRideProps): ReactElement {
   const { t } = useTranslation();
-  const amount = useFormat().money(ride.outstanding, ride.currency);
+  const amount = useFormat().money(ride.payment.owed, ride.currency);
   const isOffline = useIsOffline();
-  const isCharging = awaitsBank(ride);
-  const { acceptsCards } = useCardAcceptance(ride.cityId);
+  const { byCard, inCash } = useWaysToPay(ride);
   const [chosenId, setChosenId] = useState(ride.paymentMethodId);
   const [isAdding, setIsAdding] = useState(false);
-  const cards = methods.filter((method) => acceptsCards && method.type === 'CARD' && !isExpiredCard(method));
+  const cards = methods.filter((method) => byCard && method.type === 'CARD' && !isExpiredCard(method));
   const card = cards.find(({ id }) => id === chosenId) ?? cards[0];
-  const cash = ride.canSwitchToCash ? methods.find((method) => method.type === 'CASH') : undefined;
-  const cause = ride.paymentType === 'CARD' ? 'summary.unpaid.cardFailed' : 'summary.unpaid.cashShort';
+  const cash = methods.find((method) => inCash && method.type === 'CASH');
+  const { state, blocksBooking } = ride.payment;
 
   const payment = useMutation({
     mutationFn: (method: PaymentMethod) => payRide(ride.id, method.id),
-    onSuccess: ({ paymentStatus }) => {
-      haptic(paymentStatus === 'UNPAID' ? 'warning' : 'success');
-      if (paymentStatus === 'UNPAID' || paymentStatus === 'NONE') return;
-      showToast(t(`summary.payment.${paymentStatus}`));
+    onSuccess: (paid) => {
+      const hasFailed = paid.payment.state === 'UNPAID';
+      haptic(hasFailed ? 'warning' : 'success');
+      // Until the bank answers, this screen is the one that can act on a refusal.
+      if (hasFailed || paid.payment.state === 'AWAITING_BANK') return;
+      showToast(paymentLine(paid));
       onLeave();
     },
   });
   const payWith = (method: PaymentMethod): Pick<ButtonProps, 'onPress' | 'busy' | 'disabled'> => ({
     onPress: () => payment.mutate(method),
     busy: payment.isPending && payment.variables.id === method.id,
-    disabled: isOffline || isCharging || payment.isPending,
+    disabled: isOffline || payment.isPending,
   });
 
   const footer = (
     <>
-      {!isCharging && payment.error && <Notice tone="red" message={errorText(payment.error)} />}
-      {!isCharging && payment.data?.paymentStatus === 'UNPAID' && (
+      {payment.error && (byCard || inCash) && <Notice tone="red" message={errorText(payment.error)} />}
+      {payment.isSuccess && payment.variables.type === 'CARD' && state === 'UNPAID' && (
         <Notice tone="red" message={t('summary.unpaid.failedAgain')} />
       )}
       {card && (
@@ -70,34 +72,26 @@ export function SettleRide({ ride, methods, onLeave }: SettleRideProps): ReactEl
           label={
             card.id === ride.paymentMethodId ? t('summary.unpaid.retry') : t('summary.unpaid.pay', { amount })
           }
+          variant={blocksBooking ? 'primary' : 'secondary'}
           {...payWith(card)}
         />
       )}
-      {cash && (
+      {cash && blocksBooking && (
         <Button
-          label={t('summary.unpaid.toCash')}
+          label={t(ride.paymentType === 'CASH' ? 'summary.unpaid.restInCash' : 'summary.unpaid.toCash')}
           variant={card ? 'secondary' : 'primary'}
           {...payWith(cash)}
         />
       )}
+      {!blocksBooking && <Button label={t('common.continue')} onPress={onLeave} />}
     </>
   );
 
   return (
     <Screen title={t('summary.unpaid.title')} onBack={onLeave} footer={footer}>
-      <Card tone={isCharging ? 'neutral' : 'red'}>
-        <Stack gap="none">
-          <Text aria-live="polite" variant="strong" color={isCharging ? 'ink' : 'red'} centered>
-            {t(isCharging ? 'summary.card.pending' : cause)}
-          </Text>
-          <Text variant="figure" numeric centered>
-            {amount}
-          </Text>
-          <Text variant="caption" color="secondary" centered>
-            {isCharging ? paymentName(ride) : t('summary.unpaid.blocks')}
-          </Text>
-        </Stack>
-      </Card>
+      <DebtCard ride={ride} />
+      <DisputeNotice ride={ride} />
+      {blocksBooking && !inCash && <PayAtDesk ride={ride} />}
       {card && (
         <Stack role="radiogroup" aria-label={t('payments.title')} gap="sm">
           {cards.map((method) => (
@@ -110,7 +104,7 @@ export function SettleRide({ ride, methods, onLeave }: SettleRideProps): ReactEl
           ))}
         </Stack>
       )}
-      {acceptsCards && (
+      {byCard && (
         <Button
           label={t('payments.addCard')}
           icon="add"
@@ -119,9 +113,11 @@ export function SettleRide({ ride, methods, onLeave }: SettleRideProps): ReactEl
           onPress={() => setIsAdding(true)}
         />
       )}
-      <Text variant="caption" color="secondary">
-        {t(cash ? 'summary.unpaid.toCashHint' : 'errors.DEBT_ALREADY_CARRIED')}
-      </Text>
+      {blocksBooking && inCash && (
+        <Text variant="caption" color="secondary">
+          {t('summary.unpaid.toCashHint')}
+        </Text>
+      )}
       <PaymentDispute ride={ride} />
       {isAdding && (
         <CardSheet cityId={ride.cityId} onSaved={setChosenId} onClose={() => setIsAdding(false)} />

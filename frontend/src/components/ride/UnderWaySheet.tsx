@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import { actionOn } from '@ride-hailing/domain/ride-actions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { sizes, typography } from '../../theme/theme';
+import { Divider } from '../kit/Card';
 import { IconButton } from '../kit/IconButton';
 import { Sheet } from '../kit/Sheet';
 import { Row, Stack } from '../kit/Stack';
 import { CancelRide } from './CancelRide';
 import { DriverDetails } from './DriverDetails';
 import { Overrun } from './Overrun';
-import { QuotedPrice } from './QuotedPrice';
+import { isPriceAdjusted, QuotedPrice } from './QuotedPrice';
 import type { RideSheetProps } from './ride-sheet-props';
 import { RouteSummary } from './RouteSummary';
 import { ShareTrip } from './ShareTrip';
@@ -19,15 +21,23 @@ export function UnderWaySheet({ ride, onHeightChange }: RideSheetProps): ReactEl
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnTrip = ride.status === 'IN_PROGRESS';
+  const mayCancel = actionOn(ride, 'CANCEL') !== undefined;
+  const share = actionOn(ride, 'SHARE') && <ShareTrip rideId={ride.id} isMain={!mayCancel} />;
+  const isPinned = isPriceAdjusted(ride);
   return (
     <Sheet
-      restingShare={0.59}
+      restingShare={isPinned ? 0.66 : 0.59}
       onHeightChange={onHeightChange}
-      footer={isOnTrip ? <ShareTrip rideId={ride.id} isMain /> : <CancelRide ride={ride} />}
+      footer={
+        <>
+          {isPinned && <QuotedPrice ride={ride} />}
+          {mayCancel ? <CancelRide ride={ride} /> : share}
+        </>
+      }
     >
       <Overrun ride={ride} />
       {ride.driver && <DriverDetails driver={ride.driver} />}
-      {!isOnTrip && <ShareTrip rideId={ride.id} />}
+      {mayCancel && share}
       <Row gap="sm" style={styles.route}>
         <Stack grow>
           <RouteSummary
@@ -37,15 +47,22 @@ export function UnderWaySheet({ ride, onHeightChange }: RideSheetProps): ReactEl
             lines={1}
           />
         </Stack>
-        <IconButton
-          icon="create-outline"
-          variant="plain"
-          style={styles.edit}
-          label={t('ride.change.title')}
-          onPress={() => navigation.navigate('ChangeDestination')}
-        />
+        {actionOn(ride, 'CHANGE_DESTINATION') && (
+          <IconButton
+            icon="create-outline"
+            variant="plain"
+            style={styles.edit}
+            label={t('ride.change.title')}
+            onPress={() => navigation.navigate('ChangeDestination')}
+          />
+        )}
       </Row>
-      <QuotedPrice ride={ride} />
+      {!isPinned && (
+        <>
+          <Divider />
+          <QuotedPrice ride={ride} />
+        </>
+      )}
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import type { Position } from '@ride-hailing/domain/api/common';
 import type { Ride } from '@ride-hailing/domain/api/rides';
 import { metresBetween } from '@ride-hailing/domain/geo';
+import { METHOD_RULES } from '@ride-hailing/domain/payment/methods';
 import { riderCancelCause } from '@ride-hailing/domain/ride-rules';
 
 /** `logged` is a late cancellation of a cash ride, which has no fee. */
@@ -24,5 +25,5 @@ export function cancelTerms(ride: Ride, car: Position | null, now: number): Canc
   );
   if (cause === 'RIDER_CHOICE') return 'free';
   if (cause !== 'RIDER_LATE') return 'delayed';
-  return ride.paymentType === 'CARD' ? 'fee' : 'logged';
+  return METHOD_RULES[ride.paymentType].paysFees ? 'fee' : 'logged';
 }

@@ -1,19 +1,14 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
-import { awaitsCash } from '@ride-hailing/domain/cash';
 import { i18n } from '../../i18n/i18n';
-import { cardName, typeName } from '../payments/method-text';
+import { methodName, typeName } from '../payments/method-text';
 
 /** `Cash + Visa •••• 4242` when a card takes what the cash left short. */
 export function paymentName({ paymentType, card, cashReceived }: Ride): string {
-  if (paymentType === 'CASH') return typeName('CASH');
-  const name = card ? cardName(card) : typeName('CARD');
-  return cashReceived ? `${typeName('CASH')} + ${name}` : name;
+  const name = card ? methodName({ type: paymentType, ...card }) : typeName(paymentType);
+  return cashReceived && paymentType !== 'CASH' ? `${typeName('CASH')} + ${name}` : name;
 }
 
-/** `Cash · Paid`. Cash that is yet to be handed over has no status, and a switch to cash already names it. */
+/** `Cash · Paid`, or the method alone while there is nothing to add. */
 export function paymentLine(ride: Ride): string {
-  const { paymentStatus } = ride;
-  if (paymentStatus === 'NONE' || awaitsCash(ride)) return paymentName(ride);
-  const status = i18n.t(`summary.payment.${paymentStatus}`);
-  return paymentStatus === 'CARRIED' ? status : `${paymentName(ride)} · ${status}`;
+  return i18n.t(`summary.state.${ride.payment.state}`, { method: paymentName(ride) });
 }

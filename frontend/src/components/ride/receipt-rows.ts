@@ -9,6 +9,8 @@ export interface AmountRow {
   amount: number;
   /** The sum of the last such row and those since. */
   isSum?: boolean;
+  /** A small line under it. */
+  note?: string;
 }
 
 type Trip = { distanceM: number; durationS: number; rates: Rates };

@@ -2,6 +2,7 @@ import type { Receipt, Ride } from '@ride-hailing/domain/api/rides';
 import type { TFunction } from 'i18next';
 import type { Formatters } from '../../i18n/format';
 import { paymentLine } from './payment-name';
+import { paymentStory } from './payment-story';
 import { receiptRows } from './receipt-rows';
 
 /** The receipt as plain text, with the same lines as on screen. */
@@ -19,7 +20,7 @@ export function receiptText(ride: Ride, receipt: Receipt, t: TFunction, format: 
     ...receiptRows(ride, receipt, t, format).map((row) => line(row.label, money(row.amount))),
     '',
     line(t('summary.receipt.payment'), paymentLine(ride)),
-    ...(ride.cashReceived ? [line(t('summary.receipt.cashReceived'), money(ride.cashReceived))] : []),
+    paymentStory(ride, false, t, format),
     '',
   ].join('\n');
 }

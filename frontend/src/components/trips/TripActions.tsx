@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Ride } from '@ride-hailing/domain/api/rides';
+import { actionOn } from '@ride-hailing/domain/ride-actions';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hideRide } from '../../services/api/rides';
@@ -30,12 +31,14 @@ export function TripActions({ ride }: { ride: Ride }): ReactElement {
   return (
     <Stack gap="none">
       <ListRow icon="repeat" title={t('trips.detail.bookAgain')} chevron onPress={bookAgain} />
-      <ListRow
-        icon="trash-outline"
-        tone="red"
-        title={t('trips.detail.delete')}
-        onPress={() => setIsDeleting(true)}
-      />
+      {actionOn(ride, 'HIDE') && (
+        <ListRow
+          icon="trash-outline"
+          tone="red"
+          title={t('trips.detail.delete')}
+          onPress={() => setIsDeleting(true)}
+        />
+      )}
       {isDeleting && (
         <ActionDialog
           title={t('trips.detail.deleteQuestion')}

@@ -6,24 +6,20 @@ import { Row, Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
 import { typeName } from '../payments/method-text';
 import { RouteSummary } from '../ride/RouteSummary';
+import { TripAmount } from './TripAmount';
 import { TripStatus } from './TripStatus';
 
-/** A past trip's date, fare, route and status. In a trip's detail, addresses wrap and the receipt gives the fare. */
+/** A past trip's date, amount, route and status. In a trip's detail, addresses wrap and the receipt gives the amounts. */
 export function TripOutline({ ride, inDetail = false }: { ride: Ride; inDetail?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { dateTime, money } = useFormat();
-  const amount = ride.finalFare ?? ride.cancellationFee;
+  const { dateTime } = useFormat();
   return (
     <>
       <Row>
         <Stack grow>
           <Text variant="captionStrong">{dateTime(ride.createdAt)}</Text>
         </Stack>
-        {!(inDetail && ride.receipt) && (
-          <Text variant={amount ? 'strong' : 'caption'} color={amount ? 'ink' : 'secondary'} numeric>
-            {amount ? money(amount, ride.currency) : t('trips.noCharge')}
-          </Text>
-        )}
+        {!(inDetail && ride.receipt) && <TripAmount ride={ride} />}
       </Row>
       <RouteSummary pickup={ride.pickup} destination={ride.destination} lines={inDetail ? 4 : 1} />
       <Row spread>

@@ -1,4 +1,6 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
+import type { PaymentState } from '@ride-hailing/domain/payment/states';
+import type { RideStatus } from '@ride-hailing/domain/vocabulary';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Messages } from '../../i18n/catalogue';
@@ -13,18 +15,35 @@ const TONES: Record<Outcome, Tone> = {
   CANCELLED: 'neutral',
   NO_DRIVER: 'neutral',
   UNPAID: 'red',
-  DISPUTED: 'amber',
+  CARRIED: 'amber',
+  WAIVED: 'green',
+  DISPUTED: 'blue',
 };
 
-// What still needs attention comes before how the ride ended.
-function outcomeOf({ status, paymentStatus, disputeStatus }: Ride): Outcome {
-  if (disputeStatus === 'OPEN') return 'DISPUTED';
-  if (paymentStatus === 'UNPAID') return 'UNPAID';
-  return status === 'COMPLETED' || status === 'CANCELLED' || status === 'NO_DRIVER' ? status : 'ACTIVE';
-}
+const BY_STATUS: Record<RideStatus, Outcome> = {
+  REQUESTED: 'ACTIVE',
+  ACCEPTED: 'ACTIVE',
+  ARRIVED: 'ACTIVE',
+  IN_PROGRESS: 'ACTIVE',
+  COMPLETED: 'COMPLETED',
+  CANCELLED: 'CANCELLED',
+  NO_DRIVER: 'NO_DRIVER',
+};
 
-export function TripStatus({ ride }: { ride: Ride }): ReactElement {
+/** Where the payment says more than how the ride ended. */
+const BY_PAYMENT: Record<PaymentState, Outcome | null> = {
+  NOT_BILLED: null,
+  AWAITING_CASH: null,
+  AWAITING_BANK: null,
+  UNPAID: 'UNPAID',
+  CARRIED: 'CARRIED',
+  ON_LATER_BILL: 'CARRIED',
+  PAID: null,
+  WAIVED: 'WAIVED',
+};
+
+export function TripStatus({ ride: { status, payment, disputeStatus } }: { ride: Ride }): ReactElement {
   const { t } = useTranslation();
-  const outcome = outcomeOf(ride);
+  const outcome = disputeStatus === 'OPEN' ? 'DISPUTED' : (BY_PAYMENT[payment.state] ?? BY_STATUS[status]);
   return <Pill label={t(`trips.status.${outcome}`)} tone={TONES[outcome]} />;
 }

@@ -1,5 +1,4 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
-import { lateCashDeadline } from '@ride-hailing/domain/cash';
 import { isActive } from '@ride-hailing/domain/ride-rules';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -8,9 +7,9 @@ import { RideOutcome } from '../../components/driver/RideOutcome';
 import { TripUnderWay } from '../../components/driver/TripUnderWay';
 import { UnsentEnd } from '../../components/driver/UnsentEnd';
 import { useUnsentStep } from '../../components/driver/use-unsent-step';
-import { useHasPassed } from '../../hooks/use-server-time';
+import { useTimedAnswer } from '../../hooks/use-server-time';
 import { end } from '../../services/driver/trip-steps';
-import { serverNow } from '../../services/server-clock';
+import { promptOf } from '../../store/cash-statement';
 import { cashToCollect } from '../../store/cash-to-collect';
 import { useOpenOffer } from '../../store/driver';
 import { useCurrentRide } from '../../store/ride';
@@ -56,9 +55,12 @@ function Driving({ ride }: { ride: Ride }): ReactElement {
 
 function Finished({ ride }: { ride: Ride }): ReactElement {
   const offer = useOpenOffer();
-  const isTooLate = useHasPassed(lateCashDeadline(ride));
-  const due = isTooLate ? null : cashToCollect(ride, serverNow());
+  const due = useTimedAnswer((now) => cashToCollect(ride, now) !== null) ? ride.cashDue : null;
   // The driver is free again, and must not miss a request behind the last ride's screen.
   if (offer) return <DriverHomeScreen />;
-  return due === null ? <RideOutcome ride={ride} /> : <CashPrompt key={due} ride={ride} due={due} />;
+  return due === null ? (
+    <RideOutcome ride={ride} />
+  ) : (
+    <CashPrompt key={`${promptOf(ride)} ${due}`} ride={ride} due={due} />
+  );
 }

@@ -1,3 +1,4 @@
+import type { Ride } from '@ride-hailing/domain/api/rides';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,12 +8,13 @@ import { ListRow } from '../../components/kit/ListRow';
 import { Screen } from '../../components/kit/Screen';
 import { Skeleton } from '../../components/kit/Skeleton';
 import { RideMap } from '../../components/map/RideMap';
-import { mustSettle } from '../../components/ride/payment-state';
+import { DisputeNotice } from '../../components/ride/DisputeNotice';
 import { PaymentCard } from '../../components/ride/PaymentCard';
 import { PaymentDispute } from '../../components/ride/PaymentDispute';
 import { ReceiptLines } from '../../components/ride/ReceiptLines';
 import { SettleButton } from '../../components/ride/SettleButton';
 import { ShareReceiptButton } from '../../components/ride/ShareReceiptButton';
+import { useWaysToPay } from '../../components/ride/use-ways-to-pay';
 import { TripActions } from '../../components/trips/TripActions';
 import { TripOutline } from '../../components/trips/TripOutline';
 import { useRide } from '../../hooks/server-data';
@@ -43,10 +45,8 @@ export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'
     <Screen
       {...header}
       footer={
-        mustSettle(ride) ? (
-          <SettleButton ride={ride} onPress={() => navigation.navigate('UnpaidRide', { rideId: ride.id })} />
-        ) : (
-          ride.receipt && <ShareReceiptButton ride={ride} />
+        ride.receipt && (
+          <TripFooter ride={ride} onSettle={() => navigation.navigate('UnpaidRide', { rideId: ride.id })} />
         )
       }
     >
@@ -60,6 +60,7 @@ export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'
       </View>
       <TripOutline ride={ride} inDetail />
       <PaymentCard ride={ride} />
+      <DisputeNotice ride={ride} />
       {ride.receipt && (
         <Card>
           <ReceiptLines ride={ride} />
@@ -76,6 +77,17 @@ export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'
       <TripActions ride={ride} />
       <PaymentDispute ride={ride} />
     </Screen>
+  );
+}
+
+function TripFooter({ ride, onSettle }: { ride: Ride; onSettle: () => void }): ReactElement {
+  const { byCard } = useWaysToPay(ride);
+  if (ride.payment.blocksBooking) return <SettleButton ride={ride} onPress={onSettle} />;
+  return (
+    <>
+      {byCard && <SettleButton ride={ride} variant="muted" compact onPress={onSettle} />}
+      <ShareReceiptButton ride={ride} />
+    </>
   );
 }
 

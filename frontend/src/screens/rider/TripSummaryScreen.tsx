@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Ride } from '@ride-hailing/domain/api/rides';
+import { actionOn } from '@ride-hailing/domain/ride-actions';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,7 @@ import { Notice } from '../../components/kit/Notice';
 import { Screen } from '../../components/kit/Screen';
 import { Text } from '../../components/kit/Text';
 import { showToast } from '../../components/kit/Toast';
-import { mustSettle } from '../../components/ride/payment-state';
+import { DisputeNotice } from '../../components/ride/DisputeNotice';
 import { PaymentCard } from '../../components/ride/PaymentCard';
 import { PaymentDispute } from '../../components/ride/PaymentDispute';
 import { RatingForm, type RatingDraft } from '../../components/ride/RatingForm';
@@ -32,7 +33,7 @@ function Summary({ ride }: { ride: Ride }): ReactElement {
   const navigation = useNavigation();
   const isDemo = Boolean(useConfig().data?.demo);
   const [draft, setDraft] = useState<RatingDraft>({ stars: 0, comment: '' });
-  const owes = mustSettle(ride);
+  const owes = ride.payment.blocksBooking;
   const hasCardFailed = owes && ride.paymentType === 'CARD';
 
   useEffect(() => {
@@ -49,7 +50,7 @@ function Summary({ ride }: { ride: Ride }): ReactElement {
 
   const footer = (
     <>
-      {!ride.rating && <RatingForm draft={draft} onChange={setDraft} />}
+      {!ride.rating && actionOn(ride, 'RATE') && <RatingForm draft={draft} onChange={setDraft} />}
       {rating.error && <Notice tone="red" message={errorText(rating.error)} />}
       {owes && (
         <SettleButton ride={ride} onPress={() => navigation.navigate('UnpaidRide', { rideId: ride.id })} />
@@ -70,6 +71,7 @@ function Summary({ ride }: { ride: Ride }): ReactElement {
   return (
     <Screen title={t('summary.title')} footer={footer}>
       <PaymentCard ride={ride} />
+      <DisputeNotice ride={ride} />
       <Card>
         <ReceiptLines ride={ride} />
         {isDemo && (

@@ -8,6 +8,7 @@ import { rememberPlace, useRecentPlaces } from '../../store/recent-places';
 import { receiptText } from '../../components/ride/receipt-text';
 import { FORMATTERS } from '../../i18n/format';
 import { i18n } from '../../i18n/i18n';
+import { asSent } from '../../testing/as-sent';
 import { localSocket } from '../../testing/local-socket';
 import { acceptedAt, completedAt, DESTINATION, RIDER } from '../../testing/samples';
 import { freshPhone, kill, launch, passMs, tap, type RiderServer } from '../../testing/scripted-phone';
@@ -23,14 +24,14 @@ beforeEach(async () => {
 
 function tripTo(label: string): Ride {
   const destination = { ...DESTINATION, label };
-  return {
+  return asSent({
     ...completedAt(0),
     id: label,
     destination,
     paymentStatus: 'PAID',
     cashReceived: 10,
     outstanding: 0,
-  };
+  });
 }
 
 /** A history of one trip a page. */
@@ -51,6 +52,16 @@ async function scrollToEnd() {
   await act(async () => screen.UNSAFE_getByType(FlashList).props.onEndReached());
   await passMs(100);
 }
+
+test('Trips shows what was paid or is still owed, beside a fare that differs', async () => {
+  const short: Ride = { ...tripTo('Orly'), paymentStatus: 'CARRIED', cashReceived: 6, outstanding: 4 };
+  server.on('GET /rides', () => ({ items: [asSent(short), tripTo('Nation')], nextCursor: null }));
+  await openTrips();
+  expect(screen.getByRole('button', { name: /Orly/ })).toHaveTextContent(
+    /€4.00still owed · fare €10.00.*Carried over/,
+  );
+  expect(screen.getByRole('button', { name: /Nation/ })).toHaveTextContent(/€10.00paid.*Completed/);
+});
 
 describe('Trips', () => {
   test('lists date, route, fare and status, and a page that fails is retried', async () => {
@@ -109,7 +120,12 @@ describe('Referral', () => {
       { currency: 'EUR', amount: 10 },
       { currency: 'XOF', amount: 1000 },
     ];
-    server.on('GET /referrals', () => ({ code: RIDER.referralCode, friendsWhoRode: 3, totals }));
+    server.on('GET /referrals', () => ({
+      code: RIDER.referralCode,
+      friendsWhoRode: 3,
+      credited: totals,
+      onItsWay: [{ currency: 'EUR', amount: 5 }],
+    }));
     await launch(<App />);
     await tap(/^Account/, 'tab');
     await tap(/Refer friends/);
@@ -120,6 +136,7 @@ describe('Referral', () => {
       'ABC234',
       'A first ride in Paris earns you €5.00.',
       '3 friends',
+      '€5.00 on its way',
       '€10.00 1,000 F CFA',
     ]) {
       expect(screen.getByText(text)).toBeVisible();

@@ -1,5 +1,6 @@
+import type { BalanceHistory } from '@ride-hailing/domain/api/balance';
 import type { NewCard, PaymentMethod, NextRideTerms } from '@ride-hailing/domain/api/payments';
-import type { Currency } from '@ride-hailing/domain/vocabulary';
+import type { Currency, Role } from '@ride-hailing/domain/vocabulary';
 import { refreshQueries } from '../query-client';
 import { signedCall } from '../signed-call';
 
@@ -23,6 +24,12 @@ export async function deleteCard(methodId: string): Promise<void> {
   await refreshQueries('paymentMethods');
 }
 
-export function fetchStanding(currency: Currency): Promise<NextRideTerms> {
+export function fetchNextRideTerms(currency: Currency): Promise<NextRideTerms> {
   return signedCall('GET /standing', { query: { currency } });
+}
+
+export function fetchBalanceHistory(role: Role, cursor?: string): Promise<BalanceHistory> {
+  return signedCall('GET /balance', {
+    query: { role, cursor: cursor === undefined ? undefined : Number(cursor) },
+  });
 }

@@ -76,8 +76,12 @@ export function endTrip(rideId: string, request: EndRequest = {}): Promise<Ride>
   );
 }
 
-export function stateCash(rideId: string, received: number): Promise<Ride> {
-  return signedCall('POST /rides/:id/cash', { params: { id: rideId }, body: { received } }).then(applyRide);
+/** Screens state cash through `confirmCash`, which looks after the key. */
+export function stateCash(rideId: string, received: number, idempotencyKey: string): Promise<Ride> {
+  const headers = { 'idempotency-key': idempotencyKey };
+  return signedCall('POST /rides/:id/cash', { params: { id: rideId }, body: { received }, headers }).then(
+    applyRide,
+  );
 }
 
 /** With a card it charges again; with Cash it switches the debt to cash. */

@@ -33,9 +33,11 @@ test("the rider's credit and debt count, and the total is a multiple of the city
     rates: { baseFare: 418, perKm: 300, perMin: 50, minimumFare: 700 },
     cashStep: 50,
     estimateHigh: 2800,
-    standing: { credit: 100, carriedDebt: 500 },
+    splitCount: 3,
+    payment: { ...startedAt(0).payment, credit: 100, carriedDebt: 500 },
   };
   expect(bill(inDakar, 600).receipt).toMatchObject({ fare: 2418, rounding: 18, total: 2800 });
+  expect(bill(inDakar, 600).payment.parts).toEqual([1300, 750, 750]);
 });
 
 test('without a trace the priced distance is billed, and a gap winds like the priced route', () => {

@@ -1,9 +1,9 @@
 import type { Fix } from '@ride-hailing/domain/api/common';
 import type { Receipt, Ride } from '@ride-hailing/domain/api/rides';
-import { billFor } from '@ride-hailing/domain/cash';
+import { billFor, coinParts } from '@ride-hailing/domain/cash';
 import { fareFor } from '@ride-hailing/domain/fare';
 import { distanceWithoutRoads } from '@ride-hailing/domain/meter/without-roads';
-import { toMinor } from '@ride-hailing/domain/money';
+import { toMajor, toMinor } from '@ride-hailing/domain/money';
 import { receiptOf } from '@ride-hailing/domain/receipt';
 import { tariffFrom } from '@ride-hailing/domain/tariff';
 import { SECOND_MS } from '@ride-hailing/domain/timings';
@@ -14,8 +14,8 @@ export function billProvisionally(
   fixes: readonly Fix[],
   endedAt: number,
 ): Ride & { receipt: Receipt } {
-  const { currency, rates, standing } = ride;
-  const minor = (amount = 0): number => toMinor(amount, currency);
+  const { currency, rates, payment, splitCount } = ride;
+  const minor = (amount: number): number => toMinor(amount, currency);
 
   const startedAt = ride.startedAt ? Date.parse(ride.startedAt) : endedAt;
   const distanceM = distanceWithoutRoads(ride, fixes, { startedAt, endedAt });
@@ -25,12 +25,17 @@ export function billProvisionally(
   const fare = fareFor(tariff, { distanceM, durationS }, capMinor);
   const bill = billFor(
     fare.fareMinor,
-    { creditMinor: minor(standing?.credit), carriedDebtMinor: minor(standing?.carriedDebt) },
+    { creditMinor: minor(payment.credit), carriedDebtMinor: minor(payment.carriedDebt) },
     minor(ride.cashStep),
   );
+  const partsMinor =
+    splitCount > 1 && bill.totalMinor > 0
+      ? coinParts(bill.totalMinor, splitCount, minor(ride.cashStep), bill.carriedDebtMinor)
+      : null;
 
   return {
     ...ride,
+    payment: { ...payment, parts: partsMinor?.map((part) => toMajor(part, currency)) ?? null },
     status: 'COMPLETED',
     actualDistanceM: distanceM,
     actualDurationS: durationS,

@@ -1,6 +1,6 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
 import { rideBeingDriven } from '../../store/driver';
-import { dismissRide, useRideStore } from '../../store/ride';
+import { useRideStore } from '../../store/ride';
 import { useShownBill } from '../../store/shown-bill';
 import {
   clearTripLog,
@@ -14,7 +14,7 @@ import {
   type TripStep,
 } from '../../store/trip-log';
 import { failedWith, isUnanswered } from '../api-error';
-import { markArrived, startTrip, stateCash } from '../api/rides';
+import { markArrived, startTrip } from '../api/rides';
 import { resyncRide } from '../resync';
 import { serverNow } from '../server-clock';
 import { ownFix } from './own-fix';
@@ -97,11 +97,6 @@ export function end(rideId: string): Promise<Ride> {
 export function resumeTrip(rideId: string): void {
   logEnd(rideId, null);
   useShownBill.setState({ bill: null });
-}
-
-export async function confirmCash(rideId: string, received: number): Promise<void> {
-  await stateCash(rideId, received).catch(catchUp);
-  dismissRide();
 }
 
 /** No position stays on the phone once its trip is over. Returns the function that stops it. */
