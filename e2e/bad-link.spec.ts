@@ -33,7 +33,12 @@ test('a whole ride completes once over links that are slow, cut and deaf, across
   watchdog,
 }) => {
   test.setTimeout(4 * MINUTE_MS);
-  watchdog.allow(/net::ERR_/, /WebSocket connection to/, /status of (401|503)/, /Worker failed to load/);
+  watchdog.allow(
+    /net::ERR_/,
+    /WebSocket (connection to|is already in CLOSING)/,
+    /status of (401|503)/,
+    /Worker failed to load/,
+  );
   const storedRides = () =>
     service.ctx.db.query({ text: 'select id, status from rides' }) as Promise<{ id: string }[]>;
   const record = async () => (await ops(service, 'GET', `/ops/rides/${(await storedRides())[0]!.id}`)).body;
@@ -96,7 +101,7 @@ test('a whole ride completes once over links that are slow, cut and deaf, across
     await driver.page.goto('about:blank');
     await service.crash(9 * MINUTE_MS);
     await driver.moveTo(GARE_DU_NORD);
-    await driver.page.goto(address);
+    await driver.reopenAt(address);
     await driver.sees('Drive to the destination', /· 0\sm$/);
   });
 

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@ride-hailing/domain/timings';
 import { expect, test } from './support/fixtures';
+import { listenTo } from './support/loudspeaker';
 import { enrolDriver, VEHICLE } from './support/operations';
 import type { Phone } from './support/phone';
 
@@ -26,9 +27,11 @@ test('a rider and a driver go from sign-up to a paid cash fare', async ({ servic
   await rider.chooseDestination('Gare du Nord');
   await rider.tap(/VTC/, 'radio');
   const ceiling = await eurosAfter(rider, 'Never more than');
+  const isRinging = await listenTo(driver.page);
   await rider.tap('Request');
 
   await driver.sees('New request', 'Cash', 'Gare du Nord', new RegExp(`Fare €.+–${ceiling}`));
+  await expect.poll(isRinging, { intervals: [100] }).toBe(true);
   await driver.tap('Accept');
   await rider.sees('Your driver is on the way', 'Karim', VEHICLE.plate, 'Verified driver');
   await driver.sees('Drive to the pickup', 'Awa');
@@ -46,7 +49,7 @@ test('a rider and a driver go from sign-up to a paid cash fare', async ({ servic
   await driver.page.goto('about:blank');
   await service.advance(9 * MINUTE_MS);
   await driver.moveTo(GARE_DU_NORD);
-  await driver.page.goto(`${service.url}/app`);
+  await driver.reopenAt(`${service.url}/app`);
   await driver.sees(/· 0\sm$/);
   await driver.doubleTap(driver.control('End trip'), driver.control('Cash collected'));
 

@@ -87,6 +87,13 @@ export class Phone {
     return this.page.context().setGeolocation(coordinatesOf(point));
   }
 
+  /** Opens the app after the server's clock has jumped, and waits until the app has been told the time. */
+  async reopenAt(address: string): Promise<void> {
+    const resynced = this.page.waitForResponse(/\/rides\/active/);
+    await this.page.goto(address, { waitUntil: 'commit' });
+    await (await resynced).finished();
+  }
+
   setOffline(isOffline: boolean): Promise<void> {
     return this.page.context().setOffline(isOffline);
   }

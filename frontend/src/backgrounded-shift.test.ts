@@ -60,9 +60,12 @@ function isTalking() {
 
 /** Lets both sides finish what they have begun, on stopped clocks. */
 async function settle() {
+  const giveUpAt = process.uptime() + 30;
   await app.act(async () => {
-    do await city.passMs(0);
-    while (app.isRunning && isTalking());
+    do {
+      if (process.uptime() > giveUpAt) throw new Error('The app is stuck, perhaps on a frozen timer.');
+      await city.passMs(0);
+    } while (app.isRunning && isTalking());
     jest.advanceTimersByTime(0);
   });
 }

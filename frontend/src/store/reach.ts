@@ -8,10 +8,13 @@ interface Reach {
   ringsInBackground: boolean | null;
   /** Positions flow behind another app. */
   runsInBackground: boolean | null;
+  /** A browser keeps a page silent until it has been tapped, as after a reload. */
+  needsTap: boolean;
 }
 
 export const useReach = create<Reach>()(() => ({
   isPrecise: null,
   ringsInBackground: null,
   runsInBackground: null,
+  needsTap: false,
 }));

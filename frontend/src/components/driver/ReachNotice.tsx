@@ -7,7 +7,8 @@ import { Notice } from '../kit/Notice';
 /** Says what a driver would miss behind another app, and how to mend it. */
 export function ReachNotice(): ReactElement | null {
   const { t } = useTranslation();
-  const { runsInBackground, ringsInBackground } = useReach();
+  const { runsInBackground, ringsInBackground, needsTap } = useReach();
+  if (needsTap) return <Notice icon="volume-mute-outline" message={t('shift.needsTap')} />;
   if (runsInBackground !== false && ringsInBackground !== false) return null;
   const lack = runsInBackground === false ? 'foregroundOnly' : 'muted';
   return (

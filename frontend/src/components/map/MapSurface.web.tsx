@@ -90,14 +90,18 @@ export function MapPin({ at: { lat, lng }, layer, children }: PinProps): ReactEl
   return createPortal(children, marker.getElement());
 }
 
-export function MapSprite({ pose, image, size, layer, label }: SpriteProps): ReactElement {
+export function MapSprite({ pose, image, otherImages, size, layer, label }: SpriteProps): ReactElement {
   return (
     <MapPin at={pose} layer={layer}>
       <Image
         source={image}
+        role="img"
         accessibilityLabel={label}
         style={{ width: size, height: size, transform: [{ rotate: `${pose.heading}deg` }] }}
       />
+      {otherImages.map((other, index) => (
+        <Image key={index} source={other} aria-hidden style={{ width: 0, height: 0 }} />
+      ))}
     </MapPin>
   );
 }

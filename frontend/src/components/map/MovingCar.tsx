@@ -37,7 +37,14 @@ export const MovingCar = memo(function MovingCar({ feed, tone, route }: MovingCa
     <>
       {ahead && <RouteLine points={ahead} />}
       {car && (
-        <MapSprite pose={car} image={IMAGES[tone]} size={CAR_SIZE} layer={LAYERS.car} label={t('map.car')} />
+        <MapSprite
+          pose={car}
+          image={IMAGES[tone]}
+          otherImages={Object.values(IMAGES)}
+          size={CAR_SIZE}
+          layer={LAYERS.car}
+          label={t('map.car')}
+        />
       )}
     </>
   );

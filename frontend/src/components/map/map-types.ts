@@ -55,6 +55,8 @@ export interface Pose extends Point {
 export interface SpriteProps {
   pose: Pose;
   image: ImageRequireSource;
+  /** What it may turn into. A browser fetches these now, since there may be no signal by then. */
+  otherImages: ImageRequireSource[];
   size: number;
   layer: number;
   label: string;

@@ -4,6 +4,7 @@ export const en = {
   settings: 'Settings',
   stopped: 'You no longer receive requests. Open the app to see why.',
   waitingAnywhere: 'Waiting for requests. They ring in other apps too.',
+  needsTap: 'Tap here so that requests can ring.',
   muted: {
     title: 'Requests will not ring in other apps',
     message: 'In Settings, open Notifications and allow all of them, with sound.',
@@ -40,6 +41,7 @@ export const fr: typeof en = {
   settings: 'Réglages',
   stopped: 'Vous ne recevez plus de demandes. Ouvrez l’appli pour savoir pourquoi.',
   waitingAnywhere: 'En attente de demandes. Elles sonnent aussi hors de l’appli.',
+  needsTap: 'Touchez ici pour que les demandes sonnent.',
   muted: {
     title: 'Les demandes ne sonneront pas hors de l’appli',
     message: 'Dans Réglages, ouvrez Notifications et autorisez-les toutes, avec le son.',

@@ -8,6 +8,7 @@ import { DutyNotices } from '../../components/driver/DutyNotices';
 import { DutyPanel } from '../../components/driver/DutyPanel';
 import { OfferSheet } from '../../components/driver/OfferSheet';
 import { OWN_CAR } from '../../components/driver/own-car';
+import { useDutyBlock } from '../../components/driver/use-duty-block';
 import { MapOverlay } from '../../components/kit/MapOverlay';
 import { Sheet } from '../../components/kit/Sheet';
 import { Row } from '../../components/kit/Stack';
@@ -23,6 +24,7 @@ export function DriverHomeScreen(): ReactElement {
   const format = useFormat();
   const online = useDriver((state) => state.online);
   const hasStandIn = useDeviceLocation((state) => state.standIn !== null);
+  const isTooVague = useDutyBlock() === 'vague';
   const offer = useOpenOffer();
   const home = useCity(useDriverProfile().data?.cityId);
   const { position, city: detected } = useWhereabouts();
@@ -50,7 +52,7 @@ export function DriverHomeScreen(): ReactElement {
       ) : (
         <Sheet restingShare={0.7} onHeightChange={onSheetHeight}>
           <DutyPanel homeCurrency={(city ?? home)?.currency} />
-          <StandInPicker />
+          <StandInPicker isTooVague={isTooVague} />
           {!online && hasStandIn && (
             <Row>
               <StandInChip />

@@ -1,3 +1,4 @@
+import { useReach } from '../../store/reach';
 import type { Alert } from './alert';
 import tunes from './tunes.json';
 
@@ -17,9 +18,15 @@ function wake(): AudioContext {
   return audio;
 }
 
+function onTap(): void {
+  wake();
+  useReach.setState({ needsTap: false });
+}
+
 /** Safari opens its sound only during a tap, and closes it again for a phone call. */
 export function prepareToRing(): void {
-  document.addEventListener('click', wake, { capture: true });
+  useReach.setState({ needsTap: !mayRing() });
+  document.addEventListener('click', onTap);
 }
 
 /** Plays the tune from its notes, so that it needs no download. A hidden tab sounds too. */
