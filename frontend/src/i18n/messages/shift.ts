@@ -60,7 +60,7 @@ export const fr: typeof en = {
     },
     start: {
       title: 'Départ non envoyé',
-      waiting: 'Roulez : ce téléphone compte la course depuis {{time}}.',
+      waiting: 'Roulez\u00a0: ce téléphone compte la course depuis {{time}}.',
       ask: 'Envoyez le départ de la course. Le trajet déjà fait est compté.',
     },
     end: {
@@ -70,6 +70,6 @@ export const fr: typeof en = {
   shown: 'Sans réseau, votre écran indiquait {{amount}}.',
   expected: {
     title: 'Votre chauffeur devrait arriver maintenant',
-    body: '{{car}}. C’est une estimation : ouvrez l’appli pour voir la voiture.',
+    body: '{{car}}. C’est une estimation\u00a0: ouvrez l’appli pour voir la voiture.',
   },
 };
