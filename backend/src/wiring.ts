@@ -54,6 +54,7 @@ import { measureByMeter, type TripMeasure } from './rides/trace/measure-trip';
 import { createRedisTraceBuffer } from './rides/trace/redis-trace-buffer';
 import { createMemoryTraceBuffer } from './rides/trace/trace-buffer';
 import { flushTraces, keepStoringTraces } from './rides/trace/traces';
+import type { SharingContext } from './sharing/context';
 import { registerSharing } from './sharing/routes';
 import { trackDrivers } from './tracking/track-drivers';
 
@@ -74,7 +75,7 @@ export interface ServerParts {
   demo?: { measureTrip: TripMeasure; config: ServiceConfig['demo'] };
 }
 
-export type ServerContext = RidesContext & AccountsContext & { publicUrl(): string };
+export type ServerContext = RidesContext & AccountsContext & SharingContext;
 
 export interface RideServer {
   ctx: ServerContext;

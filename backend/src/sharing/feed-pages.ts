@@ -1,13 +1,13 @@
 import type { Namespace } from 'socket.io';
 import { callsByAddress, spend } from '../platform/rate-limits';
 import { addressOf, checkHandshakes } from '../platform/realtime';
-import type { RidesContext } from '../rides/context';
+import type { SharingContext } from './context';
 import { sharedTrip } from './shared-trip';
 
 const FEED_PAUSE_MS = 2000;
 
 /** Pages are fed on a timer, once per link however many watch it, so sharing adds nothing to the cost of a ping. */
-export function feedSharePages(ctx: RidesContext): void {
+export function feedSharePages(ctx: SharingContext): void {
   const pages = ctx.io.of('/share') as unknown as Namespace;
   const tokenOf = (auth: Record<string, unknown>): string =>
     typeof auth.token === 'string' ? auth.token : '';

@@ -6,10 +6,10 @@ import { and, eq, gt, inArray } from 'drizzle-orm';
 import type { Executor } from '../platform/database/database';
 import { isId, newId } from '../platform/ids';
 import { userRoom } from '../platform/realtime';
-import type { RidesContext } from '../rides/context';
 import { findRide, lockRide, rideOf } from '../rides/store/find-ride';
 import { noteOnRide } from '../rides/store/save-ride';
 import { rides } from '../rides/tables';
+import type { SharingContext } from './context';
 import { shareLinks, type ShareLinkRow } from './tables';
 
 async function liveLink(executor: Executor, rideId: string, now: number): Promise<ShareLinkRow | undefined> {
@@ -18,7 +18,7 @@ async function liveLink(executor: Executor, rideId: string, now: number): Promis
 }
 
 export async function currentLink(
-  ctx: RidesContext,
+  ctx: SharingContext,
   riderId: string,
   rideId: string,
 ): Promise<ShareLinkRow | undefined> {
@@ -27,7 +27,7 @@ export async function currentLink(
 }
 
 /** Sharing again gives the same link, so that one Stop ends it for every friend. */
-export function shareRide(ctx: RidesContext, riderId: string, rideId: string): Promise<ShareLinkRow> {
+export function shareRide(ctx: SharingContext, riderId: string, rideId: string): Promise<ShareLinkRow> {
   return ctx.db.transaction(async (tx) => {
     const ride = rideOf({ userId: riderId, role: 'RIDER' }, await lockRide(tx, rideId));
     if (!isUnderWay(ride.status)) throw new Refusal('WRONG_RIDE_STATUS');
@@ -53,13 +53,13 @@ export async function deleteLinks(
   return executor.orm.delete(shareLinks).where(chosen).returning();
 }
 
-export async function stopSharing(ctx: RidesContext, riderId: string, linkId: string): Promise<void> {
+export async function stopSharing(ctx: SharingContext, riderId: string, linkId: string): Promise<void> {
   const { id, rideId } = found(isId(linkId) ? (await deleteLinks(ctx.db, riderId, linkId))[0] : undefined);
   ctx.io.to(userRoom(riderId)).emit('share:ended', { id, rideId });
 }
 
 /** Deletes the link of a ride that is over, and tells its rider. */
-export async function endSharing(ctx: RidesContext, rideId: string, riderId: string): Promise<void> {
+export async function endSharing(ctx: SharingContext, rideId: string, riderId: string): Promise<void> {
   const [link] = await ctx.db.orm.delete(shareLinks).where(eq(shareLinks.rideId, rideId)).returning();
   if (link) ctx.io.to(userRoom(riderId)).emit('share:ended', { id: link.id, rideId });
 }

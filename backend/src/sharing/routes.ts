@@ -5,13 +5,13 @@ import { isoTime } from '../platform/clock';
 import type { Http } from '../platform/http/create-http';
 import { serve } from '../platform/http/serve';
 import { serveFolder } from '../platform/http/serve-folder';
-import type { RidesContext } from '../rides/context';
+import type { SharingContext } from './context';
 import { feedSharePages } from './feed-pages';
 import { currentLink, endSharing, shareRide, stopSharing } from './links';
 import { sharedTrip } from './shared-trip';
 import type { ShareLinkRow } from './tables';
 
-export async function registerSharing(app: Http, ctx: RidesContext & { publicUrl(): string }): Promise<void> {
+export async function registerSharing(app: Http, ctx: SharingContext): Promise<void> {
   function linkView(link: ShareLinkRow): ShareLink {
     return {
       ...link,

@@ -4,14 +4,14 @@ import { progressOn } from '@ride-hailing/domain/progress';
 import { isUnderWay } from '@ride-hailing/domain/ride-rules';
 import { routeToFollow } from '@ride-hailing/domain/way-left';
 import { and, eq, gt } from 'drizzle-orm';
-import type { RidesContext } from '../rides/context';
 import { rides } from '../rides/tables';
+import type { SharingContext } from './context';
 import { shareLinks } from './tables';
 
 const TOKEN = /^[\w-]{22}$/;
 
 /** All that a link's holder may know. Ended, stopped, expired and unknown links look the same. */
-export async function sharedTrip(ctx: RidesContext, token: string): Promise<SharedTrip> {
+export async function sharedTrip(ctx: SharingContext, token: string): Promise<SharedTrip> {
   if (!TOKEN.test(token)) return { ended: true };
   const [row] = await ctx.db.orm
     .select({ ride: rides })
