@@ -22,31 +22,37 @@ export function isVague({ accuracy }: Pick<Fix, 'accuracy'>): boolean {
   return typeof accuracy === 'number' && (accuracy < 0 || accuracy > VAGUEST_FIX_M);
 }
 
-const NEXT_STATUSES: Record<RideStatus, readonly RideStatus[]> = {
-  REQUESTED: ['ACCEPTED', 'CANCELLED', 'NO_DRIVER'],
-  ACCEPTED: ['ARRIVED', 'CANCELLED'],
-  ARRIVED: ['IN_PROGRESS', 'CANCELLED'],
-  IN_PROGRESS: ['COMPLETED'],
-  COMPLETED: [],
-  CANCELLED: [],
-  NO_DRIVER: [],
+export type RidePhase = 'SEARCH' | 'APPROACH' | 'TRIP' | 'OVER';
+
+const STATUS_RULES: Record<RideStatus, { phase: RidePhase; next: readonly RideStatus[] }> = {
+  REQUESTED: { phase: 'SEARCH', next: ['ACCEPTED', 'CANCELLED', 'NO_DRIVER'] },
+  ACCEPTED: { phase: 'APPROACH', next: ['ARRIVED', 'CANCELLED'] },
+  ARRIVED: { phase: 'APPROACH', next: ['IN_PROGRESS', 'CANCELLED'] },
+  IN_PROGRESS: { phase: 'TRIP', next: ['COMPLETED'] },
+  COMPLETED: { phase: 'OVER', next: [] },
+  CANCELLED: { phase: 'OVER', next: [] },
+  NO_DRIVER: { phase: 'OVER', next: [] },
 };
 
 export function canBecome(from: RideStatus, to: RideStatus): boolean {
-  return NEXT_STATUSES[from].includes(to);
+  return STATUS_RULES[from].next.includes(to);
+}
+
+export function phaseOf(status: RideStatus): RidePhase {
+  return STATUS_RULES[status].phase;
 }
 
 export function isActive(status: RideStatus): boolean {
-  return NEXT_STATUSES[status].length > 0;
+  return phaseOf(status) !== 'OVER';
+}
+
+export function isBeforePickup(status: RideStatus): boolean {
+  return phaseOf(status) === 'APPROACH';
 }
 
 /** From acceptance to the end of the trip: while the rider follows a car. */
 export function isUnderWay(status: RideStatus): boolean {
-  return isActive(status) && status !== 'REQUESTED';
-}
-
-export function isBeforePickup(status: RideStatus): boolean {
-  return status === 'ACCEPTED' || status === 'ARRIVED';
+  return isBeforePickup(status) || phaseOf(status) === 'TRIP';
 }
 
 /** When an offer made now would end, or null if too little of the search is left to start one. */

@@ -1,4 +1,4 @@
-import { isActive, offerDeadline } from '@ride-hailing/domain/ride-rules';
+import { offerDeadline, phaseOf, type RidePhase } from '@ride-hailing/domain/ride-rules';
 import { DRIVER_VANISHED_MS, SECOND_MS } from '@ride-hailing/domain/timings';
 import { and, lte, sql } from 'drizzle-orm';
 import pMap from 'p-map';
@@ -54,16 +54,14 @@ async function tendSearch(ctx: RidesContext, seen: Search): Promise<void> {
   });
 }
 
-function tendPayment(ctx: RidesContext, rideId: string): Promise<void> {
+function tendPayment(ctx: RidesContext, seen: RideRow): Promise<void> {
   return ctx.db.transaction(async (tx) => {
-    const { ride } = await changePayment(ctx, tx, rideId, () => ({ command: { type: 'DEADLINE' } }));
+    const { ride } = await changePayment(ctx, tx, seen.id, () => ({ command: { type: 'DEADLINE' } }));
     if (ride.dueAt !== null) noteOnRide(tx, ride, { dueAt: null });
   });
 }
 
-async function tendOverdue(ctx: RidesContext, seen: RideRow): Promise<unknown> {
-  if (seen.status === 'IN_PROGRESS') return endOpenTrip(ctx, seen, { actor: 'SYSTEM' });
-  if (!isActive(seen.status)) return tendPayment(ctx, seen.id);
+async function tendApproach(ctx: RidesContext, seen: RideRow): Promise<unknown> {
   const lastFix = await lastFixOn(ctx, seen);
   return ctx.db.transaction(async (tx) => {
     const ride = await lockRide(tx, seen.id);
@@ -72,6 +70,17 @@ async function tendOverdue(ctx: RidesContext, seen: RideRow): Promise<unknown> {
     if (vanishedAt > ctx.clock.now()) return noteOnRide(tx, ride, { dueAt: vanishedAt });
     return cancelFreely(ctx, tx, ride, 'DRIVER_SILENT', { actor: 'SYSTEM' });
   });
+}
+
+const AT_DEADLINE: Record<RidePhase, (ctx: RidesContext, seen: RideRow) => Promise<unknown>> = {
+  SEARCH: tendSearch,
+  APPROACH: tendApproach,
+  TRIP: (ctx, seen) => endOpenTrip(ctx, seen, { actor: 'SYSTEM' }),
+  OVER: tendPayment,
+};
+
+function tendOverdue(ctx: RidesContext, seen: RideRow): Promise<unknown> {
+  return AT_DEADLINE[phaseOf(seen.status)](ctx, seen);
 }
 
 /** Deadlines are rows, so they outlive the process. Searches have their own loop, which nothing slow can hold up. */

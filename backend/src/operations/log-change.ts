@@ -5,7 +5,7 @@ import { operationsLog } from './tables';
 
 /** False if a change with this key was logged before. */
 export async function logChange(
-  ctx: PlatformContext,
+  ctx: Pick<PlatformContext, 'clock'>,
   tx: Transaction,
   action: string,
   details: Record<string, unknown>,

@@ -8,7 +8,7 @@ import { z } from 'zod';
 import type { Transaction } from '../platform/database/database';
 import type { Http } from '../platform/http/create-http';
 import { serve } from '../platform/http/serve';
-import type { RidesContext } from '../rides/context';
+import type { MoneyContext } from '../rides/money/context';
 import { settleBalance } from '../rides/money/settle-balance';
 import { logChange } from './log-change';
 import { personNamed } from './people';
@@ -16,7 +16,7 @@ import { operationsLog } from './tables';
 
 /** A repeat changes nothing. Another sum under the same key is refused, or it would seem paid and not be. */
 async function settleOnce(
-  ctx: RidesContext,
+  ctx: MoneyContext,
   tx: Transaction,
   { expectedBalance, ...given }: z.output<typeof SettlementInput>,
   key: string,
@@ -35,7 +35,7 @@ async function settleOnce(
     throw invalidField('idempotency-key', { type: 'KEY_REUSED' });
 }
 
-export function registerSettlementRoute(app: Http, ctx: RidesContext): void {
+export function registerSettlementRoute(app: Http, ctx: MoneyContext): void {
   serve(app, 'POST /ops/settlements', ({ body, headers }) =>
     ctx.db.transaction((tx) => settleOnce(ctx, tx, body, headers['idempotency-key'])).then(() => DONE),
   );

@@ -1,6 +1,6 @@
 import type { PaymentMethod } from '@ride-hailing/domain/api/payments';
 import { hasExpired } from '@ride-hailing/domain/card-expiry';
-import type { Method } from '@ride-hailing/domain/payment/payment';
+import type { ByMethod, Method } from '@ride-hailing/domain/payment/payment';
 import { found, Refusal } from '@ride-hailing/domain/refusal';
 import { eq } from 'drizzle-orm';
 import type { CityRow } from '../areas/tables';
@@ -10,7 +10,7 @@ import type { PaymentsContext } from './context';
 import { lockPayer } from './payer-lock';
 import { cards, type CardRow } from './tables';
 
-export type SavedMethod = { type: 'CASH' } | { type: 'CARD'; card: CardRow };
+export type SavedMethod = ByMethod<{ CASH: unknown; CARD: { card: CardRow } }>;
 
 const NO_CARD = { brand: null, last4: null, expMonth: null, expYear: null, providerRef: null };
 

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { CASH_DECIDERS, PAYMENT_STATES, RULINGS, SETTLEMENT_KINDS } from '../payment/states';
+import type { PaymentType } from '../vocabulary';
 import { CityId, Currency, Id, Instant } from './common';
 
 const owned = { id: Id, userId: Id, isFavorite: z.boolean() };
-export const PaymentMethod = z.discriminatedUnion('type', [
-  z.object({
+const METHODS = {
+  CASH: z.object({
     ...owned,
     type: z.literal('CASH'),
     brand: z.null(),
@@ -13,7 +14,7 @@ export const PaymentMethod = z.discriminatedUnion('type', [
     expYear: z.null(),
     providerRef: z.null(),
   }),
-  z.object({
+  CARD: z.object({
     ...owned,
     type: z.literal('CARD'),
     brand: z.string(),
@@ -22,7 +23,8 @@ export const PaymentMethod = z.discriminatedUnion('type', [
     expYear: z.int(),
     providerRef: z.string(),
   }),
-]);
+} satisfies Record<PaymentType, unknown>;
+export const PaymentMethod = z.discriminatedUnion('type', [METHODS.CASH, METHODS.CARD]);
 export type PaymentMethod = z.infer<typeof PaymentMethod>;
 
 export const NewCard = z.object({

@@ -158,6 +158,13 @@ test('a decision sent again keeps the outcome that the rider was told', () => {
   });
 });
 
+test('late cash for a debt that was paid meanwhile is refused, even if it equals the first statement', () => {
+  let payer = apply(bill(NOBODY, 700), { ...stated(350), rideId: '0' });
+  payer = apply(payer, { type: 'PAY', method: CASH, rideId: '0' });
+  payer = apply(payer, { type: 'REFERRAL_REWARD', amountMinor: 1000 });
+  expect(() => apply(payer, { ...stated(350), rideId: '0' })).toThrow(Refusal);
+});
+
 test('a lowered fare gives the bill that it would have had from the start', () => {
   const payer = { balanceMinor: 120, rides: [] };
   const billed = bill(payer, 1510);

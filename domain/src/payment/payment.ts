@@ -1,7 +1,7 @@
 import type { Bill } from '../cash';
 import { linesOf, type Line } from '../lines';
 import type { Tariff } from '../tariff';
-import type { DisputeStatus, RideStatus } from '../vocabulary';
+import type { DisputeStatus, PaymentType, RideStatus } from '../vocabulary';
 import type { CashDecider, PaymentState, Ruling, SettlementKind } from './states';
 
 export interface CardOnRide {
@@ -10,8 +10,13 @@ export interface CardOnRide {
   last4: string;
 }
 
+/** A tagged union with one member for each payment type, so that a new type does not compile until it has its details. */
+export type ByMethod<Details extends Record<PaymentType, unknown>> = {
+  [Type in PaymentType]: { type: Type } & Details[Type];
+}[PaymentType];
+
 /** `card` is null once its owner has deleted their account. */
-export type Method = { type: 'CASH' } | { type: 'CARD'; card: CardOnRide | null };
+export type Method = ByMethod<{ CASH: unknown; CARD: { card: CardOnRide | null } }>;
 
 export function cardOf(method: Method): CardOnRide | null {
   return method.type === 'CARD' ? method.card : null;

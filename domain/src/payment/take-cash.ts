@@ -3,7 +3,7 @@ import { toMajor } from '../money';
 import { invalidField, Refusal } from '../refusal';
 import { cashDeadline, checkAllowed } from './allowed';
 import type { Draft, PaymentEvent } from './draft';
-import type { PayableRide } from './payment';
+import { settlementsOf, type PayableRide } from './payment';
 
 export interface CashStatement {
   /** A statement counts once for each key. */
@@ -45,10 +45,11 @@ function enterCash(
   );
 }
 
-/** Whether the ride shows this very amount already: nothing was due, or it was assumed, corrected or stated elsewhere. */
+/** Whether this very amount paid the ride already: nothing was due, or it was assumed, corrected or stated elsewhere. */
 function isOnRecord({ status, payment }: PayableRide, receivedMinor: number): boolean {
-  const recordedMinor = payment.cashReceivedMinor ?? (payment.totalMinor === 0 ? 0 : null);
-  return status === 'COMPLETED' && payment.state === 'PAID' && receivedMinor === recordedMinor;
+  const isAllCash = settlementsOf(payment).every(({ kind }) => kind === 'CASH');
+  const isPaid = status === 'COMPLETED' && payment.state === 'PAID';
+  return isPaid && isAllCash && receivedMinor === (payment.cashReceivedMinor ?? 0);
 }
 
 /** Returns the statement if it is a new one, to be stored. */

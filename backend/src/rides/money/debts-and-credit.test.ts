@@ -277,6 +277,28 @@ test('a balance is explained to each person, with change and earlier debts apart
   expect((await request(rider, { pickup: DAKAR })).body.payment.credit).toBe(100);
 });
 
+test('when everyone acts on a payment at once, the books hold and the rider hears how it ended', async () => {
+  for (let round = 0; round < Number(process.env.RACE_ROUNDS ?? 3); round++) {
+    const { rider, ride, cash, carry } = await meet();
+    await carry(await ride(8));
+    const id = await ride();
+    const acts = [
+      () => cash(id, 5, newKey()),
+      () => rider.post(`/rides/${id}/rating`, { stars: 3 }),
+      () => carry(id),
+      () => settle(rider, 4),
+      () => decide(id, { action: 'CORRECT', received: 6 }),
+      () => rider.post(`/rides/${id}/dispute`, { note: 'I paid' }),
+    ];
+    const replies = await Promise.all(acts.map((_, place) => acts[(place + round) % acts.length]!()));
+    expect(replies.filter(({ status }) => status !== 200 && status !== 409)).toEqual([]);
+    const stored = await rider.get(`/rides/${id}`);
+    expect(await rider.heard('ride:status')).toContainEqual(stored);
+    expect((await rider.get('/account')).balances[0].amount).toBe(stored.cashReceived + 8 + 4 - 22);
+    await server.advance(60_000);
+  }
+});
+
 test.each([
   "state = 'REFUNDED'",
   "state = 'PAID'",

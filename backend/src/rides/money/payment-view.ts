@@ -102,7 +102,7 @@ export function paymentFields(ride: RideRow, viewer: Viewer): PaymentFields {
     payment: view,
     receipt: payment.state === 'NOT_BILLED' ? null : receiptOf(fare, ride.feeMinor, payment, currency),
     // Cash's id is its owner's.
-    paymentMethodId: payment.method.type === 'CASH' ? ride.riderId : (card?.id ?? null),
+    paymentMethodId: payment.method.type === 'CASH' ? ride.riderId : (payment.method.card?.id ?? null),
     paymentType: payment.method.type,
     card: card && viewer !== 'DRIVER' ? { brand: card.brand, last4: card.last4 } : null,
     paymentStatus: STATE_RULES[payment.state].status,
