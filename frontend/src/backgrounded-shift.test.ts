@@ -206,6 +206,8 @@ test('a shift behind a navigation app, on a failing link, through the death of t
   await pass(60, SPEED_MPS);
   await app.open();
   await tap('End trip');
+  // How far the last fix is from the destination depends on when the access token ran out.
+  if (app.ui.screen.queryByText('End here')) await tap('End here');
   const tripS = (Date.now() - startedAt) / 1000;
   await see('Provisional amount to collect');
   const shown = require('./store/shown-bill').billShownFor(id).receipt.total;

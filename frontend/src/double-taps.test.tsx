@@ -2,9 +2,17 @@ import type { Ride } from '@ride-hailing/domain/api/rides';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { App } from './App';
 import { SETTLING_MS } from './components/kit/settling-time';
-import { driverPhone, forDriver, OFFER, received } from './testing/driver-phone';
+import { driverPhone, forDriver, OFFER, received, sense } from './testing/driver-phone';
 import { localSocket } from './testing/local-socket';
-import { acceptedAt, BY_CARD, cardEnding, CASH, completedAt, startedAt } from './testing/samples';
+import {
+  acceptedAt,
+  BY_CARD,
+  cardEnding,
+  CASH,
+  completedAt,
+  DESTINATION,
+  startedAt,
+} from './testing/samples';
 import { freshPhone, launch, passMs, tap, type RiderServer } from './testing/scripted-phone';
 
 jest.mock('socket.io-client', () => jest.requireActual('./testing/local-socket'));
@@ -46,6 +54,7 @@ describe('a driver', () => {
       ['Start trip', 'End trip', 'end'],
       ['End trip', 'Cash collected', 'cash'],
     ] as const) {
+      if (first === 'End trip') sense(DESTINATION);
       await readAndTap(first);
       await tapAgainOn(next);
       expect([first, calls(nextStep)]).toEqual([first, 0]);

@@ -22,7 +22,7 @@ function totalIn(currency: Currency, totals: EarningsTotal[]): EarningsTotal {
   return totals.find((total) => total.currency === currency) ?? { currency, gross: 0, commission: 0, net: 0 };
 }
 
-/** One currency's earnings, for a day of this week or for all of it. */
+/** One currency's earnings, for a day of one week or for all of it. */
 export function EarningsReport({
   earnings,
   currency,
@@ -33,10 +33,11 @@ export function EarningsReport({
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const [period, setPeriod] = useState<'day' | 'week'>('day');
-  const [pickedDate, setPickedDate] = useState<string | null>(null);
   const { days } = earnings;
-  const pickedDay = days.find(({ date }) => date === pickedDate) ?? days.find(({ isToday }) => isToday);
+  const today = days.find(({ isToday }) => isToday);
+  const [period, setPeriod] = useState<'day' | 'week'>(today ? 'day' : 'week');
+  const [pickedDate, setPickedDate] = useState<string | null>(null);
+  const pickedDay = days.find(({ date }) => date === pickedDate) ?? today ?? days[0];
   const day = period === 'day' ? pickedDay : undefined;
   const total = totalIn(currency, day?.totals ?? earnings.week);
   const balance = earnings.balances.find((entry) => entry.currency === currency);
@@ -56,7 +57,7 @@ export function EarningsReport({
       />
       <Stack gap="none">
         <Text variant="caption" color="secondary" centered>
-          {dayName ?? t('driver.earnings.thisWeek')}
+          {dayName ?? t('driver.earnings.wholeWeek')}
         </Text>
         <Text variant="figure" numeric centered>
           {format.money(total.net, currency)}

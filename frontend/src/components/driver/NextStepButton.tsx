@@ -1,9 +1,8 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
-import { metresBetween } from '@ride-hailing/domain/geo';
 import { AT_PICKUP_M } from '@ride-hailing/domain/ride-rules';
 import type { RideStatus } from '@ride-hailing/domain/vocabulary';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/format';
 import { arrive, start } from '../../services/driver/trip-steps';
@@ -11,7 +10,10 @@ import { haptic } from '../../services/haptics';
 import { Button } from '../kit/Button';
 import { Dialog } from '../kit/Dialog';
 import { showErrorToast } from '../kit/Toast';
-import { OWN_CAR } from './own-car';
+import { metresTo, useMetresTo } from './metres-to';
+
+/** Further than this, a step is asked about first. Riders often get out a street short of their pin. */
+const NEAR_M = { pickup: AT_PICKUP_M, destination: 300 };
 
 // By status and not by the server's actions: with no signal, the phone takes the ride further than the server knows.
 const NEXT_STEPS: Record<RideStatus, 'arrive' | 'start' | 'end' | null> = {
@@ -35,58 +37,54 @@ export function NextStepButton({ ride, isEnding, onEnd }: NextStepButtonProps): 
   const { t } = useTranslation();
   const [isAsking, setIsAsking] = useState(false);
   const next = NEXT_STEPS[ride.status];
-  const isApproaching = next === 'arrive';
   const step = useMutation({
-    mutationFn: () => (isApproaching ? arrive : start)(ride.id),
-    onMutate: () => setIsAsking(false),
+    mutationFn: () => (next === 'arrive' ? arrive : start)(ride.id),
     onSuccess: () => haptic('tick'),
     onError: showErrorToast,
   });
-
   if (!next) return null;
-  if (next === 'end') {
-    return <Button label={t('driver.trip.end')} busy={isEnding} onPress={onEnd} />;
-  }
 
-  const stepIfNear = (): void => {
-    if (metresToPickup(ride) > AT_PICKUP_M) setIsAsking(true);
+  const goal = next === 'end' ? 'destination' : 'pickup';
+  function takeStep(): void {
+    setIsAsking(false);
+    if (next === 'end') onEnd();
     else step.mutate();
-  };
+  }
   return (
     <>
       <Button
-        label={t(isApproaching ? 'driver.trip.arrived' : 'driver.trip.start')}
-        busy={step.isPending}
-        onPress={stepIfNear}
+        label={t(`driver.trip.${next === 'arrive' ? 'arrived' : next}`)}
+        busy={step.isPending || isEnding}
+        onPress={() => (metresTo(ride[goal]) > NEAR_M[goal] ? setIsAsking(true) : takeStep())}
       />
-      {isAsking && <FarQuestion ride={ride} onConfirm={step.mutate} onCancel={() => setIsAsking(false)} />}
+      {isAsking && (
+        <FarQuestion ride={ride} goal={goal} onConfirm={takeStep} onCancel={() => setIsAsking(false)} />
+      )}
     </>
   );
 }
 
-function metresToPickup({ pickup }: Ride): number {
-  return metresBetween(OWN_CAR.read() ?? pickup, pickup);
-}
-
 interface FarQuestionProps {
   ride: Ride;
+  goal: keyof typeof NEAR_M;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
 /** Its distance follows the car, and it closes once the car is there. */
-function FarQuestion({ ride, onConfirm, onCancel }: FarQuestionProps): ReactElement {
+function FarQuestion({ ride, goal, onConfirm, onCancel }: FarQuestionProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const distanceM = useSyncExternalStore(OWN_CAR.subscribe, () => metresToPickup(ride));
+  const distanceM = useMetresTo(ride[goal]);
   useEffect(() => {
-    if (distanceM <= AT_PICKUP_M) onCancel();
-  }, [distanceM, onCancel]);
+    if (distanceM <= NEAR_M[goal]) onCancel();
+  }, [distanceM, goal, onCancel]);
+  const words = goal === 'pickup' ? 'far' : 'early';
   return (
     <Dialog
-      title={t('driver.trip.farTitle', { distance: format.distance(distanceM) })}
-      message={t('driver.trip.farMessage')}
-      confirmLabel={t('driver.trip.farConfirm')}
+      title={t(`driver.trip.${words}Title`, { distance: format.distance(distanceM) })}
+      message={t(`driver.trip.${words}Message`)}
+      confirmLabel={t(`driver.trip.${words}Confirm`)}
       cancelLabel={t('driver.trip.notYet')}
       onConfirm={onConfirm}
       onCancel={onCancel}

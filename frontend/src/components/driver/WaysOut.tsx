@@ -1,5 +1,7 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
 import { actionOn } from '@ride-hailing/domain/ride-actions';
+import type { Point } from '@ride-hailing/domain/geo';
+import { AT_PICKUP_M } from '@ride-hailing/domain/ride-rules';
 import { SECOND_MS } from '@ride-hailing/domain/timings';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +13,7 @@ import { ActionDialog } from '../kit/ActionDialog';
 import { Button } from '../kit/Button';
 import { Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
+import { useMetresTo } from './metres-to';
 
 type WayOut = 'noShow' | 'breakdown';
 
@@ -28,7 +31,9 @@ export function WaysOut({ ride }: { ride: Ride }): ReactElement {
 
   return (
     <Stack gap="xs">
-      {noShowFrom && <NoShow from={Date.parse(noShowFrom)} onPress={() => setAsked('noShow')} />}
+      {noShowFrom && (
+        <NoShow pickup={ride.pickup} from={Date.parse(noShowFrom)} onPress={() => setAsked('noShow')} />
+      )}
       <Button
         label={t('driver.trip.breakdown')}
         variant="dangerLink"
@@ -50,15 +55,24 @@ export function WaysOut({ ride }: { ride: Ride }): ReactElement {
   );
 }
 
-function NoShow({ from, onPress }: { from: number; onPress: () => void }): ReactElement {
+function NoShow({
+  pickup,
+  from,
+  onPress,
+}: {
+  pickup: Point;
+  from: number;
+  onPress: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const isAway = useMetresTo(pickup) > AT_PICKUP_M;
   const leftS = Math.ceil((from - useServerNow()) / SECOND_MS);
   if (leftS <= 0)
     return <Button label={t('driver.trip.noShow')} variant="danger" compact onPress={onPress} />;
   return (
     <Text variant="caption" color="secondary" centered numeric>
-      {t('driver.trip.noShowIn', { time: format.timer(leftS) })}
+      {isAway ? t('driver.trip.noShowAway') : t('driver.trip.noShowIn', { time: format.timer(leftS) })}
     </Text>
   );
 }

@@ -34,6 +34,18 @@ describe('going online', () => {
     expect(screen.getByRole('switch', { name: 'Go online' })).toBeDisabled();
   });
 
+  test.each(['PENDING', 'SUSPENDED'])(
+    'a %s driver can as soon as operations verifies them',
+    async (driverStatus) => {
+      server.on('GET /account', () => ({ ...DRIVER, driverStatus }));
+      await launch(<App />);
+      server.on('GET /account', () => DRIVER);
+      await act(async () => localSocket.serverSends('driver:changed', { verified: true }));
+      await passMs(10);
+      expect(screen.getByRole('switch', { name: 'Go online' })).toBeEnabled();
+    },
+  );
+
   test('it needs location access', async () => {
     await launch(<App />);
     act(() => void useDeviceLocation.setState({ access: 'refused', fix: null }));

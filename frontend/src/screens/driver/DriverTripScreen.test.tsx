@@ -139,9 +139,14 @@ test('with no signal at End, the amount is provisional and Retry sends the first
   await kill();
   await launch(<App />);
   await drive(8, 15);
-  server.outage = UNREACHABLE;
-  const tappedAt = new Date(server.now()).toISOString();
   await tap('End trip');
+  expect(screen.getByText(/^You are 4.3.km from the destination$/)).toBeVisible();
+  await tap('Not yet');
+  expect(server.callsTo('POST /rides/ride/end')).toEqual([]);
+  server.outage = UNREACHABLE;
+  await tap('End trip');
+  const tappedAt = new Date(server.now()).toISOString();
+  await tap('End here');
   await setNetwork(false);
 
   expect(screen.getByText('Provisional amount to collect')).toBeVisible();

@@ -1,7 +1,8 @@
 import type { Earnings, EarningsTotal } from '@ride-hailing/domain/api/drivers';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { App } from '../../App';
-import { driverPhone } from '../../testing/driver-phone';
+import { driverPhone, OFFER } from '../../testing/driver-phone';
+import { localSocket } from '../../testing/local-socket';
 import { launch, passMs, tap } from '../../testing/scripted-phone';
 
 jest.mock('socket.io-client', () => jest.requireActual('../../testing/local-socket'));
@@ -65,4 +66,23 @@ test('earnings are shown by day and by week, one currency at a time', async () =
   await tap('XOF', 'radio');
   expectTexts('2,418 F CFA', '363 F CFA', '2,055 F CFA');
   expect(screen.queryByText(/€/)).toBeNull();
+});
+
+test('while online, earlier weeks can be read until an offer comes in front', async () => {
+  const days = [{ date: '2026-12-28', isToday: false, totals: [euros(300)] }];
+  const earlier = { ...EARNINGS, week: [euros(300)], days, rides: [], hasEarlier: false };
+  (await driverPhone()).on('GET /driver/earnings', ({ query }) => (query.weeksAgo ? earlier : EARNINGS));
+  await launch(<App />);
+  await tap('Go online', 'switch');
+  await tap('Earnings', 'tab');
+  expect(screen.getByRole('button', { name: 'Next week' })).toBeDisabled();
+
+  await tap('Previous week');
+  expectTexts('Week of 28 Dec 2026', '€270.00');
+  expect(screen.getByRole('button', { name: 'Previous week' })).toBeDisabled();
+
+  await act(async () => localSocket.serverSends('ride:request', OFFER));
+  await passMs(10);
+  expect(screen.getByRole('button', { name: 'Accept' })).toBeVisible();
+  expect(screen.queryByRole('tab')).toBeNull();
 });

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import { EarningsReport } from '../../components/driver/EarningsReport';
+import { WeekStepper } from '../../components/driver/WeekStepper';
 import { LoadFailure } from '../../components/kit/EmptyState';
 import { Screen } from '../../components/kit/Screen';
 import { Segmented } from '../../components/kit/Segmented';
@@ -11,19 +12,21 @@ import { useCity, useDriverProfile, useEarnings } from '../../hooks/server-data'
 
 export function EarningsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { data: earnings, error, isRefetching, refetch } = useEarnings();
+  const [weeksAgo, setWeeksAgo] = useState(0);
+  const { data: earnings, error, isRefetching, refetch } = useEarnings(weeksAgo);
   const home = useCity(useDriverProfile().data?.cityId);
   const [picked, setPicked] = useState<Currency | null>(null);
   // Currencies are never added together, so a driver who earned in two looks at one at a time.
   const earned = [...(earnings?.week ?? []), ...(earnings?.balances ?? [])].map((entry) => entry.currency);
   const currencies = [...new Set(earned)];
-  const currency = picked ?? currencies[0] ?? home?.currency;
+  const currency = currencies.find((each) => each === picked) ?? currencies[0] ?? home?.currency;
 
   return (
     <Screen
       title={t('common.tabs.earnings')}
       refreshControl={<RefreshControl refreshing={isRefetching} onRefresh={refetch} />}
     >
+      <WeekStepper weeksAgo={weeksAgo} earnings={earnings} onChange={setWeeksAgo} />
       {currency && currencies.length > 1 && (
         <Segmented
           label={t('driver.earnings.currency')}
@@ -33,7 +36,7 @@ export function EarningsScreen(): ReactElement {
         />
       )}
       {earnings && currency ? (
-        <EarningsReport earnings={earnings} currency={currency} />
+        <EarningsReport key={weeksAgo} earnings={earnings} currency={currency} />
       ) : error ? (
         <LoadFailure error={error} onRetry={refetch} />
       ) : (
