@@ -8,6 +8,7 @@ import { App } from '../../App';
 import { takeReading } from '../../services/location';
 import { endSession } from '../../services/session-life';
 import { useDeviceLocation } from '../../store/device-location';
+import { useShownBill } from '../../store/shown-bill';
 import { driverPhone, forDriver, OFFER, received, sense } from '../../testing/driver-phone';
 import { localSocket } from '../../testing/local-socket';
 import { phone } from '../../testing/phone/system';
@@ -188,4 +189,24 @@ test('the amount shown stands against later news, and is sent when only the repl
   server.on('POST /rides/ride/end', () => forDriver(completedAt(server.now())));
   await server.publish(forDriver(completedAt(server.now())));
   expect(server.callsTo('POST /rides/ride/end').map(({ body }) => body.shownFare)).toEqual([undefined, 6]);
+});
+
+test('the amount shown is offered as the cash received, and is not stated before the server has heard of it', async () => {
+  await openOnline();
+  const ride = forDriver(completedAt(server.now()));
+  await server.publish(ride);
+  act(
+    () => void useShownBill.setState({ bill: { ...ride, receipt: { ...ride.receipt!, fare: 6, total: 6 } } }),
+  );
+  await kill();
+  server.on('POST /rides/ride/end', () => UNREACHABLE);
+  await launch(<App />);
+  expect(screen.getByText('Without signal, your screen showed €6.00.')).toBeVisible();
+
+  server.on('POST /rides/ride/end', () => ride);
+  await tap('Record €6.00 received');
+  expect(server.calls.filter(({ route }) => route.startsWith('POST')).slice(-2)).toMatchObject([
+    { body: { shownFare: 6 } },
+    { body: { received: 6 } },
+  ]);
 });

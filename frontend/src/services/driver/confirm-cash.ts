@@ -6,6 +6,7 @@ import { failedWith, isUnanswered } from '../api-error';
 import { stateCash } from '../api/rides';
 import { resyncRide } from '../resync';
 import { serverNow } from '../server-clock';
+import { endWithShownFare, isAboveUnsentBill } from './shown-bill';
 
 /**
  * States the cash received, once for each prompt. Every try sends the first one's key, whatever its amount, so the
@@ -13,7 +14,9 @@ import { serverNow } from '../server-clock';
  * same prompt sends too.
  */
 export async function confirmCash(ride: Ride, received: number): Promise<void> {
-  const key = unansweredOn(ride)?.key ?? `version-${ride.version}`;
+  // Stated first, the amount that the rider paid would count as short.
+  const { version } = isAboveUnsentBill(ride) ? await endWithShownFare(ride.id) : ride;
+  const key = unansweredOn(ride)?.key ?? `version-${version}`;
   await useCashStatement.setState({ unanswered: { prompt: promptOf(ride), key, received } });
   try {
     const stated = await stateCash(ride.id, received, key);
