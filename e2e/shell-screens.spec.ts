@@ -150,6 +150,9 @@ for (const handset of handsetsFor('fr-360')) {
     await phone.tap(shift.unsent.send);
     await expect(phone.text(shift.unsent.start.title)).toBeHidden();
     await inspect('on-trip', driver.trip.toDestination);
+    await phone.tap(driver.trip.end);
+    await inspect('early-end', driver.trip.earlyMessage);
+    await phone.tap(driver.trip.notYet);
 
     await phone.page.goto('about:blank');
     await service.advance(55 * MINUTE_MS);
@@ -179,7 +182,6 @@ for (const handset of handsetsFor('fr-360')) {
     await inspect('cancelled', driver.cancelled.title);
     await phone.tap(common.done);
 
-    await phone.tap(driver.home.goOffline, 'switch');
     await phone.tap(common.tabs.earnings, 'tab');
     await inspect('earnings', driver.earnings.today);
     await phone.tap(driver.earnings.week, 'radio');
