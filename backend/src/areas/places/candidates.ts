@@ -12,21 +12,12 @@ const MOST_CANDIDATES = 28;
 const MOST_FOCUSES = 4;
 const STREET = PLACE_KINDS.indexOf('street');
 /** "rue" is in most names of a region. The rarest terms are read up to this many names in all. */
-const MOST_READ = 12_000;
+const MOST_READ = 10_000;
 /** Of the names that have only commoner terms, these are tried. */
-const SAMPLE = { first: 3000, mostImportant: 1000, nearest: { count: 80, withinM: 2000 } };
+const SAMPLE = { first: 3000, mostImportant: 500, nearest: { count: 60, withinM: 2000 } };
 
-function addUp(index: PlaceIndex, terms: Term[], points: readonly Point[]): void {
-  tally.start(index);
-  let left = MOST_READ;
-  const common = terms.filter((term) => {
-    left -= term.spellingCount;
-    if (left >= 0) tally.read(index, term, term.weight, Infinity);
-    return left < 0;
-  });
-  if (common.length === 0) return;
-
-  tally.read(index, common[0]!, 0, SAMPLE.first);
+function includeSample(index: PlaceIndex, rarest: Term, points: readonly Point[]): void {
+  tally.read(index, rarest, 0, SAMPLE.first);
   for (const spelling of index.firstSpellings.subarray(0, SAMPLE.mostImportant)) tally.include(spelling);
   for (const spots of [index.spots.street, index.spots.landmark]) {
     for (const point of points) {
@@ -34,6 +25,17 @@ function addUp(index: PlaceIndex, terms: Term[], points: readonly Point[]): void
         tally.include(index.firstSpellings[placeId]!);
     }
   }
+}
+
+function addUp(index: PlaceIndex, terms: Term[], points: readonly Point[]): void {
+  tally.start(index);
+  let left = MOST_READ;
+  const rare = terms.filter(({ spellingCount }) => (left -= spellingCount) >= 0);
+  const common = terms.slice(rare.length);
+  for (const term of rare) tally.read(index, term, term.weight, Infinity);
+  // Beside a rare word that weighs more, a name with only "rue" has no chance.
+  const [rarest] = common.filter(({ weight }) => rare.every((term) => term.weight <= weight));
+  if (rarest) includeSample(index, rarest, points);
   for (const term of common) tally.lookUp(index, term);
 }
 

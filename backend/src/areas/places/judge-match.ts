@@ -30,6 +30,7 @@ const LEAST_SURE_FIT = 0.2;
 /** Once the rider has said where, their own position hardly matters. */
 const NEARNESS_BESIDE_LOCALITY = 0.25;
 const LEAST_SLIP = 1 - LIKENESS.sameSound;
+const WEIGHT_OF_SMALL_WORD = 0.015;
 const HALF_NEAR_NUMBERS = 10;
 
 const sum = (values: readonly number[]): number => values.reduce((total, value) => total + value, 0);
@@ -166,7 +167,7 @@ export function judgeMatch(
       quality > 0 ? (1 - quality) * (query.weights[at] || WEIGHT_OF_COMMON_WORD) : 0,
     ),
   );
-  const nameWeights = match.name.map((word) => weightOf(word) || COST.straySmallWord);
+  const nameWeights = match.name.map((word) => weightOf(word) || WEIGHT_OF_SMALL_WORD);
   const wholeness = sum(nameWeights.map((weight, at) => weight * match.ofName[at]!)) / sum(nameWeights);
   const isPlaced = where.some(({ isWholeCity }) => !isWholeCity);
   const score =

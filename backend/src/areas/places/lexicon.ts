@@ -88,28 +88,27 @@ export function plainMatches(lexicon: Lexicon, typed: TypedWord): WordMatch[] {
   ];
 }
 
-/** The words of which the typed one may be a misspelling. */
+/** The words of which the typed one may be a misspelling, with at most one slip in its first letters. */
 export function misspeltMatches(lexicon: Lexicon, typed: TypedWord): WordMatch[] {
   const { length } = typed.text;
   if (length < 3 || isNumber(typed.text)) return [];
   const { letters, firstLetters } = lexicon;
   const { starts } = lexicon.texts;
   const [bits, headBits] = [letterBits(typed.text), letterBits(typed.text.slice(0, HEAD_LENGTH))];
-  const most = slipsAllowedIn(typed.text);
-  const mayBeUnfinished = typed.isLast && length >= SHORTEST_UNFINISHED_WITH_SLIP;
+  // A word that exists is seldom two slips from the one meant, or both wrong and unfinished.
+  const isWord = exactMatch(lexicon, typed.text, 1).length > 0;
+  const most = isWord ? 1 : slipsAllowedIn(typed.text);
+  const mayBeUnfinished = !isWord && typed.isLast && length >= SHORTEST_UNFINISHED_WITH_SLIP;
   const matches: WordMatch[] = [];
   for (let id = 0; id < letters.length; id++) {
-    const lacking = bits & ~letters[id]!;
-    if (!hasAtMost(most, lacking)) continue;
-    const longerBy = starts[id + 1]! - starts[id]! - length;
-    const mayBeWhole = Math.abs(longerBy) <= 2 && hasAtMost(most, letters[id]! & ~bits);
     const head = firstLetters[id]!;
-    const mayBeStart =
-      mayBeUnfinished &&
-      hasAtMost(1, lacking) &&
-      hasAtMost(1, headBits & ~head) &&
-      hasAtMost(1, head & ~headBits);
-    const quality = mayBeWhole || (mayBeStart && longerBy > 0) ? likeness(typed, wordAt(lexicon, id)) : 0;
+    if (!hasAtMost(1, headBits & ~head) || !hasAtMost(1, head & ~headBits)) continue;
+    const lacking = bits & ~letters[id]!;
+    const longerBy = starts[id + 1]! - starts[id]! - length;
+    const mayBeWhole =
+      Math.abs(longerBy) <= 2 && hasAtMost(most, lacking) && hasAtMost(most, letters[id]! & ~bits);
+    const mayBeStart = mayBeUnfinished && longerBy > 0 && hasAtMost(1, lacking);
+    const quality = mayBeWhole || mayBeStart ? likeness(typed, wordAt(lexicon, id)) : 0;
     if (quality > 0) matches.push({ first: id, end: id + 1, quality });
   }
   return matches;

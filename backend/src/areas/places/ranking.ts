@@ -20,7 +20,7 @@ export const COST = {
   /** Before a house number, it is most likely the name of a building or a firm. */
   strayWordBeforeAddress: 0.08,
   strayNumber: 0.35,
-  straySmallWord: 0.015,
+  straySmallWord: 0.04,
   /** A word is more likely part of a name than a remark about the place. */
   remark: 0.08,
   outOfOrder: 0.12,

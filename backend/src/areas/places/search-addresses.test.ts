@@ -71,6 +71,7 @@ test.each([
   ['10-12 rue des tanneurs', '10 Rue des Tanneurs'],
   ['33 rue des tanneurs', '33 Rue des Tanneurs'],
   ['44 rue labruyere', '44 Rue La Bruyère'],
+  ['44 rue labruyerre', '44 Rue La Bruyère'],
   ['10 re des taneurs pari', '10 Rue des Tanneurs'],
   ['12 rue des tanneurs', '12 Rue des Tanneurs'],
   ['12 bis rue des tanneurs', '12 b Rue des Tanneurs'],

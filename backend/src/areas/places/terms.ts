@@ -1,10 +1,10 @@
 import { exactMatch, misspeltMatches, plainMatches, type Lexicon, type WordMatch } from './lexicon';
-import { LIKENESS } from './likeness';
+import { LIKENESS, type TypedWord } from './likeness';
 import type { Mention } from './mentions';
 import type { NameIndex } from './name-index';
 import type { Query } from './read-query';
 import { WEIGHT_OF_COMMON_WORD } from './word-meanings';
-import { isNumber } from './words';
+import { isNumber, spoken } from './words';
 
 /** The words of an index that one typed word may stand for. */
 export interface Term {
@@ -16,6 +16,7 @@ export interface Term {
 
 const SHORTEST_PART = 4;
 const LONGEST_WORD = 40;
+const GLUED_ARTICLE = /^(la|le|du|de)(?=....)/;
 
 /** "lafayette" holds "fayette", and "saintlazare" holds "saint" and "lazare". */
 function partsOf(lexicon: Lexicon, text: string): WordMatch[] {
@@ -32,6 +33,15 @@ function partsOf(lexicon: Lexicon, text: string): WordMatch[] {
     );
   }
   return parts;
+}
+
+/** "lafayete" has a slip besides its missing space. */
+function guessesAt(lexicon: Lexicon, word: TypedWord): WordMatch[] {
+  const guesses = misspeltMatches(lexicon, word);
+  const rest = word.text.replace(GLUED_ARTICLE, '');
+  return guesses.length > 0 || rest === word.text
+    ? guesses
+    : misspeltMatches(lexicon, { ...word, ...spoken(rest) });
 }
 
 /** Rarest first. */
@@ -59,7 +69,7 @@ export function termsOf(
       query.isDetail[at] ||
       mentions.some(({ piece, quality }) => quality === LIKENESS.same && piece.first <= at && at < piece.end);
     // In "rue de roue", the second word is not the first again.
-    const guesses = misspeltMatches(lexicon, word).filter(({ first }) => !typedIds.includes(first));
+    const guesses = guessesAt(lexicon, word).filter(({ first }) => !typedIds.includes(first));
     const matches = plainMatches(lexicon, word).concat(guesses, partsOf(lexicon, word.text));
     return termOf(mayBeNoName ? weight / 2 : weight, matches);
   });
