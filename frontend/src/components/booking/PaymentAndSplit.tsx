@@ -2,6 +2,7 @@ import type { PaymentMethod } from '@ride-hailing/domain/api/payments';
 import type { FareOption } from '@ride-hailing/domain/api/pricing';
 import { MAX_SPLIT, sharePerPerson } from '@ride-hailing/domain/cash';
 import { toMajor, toMinor } from '@ride-hailing/domain/money';
+import { METHOD_RULES } from '@ride-hailing/domain/payment/methods';
 import type { Currency } from '@ride-hailing/domain/vocabulary';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ import { Icon } from '../kit/Icon';
 import { Segmented } from '../kit/Segmented';
 import { Row, Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
-import { maskedNumber, methodName } from '../payments/method-text';
+import { maskedNumber, METHOD_LOOKS, methodName } from '../payments/method-text';
 
 const SPLIT_COUNTS = Array.from({ length: MAX_SPLIT }, (_, index) => index + 1);
 
@@ -34,20 +35,21 @@ export function PaymentAndSplit({
   const { t } = useTranslation();
   const format = useFormat();
   const splitCount = useBookingDraft((draft) => draft.splitCount);
-  const isCash = method.type === 'CASH';
+  const { isHandedOver } = METHOD_RULES[method.type];
+  const { filledIcon, tone } = METHOD_LOOKS[method.type];
   const shareOf = (fare: number): number =>
     toMajor(sharePerPerson(toMinor(fare, currency), splitCount, currency), currency);
   const range = format.moneyRange(shareOf(option.estimateLow), shareOf(option.estimateHigh), currency);
-  const share = isCash ? t('booking.payment.cashShare', { range }) : t('booking.payment.cardShare');
+  const share = isHandedOver ? t('booking.payment.cashShare', { range }) : t('booking.payment.cardShare');
 
   return (
     <Stack gap="xs">
       <Row spread gap="sm">
         <Chip
-          icon={isCash ? 'cash' : 'card'}
-          iconColor={isCash ? 'green' : 'blue'}
+          icon={filledIcon}
+          iconColor={tone}
           trailingIcon="chevron-down"
-          label={isCash ? methodName(method) : maskedNumber(method)}
+          label={method.last4 ? maskedNumber(method) : methodName(method)}
           accessibilityLabel={t('booking.payment.change', { method: methodName(method) })}
           onPress={onChangeMethod}
         />

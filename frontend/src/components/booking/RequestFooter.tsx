@@ -53,8 +53,8 @@ function Caveat({ booking, currency }: PartProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { city, standing, payment, earlierPrice, loadError, requestError } = booking;
-  const rideId = standing?.unpaidRideId;
+  const { city, nextRide, payment, earlierPrice, loadError, requestError } = booking;
+  const rideId = nextRide?.unpaidRideId;
   if (rideId) {
     const settle = {
       label: t('booking.payment.settle'),
@@ -91,11 +91,11 @@ function Caveat({ booking, currency }: PartProps): ReactElement {
   );
 }
 
-function Balance({ booking: { standing }, currency }: PartProps): ReactElement | null {
+function Balance({ booking: { nextRide }, currency }: PartProps): ReactElement | null {
   const { t } = useTranslation();
   const rows = [
-    { label: t('booking.payment.debt'), amount: standing?.carriedDebt ?? 0 },
-    { label: t('booking.payment.credit'), amount: -(standing?.credit ?? 0) },
+    { label: t('booking.payment.debt'), amount: nextRide?.carriedDebt ?? 0 },
+    { label: t('booking.payment.credit'), amount: -(nextRide?.credit ?? 0) },
   ].filter(({ amount }) => amount !== 0);
   return rows.length > 0 ? <AmountRows rows={rows} currency={currency} /> : null;
 }

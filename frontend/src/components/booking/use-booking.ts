@@ -25,7 +25,7 @@ export interface Booking {
   /** The range that was on screen, if a renewal changed it. */
   earlierPrice: FareOption | undefined;
   payment: RidePayment | undefined;
-  standing: NextRideTerms | undefined;
+  nextRide: NextRideTerms | undefined;
   /** Why the estimate, or something else that a request needs, is missing. */
   loadError: Error | null;
   reload: () => void;
@@ -43,12 +43,12 @@ export function useBooking(): Booking {
   const cities = useServedCities();
   const city = useCity(estimate?.cityId) ?? (pickup ? cityAt(cities, pickup) : undefined);
   const methods = usePaymentMethods();
-  const standing = useNextRideTerms(estimate?.currency ?? city?.currency);
+  const nextRide = useNextRideTerms(estimate?.currency ?? city?.currency);
   const isOffline = useIsOffline();
 
   const option = estimate?.options.find((offered) => offered.kind === kind) ?? estimate?.options[0];
   const earlier = quotes.earlierOptions.find((offered) => offered.kind === option?.kind);
-  const terms = { cardsAllowed: city?.cardsAllowed ?? true, cashOnly: standing.data?.cashOnly ?? false };
+  const terms = { cardsAllowed: city?.cardsAllowed ?? true, cashOnly: nextRide.data?.cashOnly ?? false };
   const payment = methods.data && ridePayment(methods.data, paymentMethodId, terms);
 
   const booking = useMutation({
@@ -82,16 +82,16 @@ export function useBooking(): Booking {
     [],
   );
 
-  const canRequest = option && payment && standing.data && !standing.data.unpaidRideId && !isOffline;
+  const canRequest = option && payment && nextRide.data && !nextRide.data.unpaidRideId && !isOffline;
   return {
     city,
     estimate,
     option,
     earlierPrice: option && earlier && !haveSameRange(option, earlier) ? earlier : undefined,
     payment,
-    standing: standing.data,
+    nextRide: nextRide.data,
     loadError:
-      quotes.error ?? (methods.data ? null : methods.error) ?? (standing.data ? null : standing.error),
+      quotes.error ?? (methods.data ? null : methods.error) ?? (nextRide.data ? null : nextRide.error),
     reload: () => {
       void refreshQueries('nextRideTerms', 'paymentMethods');
       // A second failure shows as `loadError` again.

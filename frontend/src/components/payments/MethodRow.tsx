@@ -8,7 +8,7 @@ import { IconDisc } from '../kit/Icon';
 import { IconButton } from '../kit/IconButton';
 import { Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
-import { isExpiredCard, methodName } from './method-text';
+import { isExpiredCard, METHOD_LOOKS, methodName } from './method-text';
 
 interface MethodRowProps {
   method: PaymentMethod;
@@ -27,14 +27,15 @@ export function MethodRow({
 }: MethodRowProps): ReactElement {
   const { t } = useTranslation();
   const isCard = method.type === 'CARD';
+  const { filledIcon, tone } = METHOD_LOOKS[method.type];
   const name = methodName(method);
   const obstacle = isExpiredCard(method) ? 'payments.expired' : isCard && !acceptsCards && 'payments.notHere';
   const date = `${String(method.expMonth).padStart(2, '0')}/${String(method.expYear).slice(-2)}`;
-  const detail = isCard ? t('payments.expires', { date }) : t('payments.cashHint');
+  const detail = { CASH: t('payments.cashHint'), CARD: t('payments.expires', { date }) }[method.type];
   return (
     <View style={styles.row}>
       <ChoiceCard selected={selected} disabled={Boolean(obstacle)} onPress={onChoose} style={styles.choice}>
-        <IconDisc name={isCard ? 'card' : 'cash'} tone={isCard ? 'blue' : 'green'} />
+        <IconDisc name={filledIcon} tone={tone} />
         <Stack gap="none" grow style={isCard && styles.besideDelete}>
           <Text variant="strong">{name}</Text>
           <Text variant="caption" color={obstacle ? 'amber' : 'secondary'}>

@@ -7,9 +7,9 @@ import type { Tone } from '../../theme/theme';
 import type { IconName } from '../kit/Icon';
 
 export const METHOD_LOOKS = {
-  CASH: { name: 'common.cash', icon: 'cash-outline', tone: 'green' },
-  CARD: { name: 'common.card', icon: 'card-outline', tone: 'blue' },
-} as const satisfies Record<PaymentType, { name: string; icon: IconName; tone: Tone }>;
+  CASH: { name: 'common.cash', icon: 'cash-outline', filledIcon: 'cash', tone: 'green' },
+  CARD: { name: 'common.card', icon: 'card-outline', filledIcon: 'card', tone: 'blue' },
+} as const satisfies Record<PaymentType, { name: string; icon: IconName; filledIcon: IconName; tone: Tone }>;
 
 export function typeName(type: PaymentType): string {
   return i18n.t(METHOD_LOOKS[type].name);

@@ -2,6 +2,7 @@ import type { Ride } from '@ride-hailing/domain/api/rides';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/format';
+import { Divider } from '../kit/Card';
 import { Icon } from '../kit/Icon';
 import { Row, Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
@@ -13,8 +14,19 @@ export function isPriceAdjusted({ payment }: Ride): boolean {
   return payment.carriedDebt > 0 || payment.credit > 0;
 }
 
+/** A sheet has one in its body and one in its footer, and one of the two shows. */
+export function QuotedPrice({ ride, place }: { ride: Ride; place: 'body' | 'footer' }): ReactElement | null {
+  if (isPriceAdjusted(ride) !== (place === 'footer')) return null;
+  return (
+    <>
+      {place === 'body' && <Divider />}
+      <Price ride={ride} />
+    </>
+  );
+}
+
 /** How the ride will be paid, the promise that its price came with, and what is outside that promise. */
-export function QuotedPrice({ ride }: { ride: Ride }): ReactElement {
+function Price({ ride }: { ride: Ride }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { carriedDebt, credit } = ride.payment;

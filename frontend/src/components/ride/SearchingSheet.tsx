@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../store/connection';
 import { Button } from '../kit/Button';
-import { Divider } from '../kit/Card';
 import { Sheet } from '../kit/Sheet';
 import { Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
@@ -17,14 +16,13 @@ export function SearchingSheet({ ride, onHeightChange }: RideSheetProps): ReactE
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const cancellation = useCancellation(ride.id);
-  const isPinned = isPriceAdjusted(ride);
   return (
     <Sheet
-      restingShare={isPinned ? 0.66 : 0.62}
+      restingShare={isPriceAdjusted(ride) ? 0.66 : 0.62}
       onHeightChange={onHeightChange}
       footer={
         <>
-          {isPinned && <QuotedPrice ride={ride} />}
+          <QuotedPrice ride={ride} place="footer" />
           <Button
             label={t('ride.searching.cancel')}
             variant="danger"
@@ -45,12 +43,7 @@ export function SearchingSheet({ ride, onHeightChange }: RideSheetProps): ReactE
       </Stack>
       <SearchProgress requestedAt={ride.createdAt} />
       <RouteSummary pickup={ride.pickup} destination={ride.destination} lines={1} />
-      {!isPinned && (
-        <>
-          <Divider />
-          <QuotedPrice ride={ride} />
-        </>
-      )}
+      <QuotedPrice ride={ride} place="body" />
     </Sheet>
   );
 }

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { sizes, typography } from '../../theme/theme';
-import { Divider } from '../kit/Card';
 import { IconButton } from '../kit/IconButton';
 import { Sheet } from '../kit/Sheet';
 import { Row, Stack } from '../kit/Stack';
@@ -23,14 +22,13 @@ export function UnderWaySheet({ ride, onHeightChange }: RideSheetProps): ReactEl
   const isOnTrip = ride.status === 'IN_PROGRESS';
   const mayCancel = actionOn(ride, 'CANCEL') !== undefined;
   const share = actionOn(ride, 'SHARE') && <ShareTrip rideId={ride.id} isMain={!mayCancel} />;
-  const isPinned = isPriceAdjusted(ride);
   return (
     <Sheet
-      restingShare={isPinned ? 0.66 : 0.59}
+      restingShare={isPriceAdjusted(ride) ? 0.66 : 0.59}
       onHeightChange={onHeightChange}
       footer={
         <>
-          {isPinned && <QuotedPrice ride={ride} />}
+          <QuotedPrice ride={ride} place="footer" />
           {mayCancel ? <CancelRide ride={ride} /> : share}
         </>
       }
@@ -57,12 +55,7 @@ export function UnderWaySheet({ ride, onHeightChange }: RideSheetProps): ReactEl
           />
         )}
       </Row>
-      {!isPinned && (
-        <>
-          <Divider />
-          <QuotedPrice ride={ride} />
-        </>
-      )}
+      <QuotedPrice ride={ride} place="body" />
     </Sheet>
   );
 }

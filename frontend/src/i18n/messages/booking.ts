@@ -112,7 +112,7 @@ export const en = {
     cardShare: 'Your card pays it all; shares come after the trip',
     cashInstead: {
       city: "Cards aren't accepted in {{city}}, so this ride is paid in cash.",
-      standing: 'This ride must be paid in cash, because an earlier payment is not settled.',
+      debt: 'This ride must be paid in cash, because an earlier payment is not settled.',
       expired: 'Your card has expired, so this ride is paid in cash.',
     },
     credit: 'Your credit, taken off the fare',
@@ -236,7 +236,7 @@ export const fr: typeof en = {
     cardShare: 'Vous réglez tout, puis partagez à l’arrivée',
     cashInstead: {
       city: 'La carte n’est pas acceptée à {{city}} : cette course se paie en espèces.',
-      standing: 'Cette course se paie en espèces, car un paiement précédent n’est pas réglé.',
+      debt: 'Cette course se paie en espèces, car un paiement précédent n’est pas réglé.',
       expired: 'Votre carte a expiré : cette course se paie en espèces.',
     },
     credit: 'Votre avoir, déduit du prix',

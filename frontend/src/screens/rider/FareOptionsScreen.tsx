@@ -34,8 +34,8 @@ export function FareOptionsScreen({ navigation }: ScreenProps<'FareOptions'>): R
   const now = useServerNow(MINUTE_MS / 4);
   const { inset, onTopLayout, onSheetHeight } = useMapInset();
 
-  const { estimate, option, loadError, payment, standing, earlierPrice } = booking;
-  const isCrowded = payment?.cashInstead || earlierPrice || standing?.carriedDebt || standing?.credit;
+  const { estimate, option, loadError, payment, nextRide, earlierPrice } = booking;
+  const isCrowded = payment?.cashInstead || earlierPrice || nextRide?.carriedDebt || nextRide?.credit;
   const boundary = failedWith(loadError, 'DESTINATION_OUTSIDE_AREA') ? booking.city : undefined;
   const etaS = option?.pickupEtaS ?? null;
   const arrival = option && estimate ? arrivalOf(option, estimate, now) : null;
