@@ -1,4 +1,6 @@
 import { restoreLanguage } from '../i18n/language';
+// Only late screens use this store, and it must exist when the others are read back.
+import '../store/cash-statement';
 import { useSession } from '../store/session';
 import { restoreSavedStores } from '../store/session-stores';
 import { watchConnectivity } from './connectivity';

@@ -11,6 +11,7 @@ export const SESSION_KEY_PREFIX = 'session:';
 
 const resets: (() => void)[] = [];
 const restores: (() => Promise<void> | void)[] = [];
+let isRestored = false;
 
 /** A store that goes back to `initial` at sign-out. */
 export function createSessionStore<State extends object>(initial: State): Store<State> {
@@ -49,6 +50,8 @@ export function createSavedStore<State extends object>(
   schemas: FieldSchemas<NoInfer<State>>,
   migration?: Migration,
 ): Store<State> {
+  // The browser tests fail on this.
+  if (isRestored) console.error(`The store "${name}" loads too late to be read back.`);
   const options = savedAs<State, State>(SESSION_KEY_PREFIX + name, schemas, migration);
   const store = create<State>()(persist(() => initial, { ...options, skipHydration: true }));
   resets.push(() => store.setState(initial, true));
@@ -57,6 +60,7 @@ export function createSavedStore<State extends object>(
 }
 
 export async function restoreSavedStores(): Promise<void> {
+  isRestored = true;
   await Promise.all(restores.map((restore) => restore()));
 }
 
