@@ -35,6 +35,12 @@ export interface PlaceIndex extends NameIndex {
 export function indexPlaces(unsorted: readonly KnownPlace[], advance?: Advance): PlaceIndex {
   const places = unsorted.toSorted((a, b) => b.importance - a.importance);
   const zones = numbered(zoneKey);
+  // The names take about as long as all the other parts together.
+  let partsDone = 0;
+  const counted = <Part>(part: Part): Part => {
+    advance?.(0.5 + (0.5 * ++partsDone) / (PLACE_GROUPS.length + 3));
+    return part;
+  };
   const spotsOf = (group: PlaceGroup): Spots =>
     indexSpots(places, (place) =>
       groupOf(place.kind) === group ? (place.course ?? packPoints([place])) : undefined,
@@ -49,8 +55,8 @@ export function indexPlaces(unsorted: readonly KnownPlace[], advance?: Advance):
     return values;
   };
   return {
-    ...indexNames(places, advance),
-    names: packStrings(places.map((place) => place.name)),
+    ...indexNames(places, (share) => advance?.(share / 2)),
+    names: counted(packStrings(places.map((place) => place.name))),
     lats: column(Float64Array, (place) => place.lat),
     lngs: column(Float64Array, (place) => place.lng),
     kinds: column(Uint8Array, (place) => PLACE_KINDS.indexOf(place.kind)),
@@ -60,9 +66,11 @@ export function indexPlaces(unsorted: readonly KnownPlace[], advance?: Advance):
     zoneIds: column(Uint32Array, (place) => zones.idOf(place.zone ?? NO_ZONE)),
     zones: zones.values,
     surveyedStreets: places.filter(({ kind, approximate }) => kind === 'street' && !approximate).length,
-    houses: indexHouses(places),
-    localities: indexLocalities(places),
-    spots: Object.fromEntries(PLACE_GROUPS.map((group) => [group, spotsOf(group)])) as PlaceIndex['spots'],
+    houses: counted(indexHouses(places)),
+    localities: counted(indexLocalities(places)),
+    spots: Object.fromEntries(
+      PLACE_GROUPS.map((group) => [group, counted(spotsOf(group))]),
+    ) as PlaceIndex['spots'],
   };
 }
 

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { readFile, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { deserialize, serialize } from 'node:v8';
 import type { Log } from '../../platform/log';
 import type { Advance } from '../import/progress';
+import { readColumns, writeColumns } from './column-file';
 import { placesInFirstFormat } from './first-places-format';
 import type { KnownPlace } from './place';
 import { indexPlaces, type PlaceIndex } from './place-index';
@@ -14,15 +14,16 @@ export const PLACES_FILE = 'places-2.bin';
 const FIRST_FORMAT_FILE = 'places.bin';
 
 export function savePlaces(folder: string, places: readonly KnownPlace[], advance?: Advance): Promise<void> {
-  return writeFile(join(folder, PLACES_FILE), serialize(indexPlaces(places, advance)));
+  return writeColumns(join(folder, PLACES_FILE), indexPlaces(places, advance));
 }
 
 /** The source of an import is not kept, so one by release 1.0.0 is indexed again from its own file, which stays. */
 async function converted(folder: string, log: Log): Promise<PlaceIndex> {
+  log.warn({ folder }, 'converting the places of an import by release 1.0.0; a region takes a minute');
   const index = indexPlaces(placesInFirstFormat(await readFile(join(folder, FIRST_FORMAT_FILE))));
   const draft = join(folder, `${PLACES_FILE}.${randomUUID()}`);
   try {
-    await writeFile(draft, serialize(index), { flush: true });
+    await writeColumns(draft, index);
     await rename(draft, join(folder, PLACES_FILE));
   } catch (error) {
     log.warn({ err: error, folder }, 'converted places cannot be saved, and will be converted at each start');
@@ -33,5 +34,5 @@ async function converted(folder: string, log: Log): Promise<PlaceIndex> {
 
 export async function loadPlaces(folder: string, log: Log): Promise<PlaceIndex> {
   const file = join(folder, PLACES_FILE);
-  return existsSync(file) ? (deserialize(await readFile(file)) as PlaceIndex) : converted(folder, log);
+  return existsSync(file) ? ((await readColumns(file)) as PlaceIndex) : converted(folder, log);
 }

@@ -1,3 +1,7 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { PACKED_TILES } from './pack-tiles';
+
 // Valhalla writes its settings with a Python script, which operators may not have. It also insists on limits for
 // every kind of travel and request, used or not, and crashes when some are missing.
 
@@ -46,10 +50,13 @@ const SERVICE_LIMITS = {
 export const SEARCH_CUTOFF_M = 300;
 
 export function valhallaSettings(graphFolder: string): Record<string, unknown> {
+  const packed = join(graphFolder, PACKED_TILES);
   return {
     logging: { type: '' },
     mjolnir: {
       tile_dir: graphFolder,
+      // Tiles are loose while they are being built, and in imports by release 1.0.0.
+      ...(existsSync(packed) && { tile_extract: packed }),
       // Two threads build, which leaves a running server some of the machine.
       concurrency: 2,
       id_table_size: 1_000_000,

@@ -3,6 +3,7 @@ import { mkdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
+import { packTiles } from './pack-tiles';
 import { valhallaSettings } from './valhalla-settings';
 
 const PACKAGE = '@valhallajs/valhallajs';
@@ -66,4 +67,5 @@ export async function buildRoadGraph(
   mkdirSync(folder);
   const settings = JSON.stringify(valhallaSettings(folder));
   await promisify(execFile)(builder, ['--inline-config', settings, extractFile], { signal });
+  await packTiles(folder);
 }
