@@ -3,7 +3,7 @@ import { findHouse } from './house-index';
 import { addressOf } from './house-number';
 import { LIKENESS } from './likeness';
 import type { NameMatch } from './match-name';
-import { fitOf, type Mention } from './mentions';
+import { fitOf, isSaidElsewhere, type Mention } from './mentions';
 import type { KnownPlace } from './place';
 import { placeAt, type PlaceIndex } from './place-index';
 import { COST, nearness, WORTH } from './ranking';
@@ -25,8 +25,6 @@ export interface Hit {
   isDoubtful: boolean;
 }
 
-/** Below this, a place is not where the rider said that it is. */
-const LEAST_SURE_FIT = 0.2;
 /** Once the rider has said where, their own position hardly matters. */
 const NEARNESS_BESIDE_LOCALITY = 0.25;
 const LEAST_SLIP = 1 - LIKENESS.sameSound;
@@ -68,6 +66,7 @@ interface Strays {
   /** Of the words that nothing explains, leaving out those before a house number. */
   weight: number;
   hasAny: boolean;
+  postcodes: string[];
   /** The rider typed "place", and this is an avenue. */
   isOtherType: boolean;
 }
@@ -80,11 +79,13 @@ function straysOf(
   where: readonly Mention[],
   house?: TypedNumber,
 ): Strays {
-  const strays = { cost: 0, weight: 0, hasAny: false, isOtherType: false };
+  const strays: Strays = { cost: 0, weight: 0, hasAny: false, postcodes: [], isOtherType: false };
   const isStreet = place.kind === 'street' || place.kind === 'address';
   query.words.forEach(({ text, isLast }, at) => {
     if (!isFree[at]) return;
     const weight = query.weights[at]!;
+    if (text.length === place.zone?.postcode?.length && isNumber(text) && !query.isDetail[at])
+      strays.postcodes.push(text);
     const isArrondissement =
       isNumber(text) &&
       (isOrdinalEnding(query.words[at + 1]?.text ?? '') || where.some(({ piece }) => piece.end === at));
@@ -95,6 +96,7 @@ function straysOf(
         isLast && !isOrdinalEnding(text) ? COST.strayWord * WEIGHT_OF_COMMON_WORD : COST.straySmallWord;
     } else if (isNumber(text)) {
       strays.cost += house ? COST.remark : COST.strayNumber;
+      strays.weight += house ? 0 : weight;
     } else if (isStreet && isStreetType(text)) {
       strays.cost += COST.strayWord * weight;
       strays.isOtherType ||= house === undefined || at >= house.end;
@@ -185,6 +187,6 @@ export function judgeMatch(
   const isOtherStreet =
     strays.isOtherType && match.name.some((word, at) => isStreetType(word) && !match.ofName[at]);
   const isFarFetched = match.ofTyped.some((quality) => quality > 0 && quality < LIKENESS.slip);
-  const isElsewhere = fits.some((one) => one < LEAST_SURE_FIT);
+  const isElsewhere = isSaidElsewhere(where, strays.postcodes, place, place.zone!);
   return { place, score, isDoubtful: strays.weight > 0 || isOtherStreet || isFarFetched || isElsewhere };
 }

@@ -17,6 +17,7 @@ const HEADINGS = {
   suffix: 'rep, suffixe, suffix',
   street: 'nom voie, voie nom, street, streetname, street name, straatnaam',
   town: 'nom commune, commune nom, municipality name, commune, city, town, ville, gemeente',
+  postTown: 'postname',
   postcode: 'code postal, postcode, postal code, zip',
   communeCode: 'code commune, commune code, code insee',
   status: 'status',

@@ -11,6 +11,7 @@ export interface Locality extends Point {
   spreadM: number;
   /** A town that the data puts places in, so that a place in another town is known not to be in it. */
   isStated: boolean;
+  isTown: boolean;
 }
 
 /** Each locality's whole name is one word of the lexicon. */
@@ -44,25 +45,22 @@ function statedLocalities(places: readonly KnownPlace[]): Locality[] {
     const middle = middleOf(inside);
     const meanM = inside.reduce((sum, place) => sum + metresBetween(middle, place), 0) / inside.length;
     const spreadM = Math.max(LEAST_SPREAD_M.stated, 2 * meanM);
-    return {
-      ...middle,
-      key: localityKey(wordsOf(name)),
-      spreadM,
-      isStated: name !== inside[0]!.zone!.postcode,
-    };
+    const isTown = name !== inside[0]!.zone!.postcode;
+    return { ...middle, key: localityKey(wordsOf(name)), spreadM, isStated: isTown, isTown };
   });
 }
 
 function namedLocalities(places: readonly KnownPlace[]): Locality[] {
   return places
     .filter(({ kind }) => groupOf(kind) === 'area')
-    .flatMap(({ name, aliases = [], lat, lng, coreM = 0 }) =>
+    .flatMap(({ name, kind, aliases = [], lat, lng, coreM = 0 }) =>
       [name, ...aliases].map((spelling) => ({
         lat,
         lng,
         key: localityKey(wordsOf(spelling)),
         spreadM: Math.max(LEAST_SPREAD_M.named, 3 * coreM),
         isStated: false,
+        isTown: kind === 'town',
       })),
     );
 }

@@ -36,11 +36,19 @@ function joinedLikeness(typed: Piece, word: Word): number {
   return quality >= LIKENESS.slipInLongWord ? quality * JOINED_SHARE : 0;
 }
 
+/** An article is too short to be guessed at, though it may be half typed. */
+function smallWordLikeness({ text, isLast }: Piece, word: Word): number {
+  if (text === word.text) return LIKENESS.same;
+  return isLast && word.text.startsWith(text) ? LIKENESS.unfinished : 0;
+}
+
 function answersTo(word: Word, { words, joined }: Query): Answered['answers'] {
   const answers: Answered['answers'] = [];
   for (const piece of words) {
-    const mustBeSame = (isSmallWord(piece.text) && !piece.isLast) || isSmallWord(word.text);
-    const quality = mustBeSame ? Number(piece.text === word.text) : likeness(piece, word);
+    const quality =
+      isSmallWord(word.text) || (isSmallWord(piece.text) && !piece.isLast)
+        ? smallWordLikeness(piece, word)
+        : likeness(piece, word);
     if (quality > 0) answers.push({ piece, quality });
   }
   for (const piece of joined) {

@@ -23,6 +23,8 @@ const MOST_LOCALITIES = 30;
 const AT_CENTRE_M = 200;
 /** How well a place fits a locality, when that is known and when only the distance is. */
 const FIT = { inside: 1, atItsMiddle: 0.85, inTheCity: 0.5, inAnotherTown: 0.1 };
+const LEAST_SURE_FIT = 0.2;
+const REGION_DIGITS = 2;
 const COUNTRY_NAMES = ['fr', 'en', 'nl', 'pt', 'ar'].map(
   (language) => new Intl.DisplayNames(language, { type: 'region' }),
 );
@@ -118,4 +120,29 @@ export function fitOf({ piece, localities, isWholeCity }: Mention, point: Point,
     stated.length > 0 &&
     !stated.some(({ key }) => towns.includes(withoutArrondissement(key)));
   return isElsewhere ? Math.min(FIT.inAnotherTown, byDistance) : byDistance;
+}
+
+/**
+ * Whether a place may well not be where the rider said: it is far from there, or has another town's name or another
+ * region's postcode. The right district or postcode settles it, since people name a town by its parts.
+ */
+export function isSaidElsewhere(
+  where: readonly Mention[],
+  strayPostcodes: readonly string[],
+  point: Point,
+  zone: Zone,
+): boolean {
+  const local = where.filter(({ isWholeCity }) => !isWholeCity);
+  const fits = local.map((mention) => fitOf(mention, point, zone));
+  if (fits.some((fit) => fit < LEAST_SURE_FIT)) return true;
+  if (fits.includes(FIT.inside)) return false;
+  const towns = keysOf(zone).map(withoutArrondissement);
+  const isOtherTown = ({ key, isTown }: Locality): boolean =>
+    isTown && !isNumber(key) && !towns.includes(withoutArrondissement(key));
+  // A firm's own postcode is in no address file, but starts as its neighbours' do.
+  const region = zone.postcode?.slice(0, REGION_DIGITS) ?? '';
+  return (
+    (zone.towns.length > 0 && local.some(({ localities }) => localities.every(isOtherTown))) ||
+    strayPostcodes.some((postcode) => !postcode.startsWith(region))
+  );
 }

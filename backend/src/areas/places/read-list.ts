@@ -96,7 +96,11 @@ function kindIn(row: Row): PlaceKind {
 }
 
 function zoneIn(row: Row): Zone {
-  return { towns: row.texts('town').map(labelFrom), postcode: labelFrom(row.code('postcode')) || undefined };
+  const towns = row.texts('town');
+  return {
+    towns: (towns.length > 0 ? [...new Set([...towns, ...row.texts('postTown')])] : []).map(labelFrom),
+    postcode: labelFrom(row.code('postcode')) || undefined,
+  };
 }
 
 /** Some rows of BAN repeat their number in the street's name: 15, p1, "15P1 Rue Pierre Larousse". */

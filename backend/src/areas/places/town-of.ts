@@ -4,11 +4,13 @@ import { placeAt, zoneAt, type PlaceIndex } from './place-index';
 import { spotsAround } from './spots';
 
 const NEIGHBOURS = { count: 4, withinM: 200 };
-const AREAS = { count: 30, withinM: 5000 };
+const AREAS = { count: 40, withinM: 12_000 };
 /** For an area whose size is not known. */
 const USUAL_CORE_M = 500;
 /** A town can reach this many times further than its core. */
 const WIDEST_REACH = 2.5;
+/** A suburb's middle is often close to its border with the big town. */
+const SURE_SHARE_OF_SUBURB = 0.5;
 
 export function withoutArrondissement(town: string): string {
   return town.replace(/\s+\d.*/, '');
@@ -31,11 +33,13 @@ export function areaSurelyAt(indexes: readonly PlaceIndex[], point: Point): stri
   const areas = indexes
     .flatMap((index) => spotsAround(index.spots.area, point, AREAS).map((nearby) => ({ index, ...nearby })))
     .sort((a, b) => a.distanceM - b.distanceM);
-  for (const { index, placeId, distanceM } of areas) {
-    const coreM = index.coresM[placeId] || USUAL_CORE_M;
-    if (distanceM > coreM * WIDEST_REACH) continue;
+  const inReach = areas
+    .map((area) => ({ ...area, coreM: area.index.coresM[area.placeId] || USUAL_CORE_M }))
+    .filter(({ distanceM, coreM }) => distanceM <= coreM * WIDEST_REACH);
+  for (const { index, placeId, distanceM, coreM } of inReach) {
     const { name, kind } = placeAt(index, placeId);
-    if (distanceM <= coreM) return name;
+    const isSuburb = kind === 'town' && inReach.some((other) => other.coreM > coreM * WIDEST_REACH);
+    if (distanceM <= (isSuburb ? coreM * SURE_SHARE_OF_SUBURB : coreM)) return name;
     if (kind === 'town') return undefined;
   }
   return undefined;

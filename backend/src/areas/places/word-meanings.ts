@@ -22,7 +22,7 @@ const STREET_TYPES = [
   'esplanade',
   'galerie',
   'promenade prom',
-  'lotissement lot',
+  'lotissement',
   'sentier sente',
   'ruelle',
   'voie',
@@ -101,7 +101,7 @@ const SMALL_WORDS = setOf(
 /** Words for a part of a building or for the post. Each may have a number or a letter with it: "bât A", "3e étage". */
 const DETAIL_WORDS = setOf(
   'app appart appartement appt apt apto bat batiment bloc boite bp bte bureau bus cedex code cs ' +
-    'digicode droite entree esc escalier etage etg floor gauche hall interphone porte rdc tsa verdieping',
+    'digicode droite entree esc escalier etage etg floor gauche hall interphone porte rdc tel tsa verdieping',
 );
 const NUMBER_SIGNS = setOf('n no nr num numero رقم');
 const ARRONDISSEMENT = setOf('arrondissement arr arrdt');
