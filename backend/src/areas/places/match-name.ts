@@ -89,8 +89,11 @@ function inOrderOfTrust(pairings: Pairing[]): Pairing[] {
 
 function pairOff(answered: readonly Answered[], query: Query): NameMatch {
   const name = answered.map(({ word }) => word);
-  const isHouseNumber = ({ piece, first }: Pairing): boolean =>
-    first > 0 && isNumber(piece.text) && isStreetType(query.words[piece.end]?.text ?? '');
+  const isHouseNumber = ({ piece, first, end }: Pairing): boolean =>
+    first > 0 &&
+    !isStreetType(name[end]?.text ?? '') &&
+    isNumber(piece.text) &&
+    isStreetType(query.words[piece.end]?.text ?? '');
   const pairings = joinedPairings(name, query);
   answered.forEach(({ answers }, first) => {
     for (const { piece, quality } of answers) pairings.push({ piece, quality, first, end: first + 1 });
