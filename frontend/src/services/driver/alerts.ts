@@ -61,7 +61,7 @@ function ringForUnsentSteps(): () => void {
   });
 }
 
-function newsOf(ride: Ride, before: Ride): Text | null {
+function noticeOf(ride: Ride, before: Ride): Text | null {
   if (ride.status === 'CANCELLED') {
     const isOwnDoing = ride.cancelCause === 'NO_SHOW' || ride.cancelCause === 'BREAKDOWN';
     const body = ride.cancelCause ? i18n.t(`driver.cancelled.${ride.cancelCause}`) : undefined;
@@ -79,13 +79,13 @@ function ringForNews(): () => void {
   let stop: (() => void) | undefined;
   function tell(text: Text): void {
     stop?.();
-    stop = ring({ id: 'news', tune: 'notice', ...text });
+    stop = ring({ id: 'notice', tune: 'notice', ...text });
   }
   return stopAll([
     useRideStore.subscribe(({ ride }, before) => {
       const driven = rideBeingDriven(before);
-      const news = driven && ride?.id === driven.id && newsOf(ride, driven);
-      if (news) tell(news);
+      const notice = driven && ride?.id === driven.id && noticeOf(ride, driven);
+      if (notice) tell(notice);
     }),
     useDriver.subscribe(({ stoppedBy }, before) => {
       if (stoppedBy && before.online)
