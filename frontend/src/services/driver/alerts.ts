@@ -75,7 +75,7 @@ function noticeOf(ride: Ride, before: Ride): Text | null {
 }
 
 /** What happens to a driver without their doing. Its notification outlives the shift that it may have ended. */
-function ringForNews(): () => void {
+function ringForNotices(): () => void {
   let stop: (() => void) | undefined;
   function tell(text: Text): void {
     stop?.();
@@ -101,5 +101,5 @@ function ringForNews(): () => void {
 /** Returns the function that stops it. */
 export function ringForDriver(): () => void {
   prepareToRing();
-  return stopAll([ringForOffers(), ringForUnsentSteps(), ringForNews()]);
+  return stopAll([ringForOffers(), ringForUnsentSteps(), ringForNotices()]);
 }
