@@ -12,6 +12,10 @@ import {
 import type { CancelCause, Canceller, RideStatus } from './vocabulary';
 
 export const MATCH_RADIUS_M = 5000;
+/** With roads, this many of the closest cars are compared by driving time. */
+export const CLOSEST_FEW = 4;
+/** Among searches that could use one driver, a second waited counts as this much nearer. */
+export const METRES_PER_SECOND_WAITED = 5;
 /** Within this distance a driver counts as being at the pickup. */
 export const AT_PICKUP_M = 200;
 

@@ -21,10 +21,10 @@ const OVERDUE_PAUSE_MS = SECOND_MS / 4;
 const BATCH = 1000;
 const PARALLEL_RIDES = 4;
 
-const { id, riderId, pickup, kind, offers, createdAt, dueAt } = rides;
+const { id, cityId, riderId, pickup, kind, offers, createdAt, dueAt } = rides;
 const selectSearches = statement({}, (orm) =>
   orm
-    .select({ id, riderId, pickup, kind, offers, createdAt, dueAt })
+    .select({ id, cityId, riderId, pickup, kind, offers, createdAt, dueAt })
     .from(rides)
     .where(sql`${rides.status} = 'REQUESTED'`)
     .orderBy(dueAt)

@@ -10,7 +10,7 @@ import { seats, type RideRow } from '../rides/tables';
 const FIRST_ROUND_CANDIDATES = 4;
 const MAX_ROUNDS = 10;
 
-export type Search = Pick<RideRow, 'id' | 'riderId' | 'pickup' | 'kind' | 'offers'>;
+export type Search = Pick<RideRow, 'id' | 'riderId' | 'pickup' | 'kind' | 'cityId' | 'offers'>;
 
 // Scalar subqueries leave the planner only the primary keys, whatever its statistics say, and let it keep one plan.
 const firstFreeOf = (ids: SQL): SQL => sql`(
@@ -33,12 +33,18 @@ const seatFirstFree = statement({ ids: ID_LIST, rideId: seats.rideId }, (orm, { 
 /** The index says who is near, in ever longer lists, and `pick` asks the database which of them is free. */
 async function nearestFree(
   ctx: RidesContext,
-  { riderId, offers, pickup: point, kind }: Search,
+  { riderId, offers, pickup: point, kind, cityId }: Search,
   pick: (ids: string[]) => Promise<string | undefined>,
 ): Promise<NearbyDriver | undefined> {
   const except = new Set([riderId!, ...offers.map((offer) => offer.driverId)]);
   for (let round = 0, limit = FIRST_ROUND_CANDIDATES; round < MAX_ROUNDS; round++, limit *= 2) {
-    const near = await ctx.positions.nearest({ point, kind, limit, except });
+    const near = await ctx.positions.nearest({
+      point,
+      kind,
+      countryCode: ctx.cities.get(cityId).countryCode,
+      limit,
+      except,
+    });
     const picked = near.length > 0 && (await pick(near.map(({ driverId }) => driverId)));
     if (picked || near.length < limit) return near.find(({ driverId }) => driverId === picked);
     for (const { driverId } of near) except.add(driverId);

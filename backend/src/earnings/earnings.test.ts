@@ -1,4 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
+import { editDriver } from '../../test/drivers';
 import { sharedServer } from '../../test/each-test';
 import { DAKAR, newDriver, newRider, PARIS, type TestDriver } from '../../test/people';
 import { started } from '../../test/rides';
@@ -81,8 +82,9 @@ test.each([
 });
 
 test("a ride abroad counts on its own city's date, in its own currency", async () => {
-  const driver = await newDriver(server);
+  const driver = await newDriver(server, { cityId: 'dakar' });
   await rideAt('2061-06-07T23:30Z', driver, DAKAR);
+  await editDriver(server, driver, { cityId: 'paris' });
   await rideAt('2061-06-07T23:40Z', driver);
   const { days, week } = await earningsOf(driver);
   const inFrancs = { currency: 'XOF', gross: 700, commission: 105, net: 595 };

@@ -13,6 +13,7 @@ export interface Duty {
   online: boolean;
   verified: boolean;
   kinds: ServiceKind[];
+  cityId: string;
 }
 
 declare module '../platform/bus' {

@@ -18,8 +18,9 @@ export async function findDriver(executor: Executor, userId: string): Promise<Dr
   return (await selectDrivers(executor, { ids: [userId] }))[0];
 }
 
-export function dutyOf(driver: Pick<DriverRow, 'online' | 'verificationStatus' | 'kinds'>): Duty {
-  return { online: driver.online, verified: driver.verificationStatus === 'VERIFIED', kinds: driver.kinds };
+export function dutyOf(driver: Pick<DriverRow, 'online' | 'verificationStatus' | 'kinds' | 'cityId'>): Duty {
+  const { online, verificationStatus, kinds, cityId } = driver;
+  return { online, verified: verificationStatus === 'VERIFIED', kinds, cityId };
 }
 
 export function photoUrlOf(photoId: string | null): string | null {

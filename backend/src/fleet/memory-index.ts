@@ -6,6 +6,7 @@ import type { ServiceKind } from '@ride-hailing/domain/vocabulary';
 import type { PlatformContext } from '../platform/context';
 import {
   POSITION_LIFE_MS,
+  type ListedDriver,
   type MoveDriver,
   type NearbyDriver,
   type NearbyQuery,
@@ -18,10 +19,8 @@ const CELLS_PER_ROW = 360 / CELL_DEGREES;
 const MAX_RINGS = 30;
 const NO_CELL = 2 ** 31 - 1;
 
-interface Entry {
-  driverId: string;
-  position: Position;
-  kinds: readonly ServiceKind[];
+interface Entry extends ListedDriver {
+  countryCode: string;
   cell: number;
 }
 
@@ -46,11 +45,17 @@ export function createMemoryIndex({ clock, jobs }: Pick<PlatformContext, 'clock'
     entries.delete(driverId);
   }
 
-  function place(driverId: string, position: Position, kinds: readonly ServiceKind[]): MoveDriver {
-    const entry = entries.get(driverId) ?? { driverId, position, kinds, cell: NO_CELL };
+  function place(
+    driverId: string,
+    position: Position,
+    kinds: readonly ServiceKind[],
+    countryCode: string,
+  ): MoveDriver {
+    const entry = entries.get(driverId) ?? { driverId, position, kinds, countryCode, cell: NO_CELL };
     function move(): void {
       entry.position = position;
       entry.kinds = kinds;
+      entry.countryCode = countryCode;
       const cell = cellAt(position.lat, position.lng);
       if (cell === entry.cell) return;
       if (entry.cell !== NO_CELL) leaveCell(entry);
@@ -65,16 +70,24 @@ export function createMemoryIndex({ clock, jobs }: Pick<PlatformContext, 'clock'
     return move;
   }
 
-  function nearest({ point, kind, limit, withinM = MATCH_RADIUS_M, except }: NearbyQuery): NearbyDriver[] {
+  function takesOffersIn(countryCode: string): (entry: Entry) => boolean {
     const staleAt = clock.now() - FIX_STALE_MS;
+    return (entry) =>
+      entry.kinds.length > 0 && entry.position.ts > staleAt && entry.countryCode === countryCode;
+  }
+
+  function nearest(query: NearbyQuery): NearbyDriver[] {
+    const { point, kind, limit, withinM = MATCH_RADIUS_M, except } = query;
+    const takesOffers = takesOffersIn(query.countryCode);
     const centre = cellAt(point.lat, point.lng);
     // Cells are narrowest from east to west, and narrower still on the side nearer the pole.
     const cellWidthM = metresPerDegreeEast(Math.abs(point.lat) + CELL_DEGREES * MAX_RINGS) * CELL_DEGREES;
     const found: NearbyDriver[] = [];
 
     function collect(cell: number): void {
-      for (const { driverId, position, kinds } of cells.get(cell) ?? []) {
-        if (position.ts <= staleAt || !kinds.includes(kind) || except?.has(driverId)) continue;
+      for (const entry of cells.get(cell) ?? []) {
+        const { driverId, position, kinds } = entry;
+        if (!takesOffers(entry) || !kinds.includes(kind) || except?.has(driverId)) continue;
         const distanceM = metresBetween(point, position);
         if (distanceM <= withinM) found.push({ driverId, distanceM });
       }
@@ -107,5 +120,6 @@ export function createMemoryIndex({ clock, jobs }: Pick<PlatformContext, 'clock'
       return entry ? { ...entry.position } : null;
     },
     nearest: async (query) => nearest(query),
+    listed: async (countryCode) => [...entries.values()].filter(takesOffersIn(countryCode)),
   };
 }

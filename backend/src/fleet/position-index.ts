@@ -8,13 +8,20 @@ export interface NearbyDriver {
   distanceM: number;
 }
 
+export interface ListedDriver {
+  driverId: string;
+  position: Position;
+  kinds: readonly ServiceKind[];
+}
+
 export interface NearbyQuery {
   point: Point;
   kind: ServiceKind;
+  countryCode: string;
   limit: number;
   /** The match radius by default. */
   withinM?: number;
-  except?: ReadonlySet<string>;
+  except?: Pick<ReadonlySet<string>, 'has'>;
 }
 
 /** How long a position is remembered: past the longest silence that any rule asks about. */
@@ -25,10 +32,12 @@ export type MoveDriver = () => void;
 
 /** Where drivers are. It proposes who is near; the database decides who is free. */
 export interface PositionIndex {
-  /** `kinds` is what the driver can be offered now: none when offline or on a ride. */
-  place(driverId: string, position: Position, kinds: readonly ServiceKind[]): MoveDriver;
+  /** `kinds` is what the driver can be offered now, in that country: none when offline or on a ride. */
+  place(driverId: string, position: Position, kinds: readonly ServiceKind[], countryCode: string): MoveDriver;
   get(driverId: string): Promise<Position | null>;
   /** Drivers within the match radius who have a fresh fix and offer the kind, nearest first. */
   nearest(query: NearbyQuery): Promise<NearbyDriver[]>;
+  /** All of a country's drivers who have a fresh fix and offer some kind. Their positions keep moving. */
+  listed(countryCode: string): Promise<ListedDriver[]>;
   forget(driverId: string): void;
 }

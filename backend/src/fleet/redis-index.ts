@@ -1,12 +1,10 @@
-import type { Position } from '@ride-hailing/domain/api/common';
-import type { ServiceKind } from '@ride-hailing/domain/vocabulary';
 import type { NodeContext } from '../platform/context';
 import { outage } from '../platform/outage';
 import type { RedisLink } from '../platform/redis/link';
 import { createMemoryIndex } from './memory-index';
 import { POSITION_LIFE_MS, type PositionIndex } from './position-index';
 
-type Placing = [driverId: string, position: Position, kinds: readonly ServiceKind[]];
+type Placing = Parameters<PositionIndex['place']>;
 
 /** Redis holds every driver's last position. Each node searches its own copy, which it loads once and then keeps up to date. */
 export function createRedisIndex(
@@ -25,8 +23,9 @@ export function createRedisIndex(
   async function load(): Promise<void> {
     const spans = await Promise.all(liveKeys().map((key) => commands.hvals(key))).catch(outage);
     for (const stored of spans.flat()) {
-      const [driverId, position, kinds] = JSON.parse(stored) as Placing;
-      if (position.ts >= ((await copy.get(driverId))?.ts ?? 0)) copy.place(driverId, position, kinds);
+      const placing = JSON.parse(stored) as Placing;
+      const [driverId, position] = placing;
+      if (position.ts >= ((await copy.get(driverId))?.ts ?? 0)) copy.place(...placing);
     }
   }
 
@@ -69,6 +68,7 @@ export function createRedisIndex(
     },
     get: (driverId) => loaded().then(() => copy.get(driverId)),
     nearest: (query) => loaded().then(() => copy.nearest(query)),
+    listed: (countryCode) => loaded().then(() => copy.listed(countryCode)),
     forget: (driverId) => bus.publish('position-forgotten', { driverId }),
   };
 }

@@ -7,7 +7,12 @@ import type { Identity } from '../platform/identity';
 import { dutyOf, findDriver } from './drivers';
 import { drivers } from './tables';
 
-const duty = { online: drivers.online, verificationStatus: drivers.verificationStatus, kinds: drivers.kinds };
+const duty = {
+  online: drivers.online,
+  verificationStatus: drivers.verificationStatus,
+  kinds: drivers.kinds,
+  cityId: drivers.cityId,
+};
 const PHONE = { userId: drivers.userId, sessionId: drivers.phoneSessionId };
 
 const goOnline = statement({ ...PHONE, resume: plain<boolean>() }, (orm, { userId, sessionId, resume }) =>

@@ -154,9 +154,16 @@ export class DriverPhone {
 
   private list(): void {
     if (!this.hasPosition()) return;
-    const { online, verified, kinds } = this.duty;
+    const { online, verified, kinds, cityId } = this.duty;
+    // This node may not have heard yet of a city that another has just added.
+    const countryCode = this.ctx.cities.all().find(({ id }) => id === cityId)?.countryCode ?? '';
     const takesOffers = online && verified && this.isReachable && !this.isBlurred && !this.isBusy();
-    this.move = this.ctx.positions.place(this.identity.userId, this.position, takesOffers ? kinds : []);
+    this.move = this.ctx.positions.place(
+      this.identity.userId,
+      this.position,
+      takesOffers ? kinds : [],
+      countryCode,
+    );
   }
 
   private relay(): void {

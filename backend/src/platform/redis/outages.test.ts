@@ -97,7 +97,7 @@ describe.runIf(TEST_REDIS_URL)('when a store goes away', () => {
     await expect(whereabouts()).rejects.toMatchObject({ code: 'SERVICE_UNAVAILABLE' });
 
     const moved = { ...northOf(PARIS, 500), heading: 0, ts: server.clock.now() };
-    createRedisIndex(third.redis!, third).place(driver.id, moved, []);
+    createRedisIndex(third.redis!, third).place(driver.id, moved, [], 'FR');
     await third.redis!.commands.ping();
     await third.redis!.close();
     Redis.set('plugged');

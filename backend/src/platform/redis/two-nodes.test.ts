@@ -101,10 +101,16 @@ describe.runIf(process.env.TEST_REDIS_URL)('two nodes', () => {
         const ts = server.clock.now() - (dice.chance(0.5) ? 30_000 : 29_999);
         const position = { ...somewhere(dice.chance(0.5) ? 500 : 8000), heading: 0, ts };
         const kinds = (['VTC', 'TAXI'] as const).filter(() => dice.chance(0.6));
-        for (const index of indexes) index.place(driverId, position, kinds);
+        for (const index of indexes) index.place(driverId, position, kinds, 'FR');
       }
       const except = new Set([`driver ${step}`, `driver ${step + 1}`]);
-      const query = { point: somewhere(step * 40), kind: 'VTC' as const, limit: 1 + (step % 16), except };
+      const query = {
+        point: somewhere(step * 40),
+        kind: 'VTC' as const,
+        countryCode: 'FR',
+        limit: 1 + (step % 16),
+        except,
+      };
       const local = await indexes[1]!.nearest(query);
       await server.settle();
       for (const { positions } of server.contexts()) expect(await positions.nearest(query)).toEqual(local);
