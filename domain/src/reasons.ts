@@ -45,6 +45,8 @@ const OTHER_REASONS = {
   UNREADABLE: 'The request cannot be read.',
   BACKUP_RUNNING: 'Another backup is being made.',
 
+  CODE_ALREADY_SENT: (_: { phone: string }) => 'The code that was sent last still works.',
+
   HALF_A_POINT: 'lat and lng go together',
   QUOTE_NEEDED: 'is needed before the trip starts',
   QUOTE_OF_OTHER_TRIP: 'is for another trip',

@@ -33,8 +33,9 @@ export async function refreshSession(ctx: AccountsContext, refreshToken: string)
       return undefined;
     const behind = session.generation - Number(generation);
     if (behind === 1) return session;
-    if (behind !== 0) return void (await endSessionsOf(ctx, tx, session.userId, id));
-    const rotated = { generation: session.generation + 1, rotatedAt: now };
+    if (behind > 1) return void (await endSessionsOf(ctx, tx, session.userId, id));
+    // A token that is ahead was issued after the backup that this database was restored from.
+    const rotated = { generation: Number(generation) + 1, rotatedAt: now };
     await tx.orm.update(sessions).set(rotated).where(eq(sessions.id, id));
     return { ...session, ...rotated };
   });

@@ -74,6 +74,8 @@ export const signInCodes = pgTable(
     /** Null once used. */
     codeHash: text(),
     sentAt: instant().notNull(),
+    /** The code before, which holds until the gateway has taken its successor. */
+    earlier: jsonb().$type<{ codeHash: string | null; sentAt: number }>(),
     /** The times of the last day's wrong tries. */
     failures: jsonb().$type<number[]>().notNull(),
   },

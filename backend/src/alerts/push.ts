@@ -1,10 +1,12 @@
 import { devicesOf } from '../accounts/devices';
 import { findDriver } from '../fleet/drivers';
 import type { PlatformContext } from '../platform/context';
-import { webhook } from '../platform/webhook';
+import { callGateway } from '../platform/webhook';
 import type { RideAnnouncement } from '../rides/context';
 import { findRide } from '../rides/store/find-ride';
 import { describeCar, titleOf, type Alert } from './wording';
+
+const GATEWAY_TIMEOUT_MS = 5000;
 
 /** Who hears of an event. Nobody is told of their own cancellation. */
 function alertsFor({ event = '' }: RideAnnouncement): { rider?: Alert; driver?: Alert } {
@@ -30,7 +32,7 @@ function alertsFor({ event = '' }: RideAnnouncement): { rider?: Alert; driver?: 
 
 /** Hands each alert to the operator's push gateway. It carries no name, address or amount, since a vendor sees it. */
 export function pushAlerts(ctx: PlatformContext, url: string): void {
-  const send = webhook(url);
+  const send = (message: object): Promise<void> => callGateway(url, GATEWAY_TIMEOUT_MS, message);
 
   async function push(
     userId: string,

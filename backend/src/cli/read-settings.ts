@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import envPaths from 'env-paths';
 import { z } from 'zod';
+import { placeholdersIn } from '../accounts/sms';
 import { claimFolder, SECRET_FILES } from '../platform/data-folder';
 import type { Settings } from '../platform/settings';
 import { StartError } from '../platform/start-error';
@@ -27,7 +28,10 @@ const Environment = z.object({
   AUTH_SECRET: Secret.optional(),
   OPS_TOKEN: Secret.optional(),
   PUBLIC_URL: WebAddress.optional(),
-  SMS_WEBHOOK_URL: WebAddress.optional(),
+  SMS_WEBHOOK_URL: WebAddress.refine(
+    (url) => placeholdersIn(url) !== 1,
+    'must hold both {to} and {text}, or neither',
+  ).optional(),
   SMS_HOURLY_LIMIT: WholeNumber.pipe(z.number().min(1)).default(2000),
   SMS_ON_ARRIVAL: Switch,
   PUSH_WEBHOOK_URL: WebAddress.optional(),

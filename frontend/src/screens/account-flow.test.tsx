@@ -1,17 +1,19 @@
 import type { User } from '@ride-hailing/domain/api/accounts';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { SECOND_MS } from '@ride-hailing/domain/timings';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import * as SecureStore from 'expo-secure-store';
 import { Linking, Share } from 'react-native';
 import { App } from '../App';
 import { chooseLanguage } from '../i18n/language';
+import { changeAccount } from '../services/api/accounts';
 import { endSession } from '../services/session-life';
+import { writeTokens } from '../services/token-storage';
 import { useSession } from '../store/session';
 import { DRIVER, driverPhone } from '../testing/driver-phone';
 import { completedAt, PARIS, RIDER } from '../testing/samples';
-import { freshPhone, kill, launch, passMs, tap, type RiderServer } from '../testing/scripted-phone';
+import { freshPhone, kill, launch, passMs, signInAs, tap, type RiderServer } from '../testing/scripted-phone';
 
 jest.mock('socket.io-client', () => jest.requireActual('../testing/local-socket'));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -70,6 +72,30 @@ describe('signing in', () => {
     expect(server.callsTo('POST /auth/otp/request').map(({ body }) => body)).toEqual([
       { countryCode: 'SN', phone: '70 123 45 67', language: 'en' },
     ]);
+  });
+
+  test('going back and continuing leads to the code already sent, and a lock says how long it lasts', async () => {
+    await askForCode(RIDER);
+    await tap('Back');
+    const reason = { type: 'CODE_ALREADY_SENT', phone: RIDER.phone } as const;
+    server.on('POST /auth/otp/request', () => new Refusal('TOO_MANY_REQUESTS', { retryInS: 20, reason }));
+    await tap('Continue');
+    expect(screen.getByRole('button', { name: 'Resend code in 0:20' })).toBeDisabled();
+
+    server.on('POST /auth/otp/verify', () => new Refusal('TOO_MANY_REQUESTS', { retryInS: 790 }));
+    await type('6-digit code', CODE);
+    expectOnScreen(/^Too many attempts. Try again in 14.min.$/);
+  });
+
+  test("a tab that slept makes no call with the next user's token, and becomes theirs", async () => {
+    await askForCode(RIDER);
+    await type('6-digit code', CODE);
+    const next = { ...RIDER, id: 'next' };
+    await writeTokens({ accessToken: 'theirs', refreshToken: 'theirs', userId: next.id });
+    server.on('GET /account', () => next);
+    await act(() => expect(changeAccount({ firstName: 'Stale' })).rejects.toThrow('UNAUTHENTICATED'));
+    expect(server.callsTo('PATCH /account')).toEqual([]);
+    expect(useSession.getState().user?.id).toBe(next.id);
   });
 
   test('a wrong code is sent once, another can be asked for after 30 s, and the right one opens Home', async () => {
@@ -142,7 +168,8 @@ describe('Account', () => {
   });
 
   async function openAccount(user = RIDER) {
-    useSession.setState({ user });
+    await signInAs(user);
+    useSession.setState({ mode: 'RIDER' });
     server.on('GET /account', () => user).on('PATCH /account', () => user);
     await launch(<App />);
     await tap('Account', 'tab');

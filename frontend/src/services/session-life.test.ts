@@ -11,7 +11,7 @@ import { runLiveSession } from './live-session';
 import { QUERY_KEYS, queryClient } from './query-client';
 import { beginSession } from './session-life';
 import { shareTextFile } from './shared-files';
-import { readTokens } from './token-storage';
+import { readTokens, writeTokens } from './token-storage';
 
 jest.mock('socket.io-client', () => jest.requireActual('../testing/local-socket'));
 
@@ -38,6 +38,7 @@ test("a tab that wakes with another person's tokens becomes theirs, and keeps no
   useBookingDraft.setState({ pickupNote: 'Blue gate' });
   queryClient.setQueryData(QUERY_KEYS.history, { pages: [] });
 
+  await writeTokens({ accessToken: 'access-2', refreshToken: 'refresh-2', userId: OTHER.id });
   server.on('GET /account', () => OTHER);
   jest.mocked(AppState.addEventListener).mock.lastCall![1]('active');
   await jest.advanceTimersByTimeAsync(1);

@@ -7,7 +7,7 @@ import { forgetSharedFiles } from './shared-files';
 import { writeTokens } from './token-storage';
 
 export async function beginSession({ user, ...tokens }: SignedIn): Promise<void> {
-  await writeTokens(tokens);
+  await writeTokens({ ...tokens, userId: user.id });
   enterAs(user);
 }
 

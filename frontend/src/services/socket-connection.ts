@@ -1,5 +1,6 @@
 import { REQUEST_TIMEOUT_MS } from '@ride-hailing/domain/timings';
 import { isOffline, useConnection } from '../store/connection';
+import { useSession } from '../store/session';
 import { checkHealth } from './api/service';
 import { retryDelayMs } from './backoff';
 import { checkLink, socket } from './socket';
@@ -7,6 +8,7 @@ import { currentAccessToken, renewAccessToken } from './token-refresh';
 
 /** Connects, and reconnects after any loss or refusal, until the returned function is called. */
 export function keepSocketConnected(): () => void {
+  const userId = useSession.getState().user?.id;
   let isStopped = false;
   let failures = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -17,7 +19,7 @@ export function keepSocketConnected(): () => void {
     clearTimeout(timer);
     if (socket.connected || !useConnection.getState().hasNetwork) return;
     try {
-      token = await (isTokenRefused ? renewAccessToken(token) : currentAccessToken());
+      token = await (isTokenRefused ? renewAccessToken(token, userId) : currentAccessToken(userId));
     } catch {
       return retryLater();
     }

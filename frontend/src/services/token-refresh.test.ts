@@ -25,7 +25,7 @@ test('ten parallel 401s make one refresh', async () => {
 
   expect(users).toEqual(Array(10).fill(RIDER));
   expect(server.callsTo('POST /auth/refresh')).toHaveLength(1);
-  expect(await readTokens()).toEqual(RENEWED);
+  expect(await readTokens()).toEqual({ ...RENEWED, userId: RIDER.id });
 });
 
 test.each([

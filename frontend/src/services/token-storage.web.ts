@@ -1,14 +1,14 @@
-import type { Tokens } from '@ride-hailing/domain/api/accounts';
+import type { HeldTokens } from './held-tokens';
 
 const KEY = 'tokens';
 
 /** Read each time, since another tab may have rotated them. */
-export async function readTokens(): Promise<Tokens | null> {
+export async function readTokens(): Promise<HeldTokens | null> {
   const saved = localStorage.getItem(KEY);
-  return saved ? (JSON.parse(saved) as Tokens) : null;
+  return saved ? (JSON.parse(saved) as HeldTokens) : null;
 }
 
-export async function writeTokens(tokens: Tokens | null): Promise<void> {
+export async function writeTokens(tokens: HeldTokens | null): Promise<void> {
   if (tokens) localStorage.setItem(KEY, JSON.stringify(tokens));
   else localStorage.removeItem(KEY);
 }

@@ -4,11 +4,10 @@ import type { Ride } from '@ride-hailing/domain/api/rides';
 import type { Point } from '@ride-hailing/domain/geo';
 import { act } from '@testing-library/react-native';
 import { useDeviceLocation } from '../store/device-location';
-import { useSession } from '../store/session';
 import { asSent } from './as-sent';
 import { localSocket } from './local-socket';
 import { DESTINATION, PICKUP, RIDER } from './samples';
-import { freshPhone, type RiderServer } from './scripted-phone';
+import { freshPhone, signInAs, type RiderServer } from './scripted-phone';
 
 export const DRIVER = {
   ...RIDER,
@@ -47,7 +46,7 @@ export function forDriver(ride: Ride): Ride {
 /** A verified driver's phone, parked at the pickup and not yet launched. */
 export async function driverPhone(): Promise<RiderServer> {
   const server = await freshPhone();
-  useSession.setState({ user: DRIVER, mode: 'DRIVER' });
+  await signInAs(DRIVER);
   sense(PICKUP);
   return server
     .on('GET /account', () => DRIVER)

@@ -1,3 +1,4 @@
+import type { User } from '@ride-hailing/domain/api/accounts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Ride } from '@ride-hailing/domain/api/rides';
 import { isActive } from '@ride-hailing/domain/ride-rules';
@@ -62,7 +63,7 @@ export async function freshPhone(): Promise<RiderServer> {
   phone.reset();
   jest.clearAllMocks();
   useConnection.setState(useConnection.getInitialState());
-  await beginSession({ user: RIDER, accessToken: 'access-1', refreshToken: 'refresh-1' });
+  await signInAs(RIDER);
   return new RiderServer();
 }
 
@@ -110,4 +111,8 @@ export async function setNetwork(isConnected: boolean): Promise<void> {
 export async function setAppState(state: 'active' | 'background'): Promise<void> {
   await act(async () => phone.setAppState(state));
   await settle();
+}
+
+export function signInAs(user: User): Promise<void> {
+  return beginSession({ user, accessToken: 'access-1', refreshToken: 'refresh-1' });
 }

@@ -25,9 +25,11 @@ export const en = {
     code: 'Demo: no text is sent. Your code is {{code}}.',
     fill: 'Use code',
   },
+  tryAgainIn: 'Too many attempts. Try again in {{duration}}.',
   code: {
     title: 'Enter your code',
     sentTo: 'We sent it to {{phone}}.',
+    delayed: 'Texts are slow right now. The one to {{phone}} may take a minute.',
     label: '6-digit code',
     resend: 'Resend code',
     resendIn: 'Resend code in {{time}}',
@@ -67,9 +69,11 @@ export const fr: typeof en = {
     code: 'Démo\u00a0: aucun SMS n’est envoyé. Votre code est {{code}}.',
     fill: 'Utiliser',
   },
+  tryAgainIn: 'Trop de tentatives. Réessayez dans {{duration}}.',
   code: {
     title: 'Saisissez votre code',
     sentTo: 'Nous l’avons envoyé au {{phone}}.',
+    delayed: 'Les SMS sont lents en ce moment. Celui pour le {{phone}} peut prendre une minute.',
     label: 'Code à 6 chiffres',
     resend: 'Renvoyer le code',
     resendIn: 'Renvoyer le code dans {{time}}',

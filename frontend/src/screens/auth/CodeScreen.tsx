@@ -45,7 +45,9 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>): ReactEle
         />
       }
     >
-      <Text color="secondary">{t('auth.code.sentTo', { phone: displayPhone(phone) })}</Text>
+      <Text color="secondary">
+        {t(sent.isDelayed ? 'auth.code.delayed' : 'auth.code.sentTo', { phone: displayPhone(phone) })}
+      </Text>
       <Field
         label={t('auth.code.label')}
         value={code}

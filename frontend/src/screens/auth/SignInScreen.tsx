@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { CodeSent } from '@ride-hailing/domain/api/accounts';
+import { useRef, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { deviceCountry, useCountries } from '../../components/auth/countries';
@@ -12,11 +13,20 @@ import { Screen } from '../../components/kit/Screen';
 import { errorText } from '../../i18n/error-text';
 import { currentLanguage } from '../../i18n/language';
 import type { ScreenProps } from '../../navigation/routes';
+import { ApiError } from '../../services/api-error';
 import { requestCode } from '../../services/api/accounts';
+
+/** A refusal to send another code is no failure while the phone has one that works. */
+function codeInHand(failure: unknown, last: CodeSent | undefined): CodeSent {
+  const { reason, retryInS = 0 } = failure instanceof ApiError ? failure.details : {};
+  if (reason?.type !== 'CODE_ALREADY_SENT') throw failure;
+  return { ...(last?.phone === reason.phone && last), phone: reason.phone, resendInS: retryInS };
+}
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const countries = useCountries();
+  const lastSent = useRef<CodeSent>(undefined);
   const { control, handleSubmit, setError, clearErrors, formState } = useForm<{ entry: PhoneEntry }>({
     defaultValues: { entry: { country: deviceCountry(countries), phone: '' } },
     reValidateMode: 'onSubmit',
@@ -38,7 +48,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const sendCode = async (): Promise<void> => {
     const { country: countryCode, phone } = entry;
     try {
-      const sent = await requestCode({ countryCode, phone, language: currentLanguage() });
+      const sent = await requestCode({ countryCode, phone, language: currentLanguage() }).catch(
+        (failure: unknown) => codeInHand(failure, lastSent.current),
+      );
+      lastSent.current = sent;
       navigation.navigate('Code', { countryCode, sent });
     } catch (failure) {
       setError('entry', { message: errorText(failure) });

@@ -7,7 +7,7 @@ import type {
 } from '@ride-hailing/domain/api/accounts';
 import type { Role } from '@ride-hailing/domain/vocabulary';
 import { updateUser, useSession } from '../../store/session';
-import { beginSession, endSession, handSessionTo } from '../session-life';
+import { beginSession, endSession } from '../session-life';
 import { signedCall } from '../signed-call';
 import { publicCall } from '../transport';
 
@@ -26,13 +26,8 @@ export async function signOut(): Promise<void> {
   await endSession();
 }
 
-export async function fetchAccount(): Promise<User> {
-  const askerId = useSession.getState().user?.id;
-  const user = await signedCall('GET /account');
-  // A reply that outlived its session is also someone else's, but says nothing of the tokens held now.
-  const isSameSession = askerId !== undefined && askerId === useSession.getState().user?.id;
-  if (isSameSession && user.id !== askerId) await handSessionTo(user);
-  return updateUser(user);
+export function fetchAccount(): Promise<User> {
+  return signedCall('GET /account').then(updateUser);
 }
 
 export function changeAccount(body: AccountChange): Promise<User> {
