@@ -21,10 +21,8 @@ export function ReferralTotals({ user }: { user: User }): ReactElement {
     return error ? <Notice message={errorText(error)} action={retry} /> : <Skeleton height={76} />;
   }
   const amounts = (list: Money[]): string[] => list.map(({ amount, currency }) => money(amount, currency));
-  const credited =
-    data.credited.length > 0
-      ? data.credited
-      : [{ amount: 0, currency: data.onItsWay[0]?.currency ?? homeCurrency ?? 'EUR' }];
+  const totals = data.totals.length > 0 ? data.totals : [{ amount: 0, currency: homeCurrency ?? 'EUR' }];
+  const isAllCredited = data.onItsWay.length === 0;
   return (
     <>
       <Row>
@@ -32,9 +30,12 @@ export function ReferralTotals({ user }: { user: User }): ReactElement {
           label={t('referral.friendsWhoRode')}
           value={t('referral.friends', { count: data.friendsWhoRode })}
         />
-        <Tile label={t('referral.rewardsEarned')} value={amounts(credited).join('\n')} />
+        <Tile
+          label={t(isAllCredited ? 'referral.rewardsEarned' : 'referral.rewardsInAll')}
+          value={amounts(totals).join('\n')}
+        />
       </Row>
-      {data.onItsWay.length > 0 && (
+      {!isAllCredited && (
         <Notice
           icon="time-outline"
           title={t('referral.onItsWay', { amount: amounts(data.onItsWay).join(' + ') })}

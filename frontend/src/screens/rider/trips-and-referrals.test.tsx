@@ -123,7 +123,7 @@ describe('Referral', () => {
     server.on('GET /referrals', () => ({
       code: RIDER.referralCode,
       friendsWhoRode: 3,
-      credited: totals,
+      totals,
       onItsWay: [{ currency: 'EUR', amount: 5 }],
     }));
     await launch(<App />);
@@ -136,7 +136,7 @@ describe('Referral', () => {
       'ABC234',
       'A first ride in Paris earns you €5.00.',
       '3 friends',
-      '€5.00 on its way',
+      '€5.00 of it is on its way',
       '€10.00 1,000 F CFA',
     ]) {
       expect(screen.getByText(text)).toBeVisible();
