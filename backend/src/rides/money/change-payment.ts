@@ -10,7 +10,7 @@ import { found } from '@ride-hailing/domain/refusal';
 import { isActive } from '@ride-hailing/domain/ride-rules';
 import { CASH_ANSWER_MS } from '@ride-hailing/domain/timings';
 import type { Currency } from '@ride-hailing/domain/vocabulary';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { getTableColumns } from 'drizzle-orm';
 import { post, type Account } from '../../ledger/post';
 import { lockPayer } from '../../payments/payer-lock';
 import type { Transaction } from '../../platform/database/database';
@@ -23,7 +23,7 @@ import { freeSeat } from '../store/seats';
 import type { RideRow } from '../tables';
 import { openCharge } from './charges';
 import { readPayer, type StoredPayer } from './read-payer';
-import { cashStatements, payments, type ChargeRow } from './tables';
+import { cashStatements, type ChargeRow } from './tables';
 
 /** A command, with what the step that gives it changes on the ride itself. */
 export interface Order {
@@ -39,9 +39,6 @@ export interface Changed {
   charge?: ChargeRow;
 }
 
-const updatePayment = statement(getTableColumns(payments), (orm, { rideId, ...columns }) =>
-  orm.update(payments).set(columns).where(eq(payments.rideId, rideId)),
-);
 const insertStatement = statement(getTableColumns(cashStatements), (orm, row) =>
   orm.insert(cashStatements).values(row),
 );
@@ -75,7 +72,6 @@ function writeChange(
     transfers: between({ RIDER: payment.payerId, DRIVER: driverId }, transfers),
     hold: driverId ? { driverId, changeMinor: payment.heldMinor - before.payment.heldMinor } : undefined,
   });
-  tx.queue(updatePayment.with({ ...payment, rideId }));
 
   // The driver is kept from offers, and the ride has a deadline, only while its cash is awaited.
   const changes = { ...order?.changes };
@@ -83,7 +79,7 @@ function writeChange(
   if (wasAwaited && !isAwaited) freeSeat(tx, driverId!, rideId);
   if (isAwaited && !wasAwaited) changes.dueAt = at + CASH_ANSWER_MS;
   if (!isAwaited && !isActive(changes.status ?? before.status)) changes.dueAt = null;
-  return saveRide(ctx, tx, { ...before, payment }, changes, { ...event, ...order?.event });
+  return saveRide(ctx, tx, before, { ...changes, payment }, { ...event, ...order?.event });
 }
 
 /** What an order on a ride would do. The ride and its payer must be locked. */

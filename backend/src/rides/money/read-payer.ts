@@ -2,9 +2,9 @@ import { debtsCollectedBy, type Payer } from '@ride-hailing/domain/payment/payer
 import { blocksBooking } from '@ride-hailing/domain/payment/payment';
 import type { Currency } from '@ride-hailing/domain/vocabulary';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { amountIn, balancesOf } from '../../ledger/balances';
+import { balances } from '../../ledger/tables';
 import type { Executor, Transaction } from '../../platform/database/database';
-import { plain, statement } from '../../platform/database/statement';
+import { statement } from '../../platform/database/statement';
 import { RIDE_COLUMNS } from '../store/ride-columns';
 import { rides, seats, type RideRow } from '../tables';
 import { HAS_OPEN_DISPUTE, IS_UNSETTLED, payments } from './tables';
@@ -24,17 +24,31 @@ const selectUnsettled = statement({ payerId: payments.payerId }, (orm, { payerId
     .orderBy(rides.createdAt, rides.id),
 );
 
-const lockOpen = statement(
-  { payerId: payments.payerId, exceptId: plain<string>() },
-  (orm, { payerId, exceptId }) =>
-    orm
-      .select(RIDE_COLUMNS)
-      .from(rides)
-      .where(
-        sql`rides.id in (${unsettledIds(payerId)} union all select ride_id from ${seats} where user_id = ${payerId} and role = 'RIDER')
-          and rides.id::text <> ${exceptId}`,
-      )
-      .for('update'),
+/** Those and the active ride, less one. */
+const otherOpenIds = ({ payerId, exceptId }: Record<'payerId' | 'exceptId', SQL>): SQL =>
+  sql`select ride_id from (${unsettledIds(payerId)}
+        union all select ride_id from ${seats} where user_id = ${payerId} and role = 'RIDER') as own
+      where ride_id is distinct from ${exceptId}`;
+
+const OF_PAYER = { payerId: payments.payerId, exceptId: payments.laterRideId };
+
+const lockOpen = statement(OF_PAYER, (orm, given) =>
+  orm
+    .select(RIDE_COLUMNS)
+    .from(rides)
+    .where(sql`rides.id in (${otherOpenIds(given)})`)
+    .for('update'),
+);
+
+// Most riders have no other open ride, and then this is all that is read.
+const selectOutline = statement({ ...OF_PAYER, currency: balances.currency }, (orm, given) =>
+  orm
+    .select({
+      balanceMinor: sql<number>`coalesce((select amount_minor from ${balances}
+        where user_id = ${given.payerId} and role = 'RIDER' and currency = ${given.currency}), 0)::float8`,
+      hasOthers: sql<boolean>`exists (${otherOpenIds(given)})`,
+    })
+    .from(sql`(select 1) as one`),
 );
 
 const selectDisputed = statement({ payerId: payments.payerId }, (orm, { payerId }) =>
@@ -63,13 +77,12 @@ export async function readPayer(
   currency: Currency,
   subject?: RideRow,
 ): Promise<StoredPayer> {
-  const [open, balances] = await Promise.all([
-    lockOpen(tx, { payerId, exceptId: subject?.id ?? '' }),
-    balancesOf(tx, payerId, 'RIDER'),
-  ]);
+  const chosen = { payerId, currency, exceptId: subject?.id ?? null };
+  const { balanceMinor, hasOthers } = (await selectOutline(tx, chosen))[0]!;
+  const open = hasOthers ? await lockOpen(tx, chosen) : [];
   const own = inCurrency(open, currency).concat(subject ?? []);
   own.sort((a, b) => a.createdAt - b.createdAt || a.id.localeCompare(b.id));
-  return { balanceMinor: amountIn(balances, currency), rides: own };
+  return { balanceMinor, rides: own };
 }
 
 export interface BookingTerms {
@@ -80,17 +93,18 @@ export interface BookingTerms {
   cashOnly: boolean;
 }
 
-/** What a rider's past rides mean for the next one in a currency. */
+/** What a rider's past rides mean for the next one in a currency, which is `nextId` once it has a seat. */
 export async function bookingTermsOf(
   executor: Executor,
   payerId: string,
   currency: Currency,
+  nextId: string | null = null,
 ): Promise<BookingTerms> {
-  const [unsettled, balances] = await Promise.all([
-    unsettledRides(executor, payerId),
-    balancesOf(executor, payerId, 'RIDER'),
-  ]);
-  const payer = { balanceMinor: amountIn(balances, currency), rides: inCurrency(unsettled, currency) };
+  const { balanceMinor, hasOthers } = (
+    await selectOutline(executor, { payerId, currency, exceptId: nextId })
+  )[0]!;
+  const unsettled = hasOthers ? await unsettledRides(executor, payerId) : [];
+  const payer = { balanceMinor, rides: inCurrency(unsettled, currency) };
   return {
     payer,
     blockingRide: unsettled.find(({ payment }) => blocksBooking(payment)),

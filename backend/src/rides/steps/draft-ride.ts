@@ -72,7 +72,7 @@ export async function draftRide(
     seatRider(tx, riderId, id),
     livingUser(tx, riderId),
     methodNamed(tx, riderId, request.paymentMethodId),
-    bookingTermsOf(tx, riderId, city.currency),
+    bookingTermsOf(tx, riderId, city.currency, id),
   ]);
   if (!seated) throw new Refusal('RIDE_ALREADY_ACTIVE');
   if (blockingRide) throw new Refusal('UNPAID_RIDE', { rideId: blockingRide.id });

@@ -1,6 +1,7 @@
+import type { Payment } from '@ride-hailing/domain/payment/payment';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { canBecome, isActive } from '@ride-hailing/domain/ride-rules';
-import { eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, type SQL, type WithSubquery } from 'drizzle-orm';
 import type { Orm, Transaction } from '../../platform/database/database';
 import { statement, type Statement } from '../../platform/database/statement';
 import { userRoom } from '../../platform/realtime';
@@ -12,36 +13,47 @@ import { rideEvents, rides, type RideRow } from '../tables';
 export type RideChanges = Partial<Omit<RideRow, 'id' | 'version' | 'payment'>>;
 
 type EventValues = Omit<typeof rideEvents.$inferSelect, 'rideId' | 'version'>;
-type Update = Statement<Partial<RideRow & EventValues> & Pick<RideRow, 'id'>, never>;
+type Update = Statement<Partial<RideRow & Payment & EventValues> & Pick<RideRow, 'id'>, never>;
 
 const { at, actor, type, note } = getTableColumns(rideEvents);
-const INPUTS = { ...getTableColumns(rides), at, actor, type, note };
+const { rideId: _key, ...PAYMENT_INPUTS } = getTableColumns(payments);
+const INPUTS = { ...getTableColumns(rides), ...PAYMENT_INPUTS, at, actor, type, note };
 type Given = Record<keyof typeof INPUTS, SQL>;
 
-/** The event is written by the same statement as the change. */
-function withEvent(orm: Orm, { id, version, at, actor, type, note }: Given): ReturnType<Orm['with']> {
-  const event = { rideId: id, version, at, actor, type, note };
-  return orm.with(orm.$with('logged').as(orm.insert(rideEvents).values(event)));
+// A ride's event and its payment are written by the same statement as the ride, which spares two on a hot path.
+function logged(orm: Orm, { id, version, at, actor, type, note }: Given): WithSubquery {
+  return orm
+    .$with('logged')
+    .as(orm.insert(rideEvents).values({ rideId: id, version, at, actor, type, note }));
 }
 
-const insertRow = statement(INPUTS, (orm, given) => withEvent(orm, given).insert(rides).values(given));
+function valuesNamed(keys: string[], given: Given): Record<string, SQL> {
+  return Object.fromEntries(keys.map((key) => [key, given[key as keyof Given]]));
+}
 
-const insertPayment = statement(getTableColumns(payments), (orm, given) =>
-  orm.insert(payments).values(given),
-);
+const insertRow = statement(INPUTS, (orm, given) => {
+  const opened = orm.$with('opened').as(orm.insert(payments).values({ ...given, rideId: given.id }));
+  return orm.with(logged(orm, given), opened).insert(rides).values(given);
+});
+
+function paid(orm: Orm, given: Given): WithSubquery {
+  const values = valuesNamed(Object.keys(PAYMENT_INPUTS), given);
+  return orm.$with('paid').as(orm.update(payments).set(values).where(eq(payments.rideId, given.id)));
+}
 
 /** One statement for each set of columns that some step changes: a few dozen in all. */
 const updates = new Map<string, Update>();
 
-function updateOf(changes: Partial<typeof rides.$inferSelect>): Update {
-  const keys = Object.keys(changes) as (keyof typeof changes)[];
-  const shape = keys.join();
+function updateOf(written: Partial<RideRow>): Update {
+  const shape = Object.keys(written).join();
   let update = updates.get(shape);
   if (!update) {
+    const { payment, ...columns } = written;
     update = statement(INPUTS, (orm, given) =>
-      (keys.includes('version') ? withEvent(orm, given) : orm)
+      orm
+        .with(...(columns.version ? [logged(orm, given)] : []), ...(payment ? [paid(orm, given)] : []))
         .update(rides)
-        .set(Object.fromEntries(keys.map((key) => [key, given[key]])))
+        .set(valuesNamed(Object.keys(columns), given))
         .where(eq(rides.id, given.id)),
     ) as Update;
     updates.set(shape, update);
@@ -73,17 +85,21 @@ function eventValues(ctx: RideWriter, { actor, type, note }: RideEvent): EventVa
 }
 
 export function insertRide(ctx: RideWriter, tx: Transaction, ride: RideRow): void {
-  tx.queue(insertRow.with({ ...ride, ...eventValues(ctx, { actor: 'RIDER', type: 'REQUESTED' }) }));
-  tx.queue(insertPayment.with({ ...ride.payment, rideId: ride.id }));
+  tx.queue(
+    insertRow.with({ ...ride, ...ride.payment, ...eventValues(ctx, { actor: 'RIDER', type: 'REQUESTED' }) }),
+  );
   tx.afterCommit(() => announceRide(ctx, ride));
 }
 
-/** Changes a locked ride: raises its version, logs the event, and tells both phones after the commit. */
+/**
+ * Changes a locked ride: raises its version, logs the event, and tells both phones after the commit. Only
+ * `changePayment` gives a `payment`.
+ */
 export function saveRide(
   ctx: RideWriter,
   tx: Transaction,
   ride: RideRow,
-  changes: RideChanges,
+  changes: RideChanges & { payment?: Payment },
   event: RideEvent,
 ): RideRow {
   if (changes.status && !canBecome(ride.status, changes.status)) throw new Refusal('WRONG_RIDE_STATUS');
@@ -91,7 +107,9 @@ export function saveRide(
   const parting =
     changes.status && !isActive(changes.status) ? { riderContact: null, driverContact: null } : {};
   const written = { ...changes, ...parting, version: ride.version + 1 };
-  tx.queue(updateOf(written).with({ ...written, id: ride.id, ...eventValues(ctx, event) }));
+  tx.queue(
+    updateOf(written).with({ ...written, ...changes.payment, id: ride.id, ...eventValues(ctx, event) }),
+  );
   const saved = { ...ride, ...written };
   tx.afterCommit(() => announceRide(ctx, saved, event.type));
   if (changes.status) tx.afterCommit(() => ctx.countRide(saved));
