@@ -9,7 +9,8 @@ import { ROOT } from './root.mjs';
 export async function buildServer(folder) {
   await build({
     absWorkingDir: ROOT,
-    entryPoints: ['backend/src/cli/main.ts'],
+    entryPoints: ['backend/src/cli/main.ts', 'backend/src/cli/threads/*-thread.ts'],
+    entryNames: '[name]',
     outdir: folder,
     bundle: true,
     splitting: true,

@@ -24,6 +24,10 @@ export interface Database extends Executor {
   transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
   /** For cursors that outlive a transaction: all that `work` sends reaches one session, and others still get their turn. */
   inOneSession<Result>(work: (db: Database) => Promise<Result>): Promise<Result>;
+  /** Resolves once all who are now waiting for a connection have one, and one more is free. */
+  waitInLine(): Promise<void>;
+  /** Fails while the database is away. */
+  probe(): Promise<void>;
 }
 
 const DEADLOCK = '40P01';
@@ -107,6 +111,8 @@ export function createDatabase(pool: ConnectionPool): Database {
   return {
     query,
     orm: ormOver(query),
+    waitInLine: async () => (await pool.acquire()).release(),
+    probe: async () => void (pool.isAtWork?.() || (await query({ text: 'select 1' }))),
     async inOneSession(work) {
       if (pool.hasOneSession) return work(createDatabase(pool));
       const connection = await pool.acquire();

@@ -7,10 +7,11 @@ import { createLog } from '../log';
 import { createDatabase } from './database';
 import { openEmbeddedFolder, UPKEEP_PAUSE_MS } from './embedded-folder';
 import { migrateDatabase } from './migrate';
+import { startSyncedPglite } from './synced-pglite';
 
 const [clock, log] = [testClock(), createLog('silent')];
 const dataDir = fs.mkdtempSync(path.join(tmpdir(), 'ride-hailing-'));
-const pool = await openEmbeddedFolder(dataDir, clock, log);
+const pool = await openEmbeddedFolder(dataDir, clock, log, startSyncedPglite);
 const db = createDatabase(pool);
 const run = (text: string) => db.query({ text });
 await run('create table notes (id int)');
@@ -33,7 +34,7 @@ test('a commit that could not be synced is not acknowledged, and the database co
 });
 
 test('the folder cannot be opened twice', async () => {
-  await expect(openEmbeddedFolder(dataDir, clock, log)).rejects.toThrow('in use');
+  await expect(openEmbeddedFolder(dataDir, clock, log, startSyncedPglite)).rejects.toThrow('in use');
 });
 
 test('upkeep gives back the space of deleted rows', async () => {
@@ -43,11 +44,8 @@ test('upkeep gives back the space of deleted rows', async () => {
   expect(await run("select pg_relation_size('notes')::int as bytes")).toEqual([{ bytes: 0 }]);
 });
 
-test('the event loop turns between transactions', async () => {
-  let turned = false;
-  setImmediate(() => (turned = true));
-  await run('select 1');
-  expect(turned).toBe(true);
+test('a probe does not wait behind a transaction', async () => {
+  await expect(db.transaction(() => db.probe())).resolves.toBeUndefined();
 });
 
 test("an outside query does not join another's transaction", async () => {
@@ -67,4 +65,6 @@ test('data from a newer release is refused', async () => {
 test('a query that comes after the close does not open the folder again', async () => {
   await pool.close();
   await expect(run('select 1')).rejects.toMatchObject({ code: 'SERVICE_UNAVAILABLE' });
+  const calls = await Promise.allSettled([run('select 1'), db.probe()]);
+  expect(calls).toMatchObject(Array(2).fill({ reason: { code: 'SERVICE_UNAVAILABLE' } }));
 });

@@ -22,5 +22,7 @@ export interface ConnectionPool {
   pipelined: boolean;
   /** Whether every `acquire` gives the same session. */
   hasOneSession?: boolean;
+  /** Whether it is serving someone, which shows that it is up without waiting behind them. */
+  isAtWork?(): boolean;
   close(): Promise<void>;
 }

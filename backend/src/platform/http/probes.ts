@@ -12,7 +12,7 @@ export function registerProbes(app: Http, { db, redis }: NodeContext): void {
     'GET /health',
     async () => {
       if (redis?.isUp() === false) outage('Redis');
-      await db.query({ text: 'select 1' });
+      await db.probe();
       return DONE;
     },
     probe,
