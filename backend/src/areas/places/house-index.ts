@@ -45,8 +45,10 @@ export function indexHouses(places: readonly KnownPlace[]): HouseIndex {
 }
 
 export function houseAt(index: HouseIndex, id: number): House {
+  const { lat, lng } = pointAt(index.spots.points, id);
   return {
-    ...pointAt(index.spots.points, id),
+    lat,
+    lng,
     number: index.numbers[id]!,
     suffix: index.suffixes[index.suffixIds[id]!]!,
     approximate: index.approximates[id] === 1,
@@ -79,5 +81,14 @@ export function findHouse(index: HouseIndex, streetId: number, wanted: HouseNumb
     if (metresBetween(from, to) < LONGEST_GUESSED_STRETCH_M)
       point = roundedPoint(pointBetween(from, to, share));
   }
-  return { house: { ...point, ...wanted, approximate: true }, numbersAway: awayOf(nearest) };
+  return {
+    house: {
+      lat: point.lat,
+      lng: point.lng,
+      number: wanted.number,
+      suffix: wanted.suffix,
+      approximate: true,
+    },
+    numbersAway: awayOf(nearest),
+  };
 }

@@ -43,7 +43,14 @@ export class PlaceGatherer {
     if (place.aliases?.length === 0) place.aliases = undefined;
     place.zone &&= this.addresses.shared(place.zone);
     const address = kind === 'address' && !place.aliases ? splitAddress(name) : undefined;
-    if (address) return void this.addHouse({ lat, lng, zone: place.zone, ...address });
+    if (address)
+      return void this.addHouse({
+        lat,
+        lng,
+        number: address.number,
+        street: address.street,
+        zone: place.zone,
+      });
 
     const at = this.namesakeWhere(
       name,

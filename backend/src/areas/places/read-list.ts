@@ -14,6 +14,8 @@ import { nameKey } from './words';
 const MOST_ALIASES = 20;
 /** Fewer do not show where its middle is. */
 const LEAST_STREETS_OF_TOWN = 10;
+/** Of the time taken. The rest goes to hanging houses from their streets. */
+const SHARE_OF_READING = 0.9;
 const MOST_QUOTED = 40;
 /** BeST keeps the addresses that no longer exist. */
 const WITHDRAWN = /^(retired|rejected)$/i;
@@ -43,6 +45,7 @@ class Row {
 
   /** Without repeats, and with the language of the row's street first. */
   texts(column: Column): string[] {
+    if (!this.has(column)) return [];
     const all = this.translations(column);
     const leading = column === 'town' ? all[this.translations('street').findIndex(Boolean)] : '';
     return [...new Set([leading ?? '', ...all])].filter(Boolean);
@@ -142,7 +145,15 @@ function addRow(row: Row, point: Point, gatherer: PlaceGatherer): RowFault | und
   ]
     .map(labelFrom)
     .filter((alias) => alias !== '' && alias !== name);
-  const place = { ...point, name, kind, aliases, importance: IMPORTANCE_OF_KIND[kind], zone: zoneIn(row) };
+  const place = {
+    lat: point.lat,
+    lng: point.lng,
+    name,
+    kind,
+    aliases,
+    importance: IMPORTANCE_OF_KIND[kind],
+    zone: zoneIn(row),
+  };
   gatherer.addPlace(place, row.has('stopId') ? SAME_THING_M : SAME_PLACE_M);
   return undefined;
 }
@@ -184,9 +195,13 @@ export async function readList(
     return addRow(row, point, gatherer);
   };
   const needs = 'the columns name, lat and lng, or for addresses number, street, lat and lng';
-  const skipped = await readTable(file, { needs, columnsIn: listColumnsIn, take }, advance);
+  const skipped = await readTable(file, { needs, columnsIn: listColumnsIn, take }, (share) =>
+    advance?.(share * SHARE_OF_READING),
+  );
 
-  const gathered = gatherer.finish();
+  const gathered = gatherer.finish(undefined, (share) =>
+    advance?.(SHARE_OF_READING + share * (1 - SHARE_OF_READING)),
+  );
   const places = [...gathered, ...townsOf(gathered)];
   const codes = communeCodes.filter(Boolean);
   const areCommunes = codes.length > 0 && new Set(codes).size >= SHARE_OF_OWN_CODES * codes.length;

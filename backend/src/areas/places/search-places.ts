@@ -46,7 +46,7 @@ function hitsFor(text: string, sources: readonly CityPlaces[], near: Point | und
   for (const { scope, spelling } of candidatesIn(scopes)) {
     const { source, index, matchOf } = scope;
     const hit = judgeMatch(index, index.placeOfSpelling[spelling]!, matchOf(spelling), scope);
-    if (hit && cityHolds(source.city, hit.place)) hits.push({ ...hit, source, index });
+    if (hit && cityHolds(source.city, hit.place)) hits.push(Object.assign(hit, { source, index }));
   }
   return hits.sort((a, b) => b.score - a.score);
 }
@@ -77,7 +77,7 @@ function withoutRepeats(hits: readonly CityHit[]): CityHit[] {
     const key = nameKey(hit.place.name);
     const twin = kept.find((better) => better.key === key && isRepeatOf(better, hit));
     if (!twin) {
-      if (kept.length < MOST_RESULTS) kept.push({ ...hit, key });
+      if (kept.length < MOST_RESULTS) kept.push(Object.assign(hit, { key }));
     } else if (twin.place.approximate && !hit.place.approximate) {
       // The surveyed position takes the rank that the bundled place earned.
       Object.assign(twin, { place: hit.place, index: hit.index, isDoubtful: hit.isDoubtful });

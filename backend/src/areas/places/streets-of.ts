@@ -105,8 +105,10 @@ function streetFrom({ name, aliases }: Names, { course, houses }: Part, boundedB
   }
   const doors = withoutRepeats(houses);
   const length = Math.max(course.length / LONGEST_STREET.points, doors.length / LONGEST_STREET.houses);
+  const { lat, lng } = roundedPoint(onStreet);
   return {
-    ...roundedPoint(onStreet),
+    lat,
+    lng,
     name,
     kind: 'street',
     aliases,

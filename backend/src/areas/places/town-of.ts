@@ -31,11 +31,16 @@ function townOfNeighbours(indexes: readonly PlaceIndex[], point: Point): string 
 /** The district or town whose middle is close for its size, unless the point may as well be in a nearer town. */
 export function areaSurelyAt(indexes: readonly PlaceIndex[], point: Point): string | undefined {
   const areas = indexes
-    .flatMap((index) => spotsAround(index.spots.area, point, AREAS).map((nearby) => ({ index, ...nearby })))
+    .flatMap((index) =>
+      spotsAround(index.spots.area, point, AREAS).map(({ placeId, distanceM }) => ({
+        index,
+        placeId,
+        distanceM,
+        coreM: index.coresM[placeId] || USUAL_CORE_M,
+      })),
+    )
     .sort((a, b) => a.distanceM - b.distanceM);
-  const inReach = areas
-    .map((area) => ({ ...area, coreM: area.index.coresM[area.placeId] || USUAL_CORE_M }))
-    .filter(({ distanceM, coreM }) => distanceM <= coreM * WIDEST_REACH);
+  const inReach = areas.filter(({ distanceM, coreM }) => distanceM <= coreM * WIDEST_REACH);
   for (const { index, placeId, distanceM, coreM } of inReach) {
     const { name, kind } = placeAt(index, placeId);
     const isSuburb = kind === 'town' && inReach.some((other) => other.coreM > coreM * WIDEST_REACH);
