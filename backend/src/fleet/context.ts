@@ -14,6 +14,8 @@ export interface Duty {
   verified: boolean;
   kinds: ServiceKind[];
   cityId: string;
+  phoneSessionId: string | null;
+  phoneTurn: number;
 }
 
 declare module '../platform/bus' {

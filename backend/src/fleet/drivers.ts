@@ -18,9 +18,18 @@ export async function findDriver(executor: Executor, userId: string): Promise<Dr
   return (await selectDrivers(executor, { ids: [userId] }))[0];
 }
 
-export function dutyOf(driver: Pick<DriverRow, 'online' | 'verificationStatus' | 'kinds' | 'cityId'>): Duty {
-  const { online, verificationStatus, kinds, cityId } = driver;
-  return { online, verified: verificationStatus === 'VERIFIED', kinds, cityId };
+export const DUTY_COLUMNS = {
+  online: drivers.online,
+  verificationStatus: drivers.verificationStatus,
+  kinds: drivers.kinds,
+  cityId: drivers.cityId,
+  phoneSessionId: drivers.phoneSessionId,
+  phoneTurn: drivers.phoneTurn,
+};
+
+export function dutyOf(driver: Pick<DriverRow, keyof typeof DUTY_COLUMNS>): Duty {
+  const { online, verificationStatus, kinds, cityId, phoneSessionId, phoneTurn } = driver;
+  return { online, verified: verificationStatus === 'VERIFIED', kinds, cityId, phoneSessionId, phoneTurn };
 }
 
 export function photoUrlOf(photoId: string | null): string | null {

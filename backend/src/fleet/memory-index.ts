@@ -28,8 +28,13 @@ function cellAt(lat: number, lng: number): number {
   return Math.floor(lat / CELL_DEGREES) * CELLS_PER_ROW + Math.floor(lng / CELL_DEGREES);
 }
 
+interface MemoryIndex extends PositionIndex {
+  /** The placed position itself, which may go on moving. */
+  placed(driverId: string): Position | undefined;
+}
+
 /** A grid of about 500 m, searched in rings outward from the pickup. */
-export function createMemoryIndex({ clock, jobs }: Pick<PlatformContext, 'clock' | 'jobs'>): PositionIndex {
+export function createMemoryIndex({ clock, jobs }: Pick<PlatformContext, 'clock' | 'jobs'>): MemoryIndex {
   const entries = new Map<string, Entry>();
   const cells = new Map<number, Set<Entry>>();
 
@@ -115,6 +120,7 @@ export function createMemoryIndex({ clock, jobs }: Pick<PlatformContext, 'clock'
   return {
     place,
     forget,
+    placed: (driverId) => entries.get(driverId)?.position,
     async get(driverId) {
       const entry = entries.get(driverId);
       return entry ? { ...entry.position } : null;

@@ -4,21 +4,15 @@ import type { PlatformContext } from '../platform/context';
 import type { Executor } from '../platform/database/database';
 import { plain, statement } from '../platform/database/statement';
 import type { Identity } from '../platform/identity';
-import { dutyOf, findDriver } from './drivers';
+import { DUTY_COLUMNS, dutyOf, findDriver } from './drivers';
 import { drivers } from './tables';
 
-const duty = {
-  online: drivers.online,
-  verificationStatus: drivers.verificationStatus,
-  kinds: drivers.kinds,
-  cityId: drivers.cityId,
-};
 const PHONE = { userId: drivers.userId, sessionId: drivers.phoneSessionId };
 
 const goOnline = statement({ ...PHONE, resume: plain<boolean>() }, (orm, { userId, sessionId, resume }) =>
   orm
     .update(drivers)
-    .set({ online: true, phoneSessionId: sessionId })
+    .set({ online: true, phoneSessionId: sessionId, phoneTurn: sql`${drivers.phoneTurn} + 1` })
     .where(
       and(
         eq(drivers.userId, userId),
@@ -26,7 +20,7 @@ const goOnline = statement({ ...PHONE, resume: plain<boolean>() }, (orm, { userI
         sql`(not ${resume}::boolean or coalesce(${drivers.phoneSessionId} = ${sessionId}, true))`,
       ),
     )
-    .returning(duty),
+    .returning(DUTY_COLUMNS),
 );
 
 const goOffline = statement(PHONE, (orm, { userId, sessionId }) =>
@@ -34,7 +28,7 @@ const goOffline = statement(PHONE, (orm, { userId, sessionId }) =>
     .update(drivers)
     .set({ online: false })
     .where(and(eq(drivers.userId, userId), eq(drivers.phoneSessionId, sessionId)))
-    .returning(duty),
+    .returning(DUTY_COLUMNS),
 );
 
 /** A phone that has signed out is offline, and leaves the next one free to resume a trip. */

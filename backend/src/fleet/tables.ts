@@ -22,6 +22,8 @@ export const drivers = pgTable(
     online: boolean().notNull().default(false),
     /** The session of the phone that last went online: the only one whose positions count. */
     phoneSessionId: uuid(),
+    /** Counts the times that a phone went online, so that nodes agree on which did so last. */
+    phoneTurn: integer().notNull().default(0),
     photoId: uuid(),
     version: integer().notNull().default(1),
   },

@@ -23,6 +23,7 @@ export interface DriverPhones {
 /** The drivers' phones on this node, kept in step with their rides and their duty. */
 export function keepDriverPhones(ctx: TrackingContext): DriverPhones {
   const phones = new Map<string, DriverPhone>();
+  const duties = new Map<string, Duty>();
   const relay = openRelay(ctx);
   const pingAges = new Histogram({
     name: 'driver_ping_age_seconds',
@@ -36,10 +37,21 @@ export function keepDriverPhones(ctx: TrackingContext): DriverPhones {
     return phone?.socket === socket ? phone : undefined;
   }
 
-  function phoneCalling(identity: Identity, duty: Duty): DriverPhone | undefined {
-    const phone = phones.get(identity.userId) ?? new DriverPhone(ctx, pingAges, relay, identity, duty);
-    if (phone.identity.sessionId !== identity.sessionId) return undefined;
-    phones.set(identity.userId, phone);
+  /** Nodes hear of a driver's phones in any order, so what was read or heard gives way to a later turn. */
+  function latestDuty(driverId: string, heard: Duty): Duty {
+    const known = duties.get(driverId);
+    if (known && known.phoneTurn > heard.phoneTurn) return known;
+    duties.set(driverId, heard);
+    return heard;
+  }
+
+  function phoneCalling(identity: Identity, read: Duty): DriverPhone | undefined {
+    const { userId, sessionId } = identity;
+    const duty = latestDuty(userId, read);
+    if (duty.phoneSessionId !== sessionId) return undefined;
+    if (phones.get(userId)?.identity.sessionId !== sessionId) dismiss(userId);
+    const phone = phones.get(userId) ?? new DriverPhone(ctx, pingAges, relay, identity, duty);
+    phones.set(userId, phone);
     phone.setReachable(true);
     return phone;
   }
@@ -53,6 +65,11 @@ export function keepDriverPhones(ctx: TrackingContext): DriverPhones {
   function release(driverId: string): void {
     unplug(phones.get(driverId));
     phones.delete(driverId);
+  }
+
+  function dismiss(driverId: string): void {
+    phones.get(driverId)?.socket?.emit('driver:offline', { code: 'ONLINE_ELSEWHERE' });
+    release(driverId);
   }
 
   function releaseSession({ userId, sessionId }: Identity): void {
@@ -79,11 +96,10 @@ export function keepDriverPhones(ctx: TrackingContext): DriverPhones {
 
   ctx.bus.subscribe('ride-changed', (ride) => phones.get(ride.driverId ?? '')?.follow(ride));
   ctx.bus.subscribe('duty-changed', ({ driverId, socketId, ...duty }) => {
+    if (latestDuty(driverId, duty) !== duty) return;
     const phone = phones.get(driverId);
-    if (phone && socketId && phone.socket?.id !== socketId) {
-      phone.socket?.emit('driver:offline', { code: 'ONLINE_ELSEWHERE' });
-      release(driverId);
-    } else {
+    if (socketId && phone?.socket?.id !== socketId) dismiss(driverId);
+    else {
       if (!duty.verified) phone?.socket?.emit('driver:offline', { code: 'DRIVER_NOT_VERIFIED' });
       phone?.setDuty(duty);
     }
@@ -91,7 +107,10 @@ export function keepDriverPhones(ctx: TrackingContext): DriverPhones {
     if (chosen) adopt(chosen, duty);
   });
   // A phone that reconnects to another node leaves a dead socket here, whose last position must not be listed again.
-  ctx.bus.subscribe('phone-reconnected', (identity, isOwn) => isOwn || releaseSession(identity));
+  ctx.bus.subscribe('phone-reconnected', ({ connectedAt, ...identity }, isOwn) => {
+    const hereSince = phones.get(identity.userId)?.socket?.handshake.issued ?? -Infinity;
+    if (!isOwn && hereSince < connectedAt) releaseSession(identity);
+  });
   ctx.bus.subscribe('session-ended', releaseSession);
   ctx.jobs.every('forget silent phones', MINUTE_MS, () => {
     for (const [driverId, phone] of phones) if (phone.isGone()) phones.delete(driverId);
@@ -102,7 +121,8 @@ export function keepDriverPhones(ctx: TrackingContext): DriverPhones {
   });
 
   function welcomeBack(socket: UserSocket, duty: Duty): void {
-    if (adopt(socket, duty)) ctx.bus.publish('phone-reconnected', socket.data);
+    if (adopt(socket, duty))
+      ctx.bus.publish('phone-reconnected', { ...socket.data, connectedAt: socket.handshake.issued });
   }
 
   const followedRides = (): RideAnnouncement[] =>
@@ -113,6 +133,6 @@ export function keepDriverPhones(ctx: TrackingContext): DriverPhones {
 
 declare module '../platform/bus' {
   interface BusEvents {
-    'phone-reconnected': Identity;
+    'phone-reconnected': Identity & { connectedAt: number };
   }
 }

@@ -62,6 +62,8 @@ export function trackDrivers(
     const known = phoneOf(socket);
     if (!(request.resume && known?.isOnline())) await setOnline(ctx, socket.data, socket.id, request.resume);
     if (!known) await greet(socket);
+    // Another phone went online while this one waited for the database.
+    if (!phoneOf(socket)) throw new Refusal('ONLINE_ELSEWHERE');
     if (!request.location) return;
     if (!request.resume) phoneOf(socket)?.calibrate(request.location);
     phoneOf(socket)?.ping(request.location);

@@ -97,8 +97,9 @@ describe.runIf(process.env.TEST_REDIS_URL)('two nodes', () => {
       movedBy(PARIS, dice.between(-spanM, spanM), dice.between(-spanM, spanM));
     for (let step = 0; step < 300; step++) {
       for (let count = 0; count < 5; count++) {
-        const driverId = `driver ${Math.floor(dice.between(0, 500))}`;
-        const ts = server.clock.now() - (dice.chance(0.5) ? 30_000 : 29_999);
+        const number = Math.floor(dice.between(0, 500));
+        const driverId = `driver ${number}`;
+        const ts = server.clock.now() - (number % 2 ? 30_000 : 29_999);
         const position = { ...somewhere(dice.chance(0.5) ? 500 : 8000), heading: 0, ts };
         const kinds = (['VTC', 'TAXI'] as const).filter(() => dice.chance(0.6));
         for (const index of indexes) index.place(driverId, position, kinds, 'FR');

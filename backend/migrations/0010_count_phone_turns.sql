@@ -1,0 +1,1 @@
+ALTER TABLE "drivers" ADD COLUMN "phone_turn" integer DEFAULT 0 NOT NULL;
