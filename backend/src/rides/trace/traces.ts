@@ -9,6 +9,7 @@ import { rides, rideTraces, type StoredFix } from '../tables';
 const FLUSH_PAUSE_MS = 10_000;
 /** A larger write would hold up the pings behind it. */
 const RIDES_PER_WRITE = 200;
+const FIXES_PER_WRITE = 1000;
 
 // Fixes still waiting when their ride's rider or driver deletes their account are not stored.
 const insertBatches = statement({ batches: json<Record<string, StoredFix[]>>() }, (orm, { batches }) =>
@@ -29,6 +30,13 @@ export function packFix({ lat, lng, accuracy }: Fix, ts: number): StoredFix {
 
 export async function storeFixes(executor: Executor, batches: Map<string, StoredFix[]>): Promise<void> {
   await insertBatches(executor, { batches: Object.fromEntries(batches) });
+}
+
+export async function storeTrace(executor: Executor, rideId: string, fixes: readonly Fix[]): Promise<void> {
+  for (let from = 0; from < fixes.length; from += FIXES_PER_WRITE) {
+    const batch = fixes.slice(from, from + FIXES_PER_WRITE).map((fix) => packFix(fix, fix.ts));
+    await storeFixes(executor, new Map([[rideId, batch]]));
+  }
 }
 
 /** A ride's stored fixes and those given, in time order. */

@@ -1,0 +1,15 @@
+import { SECOND_MS } from '@ride-hailing/domain/timings';
+import type { NodeContext } from '../context';
+import { createQueue, type Patience } from '../queue';
+
+/** Well inside the app's time-out of 8 s. */
+const PATIENCE: Patience = { mostAhead: 100, mostWaitMs: 2 * SECOND_MS };
+
+/**
+ * A `preHandler` for requests that start new work. They get in line for the database one at a time, so work under way
+ * never waits behind a crowd of them, and those for whom there is no room are refused before anything is done.
+ */
+export function shedLoad({ clock, db }: Pick<NodeContext, 'clock' | 'db'>): () => Promise<void> {
+  const queue = createQueue(1);
+  return async () => void (await queue(clock, PATIENCE, [db.waitInLine]));
+}
