@@ -231,6 +231,19 @@ describe('a request whose reply is lost', () => {
     expect(keysSent()[2]).not.toBe(keysSent()[0]);
   });
 
+  test('keeps its key through a busy server, which is asked three more times before the rider is told', async () => {
+    server.on('POST /rides', () => new Refusal('BUSY', { retryInS: 2 }));
+    const failure = requestRide(request).catch((error: Error) => error.message);
+    await passMs(1900);
+    expect(keysSent()).toHaveLength(1);
+    await passMs(11_000);
+    expect(await failure).toBe('BUSY');
+
+    server.on('POST /rides', () => requestedAt(server.now()));
+    await requestRide(request);
+    expect(keysSent()).toEqual(Array(5).fill(keysSent()[0]));
+  });
+
   test('leads to the first ride when a second is refused', async () => {
     const first = server.store(requestedAt(server.now()));
     server.on('POST /rides', () => new Refusal('RIDE_ALREADY_ACTIVE'));

@@ -3,6 +3,7 @@ import { isActive } from '@ride-hailing/domain/ride-rules';
 import { useRideStore } from '../store/ride';
 import { failedWith, isUnanswered } from './api-error';
 import { createRide } from './api/rides';
+import { retryWhileBusy } from './busy-retry';
 import { resyncRide } from './resync';
 
 /**
@@ -15,11 +16,12 @@ export async function requestRide(request: RideRequest): Promise<Ride> {
   const key = isRetry ? unanswered.key : newKey();
   await useRideStore.setState({ unanswered: { key, request } });
   try {
-    const ride = await createRide(request, key);
+    const ride = await retryWhileBusy(() => createRide(request, key));
     useRideStore.setState({ unanswered: null });
     return ride;
   } catch (error) {
-    if (!isUnanswered(error)) useRideStore.setState({ unanswered: null });
+    // A busy server has not looked, so it says nothing of an earlier try with this key.
+    if (!isUnanswered(error) && !failedWith(error, 'BUSY')) useRideStore.setState({ unanswered: null });
     if (failedWith(error, 'RIDE_ALREADY_ACTIVE')) await resyncRide();
     const { ride } = useRideStore.getState();
     if (ride && isActive(ride.status)) return ride;
