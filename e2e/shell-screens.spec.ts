@@ -187,6 +187,9 @@ for (const handset of handsetsFor('fr-360')) {
     await phone.tap(driver.earnings.week, 'radio');
     await phone.text(AIRPORT.label).scrollIntoViewIfNeeded();
     await inspect('earnings-week', driver.earnings.owes);
+    await phone.tap(phone.words.balance.open);
+    await inspect('balance', phone.words.balance.lines.DRIVER.CASH);
+    await phone.tap(common.back);
   });
 }
 

@@ -11,6 +11,7 @@ import { App } from '../App';
 import { pinToCheck } from '../components/booking/pin-start';
 import { AppServices } from '../services/AppServices';
 import { QUERY_KEYS, queryClient } from '../services/query-client';
+import { writeTokens } from '../services/token-storage';
 import { localSocket } from '../testing/local-socket';
 // The storage of a rider's and a driver's app at release 1.0.0, less the tokens and all cities but Paris.
 import SAVED from '../testing/saved-by-1.0.0.json';
@@ -33,6 +34,8 @@ let server: RiderServer;
 async function openOn(storage: object, app = <App />) {
   server = await freshPhone();
   await clearSessionStores();
+  // Release 1.0.0 did not save whose tokens they are.
+  await writeTokens({ accessToken: 'access-1', refreshToken: 'refresh-1' });
   jest.setSystemTime(LOG.endTappedAt + MINUTE_MS);
   server.outage = UNREACHABLE;
   localSocket.refusalOf = () => 'websocket error';
