@@ -10,8 +10,10 @@ import { openCityDirectory } from './areas/city-directory';
 import { openAtlas } from './areas/open-atlas';
 import { registerAreaRoutes } from './areas/routes';
 import { registerBackupRoute } from './backup/routes';
+import type { DispatchContext } from './dispatch/context';
 import { keepDeadlines } from './dispatch/deadlines';
 import { goOffline } from './dispatch/go-offline';
+import { openMatcher } from './dispatch/matcher';
 import { registerDispatch } from './dispatch/routes';
 import { registerEarningsRoutes } from './earnings/routes';
 import { inheritDebts } from './erasure/inherit-debts';
@@ -43,7 +45,6 @@ import { describeUser } from './profile/describe-user';
 import { registerProfileRoutes } from './profile/routes';
 import { registerReferralRoutes } from './referrals/routes';
 import { keepExpiringOldData } from './retention/expire-old-data';
-import type { RidesContext } from './rides/context';
 import { keepLearningPaces, pastTrips } from './rides/learning/learn-paces';
 import { registerLearningRoutes } from './rides/learning/routes';
 import { keepRetryingCharges } from './rides/money/collect-charge';
@@ -75,7 +76,7 @@ export interface ServerParts {
   demo?: { measureTrip: TripMeasure; config: ServiceConfig['demo'] };
 }
 
-export type ServerContext = RidesContext & AccountsContext & SharingContext;
+export type ServerContext = DispatchContext & AccountsContext & SharingContext;
 
 export interface RideServer {
   ctx: ServerContext;
@@ -131,7 +132,7 @@ export async function buildServer(parts: ServerParts): Promise<RideServer> {
   const cities = await openCityDirectory(platform);
   const atlas = await openAtlas({ ...platform, cities }, { imports });
 
-  const ctx: ServerContext = {
+  const services: Omit<ServerContext, 'matcher'> = {
     ...platform,
     cities,
     sessions,
@@ -151,9 +152,11 @@ export async function buildServer(parts: ServerParts): Promise<RideServer> {
     measureTrip: demo?.measureTrip ?? measureByMeter,
     publicUrl: () => settings.publicUrl ?? app.listeningOrigin,
   };
+  const ctx = Object.assign(services, { matcher: await openMatcher(services) });
   await registerRoutes(app, ctx, demo);
   sendAlerts(ctx);
   keepDeadlines(ctx);
+  await ctx.matcher.start();
   keepStoringTraces(ctx);
   keepRetryingCharges(ctx);
   keepExpiringOldData(ctx);

@@ -199,6 +199,7 @@ describe('a suspension', () => {
     await request(await newRider(server));
     await editDriver(server, first, SUSPENDED);
     expect(await first.heard('request:withdrawn')).toHaveLength(1);
+    await server.advance(250);
     expect(await next.heard('ride:request')).toHaveLength(1);
   });
 

@@ -10,13 +10,15 @@ import { drivers } from '../fleet/tables';
 import type { Transaction } from '../platform/database/database';
 import { statement } from '../platform/database/statement';
 import { planRoute, straightRoute } from '../pricing/plan-route';
+import { repeated } from '../rides/announce-again';
 import type { RidesContext } from '../rides/context';
 import { closeOffer, readOfferId } from '../rides/offers';
 import { lockRide } from '../rides/store/find-ride';
 import { saveRide, type RideChanges } from '../rides/store/save-ride';
 import { changeSeat } from '../rides/store/seats';
 import type { RideOffer, RideRow } from '../rides/tables';
-import { continueSearch } from './continue-search';
+import type { DispatchContext } from './context';
+import { passOnOffer } from './pass-on-offer';
 
 // Shared, so that a suspension and an acceptance cannot both go through.
 const holdDriver = statement({ driverId: drivers.userId }, (orm, { driverId }) =>
@@ -47,20 +49,20 @@ async function routeApproach(ctx: RidesContext, accepted: RideRow, from: Point):
   if (approach.approximate) return;
   await ctx.db.transaction(async (tx) => {
     const ride = await lockRide(tx, accepted.id);
-    if (ride?.status === 'ACCEPTED')
+    if (ride?.status === 'ACCEPTED' && ride.approach?.approximate !== false)
       saveRide(ctx, tx, ride, { approach }, { actor: 'SYSTEM', type: 'APPROACH_ROUTED' });
   });
 }
 
 export async function acceptOffer(ctx: RidesContext, driverId: string, offerId: string): Promise<RideRow> {
   const position = await ctx.positions.get(driverId);
-  return ctx.db.transaction(async (tx) => {
+  const accepted = await ctx.db.transaction(async (tx) => {
     const [[driver], { firstName, phone }, { ride, offer }] = await Promise.all([
       holdDriver(tx, { driverId }),
       livingUser(tx, driverId),
       lockOffer(tx, driverId, offerId),
     ]);
-    if (offer.outcome === 'ACCEPTED' && isUnderWay(ride.status)) return ride;
+    if (offer.outcome === 'ACCEPTED' && isUnderWay(ride.status)) return repeated(ctx, tx, ride);
     const now = ctx.clock.now();
     if (offer.outcome !== null || now >= offer.expiresAt) throw new Refusal('OFFER_GONE');
     if (driver?.verificationStatus !== 'VERIFIED') throw new Refusal('DRIVER_NOT_VERIFIED');
@@ -76,19 +78,20 @@ export async function acceptOffer(ctx: RidesContext, driverId: string, offerId: 
       dueAt: now + DRIVER_VANISHED_MS,
     };
     changeSeat(tx, driverId, ride.id, 'DRIVER');
-    if (position && ctx.atlas.hasRoads(city)) {
-      tx.afterCommit(
-        () => void ctx.jobs.start('route an approach', () => routeApproach(ctx, ride, position)),
-      );
-    }
     return saveRide(ctx, tx, ride, changes, { actor: 'DRIVER', type: 'ACCEPTED' });
   });
+  if (position && accepted.approach?.approximate && ctx.atlas.hasRoads(ctx.cities.get(accepted.cityId)))
+    void ctx.jobs.start('route an approach', () => routeApproach(ctx, accepted, position));
+  return accepted;
 }
 
-export function declineOffer(ctx: RidesContext, driverId: string, offerId: string): Promise<void> {
-  return ctx.db.transaction(async (tx) => {
+export async function declineOffer(ctx: DispatchContext, driverId: string, offerId: string): Promise<void> {
+  const { cityId } = await ctx.db.transaction(async (tx) => {
     const { ride, offer } = await lockOffer(tx, driverId, offerId);
-    if (offer.outcome === null) await continueSearch(ctx, tx, ride, 'DECLINED');
-    else if (offer.outcome !== 'DECLINED') throw new Refusal('OFFER_GONE');
+    if (offer.outcome === null) passOnOffer(ctx, tx, ride, 'DECLINED');
+    else if (offer.outcome === 'DECLINED') repeated(ctx, tx, ride);
+    else throw new Refusal('OFFER_GONE');
+    return ride;
   });
+  await ctx.matcher.match(cityId);
 }

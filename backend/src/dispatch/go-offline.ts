@@ -1,9 +1,11 @@
 import { setOffline } from '../fleet/set-online';
 import type { Identity } from '../platform/identity';
-import type { RidesContext } from '../rides/context';
-import { withdrawOffer } from './continue-search';
+import type { DispatchContext } from './context';
+import { withdrawOffer } from './pass-on-offer';
 
 /** An open offer goes to the next driver at once. */
-export async function goOffline(ctx: RidesContext, phone: Identity): Promise<void> {
-  if (await setOffline(ctx, phone)) await ctx.db.transaction((tx) => withdrawOffer(ctx, tx, phone.userId));
+export async function goOffline(ctx: DispatchContext, phone: Identity): Promise<void> {
+  if (!(await setOffline(ctx, phone))) return;
+  const ride = await ctx.db.transaction((tx) => withdrawOffer(ctx, tx, phone.userId));
+  if (ride) await ctx.matcher.match(ride.cityId);
 }

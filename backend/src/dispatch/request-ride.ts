@@ -1,22 +1,25 @@
 import type { RideRequest } from '@ride-hailing/domain/api/rides';
 import { Refusal } from '@ride-hailing/domain/refusal';
+import { SEARCH_MS } from '@ride-hailing/domain/timings';
 import { and, eq } from 'drizzle-orm';
 import { brokenUniqueness } from '../platform/database/database';
 import { openQuote } from '../pricing/quote';
-import { announceOffer } from '../rides/announce-offer';
+import { announceAgain } from '../rides/announce-again';
+import { announceSearch } from '../rides/announce-offer';
 import type { RidesContext } from '../rides/context';
 import { draftRide } from '../rides/steps/draft-ride';
 import { RIDE_COLUMNS } from '../rides/store/ride-columns';
 import { insertRide } from '../rides/store/save-ride';
 import { seatedRide } from '../rides/store/seats';
 import { rides, type RideRow } from '../rides/tables';
-import { withdrawOffer } from './continue-search';
-import { offerNext } from './offer-next';
+import type { DispatchContext } from './context';
+import { makeOffer } from './make-offer';
+import { withdrawOffer } from './pass-on-offer';
 
 type KeyedRequest = RideRequest & { idempotencyKey: string | null };
 
-/** The ride and its first offer are one transaction, so the offer leaves with the commit. */
-function book(ctx: RidesContext, riderId: string, request: KeyedRequest): Promise<RideRow> {
+/** Where the choice of driver is plain, the ride and its first offer are one transaction. */
+function book(ctx: DispatchContext, riderId: string, request: KeyedRequest): Promise<RideRow> {
   return ctx.db.transaction(async (tx) => {
     const quote = openQuote(ctx, riderId, request.quoteId);
     const city = ctx.cities.get(quote.cityId);
@@ -24,8 +27,10 @@ function book(ctx: RidesContext, riderId: string, request: KeyedRequest): Promis
     if (!city.active) throw new Refusal('PICKUP_OUTSIDE_AREA');
     if (!city.serviceKinds.includes(quote.kind)) throw new Refusal('QUOTE_EXPIRED');
     const draft = await draftRide(ctx, tx, riderId, quote, request);
-    const ride = { ...draft, ...(await offerNext(ctx, tx, draft)) };
-    announceOffer(ctx, tx, ride);
+    const driver = await ctx.matcher.plainChoice(draft);
+    const offered = driver && (await makeOffer(ctx, tx, draft, driver));
+    const ride = { ...draft, dueAt: draft.createdAt + SEARCH_MS, ...offered };
+    announceSearch(ctx, tx, ride);
     insertRide(ctx, tx, ride);
     return ride;
   });
@@ -42,17 +47,13 @@ async function rideWithKey(
 }
 
 /** A repeat always fails to book, so the key is looked up only then. */
-export async function requestRide(
-  ctx: RidesContext,
-  riderId: string,
-  request: KeyedRequest,
-): Promise<RideRow> {
+async function bookOnce(ctx: DispatchContext, riderId: string, request: KeyedRequest): Promise<RideRow> {
   try {
     return await book(ctx, riderId, request);
   } catch (error) {
     if (!(error instanceof Refusal) && brokenUniqueness(error) !== 'one_ride_per_key') throw error;
     const earlier = await rideWithKey(ctx, riderId, request.idempotencyKey);
-    if (earlier) return earlier;
+    if (earlier) return announceAgain(ctx, earlier);
     if (!(error instanceof Refusal) || error.code !== 'RIDE_ALREADY_ACTIVE') throw error;
     const seated = await seatedRide(ctx.db, riderId);
     if (seated && seated.seatRole !== 'OFFERED')
@@ -61,4 +62,14 @@ export async function requestRide(
     await ctx.db.transaction((tx) => withdrawOffer(ctx, tx, riderId));
     return book(ctx, riderId, request);
   }
+}
+
+export async function requestRide(
+  ctx: DispatchContext,
+  riderId: string,
+  request: KeyedRequest,
+): Promise<RideRow> {
+  const ride = await bookOnce(ctx, riderId, request);
+  await ctx.matcher.match(ride.cityId);
+  return ride;
 }

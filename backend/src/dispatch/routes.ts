@@ -9,6 +9,7 @@ import { readOfferId } from '../rides/offers';
 import { rideView } from '../rides/ride-view';
 import { findRide } from '../rides/store/find-ride';
 import { acceptOffer, declineOffer } from './answer-offer';
+import type { DispatchContext } from './context';
 import { goOffline } from './go-offline';
 import { requestRide } from './request-ride';
 
@@ -19,7 +20,7 @@ async function ownOffer(ctx: RidesContext, driverId: string, offerId: string): P
   return offerId;
 }
 
-export function registerDispatch(app: Http, ctx: RidesContext): void {
+export function registerDispatch(app: Http, ctx: DispatchContext): void {
   serve(app, 'POST /rides', async ({ identity, headers, body }) => {
     const idempotencyKey = headers['idempotency-key'] ?? null;
     return rideView(await requestRide(ctx, identity.userId, { ...body, idempotencyKey }), 'RIDER');

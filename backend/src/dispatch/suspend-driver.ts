@@ -3,7 +3,7 @@ import type { Transaction } from '../platform/database/database';
 import type { RidesContext } from '../rides/context';
 import { cancelFreely } from '../rides/steps/cancel-ride';
 import { lockSeatedRide } from '../rides/store/seats';
-import { withdrawOffer } from './continue-search';
+import { withdrawOffer } from './pass-on-offer';
 
 /** For a driver who is no longer VERIFIED: withdraws an offer, cancels a ride before pickup, and lets a trip finish. */
 export async function applySuspension(ctx: RidesContext, tx: Transaction, driverId: string): Promise<void> {

@@ -5,7 +5,7 @@ import { endSessionsOf } from '../accounts/end-sessions';
 import { livingUser } from '../accounts/find-user';
 import { phoneHash } from '../accounts/phone-hash';
 import { savedPlaces, users } from '../accounts/tables';
-import { withdrawOffer } from '../dispatch/continue-search';
+import { withdrawOffer } from '../dispatch/pass-on-offer';
 import { drivers } from '../fleet/tables';
 import { balances } from '../ledger/tables';
 import { lockPayer } from '../payments/payer-lock';

@@ -1,9 +1,10 @@
 import type { Offer } from '@ride-hailing/domain/api/drivers';
 import { driverNet } from '@ride-hailing/domain/fare';
+import type { Point } from '@ride-hailing/domain/geo';
 import { toMajor } from '@ride-hailing/domain/money';
 import { driverPhoneRoom } from '../fleet/drivers';
 import type { Transaction } from '../platform/database/database';
-import type { RidesContext } from './context';
+import type { RideWriter } from './context';
 import { offerIdOf, openOfferOf } from './offers';
 import type { RideRow } from './tables';
 
@@ -31,19 +32,37 @@ export function offerView(ride: RideRow, now: number): Offer | undefined {
   };
 }
 
-/** Sends a ride's open offer, if it has one, once the transaction has committed. */
-export function announceOffer(ctx: RidesContext, tx: Transaction, ride: RideRow): void {
+/** What matching needs of a REQUESTED ride. */
+export type Search = Pick<RideRow, 'id' | 'riderId' | 'cityId' | 'kind' | 'createdAt' | 'offers'> & {
+  pickup: Point;
+};
+
+function searchOf({ id, riderId, cityId, kind, createdAt, offers, pickup }: RideRow): Search {
+  return { id, riderId, cityId, kind, createdAt, offers, pickup: { lat: pickup.lat, lng: pickup.lng } };
+}
+
+/** Tells every node where a search stands, and its driver of the open offer. Returns that driver, if there is one. */
+export function tellOfSearch(ctx: RideWriter, ride: RideRow): string | undefined {
+  if (ride.status !== 'REQUESTED') return undefined;
+  ctx.bus.publish('search-changed', searchOf(ride));
+  const view = offerView(ride, ctx.clock.now());
+  if (!view) return undefined;
+  const { driverId } = openOfferOf(ride)!;
+  ctx.io.to(driverPhoneRoom(driverId)).emit('ride:request', view);
+  return driverId;
+}
+
+/** For a search that is new or whose offers have changed, once the transaction has committed. */
+export function announceSearch(ctx: RideWriter, tx: Transaction, ride: RideRow): void {
   tx.afterCommit(() => {
-    const view = offerView(ride, ctx.clock.now());
-    if (!view) return;
-    const { driverId } = openOfferOf(ride)!;
-    ctx.io.to(driverPhoneRoom(driverId)).emit('ride:request', view);
-    ctx.bus.publish('offer-made', { rideId: ride.id, driverId });
+    const driverId = tellOfSearch(ctx, ride);
+    if (driverId) ctx.bus.publish('offer-made', { rideId: ride.id, driverId });
   });
 }
 
 declare module '../platform/bus' {
   interface BusEvents {
+    'search-changed': Search;
     'offer-made': { rideId: string; driverId: string };
   }
 }

@@ -22,9 +22,10 @@ export function openOfferOf({ offers }: Pick<RideRow, 'offers'>): RideOffer | un
   return last?.outcome === null ? last : undefined;
 }
 
-function announceWithdrawal(ctx: RidesContext, tx: Transaction, ride: RideRow, offer: RideOffer): void {
-  const offerId = offerIdOf(ride.id, ride.offers.length - 1);
-  tx.afterCommit(() => ctx.io.to(driverPhoneRoom(offer.driverId)).emit('request:withdrawn', { offerId }));
+/** Takes a ride's last offer off its driver's screen. */
+export function tellOfWithdrawal({ io }: Pick<RidesContext, 'io'>, { id, offers }: RideRow): void {
+  const offerId = offerIdOf(id, offers.length - 1);
+  io.to(driverPhoneRoom(offers.at(-1)!.driverId)).emit('request:withdrawn', { offerId });
 }
 
 /** Gives the open offer its outcome, if there is one, and returns the list for the caller to save. */
@@ -37,7 +38,7 @@ export function closeOffer(
   const offer = openOfferOf(ride);
   if (!offer) return ride.offers;
   if (outcome !== 'ACCEPTED') freeSeat(tx, offer.driverId, ride.id);
-  if (outcome === 'TIMED_OUT' || outcome === 'WITHDRAWN') announceWithdrawal(ctx, tx, ride, offer);
+  if (outcome === 'TIMED_OUT' || outcome === 'WITHDRAWN') tx.afterCommit(() => tellOfWithdrawal(ctx, ride));
   return ride.offers.with(-1, { ...offer, outcome });
 }
 
@@ -53,7 +54,7 @@ export function renewOffer(
   const expiresAt = offerDeadline(ride.createdAt, offeredAt);
   if (expiresAt === null)
     return { offers: closeOffer(ctx, tx, ride, 'WITHDRAWN'), dueAt: ride.createdAt + SEARCH_MS };
-  announceWithdrawal(ctx, tx, ride, offer);
+  tx.afterCommit(() => tellOfWithdrawal(ctx, ride));
   const earlier = ride.offers.with(-1, { ...offer, outcome: 'WITHDRAWN' });
   return { offers: [...earlier, { ...offer, offeredAt, expiresAt }], dueAt: expiresAt };
 }

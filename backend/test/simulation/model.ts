@@ -9,6 +9,8 @@ export interface Car {
   id: string;
   at: Spot;
   kinds: string[];
+  /** Its city is in another country. */
+  isFromAbroad: boolean;
   online: boolean;
   heardAt: number;
   /** The ride that it is offered, is on, or has yet to state the cash of. */
@@ -62,6 +64,8 @@ export function expectedOf({ status, car, awaitsCash, offers }: Job): Stored {
 
 export class Model {
   readonly jobs: Job[] = [];
+  /** The contests over a driver that have come up. */
+  readonly seen = new Set<string>();
 
   constructor(
     private readonly cars: Car[],
@@ -72,13 +76,13 @@ export class Model {
     const times = { requestedAt: this.now(), steppedAt: this.now() };
     const job: Job = { id, pickup, kind, ...times, status: 'REQUESTED', offers: [], awaitsCash: false };
     this.jobs.push(job);
-    this.offer(job, this.eligible(job)[0]);
+    this.match();
     return job;
   }
 
   passOn(job: Job, outcome: string) {
     this.closeOffer(job, outcome);
-    this.offer(job, this.eligible(job)[0]);
+    this.match();
   }
 
   accept(job: Job) {
@@ -98,40 +102,43 @@ export class Model {
     if (job.car) job.car.job = undefined;
   }
 
-  /**
-   * Time has passed, and the server has acted once on each deadline. The rules leave open which search goes first, so
-   * this looks for any order in which each new offer went to the nearest driver then free.
-   */
+  /** Time has passed. Drivers are matched once offers have run out, and again once the other deadlines are met. */
   passTime(stored: Map<string, Stored>) {
     const jobs = this.jobs.filter(isOpen);
-    const busyBefore = new Set(this.cars.filter((car) => car.job));
-    for (const job of jobs) this.meetDeadlines(job, stored.get(job.id)!);
-
-    const offeredTo = (job: Job) => stored.get(job.id)!.offers[job.offers.length]?.driverId;
-    // A driver freed in this same round may be seen as still busy.
-    const nearest = (job: Job) =>
-      this.eligible(job).find((car) => !busyBefore.has(car) || car.id === offeredTo(job));
-    const searching = new Set(jobs.filter((job) => job.status === 'REQUESTED' && !openOffer(job)));
-    for (let left = Infinity; searching.size < left;) {
-      left = searching.size;
-      for (const job of searching) {
-        const car = nearest(job);
-        if (car?.id !== offeredTo(job)) continue;
-        this.offer(job, car);
-        searching.delete(job);
-      }
+    const searches = jobs.filter(({ status }) => status === 'REQUESTED');
+    const due = searches.filter(
+      (job) => this.now() >= (openOffer(job)?.expiresAt ?? job.requestedAt + 90_000),
+    );
+    for (const job of due) {
+      this.closeOffer(job, 'TIMED_OUT');
+      if (this.now() - job.requestedAt >= 90_000) this.step(job, 'NO_DRIVER');
     }
-    // No order explains these. The model makes its own offers, for the comparison to show.
-    for (const job of searching) this.offer(job, nearest(job));
+    if (due.length > 0) this.match();
+    for (const job of jobs) if (!searches.includes(job)) this.meetDeadlines(job, stored.get(job.id)!);
+    this.match();
+  }
+
+  /** The best pair of all gets its offer, then the best of those left. */
+  private match() {
+    const waiting = this.jobs.filter((job) => job.status === 'REQUESTED' && !openOffer(job));
+    const pairs = waiting.flatMap((job) => this.pairsOf(job)).sort((a, b) => a.cost - b.cost);
+    for (const { job, car } of pairs) {
+      if (car.job || openOffer(job)) continue;
+      const passedOver = pairs.filter(
+        (other) => other.car === car && other.job !== job && !openOffer(other.job),
+      );
+      if (passedOver.some((other) => other.job.requestedAt < job.requestedAt))
+        this.seen.add('a later rider first');
+      if (passedOver.some((other) => other.isShort) && this.now() - job.requestedAt <= 75_000)
+        this.seen.add('a whole offer first');
+      this.offer(job, car);
+    }
   }
 
   private meetDeadlines(job: Job, stored: Stored) {
     const now = this.now();
     const idleMs = now - job.steppedAt;
-    if (job.status === 'REQUESTED') {
-      if (now >= (openOffer(job)?.expiresAt ?? Infinity)) this.closeOffer(job, 'TIMED_OUT');
-      if (now - job.requestedAt >= 90_000) this.step(job, 'NO_DRIVER');
-    } else if (job.status === 'IN_PROGRESS') {
+    if (job.status === 'IN_PROGRESS') {
       if (idleMs >= 12 * HALF_HOUR_MS) this.step(job, 'COMPLETED');
     } else if (job.awaitsCash) {
       if (idleMs >= HALF_HOUR_MS) this.release(job);
@@ -142,20 +149,25 @@ export class Model {
     }
   }
 
-  private eligible(job: Job) {
+  private pairsOf(job: Job) {
     const now = this.now();
-    if (now - job.requestedAt > 85_000) return [];
+    const waitedS = (now - job.requestedAt) / 1000;
+    if (waitedS > 85) return [];
+    const isShort = waitedS > 75;
     return this.cars
       .filter((car) => car.online && !car.job && isFresh(car, now) && car.kinds.includes(job.kind))
-      .filter((car) => !job.offers.some((offer) => offer.car === car))
+      .filter((car) => !car.isFromAbroad && !job.offers.some((offer) => offer.car === car))
       .map((car) => ({ car, distanceM: metresApart(car.at, job.pickup) }))
       .filter(({ distanceM }) => distanceM <= 5000)
-      .sort((a, b) => a.distanceM - b.distanceM)
-      .map(({ car }) => car);
+      .map(({ car, distanceM }) => ({
+        job,
+        car,
+        isShort,
+        cost: distanceM - 5 * waitedS + (isShort ? 1e6 : 0),
+      }));
   }
 
-  private offer(job: Job, car: Car | undefined) {
-    if (!car) return;
+  private offer(job: Job, car: Car) {
     car.job = job;
     job.offers.push({
       car,

@@ -42,7 +42,7 @@ async function expectNothingStuck(town: Town) {
   expect(await rowsOf('select id from rides')).toHaveLength(REQUESTS);
   await town.compare(town.model.jobs);
 
-  for (const car of town.cars) {
+  for (const car of town.cars.filter(({ isFromAbroad }) => !isFromAbroad)) {
     await town.setOnline(car, true);
     const { id } = await town.request(car.at, car.kinds[0]!);
     expect((await car.phone.heard('ride:request')).at(-1).rideId).toBe(id);
@@ -68,6 +68,7 @@ test(
     await runDay(town);
     await expectNothingStuck(town);
 
+    expect([...town.model.seen].sort()).toEqual(['a later rider first', 'a whole offer first']);
     const { tally, digest } = summaryOf(town);
     console.log(`Seed ${SEED}, history ${digest}:`, tally);
     expect(Object.values(tally).filter(Boolean), 'crashes, 3 ends of a ride and 4 of an offer').toHaveLength(

@@ -40,9 +40,19 @@ export class Town {
 
   async addCar() {
     const [at, kinds] = [this.anySpot(), KINDS[this.cars.length % KINDS.length]!];
-    const phone = await newDriver(this.server, { at });
+    const isFromAbroad = this.cars.length % 20 === 7;
+    const phone = await newDriver(this.server, { at, cityId: isFromAbroad ? 'dakar' : 'paris' });
     await editDriver(this.server, phone, { kinds });
-    this.cars.push({ id: phone.id, at, kinds, online: true, heardAt: this.now, phone, silentUntil: 0 });
+    this.cars.push({
+      id: phone.id,
+      at,
+      kinds,
+      isFromAbroad,
+      online: true,
+      heardAt: this.now,
+      phone,
+      silentUntil: 0,
+    });
   }
 
   async ping(car: TownCar) {

@@ -16,6 +16,7 @@ import { lockPayer } from '../../payments/payer-lock';
 import type { Transaction } from '../../platform/database/database';
 import { statement } from '../../platform/database/statement';
 import { claimReward } from '../../referrals/rewards';
+import { repeated } from '../announce-again';
 import type { RideEvent, RideWriter } from '../context';
 import { lockRideAndPayer } from '../store/find-ride';
 import { saveRide, type RideChanges } from '../store/save-ride';
@@ -136,7 +137,7 @@ export async function changePayment(
 ): Promise<Changed> {
   const ride = found(await lockRideAndPayer(tx, rideId));
   const order = await instruct(ride);
-  if (!('command' in order)) return { ride: order };
+  if (!('command' in order)) return { ride: order === ride ? repeated(ctx, tx, ride) : order };
 
   const now = ctx.clock.now();
   const { payer, outcome } = await decideOrder(tx, ride, order, now);
@@ -144,7 +145,7 @@ export async function changePayment(
     tx.queue(insertStatement.with({ ...outcome.statement, rideId: ride.id, statedAt: now }));
   const saved = await write(ctx, tx, payer, outcome, { ride, order });
   return {
-    ride: saved.find(({ id }) => id === ride.id) ?? ride,
+    ride: saved.find(({ id }) => id === ride.id) ?? repeated(ctx, tx, ride),
     charge: outcome.call && (await openCharge(tx, now, ride, outcome.call)),
   };
 }

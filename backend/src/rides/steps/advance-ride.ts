@@ -13,6 +13,7 @@ import {
 } from '@ride-hailing/domain/timings';
 import type { RideFlag } from '@ride-hailing/domain/vocabulary';
 import type { Transaction } from '../../platform/database/database';
+import { repeated } from '../announce-again';
 import type { RidesContext } from '../context';
 import { lockRide, rideOf } from '../store/find-ride';
 import { saveRide } from '../store/save-ride';
@@ -33,7 +34,9 @@ async function advance(
   const position = await ctx.positions.get(driverId);
   return ctx.db.transaction(async (tx) => {
     const ride = rideOf({ userId: driverId, role: 'DRIVER' }, await lockRide(tx, rideId));
-    return ride[doneAt] !== null && ride.status !== 'CANCELLED' ? ride : step(tx, ride, position);
+    return ride[doneAt] !== null && ride.status !== 'CANCELLED'
+      ? repeated(ctx, tx, ride)
+      : step(tx, ride, position);
   });
 }
 

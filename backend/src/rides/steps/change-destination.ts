@@ -7,7 +7,8 @@ import { invalidField, Refusal } from '@ride-hailing/domain/refusal';
 import { isActive } from '@ride-hailing/domain/ride-rules';
 import { cityHolds, SAME_PLACE_M } from '@ride-hailing/domain/service-area';
 import { openQuote, sealQuote } from '../../pricing/quote';
-import { announceOffer } from '../announce-offer';
+import { repeated } from '../announce-again';
+import { announceSearch } from '../announce-offer';
 import type { RidesContext } from '../context';
 import { renewOffer } from '../offers';
 import { findRide, lockRide, rideOf } from '../store/find-ride';
@@ -93,7 +94,7 @@ export async function changeDestination(
   const onTheWay = isAfterStart ? await quoteTo(ctx, seen, change.destination) : null;
   return ctx.db.transaction(async (tx) => {
     const ride = rideOf({ userId: riderId, role: 'RIDER' }, await lockRide(tx, rideId));
-    if (isHeadedTo(ride, change.destination)) return ride;
+    if (isHeadedTo(ride, change.destination)) return repeated(ctx, tx, ride);
     // A rider who previewed before Start was promised a cap, and a change after Start would lift it.
     if (!isActive(ride.status) || (ride.status === 'IN_PROGRESS' && !onTheWay))
       throw new Refusal('WRONG_RIDE_STATUS');
@@ -101,7 +102,7 @@ export async function changeDestination(
       ? rerouting(ride, onTheWay)
       : { ...requoted(ctx, ride, change), ...renewOffer(ctx, tx, ride) };
     const changed = saveRide(ctx, tx, ride, changes, { actor: 'RIDER', type: 'DESTINATION_CHANGED' });
-    announceOffer(ctx, tx, changed);
+    announceSearch(ctx, tx, changed);
     return changed;
   });
 }

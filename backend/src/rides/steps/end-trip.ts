@@ -3,6 +3,7 @@ import { Refusal } from '@ride-hailing/domain/refusal';
 import { riderMayEndAt } from '@ride-hailing/domain/ride-rules';
 import type { Transaction } from '../../platform/database/database';
 import { qualifyReferral } from '../../referrals/rewards';
+import { announceAgain } from '../announce-again';
 import type { RideEvent, RidesContext } from '../context';
 import { changePayment, type Order } from '../money/change-payment';
 import { collectCharge } from '../money/collect-charge';
@@ -106,14 +107,14 @@ export async function endOpenTrip(
   { actor, note, asOf }: { actor: keyof typeof FLAG_FOR_ENDER; note?: string; asOf?: number },
   alongside?: Alongside,
 ): Promise<RideRow> {
-  if (isOver(ride)) return ride;
+  if (isOver(ride)) return announceAgain(ctx, ride);
   const measured = await measureOpenTrip(ctx, ride, asOf);
   const trip = { ...measured, flags: [...measured.flags, FLAG_FOR_ENDER[actor]] };
   return finish(ctx, ride.id, trip, { actor, type: 'COMPLETED', note }, alongside);
 }
 
 async function endAsDriver(ctx: RidesContext, ride: RideRow, request: EndRequest): Promise<RideRow> {
-  if (isOver(ride)) return ride;
+  if (isOver(ride)) return announceAgain(ctx, ride);
   const { fillers, ...driven } = await tripEndedByDriver(ctx, ride, request);
   const trip = {
     ...(await ctx.measureTrip(ctx, driven)),
