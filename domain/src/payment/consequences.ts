@@ -1,6 +1,7 @@
 import { roundDownTo } from '../money';
 import { isActive } from '../ride-rules';
 import type { Draft, PaymentEdit, PaymentEvent } from './draft';
+import { shortfallOn, takeBackDisputedDebt } from './moved-debts';
 import { creditAndDebt, freeBalance, mayCarry } from './payer';
 import { isSuspended, type PayableRide, type Payment } from './payment';
 import { isDebt, isSettled } from './states';
@@ -21,21 +22,13 @@ export function payFromBalance(draft: Draft, event: PaymentEvent, chosen: (debt:
   }
 }
 
-/**
- * Money pays a ride's own fare first, and then the debts on its bill, oldest first. Each driver's net is held as far as
- * their own ride is uncollected, and an earlier ride is settled once nothing of it is.
- */
+/** Each driver's net is held as far as their own ride is uncollected, and an earlier ride is settled once nothing of it is. */
 function spreadShortfall(draft: Draft, ride: PayableRide, uncollectedMinor: number): void {
-  let earlierShortMinor = Math.min(uncollectedMinor, ride.payment.carriedDebtMinor);
-  const heldMinor = Math.min(uncollectedMinor - earlierShortMinor, ride.driverNetMinor ?? 0);
+  const shortfall = shortfallOn(draft, ride, uncollectedMinor);
+  const heldMinor = Math.min(shortfall.ownMinor, ride.driverNetMinor ?? 0);
   keepCurrent(draft, ride, 'CARRIED_DEBT_COLLECTED', { heldMinor });
 
-  const onThisBill = draft.rides.filter(
-    ({ payment }) => payment.state === 'ON_LATER_BILL' && payment.laterRideId === ride.id,
-  );
-  for (const earlier of onThisBill.reverse()) {
-    const shortMinor = Math.min(earlierShortMinor, earlier.payment.lastMovedMinor);
-    earlierShortMinor -= shortMinor;
+  for (const { ride: earlier, shortMinor } of shortfall.earlier) {
     const state = ride.payment.state === 'WAIVED' ? 'WAIVED' : 'PAID';
     if (shortMinor === 0) keepCurrent(draft, earlier, 'CARRIED_DEBT_COLLECTED', { state });
     spreadShortfall(draft, earlier, shortMinor);
@@ -56,6 +49,7 @@ function keepTermsCurrent(draft: Draft, ride: PayableRide): void {
 
 /** What follows from any command, on all of the payer's rides. */
 export function drawConsequences(draft: Draft): void {
+  takeBackDisputedDebt(draft);
   payFromBalance(draft, { actor: 'SYSTEM', type: 'PAID_BY_CREDIT' }, (debt) => !isSuspended(debt));
   for (const ride of draft.rides.filter(({ payment }) => payment.state !== 'ON_LATER_BILL'))
     spreadShortfall(draft, ride, ride.payment.outstandingMinor);

@@ -313,3 +313,45 @@ test.each([
   if (length === 0) await (await meet()).ride(5);
   await expect(server.ctx.db.query({ text })).rejects.toThrow('violates');
 });
+
+describe('a debt that is disputed once it is on a later bill', () => {
+  async function dispute(rider: Person, id: string) {
+    return (await rider.post(`/rides/${id}/dispute`, { note: 'I paid in full' })).body;
+  }
+
+  test('leaves that bill, blocks nothing, and can be waived', async () => {
+    const { rider, ride, carry, paymentOf, balanceOfDriver } = await meet(DAKAR);
+    const first = await ride(500);
+    await carry(first);
+    const second = await ride(700);
+    expect((await dispute(rider, first)).payment).toMatchObject({ state: 'CARRIED', owed: 200 });
+    expect(await rider.get(`/rides/${second}`)).toMatchObject({
+      paymentStatus: 'PAID',
+      receipt: { carriedDebt: 0, total: 700 },
+    });
+    expect((await balanceOfDriver()).held).toBe(200);
+    expect(await paymentOf(await ride(700))).toMatchObject({ state: 'PAID', carriedDebt: 0 });
+    await decide(first, { action: 'WAIVE' });
+    expect(await balanceOfDriver()).toMatchObject({ held: 0 });
+    expect((await rider.get('/standing?currency=XOF')).credit).toBe(0);
+  });
+
+  test('leaves a chain of bills as far as it is uncollected, and is owed again if upheld', async () => {
+    const { rider, ride, cash, carry, paymentOf } = await meet(DAKAR);
+    const first = await ride(500);
+    await carry(first);
+    const second = await ride(750);
+    await carry(second);
+    const third = await ride();
+    expect((await dispute(rider, first)).payment.state).toBe('ON_LATER_BILL');
+    await cash(third, 600);
+    expect([await paymentOf(first), await paymentOf(second), await paymentOf(third)]).toMatchObject([
+      { state: 'CARRIED', owed: 150, settledBy: listOf({ CASH: 500, LATER_RIDE: 50 }) },
+      { state: 'PAID', owed: 0 },
+      { state: 'UNPAID', owed: 100 },
+    ]);
+    await carry(third);
+    await decide(first, { action: 'UPHOLD' });
+    expect((await rider.get('/standing?currency=XOF')).carriedDebt).toBe(250);
+  });
+});
