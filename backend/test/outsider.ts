@@ -64,6 +64,7 @@ export function outsiderOf(url: () => string, dataDir: string, codeSentTo?: (pho
     return {
       id: ride.id as string,
       rider,
+      driver,
       socket,
       async finish() {
         const { cashDue } = await step('end');

@@ -64,6 +64,18 @@ test('nothing of the demo is there, and the demo cannot take the folder', async 
   expect(() => claimFolder(scratch, false)).toThrow('holds demo data');
 });
 
+test('a long trace is checked and metered by the built thread', async () => {
+  const { id, driver, socket } = await api.startRide('+33612345611', '+33612345612');
+  socket.close();
+  const fixes = Array(2000).fill({ ...PARIS, ts: Date.now() });
+  const end = (body: object) => api.send(driver.accessToken, 'POST', `/rides/${id}/end`, body);
+  expect(await end({ fixes: [...fixes, {}] })).toMatchObject({
+    status: 400,
+    body: { field: 'fixes.2000.lat' },
+  });
+  expect((await end({ fixes })).body).toMatchObject({ status: 'COMPLETED', actualDistanceM: 0 });
+});
+
 describe('a service with one ride under way', () => {
   let ride: Awaited<ReturnType<typeof api.startRide>>;
   const card = {

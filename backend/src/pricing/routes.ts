@@ -1,12 +1,13 @@
 import { cityOfTrip } from '@ride-hailing/domain/city-of-trip';
+import { meterTrace } from '@ride-hailing/domain/meter/meter-trace';
 import { TRACE_BODY_LIMIT_BYTES, type Http } from '../platform/http/create-http';
 import { serve } from '../platform/http/serve';
+import { bridgeGaps } from './bridge-gaps';
 import type { PricingContext } from './context';
 import { estimateFares } from './estimate-fares';
 import { pickupEtas } from './pickup-etas';
 import { quoteRoute } from './plan-route';
 import { previewFare } from './preview-fare';
-import { readMeter } from './read-meter';
 import { fareRuleView } from './tariff-book';
 
 export function registerPricingRoutes(app: Http, ctx: PricingContext): void {
@@ -31,7 +32,7 @@ export function registerPricingRoutes(app: Http, ctx: PricingContext): void {
 
   serve(app, 'POST /ops/fare-preview', ({ body }) => previewFare(ctx, body));
 
-  serve(app, 'POST /ops/meter', ({ body }) => readMeter(ctx, body.fixes), {
+  serve(app, 'POST /ops/meter', ({ body }) => bridgeGaps(ctx, meterTrace(body.fixes)), {
     bodyLimit: TRACE_BODY_LIMIT_BYTES,
   });
 }

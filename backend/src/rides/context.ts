@@ -5,9 +5,12 @@ import type { CountRide } from './ride-metrics';
 import type { Actor } from './tables';
 import type { TripMeasure } from './trace/measure-trip';
 import type { TraceBuffer } from './trace/trace-buffer';
+import type { TraceWork } from './trace/trace-work';
 
 export interface RidesContext extends PricingContext, PaymentsContext {
   traces: TraceBuffer;
+  /** For long traces. Without it they are worked on this thread. */
+  traceWork?: TraceWork;
   measureTrip: TripMeasure;
   countRide: CountRide;
 }

@@ -8,7 +8,7 @@ import type { MoveDriver } from '../fleet/position-index';
 import type { Identity } from '../platform/identity';
 import type { UserSocket } from '../platform/socket-types';
 import type { RideAnnouncement } from '../rides/context';
-import { packFix } from '../rides/trace/traces';
+import { packFix } from '../rides/trace/packed-fixes';
 import type { TrackingContext } from './context';
 import { PhoneClock } from './phone-clock';
 import type { Relay } from './relay';

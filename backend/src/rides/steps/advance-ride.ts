@@ -18,7 +18,7 @@ import type { RidesContext } from '../context';
 import { lockRide, rideOf } from '../store/find-ride';
 import { saveRide } from '../store/save-ride';
 import type { RideRow } from '../tables';
-import { packFix } from '../trace/traces';
+import { packFix } from '../trace/packed-fixes';
 
 /** Only the driver's phone vouches for the time before the server heard Start. */
 const LONG_OFFLINE_START_MS = 10 * MINUTE_MS;

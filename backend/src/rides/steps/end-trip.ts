@@ -1,4 +1,3 @@
-import type { EndRequest } from '@ride-hailing/domain/api/rides';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { riderMayEndAt } from '@ride-hailing/domain/ride-rules';
 import type { Transaction } from '../../platform/database/database';
@@ -11,7 +10,8 @@ import { findRide, rideOf } from '../store/find-ride';
 import { changeSeat, freeAllSeats, freeSeat } from '../store/seats';
 import type { RideRow } from '../tables';
 import { tripEndedByDriver, tripLeftOpen } from '../trace/driven-trip';
-import { packFix, storeFixes } from '../trace/traces';
+import type { ReadEnd } from '../trace/trace-work';
+import { storeBatches } from '../trace/traces';
 import { lowerToShownFare, priceTrip, type EndedTrip } from './trip-fare';
 
 type MeasuredTrip = EndedTrip & { endedAt: number };
@@ -113,7 +113,7 @@ export async function endOpenTrip(
   return finish(ctx, ride.id, trip, { actor, type: 'COMPLETED', note }, alongside);
 }
 
-async function endAsDriver(ctx: RidesContext, ride: RideRow, request: EndRequest): Promise<RideRow> {
+async function endAsDriver(ctx: RidesContext, ride: RideRow, request: ReadEnd): Promise<RideRow> {
   if (isOver(ride)) return announceAgain(ctx, ride);
   const { fillers, ...driven } = await tripEndedByDriver(ctx, ride, request);
   const trip = {
@@ -121,14 +121,8 @@ async function endAsDriver(ctx: RidesContext, ride: RideRow, request: EndRequest
     endedAt: driven.endedAt,
     shownFare: request.shownFare,
   };
-  const storeFillers: Alongside = (tx) =>
-    storeFixes(tx, new Map([[ride.id, fillers.map((fix) => packFix(fix, fix.ts))]]));
-  return finish(
-    ctx,
-    ride.id,
-    trip,
-    { actor: 'DRIVER', type: 'COMPLETED' },
-    fillers.length ? storeFillers : undefined,
+  return finish(ctx, ride.id, trip, { actor: 'DRIVER', type: 'COMPLETED' }, (tx) =>
+    storeBatches(tx, fillers),
   );
 }
 
@@ -136,7 +130,7 @@ export async function endTrip(
   ctx: RidesContext,
   userId: string,
   rideId: string,
-  request: EndRequest,
+  request: ReadEnd,
 ): Promise<RideRow> {
   const ride = rideOf({ userId }, await findRide(ctx.db, rideId));
   if (userId === ride.driverId)

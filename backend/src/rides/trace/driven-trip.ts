@@ -1,7 +1,6 @@
 import type { Fix } from '@ride-hailing/domain/api/common';
-import type { EndRequest } from '@ride-hailing/domain/api/rides';
 import type { Point } from '@ride-hailing/domain/geo';
-import { meterTrace } from '@ride-hailing/domain/meter/meter-trace';
+import type { Reading } from '@ride-hailing/domain/meter/meter-trace';
 import { metresAtQuotedPace } from '@ride-hailing/domain/meter/silent-ends';
 import { isVague } from '@ride-hailing/domain/ride-rules';
 import { cityHolds } from '@ride-hailing/domain/service-area';
@@ -10,25 +9,19 @@ import { FIX_STALE_MS, PING_INTERVAL_MS } from '@ride-hailing/domain/timings';
 import type { RidesContext } from '../context';
 import type { RideRow } from '../tables';
 import type { DrivenTrip } from './measure-trip';
+import { countFixes, toNumbers } from './packed-fixes';
+import { tellsEndPoint, traceWork, type ReadEnd, type TraceWork } from './trace-work';
 import { traceOf } from './traces';
 
-/** A phone's fix this near in time to one that the server received live adds nothing. */
-const COVERED_MS = 0.75 * PING_INTERVAL_MS;
+/** Up to here the meter takes about a millisecond, so it runs on the spot and the trip waits behind no long one. */
+const SHORT_TRACE_FIXES = 500;
 
-const byTime = (a: Fix, b: Fix): number => a.ts - b.ts;
+function workFor(ctx: RidesContext, fixCount: number): TraceWork {
+  return fixCount > SHORT_TRACE_FIXES && ctx.traceWork ? ctx.traceWork : traceWork;
+}
 
-/** The phone's own trace is believed only where the server heard nothing. */
-function gapFillers(
-  live: readonly Fix[],
-  fromPhone: readonly Fix[],
-  startedAt: number,
-  endedAt: number,
-): Fix[] {
-  let next = 0;
-  return fromPhone.filter(({ ts }) => {
-    while (next < live.length && live[next]!.ts <= ts - COVERED_MS) next++;
-    return ts >= startedAt && ts <= endedAt && (live[next]?.ts ?? Infinity) >= ts + COVERED_MS;
-  });
+function meter(ctx: RidesContext, fixes: readonly Fix[]): Promise<Reading> {
+  return workFor(ctx, fixes.length).meter(toNumbers(fixes));
 }
 
 async function liveFixes(ctx: RidesContext, ride: RideRow): Promise<Fix[]> {
@@ -45,8 +38,7 @@ async function endPointOf(
 ): Promise<Point> {
   const city = ctx.cities.get(ride.cityId);
   const position = await ctx.positions.get(ride.driverId!);
-  const isUsable = (fix: Fix): boolean =>
-    cityHolds(city, fix) && !isVague(fix) && fix.ts > endedAt - FIX_STALE_MS;
+  const isUsable = (fix: Fix): boolean => tellsEndPoint(fix, city, endedAt);
   const wasThere = position && position.ts <= endedAt + PING_INTERVAL_MS && isUsable(position);
   return fixes.findLast(isUsable) ?? (wasThere ? position : ride.destination);
 }
@@ -55,8 +47,8 @@ async function endPointOf(
 export async function tripEndedByDriver(
   ctx: RidesContext,
   ride: RideRow,
-  request: EndRequest,
-): Promise<DrivenTrip & { fillers: Fix[] }> {
+  request: ReadEnd,
+): Promise<DrivenTrip & { fillers: string[] }> {
   const startedAt = ride.startedAt!;
   const live = await liveFixes(ctx, ride);
   const now = ctx.clock.now();
@@ -64,10 +56,17 @@ export async function tripEndedByDriver(
   const heardUntil = live.at(-1)?.ts ?? startedAt;
   // That is later than now only if the clock was set back.
   const endedAt = Math.round(clamp(tappedAt, heardUntil, Math.max(heardUntil, now)));
-  const fromPhone = (request.fixes ?? []).toSorted(byTime);
-  const fillers = gapFillers(live, fromPhone, startedAt, endedAt);
-  const endPoint = await endPointOf(ctx, ride, fromPhone, endedAt);
-  return { ride, startedAt, endedAt, fixes: [...live, ...fillers].sort(byTime), endPoint, fillers };
+  const fromPhone = request.trace ?? toNumbers(request.fixes ?? []);
+  const { reading, fillers, endFix } = await workFor(ctx, live.length + countFixes(fromPhone)).meterTrip({
+    rideId: ride.id,
+    city: ctx.cities.get(ride.cityId),
+    startedAt,
+    endedAt,
+    live: toNumbers(live),
+    fromPhone,
+  });
+  const endPoint = await endPointOf(ctx, ride, endFix ? [endFix] : [], endedAt);
+  return { ride, startedAt, endedAt, reading, endPoint, fillers };
 }
 
 /** A trip under way, up to now and to where the car was last heard. */
@@ -76,7 +75,8 @@ export async function tripSoFar(ctx: RidesContext, ride: RideRow): Promise<Drive
   const city = ctx.cities.get(ride.cityId);
   const fixes = await liveFixes(ctx, ride);
   const endPoint = fixes.findLast((fix) => cityHolds(city, fix) && !isVague(fix)) ?? ride.pickup;
-  return { ride, startedAt, endedAt: Math.max(startedAt, ctx.clock.now()), fixes, endPoint };
+  const reading = await meter(ctx, fixes);
+  return { ride, startedAt, endedAt: Math.max(startedAt, ctx.clock.now()), reading, endPoint };
 }
 
 /** A trip that its driver never ended stops at its last movement, so the time since is not billed. */
@@ -87,10 +87,10 @@ export async function tripLeftOpen(
 ): Promise<DrivenTrip> {
   const startedAt = ride.startedAt!;
   const live = (await liveFixes(ctx, ride)).filter(({ ts }) => ts <= Math.max(asOf, startedAt));
-  const endedAt = Math.round(meterTrace(live).lastMovedAt ?? startedAt);
+  const endedAt = Math.round((await meter(ctx, live)).lastMovedAt ?? startedAt);
   const fixes = live.filter(({ ts }) => ts <= endedAt + FIX_STALE_MS);
   const endPoint = await endPointOf(ctx, ride, live, asOf);
   // Nobody has said that the destination was reached.
   const untracedMostM = metresAtQuotedPace(ride, Math.max(0, asOf - startedAt));
-  return { ride, startedAt, endedAt, fixes, endPoint, untracedMostM };
+  return { ride, startedAt, endedAt, reading: await meter(ctx, fixes), endPoint, untracedMostM };
 }

@@ -1,22 +1,22 @@
-import type { Fix } from '@ride-hailing/domain/api/common';
 import type { TripSize } from '@ride-hailing/domain/fare';
 import { metresBetween, type Point } from '@ride-hailing/domain/geo';
+import type { Reading } from '@ride-hailing/domain/meter/meter-trace';
 import { silentEnds } from '@ride-hailing/domain/meter/silent-ends';
 import { SAME_PLACE_M } from '@ride-hailing/domain/service-area';
 import { SECOND_MS } from '@ride-hailing/domain/timings';
 import type { RideFlag } from '@ride-hailing/domain/vocabulary';
 import { carAt } from '../../areas/roads/journey';
+import { bridgeGaps } from '../../pricing/bridge-gaps';
 import type { PricingContext } from '../../pricing/context';
 import { planRoute } from '../../pricing/plan-route';
-import { readMeter } from '../../pricing/read-meter';
 import type { RideRow } from '../tables';
 
 export interface DrivenTrip {
   ride: RideRow;
   startedAt: number;
   endedAt: number;
-  /** From Start to End, in time order. */
-  fixes: Fix[];
+  /** Of the fixes from Start to End. */
+  reading: Reading;
   /** Where the driver was at End, as well as it is known. */
   endPoint: Point;
   /** The most to bill by route if there is no trace. */
@@ -34,9 +34,9 @@ async function routedM(ctx: PricingContext, ride: RideRow, from: Point, to: Poin
 }
 
 export const measureByMeter: TripMeasure = async (ctx, trip) => {
-  const { ride, startedAt, endedAt, fixes, endPoint, untracedMostM = Infinity } = trip;
+  const { ride, startedAt, endedAt, reading, endPoint, untracedMostM = Infinity } = trip;
   const durationS = Math.round((endedAt - startedAt) / SECOND_MS);
-  const { distanceM, span, discardedMuch } = await readMeter(ctx, fixes, ride.kind);
+  const { distanceM, span, discardedMuch } = await bridgeGaps(ctx, reading, ride.kind);
   const silences = span
     ? silentEnds(ride, span, trip)
     : [{ from: ride.startPoint ?? ride.pickup, to: endPoint, mostM: untracedMostM }];

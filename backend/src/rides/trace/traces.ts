@@ -2,17 +2,16 @@ import type { Fix } from '@ride-hailing/domain/api/common';
 import { eq, sql } from 'drizzle-orm';
 import { drivers } from '../../fleet/tables';
 import type { Executor } from '../../platform/database/database';
-import { json, statement } from '../../platform/database/statement';
+import { plain, statement } from '../../platform/database/statement';
 import type { RidesContext } from '../context';
 import { rides, rideTraces, type StoredFix } from '../tables';
 
 const FLUSH_PAUSE_MS = 10_000;
 /** A larger write would hold up the pings behind it. */
 const RIDES_PER_WRITE = 200;
-const FIXES_PER_WRITE = 1000;
 
 // Fixes still waiting when their ride's rider or driver deletes their account are not stored.
-const insertBatches = statement({ batches: json<Record<string, StoredFix[]>>() }, (orm, { batches }) =>
+const insertBatches = statement({ batches: plain<string>() }, (orm, { batches }) =>
   orm.insert(rideTraces).select(
     sql`select ${rides.id}, batch.value, ${rides.createdAt}
         from jsonb_each(${batches}::text::jsonb) as batch
@@ -24,19 +23,13 @@ const selectBatches = statement({ rideId: rideTraces.rideId }, (orm, { rideId })
   orm.select({ fixes: rideTraces.fixes }).from(rideTraces).where(eq(rideTraces.rideId, rideId)),
 );
 
-export function packFix({ lat, lng, accuracy }: Fix, ts: number): StoredFix {
-  return [ts, lat, lng, accuracy ?? null];
+/** Each text is a JSON object of fixes by ride. */
+export async function storeBatches(executor: Executor, texts: string[]): Promise<void> {
+  for (const batches of texts) await insertBatches(executor, { batches });
 }
 
-export async function storeFixes(executor: Executor, batches: Map<string, StoredFix[]>): Promise<void> {
-  await insertBatches(executor, { batches: Object.fromEntries(batches) });
-}
-
-export async function storeTrace(executor: Executor, rideId: string, fixes: readonly Fix[]): Promise<void> {
-  for (let from = 0; from < fixes.length; from += FIXES_PER_WRITE) {
-    const batch = fixes.slice(from, from + FIXES_PER_WRITE).map((fix) => packFix(fix, fix.ts));
-    await storeFixes(executor, new Map([[rideId, batch]]));
-  }
+export function storeFixes(executor: Executor, batches: Map<string, StoredFix[]>): Promise<void> {
+  return storeBatches(executor, [JSON.stringify(Object.fromEntries(batches))]);
 }
 
 /** A ride's stored fixes and those given, in time order. */

@@ -1,6 +1,5 @@
-import type { Fix } from '@ride-hailing/domain/api/common';
 import { metresBetween } from '@ride-hailing/domain/geo';
-import { meterTrace } from '@ride-hailing/domain/meter/meter-trace';
+import type { Reading } from '@ride-hailing/domain/meter/meter-trace';
 import { cityAt } from '@ride-hailing/domain/service-area';
 import type { ServiceKind } from '@ride-hailing/domain/vocabulary';
 import { carAt } from '../areas/roads/journey';
@@ -12,15 +11,12 @@ const MAX_ROUTED_GAPS = 30;
 /** A way that the car could not have driven in the time is a router's mistake, such as the wrong side of a motorway. */
 const FASTEST_GAP_MPS = 36;
 
-type Reading = Omit<ReturnType<typeof meterTrace>, 'gaps'>;
-
-/** The meter, with its gaps bridged by route. */
-export async function readMeter(
+/** The meter's reading, with its gaps bridged by route. */
+export async function bridgeGaps(
   ctx: PricingContext,
-  fixes: readonly Fix[],
+  { gaps, ...reading }: Reading,
   kind?: ServiceKind,
-): Promise<Reading> {
-  const { gaps, ...reading } = meterTrace(fixes);
+): Promise<Omit<Reading, 'gaps'>> {
   const longestGaps = gaps
     .map((gap) => ({ ...gap, straightM: metresBetween(gap.from, gap.to) }))
     .sort((a, b) => b.straightM - a.straightM)
