@@ -22,6 +22,7 @@ import { createMemoryIndex } from './fleet/memory-index';
 import { createRedisIndex } from './fleet/redis-index';
 import { registerFleetRoutes } from './fleet/routes';
 import { registerOperations } from './operations/routes';
+import { cardConfig } from './payments/card-config';
 import type { CardVault } from './payments/card-vault';
 import { registerPaymentRoutes } from './payments/routes';
 import type { Clock } from './platform/clock';
@@ -47,7 +48,7 @@ import { registerReferralRoutes } from './referrals/routes';
 import { keepExpiringOldData } from './retention/expire-old-data';
 import { keepLearningPaces, pastTrips } from './rides/learning/learn-paces';
 import { registerLearningRoutes } from './rides/learning/routes';
-import { keepRetryingCharges } from './rides/money/collect-charge';
+import { keepFollowingVaultCalls } from './rides/money/collect-charge';
 import { registerPayerRoutes } from './rides/money/routes';
 import { createRideMetrics } from './rides/ride-metrics';
 import { registerRideRoutes } from './rides/routes';
@@ -92,7 +93,7 @@ async function registerRoutes(app: Http, ctx: ServerContext, demo: ServerParts['
   observeRequests(app, ctx);
   registerProbes(app, ctx);
   serve(app, 'GET /config', () => ({
-    cardsEnabled: ctx.vault !== undefined,
+    ...cardConfig(ctx.vault),
     sentryDsn: ctx.settings.sentryDsn ?? null,
     demo: demo?.config,
   }));
@@ -105,10 +106,10 @@ async function registerRoutes(app: Http, ctx: ServerContext, demo: ServerParts['
   registerAreaRoutes(app, ctx);
   registerFleetRoutes(app, ctx);
   registerPricingRoutes(app, ctx);
-  registerPaymentRoutes(app, ctx);
+  await registerPaymentRoutes(app, ctx);
   registerReferralRoutes(app, ctx);
   registerRideRoutes(app, ctx);
-  registerPayerRoutes(app, ctx);
+  await registerPayerRoutes(app, ctx);
   registerLearningRoutes(app, ctx);
   registerDispatch(app, ctx);
   trackDrivers(app, ctx, (phone) => goOffline(ctx, phone));
@@ -158,7 +159,7 @@ export async function buildServer(parts: ServerParts): Promise<RideServer> {
   keepDeadlines(ctx);
   await ctx.matcher.start();
   keepStoringTraces(ctx);
-  keepRetryingCharges(ctx);
+  keepFollowingVaultCalls(ctx);
   keepExpiringOldData(ctx);
   if (!demo) keepLearningPaces(ctx);
 

@@ -17,6 +17,7 @@ const PUBLIC_URLS = [
   /^\/auth\/(otp\/request|otp\/verify|refresh)$/,
   /^\/map\/(sources|tiles\/:z\/:x\/:y)$/,
   /^\/(share|t)\/:token$/,
+  /^\/(card-return|card-callbacks|test-bank\/:key)$/,
   /^\/photos\/:id$/,
   /^\/(app|share-page|back-office)(\/\*)?$/,
 ];

@@ -1,10 +1,11 @@
 import { DraftFareRule } from '@ride-hailing/domain/api/pricing';
 import { MAX } from 'uuid';
-import { PARIS } from './people';
+import { ops, PARIS } from './people';
 import { PICTURES } from './pictures';
-import { northOf } from './rides';
+import { addCard, northOf } from './rides';
 import type { Parts } from './route-table';
 import type { Stage } from './scenes';
+import type { TestServer } from './server';
 import { unusedPhone } from './sign-in';
 import { fixAt, newKey, rideAfter, type Step } from './stages';
 import { CHECK_4_RULE } from './tariffs';
@@ -14,6 +15,12 @@ function onRide(step: Step, partsOf?: (ride: Awaited<ReturnType<typeof rideAfter
     const ride = await rideAfter(server, step);
     return partsOf?.(ride) ?? { params: { id: ride.id } };
   };
+}
+
+async function paidByCard(server: TestServer) {
+  const { rider, id } = await rideAfter(server, 'cash');
+  await rider.post(`/rides/${id}/pay`, { paymentMethodId: await addCard(rider) });
+  return id;
 }
 
 const CHECKED_AT = '2025-03-01T10:00:00Z';
@@ -80,6 +87,16 @@ export const OPS_SCENES: Record<string, Stage | Stage[]> = {
     params: { id },
     body: { action: 'CORRECT', received: 5 },
   })),
+  'POST /ops/rides/:id/refund': async (server) => ({
+    params: { id: await paidByCard(server) },
+    headers: newKey(),
+    body: { amount: 5, expectedRefundable: 11, note: 'A detour' },
+  }),
+  'GET /ops/charges': async () => ({ query: { cursor: MAX } }),
+  'POST /ops/charges/:id/outcome': async (server) => ({
+    params: { id: (await ops(server, 'GET', `/ops/rides/${await paidByCard(server)}`)).body.cardCalls[1].id },
+    body: { outcome: 'SUCCEEDED', note: 'Seen at the provider' },
+  }),
   'POST /ops/rides/:id/review': [onRide('end'), onRide('accept')],
   'GET /ops/rides': onRide('end', ({ rider }) => ({
     query: { show: 'FLAGGED', phone: rider.phone, cursor: MAX },

@@ -92,6 +92,9 @@ export const CALLER_SCENES: Record<string, Stage> = {
     const expYear = new Date(clock.now()).getFullYear() + 2;
     return { body: { number: '4242 4242 4242 4242', expMonth: 12, expYear, cvc: '123', cityId: 'paris' } };
   }),
+  'POST /card-setups': asRider(() => ({ body: { cityId: 'paris', returnTo: 'PHONE', language: 'fr' } })),
+  'GET /card-hold': asRider(),
+  'DELETE /card-hold': asRider(),
   'GET /rides': onRide('rider', 'cash', () => ({
     query: { cursor: MAX },
   })),
@@ -106,6 +109,9 @@ export const CALLER_SCENES: Record<string, Stage> = {
 export const OWNED_SCENES: Record<string, Stage> = {
   'POST /payment-methods/:id/favorite': onCard,
   'DELETE /payment-methods/:id': onCard,
+  'GET /card-setups/:id': asRider(async (rider) => ({
+    params: { id: (await rider.post('/card-setups')).body.id },
+  })),
   'POST /rides': asRider(async (rider) => ({
     headers: newKey(),
     body: {

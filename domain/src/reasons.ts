@@ -31,6 +31,7 @@ const STAFF_REASONS = {
   PICTURE_TOO_LARGE: ({ mostPx }: { mostPx: number }) => `must be at most ${mostPx} pixels a side`,
 
   KEY_REUSED: 'was used for another amount',
+  REFUND_TOO_LARGE: 'is more than can be refunded',
   NOTHING_TO_PAY: 'This ride has nothing to pay.',
   NO_CASH_TO_CORRECT: 'Only a completed trip has cash to correct.',
   PAYMENT_PENDING: "Wait for the card's outcome.",

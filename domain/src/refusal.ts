@@ -21,6 +21,7 @@ const REFUSALS = {
 
   CARDS_NOT_ALLOWED: [400, 'Cards cannot be used here.'],
   CARD_REFUSED: [400, 'The card was refused.'],
+  CARD_NEEDS_ACTION: [409, 'The bank needs the payer. Open actionUrl, then go on.'],
   CARD_EXPIRED: [400, 'The card has expired.'],
   CARD_IN_USE: [409, 'This card is paying for an active ride.'],
   CASH_IS_PERMANENT: [400, 'Cash cannot be deleted.'],
@@ -48,6 +49,7 @@ const REFUSALS = {
 
   INTERNAL_ERROR: [500, 'Something went wrong on the server.'],
   SMS_UNAVAILABLE: [503, 'The code could not be sent. Try again shortly.'],
+  BANK_UNAVAILABLE: [503, 'The bank did not answer. Try again shortly.'],
   BUSY: [503, 'The service is busy. Try again in a moment.'],
   SERVICE_UNAVAILABLE: [503, 'The service is briefly unavailable.'],
 } as const satisfies Record<string, readonly [number, string]>;
@@ -60,10 +62,14 @@ export interface RefusalDetails {
   field?: string;
   /** With CANCELLATION_FEE_APPLIES, in major units. */
   fee?: number;
-  /** With CREDIT_TOO_LARGE: the largest amount that would be accepted. */
+  /** With CREDIT_TOO_LARGE, or a refund that is too large: the largest amount that would be accepted. */
   most?: number;
   /** With BALANCE_CHANGED: the balance as it is. */
   balance?: number;
+  /** With CARD_NEEDS_ACTION: the bank's page, until when it is good and, for a card being saved, its setup. */
+  actionUrl?: string;
+  expiresAt?: string;
+  setupId?: string;
   /** With TOO_MANY_REQUESTS. */
   retryInS?: number;
   /** With UNPAID_RIDE and RIDE_ALREADY_ACTIVE: the ride in the way. */

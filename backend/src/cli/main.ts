@@ -11,6 +11,7 @@ const USAGE = `Usage: ride-hailing COMMAND
 
   demo [--memory] [--drivers N]   Try it on this machine, with simulated drivers
        [--host ADDRESS]           Open the demo to a network, for a phone to reach it
+       [--card-page]              Type cards on the test bank's page, not in the app
   serve                           Run the real service; needs SMS_WEBHOOK_URL
   import CITY FILE [--demo]       Load a city's .osm.pbf extract or list of places; FILE may be a URL
        [--as NAME]                Name the list, so that it replaces only the list of that name
@@ -23,6 +24,7 @@ Settings are environment variables, listed in ${packagePath('docs/settings.md')}
 
 interface Options {
   memory?: boolean;
+  'card-page'?: boolean;
   demo?: boolean;
   drivers?: string;
   host?: string;
@@ -46,9 +48,9 @@ function driverCount(given = '3'): number {
 const COMMANDS: Record<string, Command> = {
   demo: {
     operandCount: 0,
-    options: ['memory', 'drivers', 'host'],
-    run: async ({ memory = false, drivers, host }) =>
-      (await import('./demo-command')).demoCommand({ memory, drivers: driverCount(drivers), host }),
+    options: ['memory', 'drivers', 'host', 'card-page'],
+    run: async ({ memory = false, drivers, host, 'card-page': cardPage = false }) =>
+      (await import('./demo-command')).demoCommand({ memory, drivers: driverCount(drivers), host, cardPage }),
   },
   serve: { operandCount: 0, options: [], run: async () => (await import('./serve-command')).serveCommand() },
   import: {
@@ -83,6 +85,7 @@ async function main(): Promise<void> {
       help: { ...flag, short: 'h' },
       version: { ...flag, short: 'v' },
       memory: flag,
+      'card-page': flag,
       demo: flag,
       trips: flag,
       drivers: { type: 'string' },

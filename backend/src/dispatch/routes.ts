@@ -1,6 +1,7 @@
 import { DONE } from '@ride-hailing/domain/api/common';
 import { OfferAnswer } from '@ride-hailing/domain/api/events';
 import { Refusal } from '@ride-hailing/domain/refusal';
+import { withHold } from '../payments/place-hold';
 import type { Http } from '../platform/http/create-http';
 import { serve } from '../platform/http/serve';
 import { answerEvent } from '../platform/realtime';
@@ -23,7 +24,10 @@ async function ownOffer(ctx: RidesContext, driverId: string, offerId: string): P
 export function registerDispatch(app: Http, ctx: DispatchContext): void {
   serve(app, 'POST /rides', async ({ identity, headers, body }) => {
     const idempotencyKey = headers['idempotency-key'] ?? null;
-    return rideView(await requestRide(ctx, identity.userId, { ...body, idempotencyKey }), 'RIDER');
+    const ride = await withHold(ctx, body.returnTo, () =>
+      requestRide(ctx, identity.userId, { ...body, idempotencyKey }),
+    );
+    return rideView(ride, 'RIDER');
   });
   serve(app, 'POST /driver/offers/:id/accept', async ({ identity, params }) =>
     rideView(

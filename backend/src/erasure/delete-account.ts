@@ -9,7 +9,7 @@ import { withdrawOffer } from '../dispatch/pass-on-offer';
 import { drivers } from '../fleet/tables';
 import { balances } from '../ledger/tables';
 import { lockPayer } from '../payments/payer-lock';
-import { cards } from '../payments/tables';
+import { forgetPayer } from '../payments/remove-cards';
 import type { Transaction } from '../platform/database/database';
 import { referrals } from '../referrals/tables';
 import { unsettledRides } from '../rides/money/read-payer';
@@ -34,7 +34,7 @@ export async function eraseAccount(ctx: ErasureContext, tx: Transaction, userId:
   await keepOpenMatters(tx, user, ctx.clock.now());
   await deleteLinks(tx, userId);
   await tx.orm.delete(savedPlaces).where(eq(savedPlaces.userId, userId));
-  await tx.orm.delete(cards).where(eq(cards.userId, userId));
+  await forgetPayer(ctx, tx, userId);
   await tx.orm.delete(drivers).where(eq(drivers.userId, userId));
   await tx.orm.delete(referrals).where(and(eq(referrals.refereeId, userId), eq(referrals.status, 'PENDING')));
   await tx.orm.update(referrals).set({ refereeId: null }).where(eq(referrals.refereeId, userId));

@@ -1,12 +1,15 @@
 import type { RideFile } from '@ride-hailing/domain/api/operations';
 import type { Ride } from '@ride-hailing/domain/api/rides';
-import { BASIS_POINTS } from '@ride-hailing/domain/money';
+import { BASIS_POINTS, toMajor } from '@ride-hailing/domain/money';
 import { found } from '@ride-hailing/domain/refusal';
 import { ratesOf } from '@ride-hailing/domain/tariff';
 import { eq } from 'drizzle-orm';
 import { evidenceOf } from '../erasure/kept';
+import { callView } from '../payments/call-view';
+import { callsOfRide } from '../payments/vault-calls';
 import { isoTime } from '../platform/clock';
 import type { RidesContext } from '../rides/context';
+import { refundableOn } from '../rides/money/refund-ride';
 import { rideView } from '../rides/ride-view';
 import { findRide } from '../rides/store/find-ride';
 import { rideEvents, type RideRow } from '../rides/tables';
@@ -22,10 +25,12 @@ export async function rideFile(ctx: RidesContext, rideId: string): Promise<RideF
   const stored = found(await findRide(ctx.db, rideId));
   const evidence = await evidenceOf(ctx.db, stored.id);
   const ride = { ...stored, ...evidence?.ride };
-  const [events, trace, people] = await Promise.all([
+  const [events, trace, people, calls, refundableMinor] = await Promise.all([
     ctx.db.orm.select().from(rideEvents).where(eq(rideEvents.rideId, ride.id)).orderBy(rideEvents.version),
     evidence?.trace ?? traceOf(ctx, ride.id),
     peopleNamed(ctx.db, [ride.riderId, ride.driverId, ...ride.offers.map((offer) => offer.driverId)]),
+    callsOfRide(ctx.db, ride.id),
+    refundableOn(ctx, ride),
   ]);
   return {
     ...flaggedView(ride),
@@ -42,5 +47,7 @@ export async function rideFile(ctx: RidesContext, rideId: string): Promise<RideF
       note: event.note ?? evidence?.notes[event.version] ?? null,
     })),
     people: [...people.values()],
+    cardCalls: calls.map((call) => callView(call, ctx.vault)),
+    refundable: toMajor(refundableMinor, ride.tariff.currency),
   };
 }

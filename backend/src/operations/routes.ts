@@ -1,6 +1,7 @@
 import type { ErasureContext } from '../erasure/context';
 import type { Http } from '../platform/http/create-http';
 import { serveFolder } from '../platform/http/serve-folder';
+import { registerCardOversight } from './card-routes';
 import { registerListRoutes } from './list-routes';
 import { registerPhotoRoutes } from './photo-routes';
 import { registerRideOversight } from './ride-routes';
@@ -16,6 +17,7 @@ export async function registerOperations(app: Http, ctx: ErasureContext): Promis
   registerListRoutes(app, ctx);
   registerSetupRoutes(app, ctx);
   registerRideOversight(app, ctx);
+  registerCardOversight(app, ctx);
   registerSettlementRoute(app, ctx);
   await app.register(async (scope) => registerPhotoRoutes(scope, ctx));
   await app.register(async (scope) => {

@@ -1,7 +1,11 @@
 import type { AreasContext } from '../areas/context';
 import type { CardVault } from './card-vault';
 
-export interface PaymentsContext extends Pick<AreasContext, 'db' | 'clock' | 'counters' | 'cities'> {
+/** What it takes to call the vault. */
+export interface VaultContext extends Pick<AreasContext, 'db' | 'clock' | 'log' | 'jobs'> {
   /** Without one, the service is cash-only. */
   vault?: CardVault;
+  publicUrl(): string;
 }
+
+export type PaymentsContext = VaultContext & Pick<AreasContext, 'counters' | 'cities'>;

@@ -47,7 +47,7 @@ function registerSteps(app: Http, ctx: RidesContext): void {
   serve(
     app,
     'POST /rides/:id/pay',
-    step((_, riderId, id, { paymentMethodId }) => payRide(ctx, riderId, id, paymentMethodId)),
+    step((_, riderId, id, body) => payRide(ctx, riderId, id, body)),
   );
   serve(
     app,

@@ -1,5 +1,5 @@
 import type { CardVault } from '../../src/payments/card-vault';
-import { testVault } from '../../src/payments/test-vault';
+import { plainVault } from '../plain-vault';
 import { newId } from '../../src/platform/ids';
 import { DAKAR, newDriver, newRider, ops, PARIS, type Person } from '../people';
 import { accepted, addCard, started } from '../rides';
@@ -30,12 +30,12 @@ const SILENT_CARD = '5555555555554444';
 /** It never answers a charge to `SILENT_CARD`. */
 export const slowVault: CardVault = {
   async addCard(details) {
-    const card = await testVault.addCard(details);
+    const card = await plainVault.addCard(details);
     return details.number === SILENT_CARD ? { ...card, providerRef: `${card.providerRef}_silent` } : card;
   },
   async charge(rideId, order) {
     if (order.providerRef.endsWith('_silent')) throw new Error('no answer');
-    return testVault.charge(rideId, order);
+    return plainVault.charge(rideId, order);
   },
 };
 

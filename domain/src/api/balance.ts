@@ -7,6 +7,7 @@ import { PaymentDecision } from './payments';
 export const MovementKind = z.enum([
   'RIDE',
   'WAIVER',
+  'REFUND',
   'CORRECTION',
   'REFERRAL_REWARD',
   'SETTLEMENT',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { OFFER_OUTCOMES, RIDE_FLAGS, RIDE_STATUSES, ROLES, VERIFICATION_STATUSES } from '../vocabulary';
 import { FirstName, TypedPhone } from './accounts';
 import { City } from './areas';
+import { VaultCall } from './cards';
 import {
   Amount,
   CityId,
@@ -223,6 +224,10 @@ export const RideFile = Ride.extend({
   ),
   /** The rider, the driver and everyone who was offered the ride. */
   people: z.array(Person),
+  /** Oldest first. */
+  cardCalls: z.array(VaultCall),
+  /** The most that can be sent back to the card. */
+  refundable: z.number(),
 });
 export type RideFile = z.infer<typeof RideFile>;
 

@@ -27,7 +27,7 @@ import {
   Trace,
 } from './common';
 import { Vehicle } from './drivers';
-import { RidePayment } from './payments';
+import { ReturnTo, RidePayment } from './payments';
 import { FareBreakdown, QuoteId, Rates, SplitCount } from './pricing';
 
 /** fare + cancellationFee + carriedDebt − credit − rounding = total. */
@@ -147,6 +147,7 @@ export const RideRequest = z.object({
   paymentMethodId: text(100),
   splitCount: SplitCount.default(1),
   pickupNote: text(MAX_PICKUP_NOTE_LENGTH).nullish(),
+  returnTo: ReturnTo,
 });
 export type RideRequest = z.infer<typeof RideRequest>;
 
@@ -184,7 +185,8 @@ export const EndRequest = z.object({
 });
 export type EndRequest = z.infer<typeof EndRequest>;
 export const CashStatement = z.object({ received: Amount });
-export const PayRequest = z.object({ paymentMethodId: text(100) });
+export const PayRequest = z.object({ paymentMethodId: text(100), returnTo: ReturnTo });
+export type PayRequest = z.infer<typeof PayRequest>;
 export const DisputeRequest = z.object({ note: text(MAX_DISPUTE_NOTE_LENGTH).min(1) });
 
 export const ShareRequest = z.object({ rideId: text(100) });

@@ -5,6 +5,10 @@ import { CityId } from './common';
 export const ServiceConfig = z.object({
   /** Whether a card vault is set. */
   cardsEnabled: z.boolean(),
+  /** Where a card is typed: in the app's sheet, or on the provider's page through `POST /card-setups`. */
+  cardEntry: z.enum(['SHEET', 'PAGE']).optional(),
+  /** Whether a request by card first holds the quoted maximum. */
+  cardHolds: z.boolean().optional(),
   sentryDsn: z.string().nullable(),
   /** Only `ride-hailing demo` sets this. */
   demo: z

@@ -85,8 +85,8 @@ const onRide = fc.oneof(
     [{ type: 'DEADLINE' }],
   ),
   fc
-    .constantFrom('SUCCEEDED' as const, 'DECLINED' as const)
-    .map((outcome): [RideCommand, PaymentAction?] => [{ type: 'CHARGE_ANSWERED', outcome }]),
+    .constantFrom('SUCCEEDED' as const, 'DECLINED' as const, 'RETRY' as const)
+    .map((outcome): [RideCommand, PaymentAction?] => [{ type: 'CHARGE_ANSWERED', outcome, amountMinor: 0 }]),
 );
 const anyStep = fc.oneof(
   {
@@ -110,8 +110,9 @@ test('any commands in any order keep every rule, and an action is carried out if
         const [ride, [command, action]] = [payer.rides.at(-step.back), step.given];
         if (!ride || (command.type === 'CHARGE_ANSWERED' && ride.payment.state !== 'AWAITING_BANK')) continue;
         const isOffered = !action || !obstacleTo(action, ride);
+        const charged = command.type === 'CHARGE_ANSWERED' && { amountMinor: ride.payment.outstandingMinor };
         try {
-          payer = apply(payer, { ...command, rideId: ride.id });
+          payer = apply(payer, { ...command, ...charged, rideId: ride.id });
           const closesDispute = action === 'WAIVE' && ride.payment.disputeStatus === 'OPEN';
           if (!isOffered && !closesDispute) expect(payer).toEqual(before);
         } catch (error) {
@@ -136,7 +137,6 @@ test('a charge is called for once, when a bill comes to await the bank', () => {
   expect(decidePayment(payer, billing, 0).call).toEqual({
     type: 'CHARGE',
     rideId: '0',
-    cardId: 'card',
     amountMinor: 710,
   });
   expect(decidePayment(apply(payer, billing), { type: 'PAY', method: CARD, rideId: '0' }, 0)).toMatchObject({

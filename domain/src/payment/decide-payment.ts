@@ -2,9 +2,10 @@ import { bill, lowerFare, type Price } from './bill';
 import { drawConsequences, payFromBalance } from './consequences';
 import { correct, dispute, uphold, waive } from './disputes';
 import { Draft, type PaymentChange } from './draft';
-import { pay, recordCharge, type ChargeOutcome } from './pay';
+import { pay, recordCharge, type ChargeAnswer } from './pay';
 import type { Payer } from './payer';
-import { cardOf, isSuspended, type Method, type PayableRide } from './payment';
+import { isSuspended, type CardHold, type Method, type PayableRide } from './payment';
+import { askRefund, recordRefund, type RefundAnswer, type RefundRequest } from './refunds';
 import { assumeCash, stateCash, type CashStatement, type Collector } from './take-cash';
 import type { Transfer } from './transfers';
 
@@ -16,8 +17,10 @@ export type RideCommand =
   | { type: 'STATE_CASH'; statement: CashStatement; collector: Collector }
   /** The ride's stored deadline has come. */
   | { type: 'DEADLINE' }
-  | { type: 'PAY'; method: Method }
-  | { type: 'CHARGE_ANSWERED'; outcome: ChargeOutcome }
+  | { type: 'PAY'; method: Method; hold?: CardHold | null }
+  | ({ type: 'CHARGE_ANSWERED' } & ChargeAnswer)
+  | ({ type: 'REFUND' } & RefundRequest)
+  | ({ type: 'REFUND_ANSWERED' } & RefundAnswer)
   | { type: 'DISPUTE' }
   | { type: 'CORRECT'; receivedMinor: number }
   | { type: 'WAIVE' }
@@ -33,9 +36,8 @@ export type Command = (RideCommand & { rideId: string }) | BalanceCommand;
 
 /** What must be asked of the outside once the changes are stored. */
 export interface Call {
-  type: 'CHARGE';
+  type: 'CHARGE' | 'CAPTURE';
   rideId: string;
-  cardId: string;
   amountMinor: number;
 }
 
@@ -71,9 +73,13 @@ function act(draft: Draft, ride: PayableRide, command: RideCommand, now: number)
     case 'DEADLINE':
       return assumeCash(draft, ride);
     case 'PAY':
-      return pay(draft, ride, command.method);
+      return pay(draft, ride, command.method, command.hold);
     case 'CHARGE_ANSWERED':
-      return recordCharge(draft, ride, command.outcome);
+      return recordCharge(draft, ride, command);
+    case 'REFUND':
+      return askRefund(draft, ride, command);
+    case 'REFUND_ANSWERED':
+      return recordRefund(draft, ride, command);
     case 'DISPUTE':
       return dispute(draft, ride);
     case 'CORRECT':
@@ -87,15 +93,21 @@ function act(draft: Draft, ride: PayableRide, command: RideCommand, now: number)
   }
 }
 
-/** Coming to await the bank is what calls for a charge. */
-function callFor(before: PayableRide, { id, payment }: PayableRide): Call | undefined {
-  if (payment.state !== 'AWAITING_BANK' || before.payment.state === payment.state) return undefined;
-  return {
-    type: 'CHARGE',
-    rideId: id,
-    cardId: cardOf(payment.method)!.id,
-    amountMinor: payment.outstandingMinor,
-  };
+/** A ride that awaits the bank has one call out. A hold is captured first, and what is above it is charged next. */
+function callFor(
+  command: RideCommand,
+  before: Payer,
+  { id: rideId, payment }: PayableRide,
+): Call | undefined {
+  const { state, cardHold, outstandingMinor } = payment;
+  const wasAwaited = before.rides.some(
+    (ride) => ride.id === rideId && ride.payment.state === 'AWAITING_BANK',
+  );
+  const isAnswered = command.type === 'CHARGE_ANSWERED' && !command.isLate;
+  if (state !== 'AWAITING_BANK' || (wasAwaited && !isAnswered)) return undefined;
+  return cardHold?.state === 'HELD'
+    ? { type: 'CAPTURE', rideId, amountMinor: Math.min(outstandingMinor, cardHold.amountMinor) }
+    : { type: 'CHARGE', rideId, amountMinor: outstandingMinor };
 }
 
 /** Every change to a rider's money is decided here. It throws a `Refusal`, and leaves `payer` as it was. */
@@ -111,7 +123,7 @@ export function decidePayment(payer: Payer, command: Command, now: number): Outc
     changes: [...draft.changes.values()],
     transfers,
     statement: statement || undefined,
-    call: payer.rides.map((before) => callFor(before, draft.ride(before.id))).find(Boolean),
+    call: isAboutRide ? callFor(command, payer, draft.ride(command.rideId)) : undefined,
     rewardedRideIds: awaitingReward.filter(({ payment }) => !payment.rewardPending).map(({ id }) => id),
   };
 }

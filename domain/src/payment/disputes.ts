@@ -35,7 +35,7 @@ export function uphold(draft: Draft, ride: PayableRide, at: number): void {
   if (isSuspended(ride.payment)) rule(draft, ride, { action: 'UPHOLD', at }, {}, []);
 }
 
-/** The platform pays: it forgives what is owed or, on a paid ride, gives the fare back as credit. */
+/** The platform pays: it forgives what is owed or, on a paid ride, gives back as credit what was not refunded. */
 export function waive(draft: Draft, ride: PayableRide, at: number): void {
   if (ride.payment.state === 'WAIVED') {
     // Nothing more is given, but it answers a dispute that was opened since.
@@ -43,7 +43,8 @@ export function waive(draft: Draft, ride: PayableRide, at: number): void {
     return;
   }
   checkAllowed('WAIVE', ride);
-  const amountMinor = ride.payment.outstandingMinor || priceOf(ride);
+  const { outstandingMinor, refundCostMinor, refundingMinor } = ride.payment;
+  const amountMinor = outstandingMinor || Math.max(0, priceOf(ride) - refundCostMinor - refundingMinor);
   rule(draft, ride, { action: 'WAIVE', at }, { state: 'WAIVED', waivedMinor: amountMinor }, [
     { from: 'WAIVERS', to: 'RIDER', amountMinor, reason: 'WAIVER' },
   ]);

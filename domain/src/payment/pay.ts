@@ -1,9 +1,15 @@
 import { checkAllowed } from './allowed';
-import type { Draft } from './draft';
-import { cardOf, type Method, type PayableRide } from './payment';
+import type { Draft, PaymentEdit } from './draft';
+import { cardOf, type CardHold, type Method, type PayableRide } from './payment';
 import { isDebt } from './states';
 
-export type ChargeOutcome = 'SUCCEEDED' | 'DECLINED';
+export interface ChargeAnswer {
+  /** RETRY: nothing was taken, and not because the card refused. Its hold had lapsed, or the call never arrived. */
+  outcome: 'SUCCEEDED' | 'DECLINED' | 'RETRY';
+  amountMinor: number;
+  /** It was taken for declined, and has gone through after all. */
+  isLate?: boolean;
+}
 
 /** Whether the ride went to this method already, so that asking again changes nothing. */
 function isRepeat({ payment }: PayableRide, method: Method): boolean {
@@ -13,7 +19,7 @@ function isRepeat({ payment }: PayableRide, method: Method): boolean {
 }
 
 /** The rider pays a debt by card, or switches it to cash. */
-export function pay(draft: Draft, ride: PayableRide, method: Method): void {
+export function pay(draft: Draft, ride: PayableRide, method: Method, cardHold: CardHold | null = null): void {
   if (isRepeat(ride, method)) return;
   switch (method.type) {
     case 'CASH':
@@ -24,25 +30,49 @@ export function pay(draft: Draft, ride: PayableRide, method: Method): void {
       return draft.edit(
         ride,
         { actor: 'RIDER', type: 'CARD_TRIED' },
-        { state: 'AWAITING_BANK', method, cashDueMinor: 0 },
+        { state: 'AWAITING_BANK', method, cardHold, cashDueMinor: 0 },
       );
     default:
       return method satisfies never;
   }
 }
 
-/** Nothing else can touch the amount while the bank is awaited, so the charge is for all that is outstanding. */
-export function recordCharge(draft: Draft, ride: PayableRide, outcome: ChargeOutcome): void {
-  const { state, cardPaidMinor, outstandingMinor: amountMinor } = ride.payment;
-  if (state !== 'AWAITING_BANK') throw new Error(`Ride ${ride.id} awaits no charge.`);
-  if (outcome === 'DECLINED') {
-    draft.edit(ride, { actor: 'SYSTEM', type: 'CARD_DECLINED' }, { state: 'UNPAID' });
-    return;
-  }
+/** Money that a card paid always counts. Beyond the bill it is credit, which can be refunded. */
+function takeCardPayment(
+  draft: Draft,
+  ride: PayableRide,
+  { amountMinor, isLate }: ChargeAnswer,
+  edit: PaymentEdit,
+): void {
+  const { payerId, cardPaidMinor } = ride.payment;
   draft.edit(
     ride,
-    { actor: 'SYSTEM', type: 'CARD_CHARGED' },
-    { cardPaidMinor: cardPaidMinor + amountMinor },
-    [{ from: 'CARDS', to: 'RIDER', amountMinor, reason: 'CARD' }],
+    { actor: 'SYSTEM', type: isLate ? 'CARD_CHARGED_LATE' : 'CARD_CHARGED' },
+    { ...edit, cardPaidMinor: cardPaidMinor + amountMinor },
+    // A deleted account has no balance: the money waits for its refund.
+    [{ from: 'CARDS', to: payerId ? 'RIDER' : 'REFUNDS', amountMinor, reason: 'CARD' }],
+  );
+}
+
+/** The bank stays awaited, and is asked again, while something is left and the card has not refused. */
+export function recordCharge(draft: Draft, ride: PayableRide, answer: ChargeAnswer): void {
+  const { state, cardHold } = ride.payment;
+  const wasCapture = cardHold?.state === 'HELD' && !answer.isLate;
+  const closing = (holdState: CardHold['state']): PaymentEdit =>
+    wasCapture ? { cardHold: { ...cardHold, state: holdState } } : {};
+
+  if (answer.outcome === 'SUCCEEDED') return takeCardPayment(draft, ride, answer, closing('CAPTURED'));
+  // A late payment may have covered the bill meanwhile.
+  if (state !== 'AWAITING_BANK') return;
+  if (answer.outcome === 'DECLINED')
+    return draft.edit(
+      ride,
+      { actor: 'SYSTEM', type: 'CARD_DECLINED' },
+      { ...closing('RELEASED'), state: 'UNPAID' },
+    );
+  draft.edit(
+    ride,
+    { actor: 'SYSTEM', type: wasCapture ? 'CARD_HOLD_LAPSED' : 'CARD_RETRIED' },
+    closing('RELEASED'),
   );
 }

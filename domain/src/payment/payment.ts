@@ -1,7 +1,9 @@
 import type { Bill } from '../cash';
 import { linesOf, type Line } from '../lines';
+import { isActive } from '../ride-rules';
 import type { Tariff } from '../tariff';
 import type { DisputeStatus, PaymentType, RideStatus } from '../vocabulary';
+import type { HoldState } from './vault-calls';
 import type { CashDecider, PaymentState, Ruling, SettlementKind } from './states';
 
 export interface CardOnRide {
@@ -20,6 +22,13 @@ export type Method = ByMethod<{ CASH: unknown; CARD: { card: CardOnRide | null }
 
 export function cardOf(method: Method): CardOnRide | null {
   return method.type === 'CARD' ? method.card : null;
+}
+
+/** Money set aside on the payer's card. `id` is the vault call that placed it. */
+export interface CardHold {
+  id: string;
+  amountMinor: number;
+  state: HoldState;
 }
 
 /** Operations' last word on a payment. */
@@ -41,6 +50,7 @@ export interface Payment extends Bill {
   cashDecidedBy: CashDecider | null;
 
   cashReceivedMinor: number | null;
+  /** Less any credit that was sent back to the card. */
   cardPaidMinor: number;
   /** Paid after billing, from credit or at the operator's desk. */
   balancePaidMinor: number;
@@ -51,6 +61,14 @@ export interface Payment extends Bill {
   waivedMinor: number;
   /** The total less the six amounts above, if anything is left. It is part of the payer's negative balance. */
   outstandingMinor: number;
+
+  /** The last hold placed for this ride. `cardHoldOf` says how it stands. */
+  cardHold: CardHold | null;
+  /** Sent back to the card, and the part of that which the platform bore. */
+  refundedMinor: number;
+  refundCostMinor: number;
+  /** Refunds that the bank has yet to confirm. */
+  refundingMinor: number;
 
   /** The part of the driver's held balance that this ride accounts for. */
   heldMinor: number;
@@ -94,6 +112,10 @@ export const NOTHING_BILLED: Omit<Payment, 'payerId' | 'method'> = {
   lateRoundingMinor: 0,
   waivedMinor: 0,
   outstandingMinor: 0,
+  cardHold: null,
+  refundedMinor: 0,
+  refundCostMinor: 0,
+  refundingMinor: 0,
   heldMinor: 0,
   laterRideId: null,
   lastMovedMinor: 0,
@@ -106,6 +128,13 @@ export const NOTHING_BILLED: Omit<Payment, 'payerId' | 'method'> = {
 /** The fare, or the fee of a cancelled ride. */
 export function priceOf({ fare, feeMinor }: Pick<PayableRide, 'fare' | 'feeMinor'>): number {
   return fare?.fareMinor ?? feeMinor;
+}
+
+/** A hold stands only while its ride is active or its capture is awaited. */
+export function cardHoldOf({ status, payment }: Pick<PayableRide, 'status' | 'payment'>): CardHold | null {
+  const { cardHold, state } = payment;
+  const isLetGo = cardHold?.state === 'HELD' && !isActive(status) && state !== 'AWAITING_BANK';
+  return isLetGo ? { ...cardHold, state: 'RELEASED' } : cardHold;
 }
 
 /** What has gone towards the total. */

@@ -1,6 +1,7 @@
 import type { Role } from '../vocabulary';
 
-export type PlatformAccount = 'COMMISSION' | 'ROUNDING' | 'CARDS' | 'REFERRALS' | 'WAIVERS' | 'SETTLEMENTS';
+export type PlatformAccount =
+  'COMMISSION' | 'ROUNDING' | 'CARDS' | 'REFERRALS' | 'WAIVERS' | 'REFUNDS' | 'SETTLEMENTS';
 
 export type EntryReason =
   | 'FARE'
@@ -10,6 +11,7 @@ export type EntryReason =
   | 'CARD'
   | 'REFERRAL_REWARD'
   | 'WAIVER'
+  | 'REFUND'
   | 'CORRECTION'
   | 'SETTLEMENT'
   | 'INHERITED_DEBT';

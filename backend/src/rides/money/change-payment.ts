@@ -13,6 +13,7 @@ import type { Currency } from '@ride-hailing/domain/vocabulary';
 import { getTableColumns } from 'drizzle-orm';
 import { post, type Account } from '../../ledger/post';
 import { lockPayer } from '../../payments/payer-lock';
+import type { CallRow } from '../../payments/tables';
 import type { Transaction } from '../../platform/database/database';
 import { statement } from '../../platform/database/statement';
 import { claimReward } from '../../referrals/rewards';
@@ -24,7 +25,7 @@ import { freeSeat } from '../store/seats';
 import type { RideRow } from '../tables';
 import { openCharge } from './charges';
 import { readPayer, type StoredPayer } from './read-payer';
-import { cashStatements, type ChargeRow } from './tables';
+import { cashStatements } from './tables';
 
 /** A command, with what the step that gives it changes on the ride itself. */
 export interface Order {
@@ -32,12 +33,14 @@ export interface Order {
   changes?: RideChanges;
   /** Overrides the event that the command would log. */
   event?: Partial<RideEvent>;
+  /** The vault call whose answer this is. */
+  after?: CallRow;
 }
 
 /** A ride after a command, and the charge to send to the vault once the transaction has committed. */
 export interface Changed {
   ride: RideRow;
-  charge?: ChargeRow;
+  charge?: CallRow;
 }
 
 const insertStatement = statement(getTableColumns(cashStatements), (orm, row) =>
@@ -144,9 +147,10 @@ export async function changePayment(
   if (outcome.statement)
     tx.queue(insertStatement.with({ ...outcome.statement, rideId: ride.id, statedAt: now }));
   const saved = await write(ctx, tx, payer, outcome, { ride, order });
+  const changed = saved.find(({ id }) => id === ride.id) ?? repeated(ctx, tx, ride);
   return {
-    ride: saved.find(({ id }) => id === ride.id) ?? repeated(ctx, tx, ride),
-    charge: outcome.call && (await openCharge(tx, now, ride, outcome.call)),
+    ride: changed,
+    charge: outcome.call && (await openCharge(tx, now, changed, outcome.call, order.after)),
   };
 }
 

@@ -1,35 +1,37 @@
 import pMap from 'p-map';
-import type { Jobs } from '../../platform/jobs';
+import { askVault, followUp, send, type Inquiry } from '../../payments/ask-vault';
+import { openDueReleases } from '../../payments/holds';
+import type { CallRow } from '../../payments/tables';
+import { takeDueCalls } from '../../payments/vault-calls';
+import { findRide } from '../store/find-ride';
 import type { RideRow } from '../tables';
-import { changePayment, type Changed } from './change-payment';
-import { attemptCharge, closeCharge, takeDueCharges } from './charges';
+import type { Changed } from './change-payment';
 import type { ChargingContext } from './context';
-import type { ChargeRow } from './tables';
+import { recordNews } from './record-news';
 
-const RETRY_PAUSE_MS = 5000;
-const PARALLEL_RETRIES = 5;
+const PAUSE_MS = 5000;
+const PARALLEL_CALLS = 20;
 
-async function collect(ctx: ChargingContext, charge: ChargeRow): Promise<RideRow | undefined> {
-  const outcome = await attemptCharge(ctx, charge);
-  if (!outcome) return undefined;
-  const changed = await ctx.db.transaction((tx) =>
-    changePayment(ctx, tx, charge.rideId, async (ride) =>
-      (await closeCharge(tx, charge, outcome)) ? { command: { type: 'CHARGE_ANSWERED', outcome } } : ride,
-    ),
+export function pursueCall(ctx: ChargingContext, call: CallRow, inquiry: Inquiry = send): Promise<void> {
+  return askVault(ctx, call, inquiry, (asked, news) =>
+    ctx.db.transaction((tx) => recordNews(ctx, tx, asked, news)),
   );
-  return changed.ride;
 }
 
 /** Sends a committed change's charge, if it has one. With an unknown outcome the bank stays awaited, and is asked again. */
 export async function collectCharge(ctx: ChargingContext, { ride, charge }: Changed): Promise<RideRow> {
-  return (charge && (await collect(ctx, charge))) ?? ride;
+  if (!charge) return ride;
+  await pursueCall(ctx, charge);
+  return (await findRide(ctx.db, ride.id))!;
 }
 
-export function keepRetryingCharges(ctx: ChargingContext & { jobs: Jobs }): void {
-  ctx.jobs.every('retry charges', RETRY_PAUSE_MS, async () => {
-    if (!ctx.vault) return;
-    const retry = (charge: ChargeRow): Promise<void> =>
-      ctx.jobs.start('retry a charge', () => collect(ctx, charge));
-    await pMap(await takeDueCharges(ctx), retry, { concurrency: PARALLEL_RETRIES });
+/** Releases holds, removes cards, and follows up every call whose outcome is unknown. */
+export function keepFollowingVaultCalls(ctx: ChargingContext): void {
+  if (!ctx.vault) return;
+  ctx.jobs.every('follow up vault calls', PAUSE_MS, async () => {
+    await openDueReleases(ctx);
+    await pMap(await takeDueCalls(ctx), (call) => pursueCall(ctx, call, followUp), {
+      concurrency: PARALLEL_CALLS,
+    });
   });
 }

@@ -7,6 +7,7 @@ import { cashDeadline, mostCorrected, obstacleTo } from '@ride-hailing/domain/pa
 import { METHOD_RULES } from '@ride-hailing/domain/payment/methods';
 import {
   blocksBooking,
+  cardHoldOf,
   cardOf,
   keptAsCredit,
   settlementsOf,
@@ -82,8 +83,10 @@ export function paymentFields(ride: RideRow, viewer: Viewer): PaymentFields {
   const share = fare && major(sharePerPerson(fare.fareMinor, ride.splitCount, currency));
   const parts = partsOf(ride)?.map(major) ?? null;
   const card = cardOf(payment.method);
+  const hold = viewer !== 'DRIVER' && cardHoldOf(ride);
+  const unlessDriverOrZero = (amountMinor: number): number | undefined =>
+    viewer === 'DRIVER' || amountMinor === 0 ? undefined : major(amountMinor);
   const view: RidePayment = {
-    ...creditAndDebt,
     state: payment.state,
     blocksBooking: blocksBooking(payment),
     parts,
@@ -96,6 +99,10 @@ export function paymentFields(ride: RideRow, viewer: Viewer): PaymentFields {
     decision: decisionView(payment.decision, currency),
     held: viewer === 'RIDER' ? undefined : major(payment.heldMinor),
     mostCash: majorOrNull(mostCashFor(viewer, ride)) ?? undefined,
+    cardHold: hold ? { amount: major(hold.amountMinor), state: hold.state } : undefined,
+    refunded: unlessDriverOrZero(payment.refundedMinor),
+    refunding: unlessDriverOrZero(payment.refundingMinor),
+    ...creditAndDebt,
   };
 
   return {

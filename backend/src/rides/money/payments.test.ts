@@ -2,17 +2,17 @@ import { expect, test } from 'vitest';
 import { sharedServer } from '../../../test/each-test';
 import { DAKAR, newDriver, newRider, PARIS } from '../../../test/people';
 import { accepted, addCard, finish, northOf, quoteFor, request, started } from '../../../test/rides';
-import { testVault } from '../../payments/test-vault';
+import { plainVault } from '../../../test/plain-vault';
 
 const chargeKeys: string[] = [];
 let losesReplies = false;
 const server = sharedServer({
   vault: {
-    ...testVault,
+    ...plainVault,
     async charge(rideId, order) {
       chargeKeys.push(order.idempotencyKey);
       if (losesReplies) throw new Error('lost');
-      return testVault.charge(rideId, order);
+      return plainVault.charge(rideId, order);
     },
   },
 });

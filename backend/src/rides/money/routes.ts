@@ -7,6 +7,8 @@ import type { Database } from '../../platform/database/database';
 import type { Http } from '../../platform/http/create-http';
 import { serve } from '../../platform/http/serve';
 import { balanceHistoryOf } from './balance-history';
+import { registerCallbackRoute } from './callback-route';
+import type { ChargingContext } from './context';
 import { deleteCard } from './delete-card';
 import { bookingTermsOf, disputedRideId } from './read-payer';
 
@@ -25,7 +27,8 @@ async function nextRideTerms(db: Database, riderId: string, currency: Currency):
   };
 }
 
-export function registerPayerRoutes(app: Http, { db }: { db: Database }): void {
+export async function registerPayerRoutes(app: Http, ctx: ChargingContext): Promise<void> {
+  const { db } = ctx;
   serve(app, 'GET /standing', ({ identity, query }) => nextRideTerms(db, identity.userId, query.currency));
 
   serve(app, 'GET /balance', ({ identity: { userId }, query: { role, cursor } }) =>
@@ -33,6 +36,7 @@ export function registerPayerRoutes(app: Http, { db }: { db: Database }): void {
   );
 
   serve(app, 'DELETE /payment-methods/:id', ({ identity, params }) =>
-    db.transaction((tx) => deleteCard(tx, identity.userId, params.id)).then(() => DONE),
+    db.transaction((tx) => deleteCard(ctx, tx, identity.userId, params.id)).then(() => DONE),
   );
+  await app.register(async (scope) => registerCallbackRoute(scope, ctx));
 }

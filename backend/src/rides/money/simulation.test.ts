@@ -3,7 +3,7 @@ import { diceFrom } from '../../../../domain/test/dice';
 import { checkBooks } from '../../../test/books';
 import { sharedServer } from '../../../test/each-test';
 import { MoneyTown } from '../../../test/simulation/money-town';
-import { testVault } from '../../payments/test-vault';
+import { plainVault } from '../../../test/plain-vault';
 
 const RIDES = Number(process.env.SIMULATED_RIDES ?? 120);
 const dice = diceFrom(Number(process.env.SEED ?? 1));
@@ -13,7 +13,7 @@ const below = (bound: number) => Math.floor(dice.between(0, bound));
 const takenByKey = new Map<string, number>();
 const server = sharedServer({
   vault: {
-    ...testVault,
+    ...plainVault,
     async charge(_rideId, { idempotencyKey, amountMinor }) {
       const luck = takenByKey.has(idempotencyKey) ? 3 : below(5);
       if (luck === 0) return { status: 'DECLINED' };

@@ -1,5 +1,4 @@
-import type { ChargeOutcome } from '@ride-hailing/domain/payment/pay';
-import type { Decision, Method } from '@ride-hailing/domain/payment/payment';
+import type { CardHold, Decision, Method } from '@ride-hailing/domain/payment/payment';
 import {
   CASH_DECIDERS,
   OWING_STATES,
@@ -8,13 +7,8 @@ import {
   type CashDecider,
   type PaymentState,
 } from '@ride-hailing/domain/payment/states';
-import {
-  DISPUTE_STATUSES,
-  PAYMENT_TYPES,
-  type Currency,
-  type DisputeStatus,
-} from '@ride-hailing/domain/vocabulary';
-import { sql, type SQL } from 'drizzle-orm';
+import { DISPUTE_STATUSES, PAYMENT_TYPES, type DisputeStatus } from '@ride-hailing/domain/vocabulary';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -27,12 +21,8 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { users } from '../../accounts/tables';
-import { instant, minor } from '../../platform/database/columns';
+import { instant, isAmong, minor } from '../../platform/database/columns';
 import { rides } from '../tables';
-
-function isAmong(expression: string, values: readonly string[]): SQL {
-  return sql.raw(`${expression} in (${values.map((value) => `'${value}'`).join(', ')})`);
-}
 
 // A query uses a partial index only if it repeats that index's condition.
 export const IS_UNSETTLED = isAmong('state', UNSETTLED_STATES);
@@ -65,6 +55,11 @@ export const payments = pgTable(
     waivedMinor: minor().notNull(),
     outstandingMinor: minor().notNull(),
 
+    cardHold: jsonb().$type<CardHold>(),
+    refundedMinor: minor().notNull().default(0),
+    refundCostMinor: minor().notNull().default(0),
+    refundingMinor: minor().notNull().default(0),
+
     heldMinor: minor().notNull(),
     laterRideId: uuid().references(() => rides.id),
     lastMovedMinor: minor().notNull(),
@@ -90,6 +85,7 @@ export const payments = pgTable(
       'amounts_add_up',
       sql`outstanding_minor = greatest(0, total_minor - coalesce(cash_received_minor, 0) - card_paid_minor - balance_paid_minor - moved_minor - late_rounding_minor - waived_minor)`,
     ),
+    check('no_negative_refund', sql`least(refunded_minor, refund_cost_minor, refunding_minor) >= 0`),
     check('outstanding_while_owed', sql`(outstanding_minor > 0) = (${isAmong('state', OWING_STATES)})`),
     check('held_while_unsettled', sql`held_minor = 0 or ${IS_UNSETTLED}`),
     check('payer_while_unsettled', sql`payer_id is not null or not (${IS_UNSETTLED})`),
@@ -113,29 +109,3 @@ export const cashStatements = pgTable(
     check('no_negative_cash', sql`received_minor >= 0`),
   ],
 );
-
-/** An attempt to charge, stored before the vault is called. Its id is the vault's idempotency key. */
-export const charges = pgTable(
-  'charges',
-  {
-    id: uuid().primaryKey(),
-    rideId: uuid()
-      .notNull()
-      .references(() => payments.rideId),
-    providerRef: text().notNull(),
-    amountMinor: minor().notNull(),
-    currency: text().$type<Currency>().notNull(),
-    state: text().$type<'PENDING' | ChargeOutcome>().notNull(),
-    createdAt: instant().notNull(),
-    retryAt: instant().notNull(),
-  },
-  (charge) => [
-    index('charges_by_ride').on(charge.rideId),
-    uniqueIndex('one_pending_charge')
-      .on(charge.rideId)
-      .where(sql`state = 'PENDING'`),
-    check('known_charge_state', isAmong('state', ['PENDING', 'SUCCEEDED', 'DECLINED'])),
-    check('something_charged', sql`amount_minor > 0`),
-  ],
-);
-export type ChargeRow = typeof charges.$inferSelect;

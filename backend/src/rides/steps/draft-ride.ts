@@ -7,6 +7,7 @@ import { Refusal } from '@ride-hailing/domain/refusal';
 import { livingUser } from '../../accounts/find-user';
 import { checkUsable, methodNamed, methodOnRide } from '../../payments/methods';
 import { lockPayer } from '../../payments/payer-lock';
+import { claimHold } from '../../payments/place-hold';
 import type { Transaction } from '../../platform/database/database';
 import { newId } from '../../platform/ids';
 import type { Quote } from '../../pricing/quote';
@@ -78,11 +79,13 @@ export async function draftRide(
   if (blockingRide) throw new Refusal('UNPAID_RIDE', { rideId: blockingRide.id });
   checkUsable(ctx, saved, city);
   if (cashOnly && !METHOD_RULES[saved.type].isHandedOver) throw new Refusal('CASH_REQUIRED');
-  const method = methodOnRide(saved);
+  const [method, terms] = [methodOnRide(saved), termsOf(quote)];
+  const most = { rideId: id, amountMinor: terms.estimateHighMinor, currency: city.currency };
+  const cardHold = await claimHold(ctx, tx, saved, most);
 
   return {
     ...NOT_BEGUN,
-    ...termsOf(quote),
+    ...terms,
     id,
     riderId,
     idempotencyKey: request.idempotencyKey,
@@ -95,7 +98,7 @@ export async function draftRide(
     pickup: quote.pickup,
     pickupNote: request.pickupNote || null,
     cashStepMinor: city.cashStepMinor,
-    payment: { ...NOTHING_BILLED, ...creditAndDebt(payer, method), payerId: riderId, method },
+    payment: { ...NOTHING_BILLED, ...creditAndDebt(payer, method), payerId: riderId, method, cardHold },
     splitCount: request.splitCount,
     createdAt,
   };

@@ -1,7 +1,8 @@
-import type { Payment } from '@ride-hailing/domain/payment/payment';
+import { cardHoldOf, type Payment } from '@ride-hailing/domain/payment/payment';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { canBecome, isActive } from '@ride-hailing/domain/ride-rules';
 import { eq, getTableColumns, type SQL, type WithSubquery } from 'drizzle-orm';
+import { letHoldGo } from '../../payments/holds';
 import type { Orm, Transaction } from '../../platform/database/database';
 import { statement, type Statement } from '../../platform/database/statement';
 import { userRoom } from '../../platform/realtime';
@@ -111,6 +112,8 @@ export function saveRide(
     updateOf(written).with({ ...written, ...changes.payment, id: ride.id, ...eventValues(ctx, event) }),
   );
   const saved = { ...ride, ...written };
+  const hold = changes.status && cardHoldOf(saved);
+  if (hold?.state === 'RELEASED') letHoldGo(tx, ctx.clock.now(), hold.id);
   tx.afterCommit(() => announceRide(ctx, saved, event.type));
   if (changes.status) tx.afterCommit(() => ctx.countRide(saved));
   return saved;

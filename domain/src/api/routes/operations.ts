@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { OutcomeInput, RefundInput, VaultCall, VaultCallPage } from '../cards';
 import { CityId, Done, IdempotencyKey, IdParams } from '../common';
 import { Driver } from '../drivers';
 import { OpenTripBill, OpenTripEnd } from '../open-trip';
@@ -7,6 +8,7 @@ import { PaymentPreview } from '../payments';
 import { Ride } from '../rides';
 import type { RouteSpecs } from '../route';
 
+const Keyed = z.looseObject({ 'idempotency-key': IdempotencyKey });
 const onRide = { params: IdParams, reply: Ride };
 const onDriver = { params: IdParams, reply: Driver };
 
@@ -59,6 +61,23 @@ export const OPERATIONS_ROUTES = {
     body: api.PaymentDecisionInput,
     reply: PaymentPreview,
   },
+  'POST /ops/rides/:id/refund': {
+    ...onRide,
+    summary: "Send money back to a ride's card",
+    headers: Keyed,
+    body: RefundInput,
+  },
+  'GET /ops/charges': {
+    summary: 'Calls to the card vault whose outcome stays unknown, newest first',
+    query: api.PageQuery,
+    reply: VaultCallPage,
+  },
+  'POST /ops/charges/:id/outcome': {
+    summary: 'Record what the provider shows for such a call',
+    params: IdParams,
+    body: OutcomeInput,
+    reply: VaultCall,
+  },
 
   'GET /ops/ledger': {
     summary: "A ride's or a person's latest entries",
@@ -72,7 +91,7 @@ export const OPERATIONS_ROUTES = {
   },
   'POST /ops/settlements': {
     summary: 'Add an amount to a balance',
-    headers: z.looseObject({ 'idempotency-key': IdempotencyKey }),
+    headers: Keyed,
     body: api.SettlementInput,
     reply: Done,
   },

@@ -29,6 +29,7 @@ export const en = {
     WAIVER: 'Waived by our team',
     CORRECTION: 'Cash corrected by our team',
     REFERRAL_REWARD: 'Referral reward',
+    REFUND: 'Credit sent back to your card',
     INHERITED_DEBT: 'Owed by an earlier account with this number',
   },
   settlement: {
@@ -104,6 +105,7 @@ export const fr: typeof en = {
     WAIVER: 'Offert par notre équipe',
     CORRECTION: 'Espèces corrigées par notre équipe',
     REFERRAL_REWARD: 'Récompense de parrainage',
+    REFUND: 'Crédit remboursé sur votre carte',
     INHERITED_DEBT: 'Dû par un ancien compte de ce numéro',
   },
   settlement: { added: 'Votre règlement, ou un ajustement', taken: 'Versement reçu, ou un ajustement' },
