@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { afterAll, describe, expect, test } from 'vitest';
 import { sharedServer } from '../../test/each-test';
+import { loseNextCommit } from '../../test/lost-commit';
 import { cutOff } from '../../test/reconnect';
 import { newDriver, newRider, type Person } from '../../test/people';
 import { accepted } from '../../test/rides';
@@ -47,8 +48,9 @@ describe('pushes', () => {
     ]);
     const { id: rideId } = await accepted(rider, driver);
     await pushedTo('rider');
-    await driver.post(`/rides/${rideId}/arrive`);
-    await driver.post(`/rides/${rideId}/arrive`);
+    loseNextCommit(server);
+    for (const status of [503, 200, 200])
+      expect((await driver.post(`/rides/${rideId}/arrive`)).status).toBe(status);
     const body = 'Corolla, Grey, AB-123-CD';
     expect(await pushedTo('rider')).toEqual([
       { to: 'rider', title: 'Chauffeur en route', body, data: { rideId, event: 'ACCEPTED' } },

@@ -3,6 +3,7 @@ import { devicesOf } from '../accounts/devices';
 import { DEAD_LINK_MS, socketsOf } from '../platform/realtime';
 import { findRide } from '../rides/store/find-ride';
 import type { AlertsContext } from './context';
+import { onNews } from './on-news';
 import { describeCar, titleOf } from './wording';
 
 /** Also how long the other nodes get to say that they hold the rider's socket. */
@@ -35,8 +36,8 @@ export function textOnArrival(ctx: AlertsContext): void {
     ctx.bus.publish('rider-sought', { riderId });
   }
 
-  ctx.bus.subscribe('ride-changed', ({ event, riderId, rideId }, isOwn) => {
-    if (isOwn && event === 'ARRIVED' && riderId) seek(riderId, { rideId, arrivedAt: ctx.clock.now() });
+  onNews(ctx.bus, ({ event, riderId, rideId }) => {
+    if (event === 'ARRIVED' && riderId) seek(riderId, { rideId, arrivedAt: ctx.clock.now() });
   });
   ctx.bus.subscribe('rider-sought', (rider) => {
     if (socketsOf(ctx.io, rider.riderId).length > 0) ctx.bus.publish('rider-found', rider);

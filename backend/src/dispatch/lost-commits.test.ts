@@ -1,34 +1,21 @@
 // The database commits a step, and its answer never reaches the server.
-import { Refusal } from '@ride-hailing/domain/refusal';
-import { afterEach, expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { sharedServer } from '../../test/each-test';
+import { loseNextCommit } from '../../test/lost-commit';
 import { newDriver, newRider, PARIS } from '../../test/people';
 import { accepted, northOf, quoteFor, request } from '../../test/rides';
 
 const server = sharedServer();
-afterEach(() => void vi.restoreAllMocks());
-
-/** Whatever changes next on any node is committed, fails, and is not announced. */
-function loseNextCommit() {
-  for (const { db } of server.contexts()) {
-    const { transaction } = db;
-    vi.spyOn(db, 'transaction').mockImplementation(async (work) => {
-      vi.restoreAllMocks();
-      await transaction((tx) => work(Object.assign(tx, { afterCommit: () => undefined })));
-      throw new Refusal('SERVICE_UNAVAILABLE');
-    });
-  }
-}
 
 async function sendTwice(send: () => Promise<{ status: number }>) {
-  loseNextCommit();
+  loseNextCommit(server);
   expect([(await send()).status, (await send()).status]).toEqual([503, 200]);
 }
 
 test('each step of a ride is announced when it is sent again', async () => {
   const [rider, driver] = [await newRider(server), await newDriver(server)];
   const booking = { quoteId: (await quoteFor(rider)).quoteId, paymentMethodId: rider.id };
-  loseNextCommit();
+  loseNextCommit(server);
   // A request looks its key up by itself when it fails.
   await rider.post('/rides', booking, { 'idempotency-key': 'once' });
   const [{ offerId, rideId }] = await driver.heard('ride:request');
@@ -75,13 +62,13 @@ test('an offer and an acceptance that nobody sends again are announced within 5 
   const rider = await newRider(server);
   const { id } = (await request(rider)).body;
   const driver = await newDriver(server);
-  loseNextCommit();
+  loseNextCommit(server);
   await server.ctx.matcher.match('paris');
   expect(await driver.heard('ride:request')).toEqual([]);
   await server.advance(5000);
   expect((await driver.heard('ride:request')).at(-1)).toMatchObject({ rideId: id, expiresInMs: 10_000 });
 
-  loseNextCommit();
+  loseNextCommit(server);
   expect((await driver.post(`/driver/offers/${id}.0/accept`)).status).toBe(503);
   await server.advance(5000);
   expect((await rider.heard('ride:status')).at(-1).status).toBe('ACCEPTED');
