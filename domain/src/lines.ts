@@ -22,5 +22,5 @@ export function inMajorUnits<Given extends Line<string>>(
   lines: readonly Given[],
   currency: Currency,
 ): (Omit<Given, 'amountMinor'> & { amount: number })[] {
-  return lines.map(({ amountMinor, ...line }) => ({ ...line, amount: toMajor(amountMinor, currency) }));
+  return lines.map(({ amountMinor, ...line }) => ({ amount: toMajor(amountMinor, currency), ...line }));
 }

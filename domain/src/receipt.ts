@@ -36,12 +36,12 @@ export function receiptOf(fare: Fare | null, feeMinor: number, bill: Bill, curre
     ROUNDING: -bill.roundingMinor,
   });
   return {
-    ...breakdownOf(fare ?? NO_FARE, currency),
     adjustments: inMajorUnits(adjustments, currency),
     cancellationFee: toMajor(feeMinor, currency),
     carriedDebt: toMajor(bill.carriedDebtMinor, currency),
     credit: toMajor(bill.creditMinor, currency),
     rounding: toMajor(bill.roundingMinor, currency),
     total: toMajor(bill.totalMinor, currency),
+    ...breakdownOf(fare ?? NO_FARE, currency),
   };
 }
