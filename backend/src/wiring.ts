@@ -55,6 +55,7 @@ import { registerRideRoutes } from './rides/routes';
 import { measureByMeter, type TripMeasure } from './rides/trace/measure-trip';
 import { createRedisTraceBuffer } from './rides/trace/redis-trace-buffer';
 import { createMemoryTraceBuffer } from './rides/trace/trace-buffer';
+import type { TraceWork } from './rides/trace/trace-work';
 import { flushTraces, keepStoringTraces } from './rides/trace/traces';
 import type { SharingContext } from './sharing/context';
 import { registerSharing } from './sharing/routes';
@@ -74,6 +75,7 @@ export interface ServerParts {
   imports: boolean;
   /** What cities quote by until they have learned. */
   startingPace?: CityPace;
+  traceWork?: TraceWork;
   demo?: { measureTrip: TripMeasure; config: ServiceConfig['demo'] };
 }
 
@@ -150,6 +152,7 @@ export async function buildServer(parts: ServerParts): Promise<RideServer> {
     positions: redis ? createRedisIndex(redis, node) : createMemoryIndex(node),
     traces: redis ? createRedisTraceBuffer(redis) : createMemoryTraceBuffer(),
     countRide: createRideMetrics(node.metrics),
+    traceWork: parts.traceWork,
     measureTrip: demo?.measureTrip ?? measureByMeter,
     publicUrl: () => settings.publicUrl ?? app.listeningOrigin,
   };

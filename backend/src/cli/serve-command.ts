@@ -9,6 +9,7 @@ import { commandLine } from './command-line';
 import { backOfficeLine, launch, stopOnSignal } from './launch';
 import { openDatabase } from './open-database';
 import { readSettings } from './read-settings';
+import { traceWorkOnThread } from './threads/start-threads';
 
 export async function serveCommand(): Promise<void> {
   // On a machine with memory to spare, V8 lets the heap reach four times what is in use before it collects.
@@ -21,7 +22,17 @@ export async function serveCommand(): Promise<void> {
   const log = createLog('info', bufferedStdout());
   const pool = await openDatabase(settings, log);
   const sendSms = smsWebhook(settings.smsWebhookUrl);
-  const { server, url } = await launch({ settings, clock, log, pool, sendSms, vault, imports: true });
+  const traceWork = traceWorkOnThread();
+  const { server, url } = await launch({
+    settings,
+    clock,
+    log,
+    pool,
+    sendSms,
+    vault,
+    imports: true,
+    traceWork,
+  });
   stopOnSignal(server.close);
 
   console.log(`App: ${url}/app\n${backOfficeLine(url, settings)}\n${await cityDataNotice(server.ctx)}`);

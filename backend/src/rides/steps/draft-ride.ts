@@ -84,9 +84,9 @@ export async function draftRide(
   const cardHold = await claimHold(ctx, tx, saved, most);
 
   return {
+    id,
     ...NOT_BEGUN,
     ...terms,
-    id,
     riderId,
     idempotencyKey: request.idempotencyKey,
     riderContact: { firstName: rider.firstName, phone: rider.phone },
