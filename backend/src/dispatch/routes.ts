@@ -7,7 +7,7 @@ import { serve } from '../platform/http/serve';
 import { answerEvent } from '../platform/realtime';
 import type { RidesContext } from '../rides/context';
 import { readOfferId } from '../rides/offers';
-import { rideView } from '../rides/ride-view';
+import { riderView, rideView } from '../rides/ride-view';
 import { findRide } from '../rides/store/find-ride';
 import { acceptOffer, declineOffer } from './answer-offer';
 import type { DispatchContext } from './context';
@@ -27,7 +27,7 @@ export function registerDispatch(app: Http, ctx: DispatchContext): void {
     const ride = await withHold(ctx, body.returnTo, () =>
       requestRide(ctx, identity.userId, { ...body, idempotencyKey }),
     );
-    return rideView(ride, 'RIDER');
+    return riderView(ctx, ride);
   });
   serve(app, 'POST /driver/offers/:id/accept', async ({ identity, params }) =>
     rideView(

@@ -54,14 +54,18 @@ export function methodOnRide(method: SavedMethod): Method {
   }
 }
 
+export function takesCards({ vault }: Pick<PaymentsContext, 'vault'>, city: CityRow): boolean {
+  return vault !== undefined && city.cardsAllowed;
+}
+
 export function checkUsable(
-  { vault, clock }: Pick<PaymentsContext, 'vault' | 'clock'>,
+  ctx: Pick<PaymentsContext, 'vault' | 'clock'>,
   method: SavedMethod,
   city: CityRow,
 ): void {
   if (method.type === 'CASH') return;
-  if (!vault || !city.cardsAllowed) throw new Refusal('CARDS_NOT_ALLOWED');
-  if (hasExpired(method.card, clock.now())) throw new Refusal('CARD_EXPIRED');
+  if (!takesCards(ctx, city)) throw new Refusal('CARDS_NOT_ALLOWED');
+  if (hasExpired(method.card, ctx.clock.now())) throw new Refusal('CARD_EXPIRED');
 }
 
 export async function chooseFavorite(

@@ -14,7 +14,7 @@ test('people who ask at once share a query, and each gets their own ride in thei
   const { id } = await started(rider, driver);
 
   const query = vi.fn(server.ctx.db.query);
-  const activeRideOf = activeRideReader({ ...server.ctx.db, query });
+  const activeRideOf = activeRideReader({ ...server.ctx, db: { ...server.ctx.db, query } });
   expect(await Promise.all([debtor, rider, driver, idle].map((person) => activeRideOf(person.id)))).toEqual([
     { ride: null, awaitingPayment: await debtor.get(`/rides/${unpaid.id}`) },
     { ride: await rider.get(`/rides/${id}`) },
@@ -27,7 +27,7 @@ test('people who ask at once share a query, and each gets their own ride in thei
 test('a query that never answers does not hold up the next person', async () => {
   const [stuck, next] = [await newRider(server), await newRider(server)];
   const query = vi.fn(server.ctx.db.query).mockReturnValueOnce(new Promise(() => undefined));
-  const activeRideOf = activeRideReader({ ...server.ctx.db, query });
+  const activeRideOf = activeRideReader({ ...server.ctx, db: { ...server.ctx.db, query } });
   void activeRideOf(stuck.id);
   await expect.poll(() => query).toHaveBeenCalled();
   expect(await activeRideOf(next.id)).toEqual({ ride: null });

@@ -4,8 +4,9 @@ import { sql } from 'drizzle-orm';
 import type { Executor } from '../platform/database/database';
 import { ID_LIST, idArray, readTogether } from '../platform/database/read-together';
 import { statement } from '../platform/database/statement';
+import type { RiderViewContext } from './context';
 import { IS_UNSETTLED, payments } from './money/tables';
-import { rideView } from './ride-view';
+import { riderView, rideView } from './ride-view';
 import { RIDE_COLUMNS } from './store/ride-columns';
 import { rides, seats, type SeatRole } from './tables';
 
@@ -27,14 +28,17 @@ const selectOpen = statement({ ids: ID_LIST }, (orm, { ids }) =>
     .orderBy(rides.createdAt),
 );
 
-export function activeRideReader(executor: Executor): (userId: string) => Promise<ActiveRide> {
-  const openRidesOf = readTogether(executor, selectOpen);
+export function activeRideReader(
+  ctx: RiderViewContext & { db: Executor },
+): (userId: string) => Promise<ActiveRide> {
+  const openRidesOf = readTogether(ctx.db, selectOpen);
   return async (userId) => {
     const open = await openRidesOf(userId);
     const seated = open.find(({ seatRole }) => seatRole !== null);
     if (seated?.seatRole === 'COLLECTING') return { ride: null, awaitingPayment: rideView(seated, 'DRIVER') };
-    if (seated?.seatRole && seated.seatRole !== 'OFFERED') return { ride: rideView(seated, seated.seatRole) };
+    if (seated?.seatRole === 'DRIVER') return { ride: rideView(seated, 'DRIVER') };
+    if (seated?.seatRole === 'RIDER') return { ride: riderView(ctx, seated) };
     const unpaid = open.find(({ payment }) => payment.payerId === userId && blocksBooking(payment));
-    return { ride: null, awaitingPayment: unpaid && rideView(unpaid, 'RIDER') };
+    return { ride: null, awaitingPayment: unpaid && riderView(ctx, unpaid) };
   };
 }

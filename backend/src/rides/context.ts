@@ -15,8 +15,11 @@ export interface RidesContext extends PricingContext, PaymentsContext {
   countRide: CountRide;
 }
 
+/** What says whether a ride's city takes cards. */
+export type RiderViewContext = Pick<RidesContext, 'cities' | 'vault'>;
+
 /** What it takes to save a ride and tell of it. */
-export type RideWriter = Pick<RidesContext, 'clock' | 'bus' | 'io' | 'countRide'>;
+export type RideWriter = RiderViewContext & Pick<RidesContext, 'clock' | 'bus' | 'io' | 'countRide'>;
 
 /** Who changed a ride, and why. */
 export interface RideEvent {

@@ -5,8 +5,8 @@ import { and, desc, eq, lt, not } from 'drizzle-orm';
 import { MAX } from 'uuid';
 import type { Executor } from '../platform/database/database';
 import { statement } from '../platform/database/statement';
-import type { RidesContext } from './context';
-import { rideView } from './ride-view';
+import type { RiderViewContext, RidesContext } from './context';
+import { riderView } from './ride-view';
 import { lockRide, rideOf } from './store/find-ride';
 import { RIDE_COLUMNS } from './store/ride-columns';
 import { noteOnRide } from './store/save-ride';
@@ -24,12 +24,12 @@ const selectPage = statement({ riderId: rides.riderId, cursor: rides.id }, (orm,
 );
 
 export async function historyOf(
-  executor: Executor,
+  ctx: RiderViewContext & { db: Executor },
   riderId: string,
   cursor: string = MAX,
 ): Promise<RidePage> {
-  const rows = await selectPage(executor, { riderId, cursor });
-  const items = rows.slice(0, PAGE_SIZE).map((ride) => rideView(ride, 'RIDER'));
+  const rows = await selectPage(ctx.db, { riderId, cursor });
+  const items = rows.slice(0, PAGE_SIZE).map((ride) => riderView(ctx, ride));
   return { items, nextCursor: rows.length > PAGE_SIZE ? items.at(-1)!.id : null };
 }
 

@@ -26,9 +26,10 @@ function windowOf(action: RideAction, ride: RideRow, viewer: Viewer): { from?: s
 }
 
 /** What a viewer may do with a ride as it stands. */
-export function offeredActions(ride: RideRow, viewer: Viewer): Ride['actions'] {
+export function offeredActions(ride: RideRow, viewer: Viewer, takesCards: boolean): Ride['actions'] {
   const onPayment = PAYMENT_ACTIONS.filter(
-    (action) => TAKEN_BY[action] === viewer && !obstacleTo(action, ride),
+    (action) =>
+      TAKEN_BY[action] === viewer && !obstacleTo(action, ride) && (takesCards || action !== 'PAY_BY_CARD'),
   );
   return [...stepsOpenTo(viewer, ride.status), ...onPayment].map((action) => ({
     action,

@@ -3,13 +3,24 @@ import { toMajor } from '@ride-hailing/domain/money';
 import type { Viewer } from '@ride-hailing/domain/ride-actions';
 import { cancellerOf } from '@ride-hailing/domain/ride-rules';
 import { ratesOf } from '@ride-hailing/domain/tariff';
+import { takesCards } from '../payments/methods';
 import { isoTime } from '../platform/clock';
+import type { RiderViewContext } from './context';
 import { paymentFields } from './money/payment-view';
 import { offeredActions } from './offered-actions';
 import type { RideRow } from './tables';
 
-/** The ride as its rider, its driver or operations may see it. */
-export function rideView(ride: RideRow, viewer: Viewer): Ride {
+/** The ride as its rider may see it. */
+export function riderView(ctx: RiderViewContext, ride: RideRow): Ride {
+  return viewOf(ride, 'RIDER', takesCards(ctx, ctx.cities.get(ride.cityId)));
+}
+
+/** The ride as its driver or operations may see it. */
+export function rideView(ride: RideRow, viewer: Exclude<Viewer, 'RIDER'>): Ride {
+  return viewOf(ride, viewer, false);
+}
+
+function viewOf(ride: RideRow, viewer: Viewer, mayPayByCard: boolean): Ride {
   const { currency } = ride.tariff;
   const major = (amountMinor: number): number => toMajor(amountMinor, currency);
   const majorOrNull = (amountMinor: number | null): number | null =>
@@ -45,7 +56,7 @@ export function rideView(ride: RideRow, viewer: Viewer): Ride {
     cancellationFee: major(ride.feeMinor),
     splitCount: ride.splitCount,
     ...paymentFields(ride, viewer),
-    actions: offeredActions(ride, viewer),
+    actions: offeredActions(ride, viewer, mayPayByCard),
     createdAt: isoTime(ride.createdAt),
     acceptedAt: isoTime(ride.acceptedAt),
     arrivedAt: isoTime(ride.arrivedAt),

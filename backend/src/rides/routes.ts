@@ -8,7 +8,7 @@ import { hideRide, historyOf } from './history';
 import { disputeRide } from './money/dispute-ride';
 import { payRide } from './money/pay-ride';
 import { recordCash } from './money/record-cash';
-import { rideView } from './ride-view';
+import { riderView, rideView } from './ride-view';
 import { markArrived, startTrip } from './steps/advance-ride';
 import { cancelRide } from './steps/cancel-ride';
 import { changeDestination, previewDestination } from './steps/change-destination';
@@ -18,8 +18,8 @@ import { findRide, rideOf, roleOn } from './store/find-ride';
 import type { RideRow } from './tables';
 import { guardTraceUpload } from './trace/guard-upload';
 
-function seenBy(userId: string, ride: RideRow): Ride {
-  return rideView(ride, roleOn(ride, userId)!);
+function seenBy(ctx: RidesContext, userId: string, ride: RideRow): Ride {
+  return roleOn(ride, userId) === 'RIDER' ? riderView(ctx, ride) : rideView(ride, 'DRIVER');
 }
 
 type StepRequest<Body> = Pick<RequestTo<'GET /rides/:id'>, 'identity' | 'params'> & { body: Body };
@@ -30,7 +30,7 @@ function registerSteps(app: Http, ctx: RidesContext): void {
     act: (ctx: RidesContext, userId: string, rideId: string, body: Body) => Promise<RideRow>,
   ): (request: StepRequest<Body>) => Promise<Ride> {
     return async ({ identity: { userId }, params, body }) =>
-      seenBy(userId, await act(ctx, userId, params.id, body));
+      seenBy(ctx, userId, await act(ctx, userId, params.id, body));
   }
 
   serve(app, 'POST /rides/:id/arrive', step(markArrived));
@@ -42,7 +42,11 @@ function registerSteps(app: Http, ctx: RidesContext): void {
   serve(app, 'POST /rides/:id/cancel', step(cancelRide));
   serve(app, 'POST /rides/:id/destination', step(changeDestination));
   serve(app, 'POST /rides/:id/cash', async ({ identity: { userId }, params, body, headers }) =>
-    seenBy(userId, await recordCash(ctx, userId, params.id, { ...body, key: headers['idempotency-key'] })),
+    seenBy(
+      ctx,
+      userId,
+      await recordCash(ctx, userId, params.id, { ...body, key: headers['idempotency-key'] }),
+    ),
   );
   serve(
     app,
@@ -59,13 +63,13 @@ function registerSteps(app: Http, ctx: RidesContext): void {
 export function registerRideRoutes(app: Http, ctx: RidesContext): void {
   registerSteps(app, ctx);
 
-  serve(app, 'GET /rides', ({ identity, query }) => historyOf(ctx.db, identity.userId, query.cursor));
+  serve(app, 'GET /rides', ({ identity, query }) => historyOf(ctx, identity.userId, query.cursor));
 
-  const activeRideOf = activeRideReader(ctx.db);
+  const activeRideOf = activeRideReader(ctx);
   serve(app, 'GET /rides/active', ({ identity }) => activeRideOf(identity.userId));
 
   serve(app, 'GET /rides/:id', async ({ identity: { userId }, params }) =>
-    seenBy(userId, rideOf({ userId }, await findRide(ctx.db, params.id))),
+    seenBy(ctx, userId, rideOf({ userId }, await findRide(ctx.db, params.id))),
   );
 
   serve(app, 'DELETE /rides/:id', ({ identity, params }) =>

@@ -1,4 +1,5 @@
 import type { PlatformContext } from '../platform/context';
 import type { RidesContext } from '../rides/context';
 
-export type TrackingContext = PlatformContext & Pick<RidesContext, 'cities' | 'positions' | 'traces'>;
+export type TrackingContext = PlatformContext &
+  Pick<RidesContext, 'cities' | 'vault' | 'positions' | 'traces'>;

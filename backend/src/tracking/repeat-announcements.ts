@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@ride-hailing/domain/timings';
 import { sql } from 'drizzle-orm';
 import type { PlatformContext } from '../platform/context';
 import { json, statement } from '../platform/database/statement';
-import type { RideAnnouncement } from '../rides/context';
+import type { RideAnnouncement, RiderViewContext } from '../rides/context';
 import { announceRide } from '../rides/store/save-ride';
 import { RIDE_COLUMNS } from '../rides/store/ride-columns';
 import { rides } from '../rides/tables';
@@ -19,7 +19,7 @@ const selectNewer = statement({ versions: json<Record<string, number>>() }, (orm
 
 /** A node can die between a commit and its announcement, which would leave a driver busy and followed for good. */
 export function keepRepeatingAnnouncements(
-  ctx: PlatformContext,
+  ctx: PlatformContext & RiderViewContext,
   followedRides: () => RideAnnouncement[],
 ): void {
   ctx.jobs.every('repeat lost announcements', MINUTE_MS, async () => {

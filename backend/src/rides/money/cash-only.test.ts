@@ -37,6 +37,7 @@ test('unstated cash keeps the driver at the prompt, and counts as paid after 30 
 test('a dispute lifts the block until operations decides, once', async () => {
   const { rider, driver, ride } = await endedRide();
   await driver.post(`/rides/${ride.id}/cash`, { received: 5 });
+  expect((await rider.get(`/rides/${ride.id}`)).actions).not.toContainEqual({ action: 'PAY_BY_CARD' });
   await rider.post(`/rides/${ride.id}/dispute`, { note: 'I paid in full' });
   expect((await rider.get('/standing?currency=EUR')).unpaidRideId).toBeNull();
   await ops(server, 'POST', `/ops/rides/${ride.id}/payment`, { action: 'UPHOLD' });

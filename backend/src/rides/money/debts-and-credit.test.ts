@@ -85,6 +85,21 @@ test('the parts of a split add up to the cash due, on both phones', async () => 
     });
 });
 
+test.each([
+  ['is offered in Paris', PARIS, true],
+  ['is not offered in Dakar', DAKAR, false],
+])('paying a debt by card %s, on every copy of the ride', async (_where, pickup, isOffered) => {
+  const { rider, ride } = await meet(pickup);
+  const id = await ride(0);
+  for (const copy of [
+    await rider.get(`/rides/${id}`),
+    (await rider.get('/rides')).items[0],
+    (await rider.get('/rides/active')).awaitingPayment,
+    (await rider.heard('ride:status')).at(-1),
+  ])
+    expect(actionsOf(copy).includes('PAY_BY_CARD')).toBe(isOffered);
+});
+
 describe('where there are no cards', () => {
   test('a second small debt is carried too, and a third ride pays both', async () => {
     const { ride, carry, paymentOf, balanceOfDriver } = await meet(DAKAR);
@@ -148,6 +163,17 @@ describe('credit', () => {
     expect(standing.credit).toBe(estimateHigh);
     expect((await driver.post(`/rides/${id}/end`)).body.standing.credit).toBe(11);
     expect((await begin({ paymentMethodId: await addCard(rider) })).standing.credit).toBe(0);
+  });
+
+  test("is not on a driver's copy of a card ride", async () => {
+    const { rider, driver, ride } = await meet();
+    await settle(rider, 3.33);
+    const url = `/rides/${await ride(undefined, { paymentMethodId: await addCard(rider) })}`;
+    expect((await rider.get(url)).receipt).toMatchObject({ credit: 3.33, total: 7.67 });
+    expect(await driver.get(url)).toMatchObject({
+      receipt: { credit: 0, adjustments: [], total: 11 },
+      payment: { credit: 0, settledBy: listOf({ CARD: 11 }) },
+    });
   });
 });
 

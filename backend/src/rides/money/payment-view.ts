@@ -10,8 +10,10 @@ import {
   cardHoldOf,
   cardOf,
   keptAsCredit,
+  priceOf,
   settlementsOf,
   type Decision,
+  type Payment,
 } from '@ride-hailing/domain/payment/payment';
 import { STATE_RULES } from '@ride-hailing/domain/payment/states';
 import { receiptOf } from '@ride-hailing/domain/receipt';
@@ -41,10 +43,22 @@ type PaymentFields = Pick<
 
 const NOTHING: CreditAndDebt = { creditMinor: 0, carriedDebtMinor: 0 };
 
-/** Never the rider's whole credit: only what this ride uses or can use, and for its driver only if it is a cash ride. */
-function countedOn({ payment, status, estimateHighMinor }: RideRow, viewer: Viewer): CreditAndDebt {
-  const { state, method, creditMinor, carriedDebtMinor } = payment;
-  if (viewer === 'DRIVER' && !METHOD_RULES[method.type].isHandedOver) return NOTHING;
+/** A driver who handles no cash has no use for the rider's credit or debt, so their copy counts those with the card. */
+function paymentSeenBy(viewer: Viewer, ride: RideRow): Payment {
+  const { payment } = ride;
+  const { method, cashDecidedBy, cardPaidMinor, totalMinor } = payment;
+  if (viewer !== 'DRIVER' || METHOD_RULES[method.type].isHandedOver || cashDecidedBy) return payment;
+  return {
+    ...payment,
+    ...NOTHING,
+    totalMinor: priceOf(ride),
+    cardPaidMinor: cardPaidMinor && Math.max(0, cardPaidMinor + priceOf(ride) - totalMinor),
+  };
+}
+
+/** Never the rider's whole credit: only what this ride uses or can use. */
+function countedOn({ status, estimateHighMinor }: RideRow, payment: Payment): CreditAndDebt {
+  const { state, creditMinor, carriedDebtMinor } = payment;
   if (state !== 'NOT_BILLED') return payment;
   if (!isActive(status)) return NOTHING;
   return { carriedDebtMinor, creditMinor: Math.min(creditMinor, estimateHighMinor + carriedDebtMinor) };
@@ -72,13 +86,14 @@ export function decisionView(decision: Decision | null, currency: Currency): Pay
 
 /** All that a ride says about its payment to this viewer. */
 export function paymentFields(ride: RideRow, viewer: Viewer): PaymentFields {
-  const { payment, fare, tariff } = ride;
+  const { fare, tariff } = ride;
+  const payment = paymentSeenBy(viewer, ride);
   const { currency } = tariff;
   const major = (amountMinor: number): number => toMajor(amountMinor, currency);
   const majorOrNull = (amountMinor: number | null): number | null =>
     amountMinor === null ? null : major(amountMinor);
 
-  const counted = countedOn(ride, viewer);
+  const counted = countedOn(ride, payment);
   const creditAndDebt = { credit: major(counted.creditMinor), carriedDebt: major(counted.carriedDebtMinor) };
   const share = fare && major(sharePerPerson(fare.fareMinor, ride.splitCount, currency));
   const parts = partsOf(ride)?.map(major) ?? null;

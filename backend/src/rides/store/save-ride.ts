@@ -8,7 +8,7 @@ import { statement, type Statement } from '../../platform/database/statement';
 import { userRoom } from '../../platform/realtime';
 import type { RideEvent, RideAnnouncement, RideWriter } from '../context';
 import { payments } from '../money/tables';
-import { rideView } from '../ride-view';
+import { riderView, rideView } from '../ride-view';
 import { rideEvents, rides, type RideRow } from '../tables';
 
 export type RideChanges = Partial<Omit<RideRow, 'id' | 'version' | 'payment'>>;
@@ -75,9 +75,13 @@ export function announcementOf(ride: RideRow): RideAnnouncement {
   };
 }
 
-export function announceRide(ctx: Pick<RideWriter, 'bus' | 'io'>, ride: RideRow, event?: string): void {
+export function announceRide(
+  ctx: Pick<RideWriter, 'bus' | 'io' | 'cities' | 'vault'>,
+  ride: RideRow,
+  event?: string,
+): void {
   ctx.bus.publish('ride-changed', { ...announcementOf(ride), event });
-  if (ride.riderId) ctx.io.to(userRoom(ride.riderId)).emit('ride:status', rideView(ride, 'RIDER'));
+  if (ride.riderId) ctx.io.to(userRoom(ride.riderId)).emit('ride:status', riderView(ctx, ride));
   if (ride.driverId) ctx.io.to(userRoom(ride.driverId)).emit('ride:status', rideView(ride, 'DRIVER'));
 }
 
