@@ -8,6 +8,9 @@ const WANDER_M = 80;
 const WANDER_IN_SIGMAS = 6;
 /** Slower than this, on average, is not even a queue. */
 const CRAWL_M_PER_S = 0.3;
+/** A parked phone's path is at least this many times longer than its progress. */
+const ZIGZAG = 3;
+const FURTHEST_STRAY_M = 120;
 
 interface Stop {
   first: number;
@@ -25,12 +28,23 @@ function huddleFrom(samples: readonly Sample[], first: number, radiusM: number):
   return { first, last, centre };
 }
 
+/** From the centre of the first half of two or more samples to that of the second. */
+function progressM(samples: readonly Sample[]): number {
+  const middle = Math.floor(samples.length / 2);
+  return apart(centreOf(samples.slice(0, middle)), centreOf(samples.slice(middle)));
+}
+
 function isStill(samples: readonly Sample[], { first, last }: Stop): boolean {
   const durationS = samples[last]!.t - samples[first]!.t;
   if (durationS < LONG_STOP_S) return false;
-  const middle = Math.ceil((first + last) / 2);
-  const progressM = apart(centreOf(samples.slice(first, middle)), centreOf(samples.slice(middle, last + 1)));
-  return progressM < (CRAWL_M_PER_S * durationS) / 2;
+  return progressM(samples.slice(first, last + 1)) < (CRAWL_M_PER_S * durationS) / 2;
+}
+
+/** A whole trace that zigzags about one spot is a stop, even one too short to show its noise. */
+function neverLeaves(samples: readonly Sample[], centre: Spot): boolean {
+  if (samples.length < 2 || samples.some((sample) => apart(centre, sample) > FURTHEST_STRAY_M)) return false;
+  const pathM = samples.slice(1).reduce((sumM, sample, index) => sumM + apart(samples[index]!, sample), 0);
+  return progressM(samples) < Math.min(pathM / ZIGZAG, WANDER_M);
 }
 
 /** Gives back the samples of the car arriving and leaving, which may hold a corner. */
@@ -47,6 +61,8 @@ function withoutApproaches(samples: readonly Sample[], stop: Stop): Stop {
 
 /** Pins the samples of each long stop to one spot, so that waiting adds no distance. */
 export function pinLongStops(samples: readonly Sample[], noise: Noise): Sample[] {
+  const middle = centreOf(samples);
+  if (neverLeaves(samples, middle)) return samples.map((sample) => ({ ...sample, ...middle }));
   const pinned = [...samples];
   let free = 0;
   for (let index = 0; index < samples.length;) {

@@ -7,6 +7,7 @@ import { parkedFixes, townTrip, TRIP_START_TS } from '../../test/town-trip';
 import { FAULTS, withFault } from '../../test/trace-faults';
 import type { Fix } from '../api/common';
 import { movedBy } from '../geo';
+import { quantile } from '../statistics';
 import { meterTrace } from './meter-trace';
 
 const ORIGIN = { lat: 14.6937, lng: -17.4441 };
@@ -79,6 +80,13 @@ describe('at rest', () => {
       expect(readings.flatMap(({ gaps }) => gaps)).toEqual([]);
     },
   );
+
+  it.each([4, 10, 15, 30])('seldom gains from only seven noisy fixes, %d s apart', (intervalS) => {
+    const distancesM = unseenSeeds(100).map(
+      (seed) => meterTrace(parkedFixes(seed, { noiseM: 15, intervalS }, 6 * intervalS)).distanceM,
+    );
+    expect(quantile(distancesM, 0.95)).toBe(0);
+  });
 
   it('says when the car last moved', () => {
     const drive = straight(0, 200);
