@@ -31,6 +31,9 @@ export interface Formatters {
   date: (moment: Moment) => string;
   /** `6 Jan 2027, 14:05`. */
   dateTime: (moment: Moment) => string;
+  /** The same two on a city's clocks, or on the phone's without a `timeZone`. */
+  dateIn: (moment: string, timeZone?: string) => string;
+  dateTimeIn: (moment: string, timeZone?: string) => string;
   /** `Wed`. */
   weekday: (moment: Moment) => string;
   cityName: (city: Pick<City, 'name' | 'nameFr'>) => string;
@@ -57,7 +60,13 @@ function percent(share: number, language: Language): string {
   return language === 'fr' ? `${digits.replace('.', ',')}${NO_BREAK}%` : `${digits}%`;
 }
 
+const DATE = { day: 'numeric', month: 'short', year: 'numeric' } as const;
+const TIME = { hour: '2-digit', minute: '2-digit' } as const;
+
 function createFormatters(language: Language, locale: Locale): Formatters {
+  const tag = language === 'fr' ? 'fr-FR' : 'en-GB';
+  const dateIn = (moment: string, timeZone?: string): string =>
+    new Date(moment).toLocaleDateString(tag, { ...DATE, timeZone });
   return {
     money: (amount, currency) => formatMoney(amount, currency, language),
     moneyRange: (low, high, currency) => formatMoneyRange(low, high, currency, language),
@@ -68,6 +77,9 @@ function createFormatters(language: Language, locale: Locale): Formatters {
     time: (moment) => format(moment, 'HH:mm'),
     date: (moment) => format(moment, 'd MMM y', { locale }),
     dateTime: (moment) => format(moment, 'd MMM y, HH:mm', { locale }),
+    dateIn,
+    dateTimeIn: (moment, timeZone) =>
+      `${dateIn(moment, timeZone)}, ${new Date(moment).toLocaleTimeString(tag, { ...TIME, timeZone })}`,
     weekday: (moment) => format(moment, 'EEE', { locale }),
     cityName: (city) => (language === 'fr' ? (city.nameFr ?? city.name) : city.name),
   };

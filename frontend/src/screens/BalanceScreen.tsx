@@ -1,3 +1,4 @@
+import type { Role } from '@ride-hailing/domain/vocabulary';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
@@ -13,15 +14,35 @@ import { Section } from '../components/kit/Section';
 import { Skeleton } from '../components/kit/Skeleton';
 import { Stack } from '../components/kit/Stack';
 import { Text } from '../components/kit/Text';
-import { useAccount, useBalanceHistory, useEarnings } from '../hooks/server-data';
+import { useAccount, useBalanceHistory, useCity, useDriverProfile, useEarnings } from '../hooks/server-data';
 import { errorText } from '../i18n/error-text';
 import type { ScreenProps } from '../navigation/routes';
 import { refreshQueries } from '../services/query-client';
 
 /** A rider's or a driver's balance, and all that moved it. */
 export function BalanceScreen({ navigation, route }: ScreenProps<'Balance'>): ReactElement {
+  const onBack = navigation.goBack;
+  return route.params.role === 'DRIVER' ? (
+    <DriverHistory onBack={onBack} />
+  ) : (
+    <History role="RIDER" onBack={onBack} />
+  );
+}
+
+/** In the city's time, as Earnings is. */
+function DriverHistory({ onBack }: Pick<HistoryProps, 'onBack'>): ReactElement {
+  const city = useCity(useDriverProfile().data?.cityId);
+  return <History role="DRIVER" timeZone={city?.timeZone} onBack={onBack} />;
+}
+
+interface HistoryProps {
+  role: Role;
+  timeZone?: string;
+  onBack: () => void;
+}
+
+function History({ role, timeZone, onBack }: HistoryProps): ReactElement {
   const { t } = useTranslation();
-  const { role } = route.params;
   const history = useBalanceHistory(role);
   const pages = history.data?.pages;
   const movements = pages?.flatMap((page) => page.items) ?? [];
@@ -30,11 +51,11 @@ export function BalanceScreen({ navigation, route }: ScreenProps<'Balance'>): Re
   return (
     <Screen
       title={t('balance.open')}
-      onBack={navigation.goBack}
+      onBack={onBack}
       refreshControl={<RefreshControl refreshing={history.isRefetching} onRefresh={refresh} />}
     >
       {role === 'DRIVER' ? <DriverBalances /> : <RiderBalances />}
-      <HeldRides rides={pages?.[0]?.heldRides ?? []} />
+      <HeldRides rides={pages?.[0]?.heldRides ?? []} timeZone={timeZone} />
       {!pages &&
         (history.error ? (
           <LoadFailure error={history.error} onRetry={refresh} />
@@ -52,7 +73,7 @@ export function BalanceScreen({ navigation, route }: ScreenProps<'Balance'>): Re
         <Section title={t('balance.movements')}>
           <Stack gap="sm">
             {movements.map((movement) => (
-              <MovementCard key={movement.id} movement={movement} role={role} />
+              <MovementCard key={movement.id} movement={movement} role={role} timeZone={timeZone} />
             ))}
           </Stack>
         </Section>

@@ -7,7 +7,8 @@ import { freshPhone, launch, tap } from '../testing/scripted-phone';
 
 jest.mock('socket.io-client', () => jest.requireActual('../testing/local-socket'));
 
-const AT = '2027-01-06T10:00:00.000Z';
+/** Past midnight in Paris. */
+const AT = '2027-01-06T23:30:00.000Z';
 const ORLY: BalanceRide = {
   id: 'ride',
   endedAt: AT,
@@ -64,6 +65,8 @@ test("a driver's balance tells change from commission, and held money from what 
   expectTexts(
     '€3.00 can be paid out to you.',
     "Waiting for the rider's bank",
+    '7 Jan 2027 · Orly',
+    '7 Jan 2027, 00:30',
     '−€1.50',
     "The rider's change, which you kept",
     '−€5.00',

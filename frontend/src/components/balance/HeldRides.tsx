@@ -7,7 +7,13 @@ import { Section } from '../kit/Section';
 import { Text } from '../kit/Text';
 
 /** The rides whose money a driver cannot be paid yet, each with what it waits for. */
-export function HeldRides({ rides }: { rides: BalanceRide[] }): ReactElement | null {
+export function HeldRides({
+  rides,
+  timeZone,
+}: {
+  rides: BalanceRide[];
+  timeZone?: string;
+}): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   if (rides.length === 0) return null;
@@ -16,7 +22,7 @@ export function HeldRides({ rides }: { rides: BalanceRide[] }): ReactElement | n
       {rides.map(({ id, destinationLabel, endedAt, state, disputeStatus, held, currency }) => (
         <ListRow
           key={id}
-          title={[format.date(endedAt), destinationLabel].filter(Boolean).join(' · ')}
+          title={[format.dateIn(endedAt, timeZone), destinationLabel].filter(Boolean).join(' · ')}
           subtitle={t(disputeStatus === 'OPEN' ? 'balance.disputed' : `balance.heldFor.${state}`)}
           trailing={
             <Text variant="strong" color="amber" numeric>

@@ -22,7 +22,15 @@ function disputeNote(ride: BalanceRide, role: Role, t: TFunction, format: Format
 }
 
 /** One thing that moved a balance, with the lines that add up to it and any word of operations on its ride. */
-export function MovementCard({ movement, role }: { movement: Movement; role: Role }): ReactElement {
+export function MovementCard({
+  movement,
+  role,
+  timeZone,
+}: {
+  movement: Movement;
+  role: Role;
+  timeZone?: string;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { kind, at, amount, currency, lines, ride } = movement;
@@ -36,7 +44,9 @@ export function MovementCard({ movement, role }: { movement: Movement; role: Rol
             {titleOf(movement, t)}
           </Text>
           <Text variant="label" color="secondary" numberOfLines={2}>
-            {[format.dateTime(at), kind !== 'RIDE' && ride?.destinationLabel].filter(Boolean).join(' · ')}
+            {[format.dateTimeIn(at, timeZone), kind !== 'RIDE' && ride?.destinationLabel]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         </Stack>
         <Text variant="strong" color={amount > 0 ? 'green' : 'ink'} numeric>
