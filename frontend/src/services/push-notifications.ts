@@ -13,14 +13,15 @@ const DRIVER_CHANNELS: Record<Tune, string> = { offer: 'offers', notice: 'drivin
 
 const inOrder = createQueue();
 
-// With the app open the screen tells the rest, but an arrival is worth a sound.
+// With the app open the screen tells the rest, but an arrival is worth a sound. Android also asks here for a moment
+// after the app has gone behind another, which is just when a ringing offer becomes a notification.
 Notifications.setNotificationHandler({
   handleNotification: async ({ request }) => {
-    const isArrival = request.content.data?.event === 'ARRIVED';
+    const isShown = isAway() || request.content.data?.event === 'ARRIVED';
     return {
-      shouldShowBanner: isArrival,
-      shouldShowList: isArrival,
-      shouldPlaySound: isArrival,
+      shouldShowBanner: isShown,
+      shouldShowList: isShown,
+      shouldPlaySound: isShown,
       shouldSetBadge: false,
     };
   },

@@ -80,6 +80,24 @@ test('an offer rings on a loud channel until it runs out, and a cancellation rin
   expect(phone.notificationTitles()).toEqual(['Ride cancelled']);
 });
 
+test('an offer follows the driver out of the app while Android still counts it as in front', async () => {
+  await openOnline();
+  await act(async () => localSocket.serverSends('ride:request', OFFER));
+  phone.isLeaving = true;
+  await setAppState('background');
+  await passMs(1);
+  expect(phone.notificationTitles()).toEqual([expect.stringMatching(/^New request/)]);
+});
+
+test('a Go online whose answer is lost is taken back, since the screen still says offline', async () => {
+  await launch(<App />);
+  localSocket.acknowledge = (_, request) =>
+    (request as OnlineRequest)?.online ? Promise.reject(new Error('timed out')) : { ok: true };
+  await tap('Go online', 'switch');
+  await passMs(PING_INTERVAL_MS);
+  expect(received<OnlineRequest>('driver:online').map(({ online }) => online)).toEqual([true, false]);
+});
+
 test.each([
   [
     'another phone takes over',

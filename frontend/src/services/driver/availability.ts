@@ -24,7 +24,11 @@ let leaving: Promise<void> = Promise.resolve();
 /** Takes over from any other phone. */
 export async function goOnline(): Promise<void> {
   await Promise.all([checkSettings(true), leaving]);
-  await announce(false);
+  await announce(false).catch((error: unknown) => {
+    // Only the answer may have been lost, and the server would then make offers that nobody hears.
+    if (isUnanswered(error)) goOffline();
+    throw error;
+  });
   useDriver.setState({ online: true, activeAt: serverNow(), stoppedBy: null, isOfflineUnsent: false });
   if (useSession.getState().mode !== 'DRIVER') switchMode('DRIVER');
 }

@@ -1,5 +1,9 @@
 import type { LocationObject, LocationTaskOptions } from 'expo-location';
-import type { NotificationChannelInput, NotificationRequestInput } from 'expo-notifications';
+import type {
+  NotificationChannelInput,
+  NotificationHandler,
+  NotificationRequestInput,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 import { phone } from './system';
 
@@ -82,7 +86,7 @@ export function notifications(): object {
     AndroidNotificationPriority: { MAX: 'max' },
     AndroidNotificationVisibility: { PUBLIC: 1 },
     SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
-    setNotificationHandler: jest.fn(),
+    setNotificationHandler: (handler: NotificationHandler) => (phone.process.notificationHandler = handler),
     // AndroidXNotificationsChannelManager.java: the reply is the channel as it stands, and one that exists keeps its settings.
     setNotificationChannelAsync: jest.fn(async (id: string, channel: NotificationChannelInput) => {
       if (Platform.OS !== 'android') return null;
@@ -95,7 +99,7 @@ export function notifications(): object {
     scheduleNotificationAsync: jest.fn(async (request: NotificationRequestInput) => {
       const { seconds } = request.trigger as { seconds?: number };
       if (seconds) phone.scheduled.set(request.identifier!, { request, at: Date.now() + seconds * 1000 });
-      else phone.present(request);
+      else await phone.present(request);
     }),
     cancelScheduledNotificationAsync: async (id: string) => void phone.scheduled.delete(id),
     cancelAllScheduledNotificationsAsync: async () => phone.scheduled.clear(),

@@ -1,5 +1,10 @@
 import type { LocationObject, LocationTaskOptions } from 'expo-location';
-import type { NotificationChannelInput, NotificationRequestInput } from 'expo-notifications';
+import type {
+  Notification,
+  NotificationChannelInput,
+  NotificationHandler,
+  NotificationRequestInput,
+} from 'expo-notifications';
 
 type Listener<Value> = (value: Value) => void;
 
@@ -11,6 +16,7 @@ export class AppProcess {
   readonly tasks = new Map<string, (body: { data: object }) => Promise<void>>();
   /** The sounds that it is playing. */
   readonly players = new Set<object>();
+  notificationHandler?: NotificationHandler;
 }
 
 /** The phone as the libraries see it. It outlives the app's process. */
@@ -19,6 +25,8 @@ export class PhoneSystem {
   readonly keychain = new Map<string, string>();
 
   appState: 'active' | 'background' = 'active';
+  /** ExpoHandlingDelegate.kt goes by ProcessLifecycleOwner, which tells of a pause 700 ms after React Native does. */
+  isLeaving = false;
   hasNetwork = true;
   hasGps = true;
   locationAccess: 'precise' | 'approximate' | 'refused' = 'precise';
@@ -49,16 +57,19 @@ export class PhoneSystem {
     [...this.process.appStateListeners].forEach((listener) => listener(state));
   }
 
-  /** With the app in front, the app's handler decides, and it shows only a rider's arrival. */
-  present(request: NotificationRequestInput): void {
-    if (this.allowsNotifications && this.appState === 'background')
-      this.tray.set(request.identifier!, request);
+  /** With the app in front, the app's handler decides. */
+  async present(request: NotificationRequestInput): Promise<void> {
+    const isShown =
+      (this.appState === 'background' && !this.isLeaving) ||
+      (await this.process.notificationHandler?.handleNotification({ request } as Notification))
+        ?.shouldShowBanner;
+    if (this.allowsNotifications && isShown) this.tray.set(request.identifier!, request);
   }
 
   /** The notifications that are showing by now. */
   notifications(): NotificationRequestInput[] {
     for (const [id, { request, at }] of this.scheduled) {
-      if (at <= Date.now() && this.scheduled.delete(id)) this.present(request);
+      if (at <= Date.now() && this.scheduled.delete(id)) void this.present(request);
     }
     return [...this.tray.values()];
   }
