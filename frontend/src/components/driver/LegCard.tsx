@@ -1,4 +1,3 @@
-import type { Route } from '@ride-hailing/domain/api/areas';
 import type { Ride } from '@ride-hailing/domain/api/rides';
 import { SECOND_MS } from '@ride-hailing/domain/timings';
 import type { RideStatus } from '@ride-hailing/domain/vocabulary';
@@ -7,14 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { useServerNow } from '../../hooks/use-server-time';
 import { useFormat } from '../../i18n/format';
 import { openDirections } from '../../services/driver/directions';
-import { devicePosition, useDeviceLocation } from '../../store/device-location';
 import { Card } from '../kit/Card';
 import { IconButton } from '../kit/IconButton';
 import { Row, Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
 import { showToast } from '../kit/Toast';
-import { useEtaS } from '../ride/use-eta';
 import { legOf } from './leg';
+import { useWayLeft } from './use-way-left';
 
 const PHASES = {
   REQUESTED: null,
@@ -29,7 +27,7 @@ const PHASES = {
 /** What a driver reads at a glance: where to go and how far it is, or how long they have waited. */
 export function LegCard({ ride }: { ride: Ride }): ReactElement | null {
   const { t } = useTranslation();
-  const { to, route } = legOf(ride);
+  const { to } = legOf(ride);
   const phase = PHASES[ride.status];
   if (!phase) return null;
   const { title, color } = phase;
@@ -45,7 +43,7 @@ export function LegCard({ ride }: { ride: Ride }): ReactElement | null {
           <Text role="heading" variant="captionStrong" color={color}>
             {t(`driver.trip.${title}`)}
           </Text>
-          {waitingSince ? <Waited since={Date.parse(waitingSince)} /> : route && <WayLeft route={route} />}
+          {waitingSince ? <Waited since={Date.parse(waitingSince)} /> : <WayLeft ride={ride} />}
           <Text variant="caption" color="secondary" numberOfLines={2}>
             {to.label}
           </Text>
@@ -58,14 +56,13 @@ export function LegCard({ ride }: { ride: Ride }): ReactElement | null {
   );
 }
 
-function WayLeft({ route }: { route: Route }): ReactElement {
+function WayLeft({ ride }: { ride: Ride }): ReactElement | null {
   const format = useFormat();
-  const { durationS, distanceM } = route;
-  const etaS = useEtaS(route, useDeviceLocation(devicePosition)) ?? durationS;
-  const leftM = durationS === 0 ? 0 : (distanceM * etaS) / durationS;
+  const left = useWayLeft(legOf(ride).route);
+  if (!left) return null;
   return (
     <Text variant="title" numeric>
-      {format.duration(etaS)} · {format.distance(leftM)}
+      {format.duration(left.durationS)} · {format.distance(left.distanceM)}
     </Text>
   );
 }

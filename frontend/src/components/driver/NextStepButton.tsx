@@ -10,7 +10,9 @@ import { haptic } from '../../services/haptics';
 import { Button } from '../kit/Button';
 import { Dialog } from '../kit/Dialog';
 import { showErrorToast } from '../kit/Toast';
+import { legOf } from './leg';
 import { metresTo, useMetresTo } from './metres-to';
+import { useWayLeft } from './use-way-left';
 
 /** Further than this, a step is asked about first. Riders often get out a street short of their pin. */
 const NEAR_M = { pickup: AT_PICKUP_M, destination: 300 };
@@ -71,7 +73,7 @@ interface FarQuestionProps {
   onCancel: () => void;
 }
 
-/** Its distance follows the car, and it closes once the car is there. */
+/** Its distance is the card's, by road, and it closes once the car is there. */
 function FarQuestion({ ride, goal, onConfirm, onCancel }: FarQuestionProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -79,10 +81,11 @@ function FarQuestion({ ride, goal, onConfirm, onCancel }: FarQuestionProps): Rea
   useEffect(() => {
     if (distanceM <= NEAR_M[goal]) onCancel();
   }, [distanceM, goal, onCancel]);
+  const byRoadM = useWayLeft(legOf(ride).route)?.distanceM ?? 0;
   const words = goal === 'pickup' ? 'far' : 'early';
   return (
     <Dialog
-      title={t(`driver.trip.${words}Title`, { distance: format.distance(distanceM) })}
+      title={t(`driver.trip.${words}Title`, { distance: format.distance(Math.max(distanceM, byRoadM)) })}
       message={t(`driver.trip.${words}Message`)}
       confirmLabel={t(`driver.trip.${words}Confirm`)}
       cancelLabel={t('driver.trip.notYet')}

@@ -1,19 +1,17 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
 import { actionOn } from '@ride-hailing/domain/ride-actions';
-import type { Point } from '@ride-hailing/domain/geo';
-import { AT_PICKUP_M } from '@ride-hailing/domain/ride-rules';
-import { SECOND_MS } from '@ride-hailing/domain/timings';
+import { NO_SHOW_WAIT_MS, SECOND_MS } from '@ride-hailing/domain/timings';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServerNow } from '../../hooks/use-server-time';
 import { useFormat } from '../../i18n/format';
 import { cancelRide } from '../../services/api/rides';
 import { goOffline } from '../../services/driver/availability';
+import { usePickupWait } from '../../store/pickup-wait';
 import { ActionDialog } from '../kit/ActionDialog';
 import { Button } from '../kit/Button';
 import { Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
-import { useMetresTo } from './metres-to';
 
 type WayOut = 'noShow' | 'breakdown';
 
@@ -32,7 +30,7 @@ export function WaysOut({ ride }: { ride: Ride }): ReactElement {
   return (
     <Stack gap="xs">
       {noShowFrom && (
-        <NoShow pickup={ride.pickup} from={Date.parse(noShowFrom)} onPress={() => setAsked('noShow')} />
+        <NoShow rideId={ride.id} from={Date.parse(noShowFrom)} onPress={() => setAsked('noShow')} />
       )}
       <Button
         label={t('driver.trip.breakdown')}
@@ -56,19 +54,20 @@ export function WaysOut({ ride }: { ride: Ride }): ReactElement {
 }
 
 function NoShow({
-  pickup,
+  rideId,
   from,
   onPress,
 }: {
-  pickup: Point;
+  rideId: string;
   from: number;
   onPress: () => void;
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const isAway = useMetresTo(pickup) > AT_PICKUP_M;
-  const leftS = Math.ceil((from - useServerNow()) / SECOND_MS);
-  if (leftS <= 0)
+  const reachedAt = usePickupWait((wait) => (wait.rideId === rideId ? wait.reachedAt : 0));
+  const isAway = reachedAt === null;
+  const leftS = Math.ceil((Math.max(from, (reachedAt ?? 0) + NO_SHOW_WAIT_MS) - useServerNow()) / SECOND_MS);
+  if (!isAway && leftS <= 0)
     return <Button label={t('driver.trip.noShow')} variant="danger" compact onPress={onPress} />;
   return (
     <Text variant="caption" color="secondary" centered numeric>

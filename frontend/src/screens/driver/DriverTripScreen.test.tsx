@@ -76,6 +76,23 @@ describe('before the trip', () => {
     expect(screen.getByText('The rider did not show up.')).toBeVisible();
   });
 
+  test('after an Arrived from afar, the five minutes run from when the car gets there, also across a restart', async () => {
+    sense(movedBy(PICKUP, 900, 90));
+    const arrivedAt = new Date(server.now()).toISOString();
+    await show({ ...acceptedAt(server.now()), status: 'ARRIVED', arrivedAt });
+    await passMs(5 * MINUTE_MS);
+    expect(screen.getByText(/wait 5 minutes at the pickup/)).toBeVisible();
+
+    sense(PICKUP);
+    await passMs(PING_INTERVAL_MS);
+    await kill();
+    await launch(<App />);
+    await passMs(4 * MINUTE_MS);
+    expect(screen.getByText(/no-show in 0:5\d/)).toBeVisible();
+    await passMs(MINUTE_MS);
+    expect(screen.getByText('Rider did not show up')).toBeVisible();
+  });
+
   test('a breakdown cancels the ride and takes the car offline', async () => {
     const ride = acceptedAt(server.now());
     server.on('POST /rides/ride/cancel', () => ({
@@ -123,6 +140,13 @@ describe('before the trip', () => {
     await act(async () => localSocket.serverSends('ride:request', OFFER));
     expect(screen.getByText('Accept')).toBeVisible();
   });
+});
+
+test('the question at an early End gives the distance that the card shows', async () => {
+  await show({ ...startedAt(server.now()), distanceM: 7000 });
+  await tap('End trip');
+  expect(screen.getByText(/· 7.0.km$/)).toBeVisible();
+  expect(screen.getByText(/^You are 7.0.km from the destination$/)).toBeVisible();
 });
 
 test('with no signal at End, the amount is provisional and Retry sends the first tap and the whole trace', async () => {

@@ -3,6 +3,7 @@ import { isVague } from '@ride-hailing/domain/ride-rules';
 import { PING_INTERVAL_MS, SECOND_MS } from '@ride-hailing/domain/timings';
 import { isOffline } from '../../store/connection';
 import { rideBeingDriven, useSilence, type SilenceCause } from '../../store/driver';
+import { noteWaitingAt } from '../../store/pickup-wait';
 import { asDriven, isEndPending, logFix, logOf } from '../../store/trip-log';
 import { sendFix, socket } from '../socket';
 import { isOnDuty } from './on-duty';
@@ -51,6 +52,8 @@ function ping(): SilenceCause | null {
   const isSent = socket.connected ? fix && sendFix(fix) : pingOverHttp(fix);
   if (!fix) return 'location';
   if (!isSent || isOffline()) return 'connection';
+  const ride = rideBeingDriven();
+  if (ride?.status === 'ARRIVED') noteWaitingAt(ride, fix);
   return isVague(fix) ? 'vague' : null;
 }
 

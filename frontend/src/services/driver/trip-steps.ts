@@ -1,5 +1,6 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
 import { rideBeingDriven } from '../../store/driver';
+import { noteWaitingAt } from '../../store/pickup-wait';
 import { useRideStore } from '../../store/ride';
 import { useShownBill } from '../../store/shown-bill';
 import {
@@ -58,8 +59,15 @@ function isoTime(time: number | null | undefined): string | undefined {
   return time ? new Date(time).toISOString() : undefined;
 }
 
+async function sendArrived(rideId: string): Promise<Ride> {
+  const fix = logOf(rideId).arrive?.fix ?? undefined;
+  const ride = await markArrived(rideId, fix);
+  if (fix) noteWaitingAt(ride, fix);
+  return ride;
+}
+
 export function arrive(rideId: string): Promise<void> {
-  return takeStep(rideId, 'arrive', () => markArrived(rideId, logOf(rideId).arrive?.fix ?? undefined));
+  return takeStep(rideId, 'arrive', () => sendArrived(rideId));
 }
 
 function sendStart(rideId: string): Promise<Ride> {
