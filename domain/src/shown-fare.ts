@@ -13,6 +13,14 @@ export interface SettledFare {
   isFarUnderMeter: boolean;
 }
 
+/** The shortest trip's fare, on the ride's terms or on those that a change of destination replaced. */
+function leastFareMinor(tariff: Tariff, capMinor: number | null, replacedCapMinor: number | null): number {
+  const shortest = { distanceM: 0, durationS: 0 };
+  const { fareMinor } = fareFor(tariff, shortest, capMinor);
+  if (replacedCapMinor === null) return fareMinor;
+  return Math.min(fareMinor, fareFor({ ...tariff, flat: undefined }, shortest, replacedCapMinor).fareMinor);
+}
+
 /**
  * The fare of a trip whose rider may already have been shown one, and pays no more. Only the driver's phone vouches
  * for that figure, so it cannot go under the shortest trip's, and understating it further saves no commission.
@@ -22,10 +30,11 @@ export function settleFare(
   trip: TripSize,
   capMinor: number | null,
   shownMinor = Infinity,
+  replacedCapMinor: number | null = null,
 ): SettledFare {
   const { unitMinor } = CURRENCY_RULES[tariff.currency];
   const meteredMinor = fareFor(tariff, trip, capMinor).fareMinor;
-  const leastMinor = fareFor(tariff, { ...trip, distanceM: 0, durationS: 0 }, capMinor).fareMinor;
+  const leastMinor = leastFareMinor(tariff, capMinor, replacedCapMinor);
   const fareMinor = Math.max(leastMinor, roundDownTo(Math.min(meteredMinor, shownMinor), unitMinor));
   const commissionedMinor = Math.max(
     fareMinor,

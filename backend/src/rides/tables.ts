@@ -80,6 +80,10 @@ export const rides = pgTable(
     cashStepMinor: minor().notNull(),
     estimateLowMinor: minor().notNull(),
     estimateHighMinor: minor().notNull(),
+    /** The lowest `estimateHighMinor` that a change of destination replaced, perhaps unheard by the driver's phone. */
+    replacedCapMinor: minor(),
+    /** After an End that came late and named no fare: the least that the driver's phone can have shown. */
+    leastShownMinor: minor(),
     fare: jsonb().$type<Fare>(),
     feeMinor: minor().notNull(),
     driverNetMinor: minor(),

@@ -101,7 +101,16 @@ export async function changeDestination(
     const changes = onTheWay
       ? rerouting(ride, onTheWay)
       : { ...requoted(ctx, ride, change), ...renewOffer(ctx, tx, ride) };
-    const changed = saveRide(ctx, tx, ride, changes, { actor: 'RIDER', type: 'DESTINATION_CHANGED' });
+    const replacedCapMinor = ride.driverId
+      ? Math.min(ride.replacedCapMinor ?? Infinity, ride.estimateHighMinor)
+      : null;
+    const changed = saveRide(
+      ctx,
+      tx,
+      ride,
+      { ...changes, replacedCapMinor },
+      { actor: 'RIDER', type: 'DESTINATION_CHANGED' },
+    );
     announceSearch(ctx, tx, changed);
     return changed;
   });

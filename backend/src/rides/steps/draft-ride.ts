@@ -28,6 +28,8 @@ const NOT_BEGUN = {
   startPoint: null,
   actualDistanceM: null,
   actualDurationS: null,
+  replacedCapMinor: null,
+  leastShownMinor: null,
   fare: null,
   feeMinor: 0,
   driverNetMinor: null,

@@ -1,5 +1,6 @@
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { riderMayEndAt } from '@ride-hailing/domain/ride-rules';
+import { PING_INTERVAL_MS } from '@ride-hailing/domain/timings';
 import type { Transaction } from '../../platform/database/database';
 import { qualifyReferral } from '../../referrals/rewards';
 import { announceAgain } from '../announce-again';
@@ -12,7 +13,7 @@ import type { RideRow } from '../tables';
 import { tripEndedByDriver, tripLeftOpen } from '../trace/driven-trip';
 import type { ReadEnd } from '../trace/trace-work';
 import { storeBatches } from '../trace/traces';
-import { lowerToShownFare, priceTrip, type EndedTrip } from './trip-fare';
+import { leastShownMinor, lowerToShownFare, priceTrip, type EndedTrip } from './trip-fare';
 
 type MeasuredTrip = EndedTrip & { endedAt: number };
 type Alongside = (tx: Transaction) => Promise<unknown>;
@@ -44,6 +45,7 @@ async function complete(
       actualDurationS: trip.durationS,
       fare,
       driverNetMinor,
+      leastShownMinor: leastShownMinor(ride, trip),
       flags: referrerId === ride.driverId ? [...flags, 'REFERRER_DROVE'] : flags,
     },
     event,
@@ -115,11 +117,14 @@ export async function endOpenTrip(
 
 async function endAsDriver(ctx: RidesContext, ride: RideRow, request: ReadEnd): Promise<RideRow> {
   if (isOver(ride)) return announceAgain(ctx, ride);
+  const isLate = !!request.endedAt && ctx.clock.now() - Date.parse(request.endedAt) > PING_INTERVAL_MS;
   const { fillers, ...driven } = await tripEndedByDriver(ctx, ride, request);
+  const { span, distanceM } = driven.reading;
   const trip = {
     ...(await ctx.measureTrip(ctx, driven)),
     endedAt: driven.endedAt,
     shownFare: request.shownFare,
+    ...(isLate && request.shownFare === undefined && { tracedM: span ? distanceM : ride.distanceM }),
   };
   return finish(ctx, ride.id, trip, { actor: 'DRIVER', type: 'COMPLETED' }, (tx) =>
     storeBatches(tx, fillers),
