@@ -19,6 +19,14 @@ export function byDriver<Trip extends { driverId: string }>(trips: readonly Trip
   return [...groupBy(trips, (trip) => trip.driverId).values()];
 }
 
+/** The drivers' trips, dealt whole into so many panels that fewer than `FEWEST_DRIVERS` sit on a minority of them. */
+export function panelsOf<Trip extends { driverId: string }>(trips: readonly Trip[]): Trip[][] {
+  const drivers = byDriver(trips).sort(([one], [other]) => (one!.driverId < other!.driverId ? -1 : 1));
+  return Array.from({ length: DRIVERS_WHO_DECIDE }, (_, panel) =>
+    drivers.filter((_own, seat) => seat % DRIVERS_WHO_DECIDE === panel).flat(),
+  );
+}
+
 /** The median of the drivers' own medians: one vote each, however many trips they drove. */
 export function vote<Trip extends { driverId: string }>(
   trips: readonly Trip[],

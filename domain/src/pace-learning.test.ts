@@ -78,6 +78,15 @@ describe('learning a city’s pace', () => {
     expect(distanceM).toBeLessThan(1.025 * 15_000);
   });
 
+  it.each([5, 12])('is not tilted by four drivers who pad only long trips, among %i honest ones', (count) => {
+    const honest = trips.map((trip, index) => ({ ...trip, driverId: `honest ${index % count}` }));
+    const padded = rushHourTrips(13, 1500)
+      .filter((trip) => trip.distanceM > 9000)
+      .map((trip, index) => ({ ...trip, driverId: `padding ${index % 4}`, distanceM: 1.5 * trip.distanceM }));
+    const { distanceM } = expectedTrip(learnPace([...honest, ...padded]), emptyRoads(15_000), TUESDAY_8);
+    expect(distanceM).toBeLessThan(1.025 * 15_000);
+  });
+
   it('ignores trips that ended short of their destination', () => {
     expect(learnPace(crawls(20, 20).map((trip) => ({ ...trip, distanceM: 1000 })))).toEqual(STARTING_PACE);
   });

@@ -1,4 +1,4 @@
-import { byDriver, DRIVERS_WHO_DECIDE, FEWEST_DRIVERS, groupBy, vote } from './drivers-vote';
+import { byDriver, DRIVERS_WHO_DECIDE, FEWEST_DRIVERS, groupBy, panelsOf, vote } from './drivers-vote';
 import type { TripSize } from './fare';
 import {
   expectedDurationS,
@@ -71,7 +71,10 @@ function speedsFrom(trips: readonly PastTrip[], lengthExponent: number, start: C
   return gains.map((gain, hour) => clamp(gain * start.speedsKmh[hour]!, SLOWEST_KMH, FASTEST_KMH));
 }
 
-/** The level is put to the drivers' vote. The slopes are fitted, with no driver weighing more than a usual one. */
+/**
+ * The level is put to the drivers' vote. Each slope is the median of those fitted by separate panels of drivers, so a
+ * few who pad one kind of trip cannot tilt it.
+ */
 function correctionFrom(
   trips: readonly SurveyedTrip[],
   start: Correction,
@@ -94,7 +97,9 @@ function correctionFrom(
     ),
   });
   const levelled = levelWith(start.slopes);
-  return drivers.length < DRIVERS_WHO_DECIDE ? levelled : levelWith(fitSlopes(observations, levelled));
+  if (drivers.length < DRIVERS_WHO_DECIDE) return levelled;
+  const fits = panelsOf(observations).map((panel) => fitSlopes(panel, levelled));
+  return levelWith(start.slopes.map((_, index) => median(fits.map((slopes) => slopes[index]!))));
 }
 
 function roadLessonsFrom(trips: readonly PastTrip[], pace: CityPace): RoadLessons | undefined {

@@ -13,8 +13,8 @@ export interface Observation {
 const ROUNDS = 25;
 /** An observation this far from the fit counts for half, and a wild one for next to nothing. */
 const HALF_WEIGHT_MISS = 0.25;
-/** How firmly a slope keeps its starting value. A few dozen ordinary trips outweigh it. */
-const STIFFNESS = 0.5;
+/** How firmly a slope keeps its starting value. A handful of ordinary trips outweigh it. */
+const STIFFNESS = 0.1;
 
 export function correctionOf({ level, slopes }: Correction, clues: readonly number[]): number {
   return slopes.reduce((sum, slope, index) => sum + slope * clues[index]!, level);
