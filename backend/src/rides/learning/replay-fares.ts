@@ -13,7 +13,7 @@ import { isCompleted } from './learn-paces';
 
 const REPLAYED_MS = 30 * DAY_MS;
 /** Riders' queries get their turn between pages. */
-const PAGE_RIDES = 1000;
+export const PAGE_RIDES = 1000;
 const MOST_RIDES = 50_000;
 
 const FACTS = {
@@ -23,6 +23,8 @@ const FACTS = {
   pickup: rides.pickup,
   destination: rides.destination,
   destinationChanged: rides.destinationChanged,
+  // Erasure blurs a ride's ends, perhaps out of the zones that they were in.
+  erasedFlatName: sql<string | null>`case when rider_id is null then ${rides.tariff}->'flat'->>'name' end`,
   distanceM: rides.distanceM,
   durationS: rides.durationS,
   actualDistanceM: rides.actualDistanceM,
@@ -82,6 +84,7 @@ export async function replayFares(
       .limit(PAGE_RIDES);
     for (const ride of page) {
       const tariff = tariffOf(city, rule, ride.createdAt, ride.destinationChanged ? undefined : ride);
+      tariff.flat = rule.flatFares.find(({ name }) => name === ride.erasedFlatName) ?? tariff.flat;
       const driven = { distanceM: ride.actualDistanceM!, durationS: ride.actualDurationS! };
       const capMinor = ride.destinationChanged ? null : estimateRange(tariff, ride).highMinor;
       const { fareMinor } = fareFor(tariff, driven, capMinor);

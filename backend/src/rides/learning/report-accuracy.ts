@@ -1,13 +1,15 @@
 import type { CityQuotes, QuoteAccuracy, QuoteOutcomes } from '@ride-hailing/domain/api/pricing';
+import { groupBy } from '@ride-hailing/domain/drivers-vote';
 import { BASIS_POINTS, CURRENCY_RULES, roundDownTo, toMajor } from '@ride-hailing/domain/money';
 import { TYPICAL_TRIP_M } from '@ride-hailing/domain/town-driving';
 import { DAY_MS, HOUR_MS } from '@ride-hailing/domain/timings';
-import { and, count, eq, gte, not, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gt, gte, lt, not, sql, type SQL } from 'drizzle-orm';
 import type { CityRow } from '../../areas/tables';
 import type { PricingContext } from '../../pricing/context';
 import { hourOfWeek } from '../../pricing/local-time';
 import { rides } from '../tables';
 import { isCompleted } from './learn-paces';
+import { PAGE_RIDES } from './replay-fares';
 
 /** Where each class of length starts. */
 const LENGTHS_KM = [0, 2, 5, 10, 20];
@@ -33,14 +35,34 @@ const TALLY = {
 type Tally = Record<keyof typeof TALLY, number>;
 
 /** A flat fare or a lifted cap says nothing of how good the quote was. */
-function meteredAsQuoted({ clock }: PricingContext, city: CityRow, days: number): SQL | undefined {
-  return and(
-    isCompleted,
-    eq(rides.cityId, city.id),
-    gte(rides.endedAt, clock.now() - days * DAY_MS),
-    not(rides.destinationChanged),
-    sql`${rides.tariff}->'flat' is null`,
-  );
+const isMeteredAsQuoted = and(not(rides.destinationChanged), sql`${rides.tariff}->'flat' is null`);
+const epochHour = sql<number>`floor(extract(epoch from ${rides.createdAt}) / 3600)::int`;
+const lengthClass = sql<number>`width_bucket(${rides.distanceM} / 1000, ${`{${LENGTHS_KM.join()}}`}::int[])`;
+type GroupTally = Tally & { epochHour: number; lengthClass: number };
+
+async function talliesOf({ clock, db }: PricingContext, city: CityRow, days: number): Promise<GroupTally[]> {
+  const inCity = and(isCompleted, eq(rides.cityId, city.id));
+  const tallies: GroupTally[] = [];
+  let from: number | undefined = clock.now() - days * DAY_MS;
+  while (from !== undefined) {
+    const [next]: { endedAt: number | null }[] = await db.orm
+      .select({ endedAt: rides.endedAt })
+      .from(rides)
+      .where(and(inCity, gt(rides.endedAt, from)))
+      .orderBy(rides.endedAt)
+      .offset(PAGE_RIDES)
+      .limit(1);
+    const to: number | undefined = next?.endedAt ?? undefined;
+    const inPage = and(gte(rides.endedAt, from), to === undefined ? undefined : lt(rides.endedAt, to));
+    const page = await db.orm
+      .select({ epochHour, lengthClass, ...TALLY })
+      .from(rides)
+      .where(and(inCity, inPage, isMeteredAsQuoted))
+      .groupBy(sql`1, 2`);
+    tallies.push(...page);
+    from = to;
+  }
+  return tallies;
 }
 
 function outcomesOf(tallies: readonly Tally[], { currency }: CityRow): QuoteOutcomes {
@@ -59,12 +81,8 @@ function outcomesOf(tallies: readonly Tally[], { currency }: CityRow): QuoteOutc
 
 export async function reportQuoteAccuracy(ctx: PricingContext, days: number): Promise<QuoteAccuracy[]> {
   const report: QuoteAccuracy[] = [];
-  // One city at a time leaves the database to riders in between.
   for (const city of ctx.cities.all()) {
-    const tallies = await ctx.db.orm
-      .select(TALLY)
-      .from(rides)
-      .where(meteredAsQuoted(ctx, city, days));
+    const tallies = await talliesOf(ctx, city, days);
     report.push({
       ...outcomesOf(tallies, city),
       cityId: city.id,
@@ -80,25 +98,21 @@ export async function reportCityQuotes(
   city: CityRow,
   days: number,
 ): Promise<CityQuotes> {
-  const epochHour = sql<number>`floor(extract(epoch from ${rides.createdAt}) / 3600)::int`;
-  const lengthClass = sql<number>`width_bucket(${rides.distanceM} / 1000, ${`{${LENGTHS_KM.join()}}`}::int[])`;
-  const tallies = await ctx.db.orm
-    .select({ epochHour, lengthClass, ...TALLY })
-    .from(rides)
-    .where(meteredAsQuoted(ctx, city, days))
-    .groupBy(sql`1, 2`);
-  const where = (holds: (tally: (typeof tallies)[number]) => boolean): QuoteOutcomes =>
-    outcomesOf(tallies.filter(holds), city);
+  const tallies = await talliesOf(ctx, city, days);
+  const byHour = groupBy(tallies, (tally) => `${hourOfWeek(city.timeZone, tally.epochHour * HOUR_MS) % 24}`);
   return {
     all: outcomesOf(tallies, city),
     byHour: Array.from({ length: 24 }, (_, hour) => ({
       hour,
-      ...where((tally) => hourOfWeek(city.timeZone, tally.epochHour * HOUR_MS) % 24 === hour),
+      ...outcomesOf(byHour.get(`${hour}`) ?? [], city),
     })),
     byLength: LENGTHS_KM.map((fromKm, index) => ({
       fromKm,
       toKm: LENGTHS_KM[index + 1] ?? null,
-      ...where((tally) => tally.lengthClass === index + 1),
+      ...outcomesOf(
+        tallies.filter((tally) => tally.lengthClass === index + 1),
+        city,
+      ),
     })),
   };
 }
