@@ -181,6 +181,16 @@ describe('the SMS gateway', () => {
     expect((await signIn(server, newcomer)).user.phone).toBe(newcomer);
   });
 
+  test('a name and password in its address are sent as Basic authentication', async () => {
+    const wanted = `Basic ${btoa('rides:p@ss')}`;
+    const standIn = await useGateway((reply) =>
+      reply.writeHead(reply.req.headers.authorization === wanted ? 200 : 401).end(),
+    );
+    const { port } = standIn.address() as AddressInfo;
+    gateway = smsWebhook(`http://rides:p%40ss@127.0.0.1:${port}/send?to={to}&text={text}`);
+    expect((await askCode(unusedPhone())).status).toBe(200);
+  });
+
   /** Asks for a code that the gateway takes and does not answer for, until `answer` is called. */
   async function askSlowly(phone: string) {
     let answer!: (error?: Error) => void;
