@@ -27,6 +27,8 @@ export class MoneyTown {
   riderHas = 0;
   driverHas = 0;
   charged = 0;
+  /** Gets a first try at each step that may reach the bank, before the try that counts. */
+  interrupt?: (step: () => Promise<unknown>, people: Person[]) => Promise<void>;
   private disputed?: { trip: Trip; debt: number };
   private cardId?: string;
   private readonly scale;
@@ -84,7 +86,9 @@ export class MoneyTown {
     const { id } = await started(this.rider, this.driver, { pickup, paymentMethodId });
     await this.server.advance(300_000 + this.below(900_000));
     await this.driver.ping(northOf(pickup, 500 + this.below(5000)));
-    const ended = await this.twice(() => this.driver.post(`/rides/${id}/end`));
+    const end = () => this.driver.post(`/rides/${id}/end`);
+    await this.interrupt?.(end, [this.rider, this.driver]);
+    const ended = await this.twice(end);
 
     const { baseFare, perKm, perMin, minimumFare } = ended.rates;
     const metered =
@@ -226,7 +230,9 @@ export class MoneyTown {
         'paid by card':
           this.cardId !== undefined &&
           (async () => {
-            await this.rider.post(`/rides/${trip.id}/pay`, { paymentMethodId: this.cardId });
+            const pay = () => this.rider.post(`/rides/${trip.id}/pay`, { paymentMethodId: this.cardId });
+            await this.interrupt?.(pay, [this.rider, this.driver]);
+            await pay();
             await this.awaitBank(trip);
           }),
         'debt waived': () => this.waive(trip, this.debt),
