@@ -1,5 +1,5 @@
 import type { Ride } from '@ride-hailing/domain/api/rides';
-import type { PaymentState } from '@ride-hailing/domain/payment/states';
+import { isDebt, type PaymentState } from '@ride-hailing/domain/payment/states';
 import { stepsOpenTo } from '@ride-hailing/domain/ride-actions';
 import { riderMayEndAt } from '@ride-hailing/domain/ride-rules';
 import { LATE_CASH_MS, NO_SHOW_WAIT_MS } from '@ride-hailing/domain/timings';
@@ -55,7 +55,8 @@ function actionsOf(ride: PlainRide, { state, cashUntil }: Ride['payment'], role:
       actions.push({ action: 'STATE_CASH', until: cashUntil ?? undefined });
     return actions;
   }
-  if (state === 'UNPAID' || state === 'CARRIED') actions.push({ action: 'PAY_BY_CARD' });
+  // A saved ride does not say whether its city takes cards. Only those with the euro can.
+  if (isDebt(state) && ride.currency === 'EUR') actions.push({ action: 'PAY_BY_CARD' });
   if (state === 'UNPAID' && ride.canSwitchToCash) actions.push({ action: 'SWITCH_TO_CASH' });
   if (state !== 'NOT_BILLED' && ride.disputeStatus === 'NONE') actions.push({ action: 'DISPUTE' });
   return actions;
