@@ -22,10 +22,17 @@ export function shapeNumber(typed: string): string {
   return maskDigits(typed, groups.flat());
 }
 
-/** Also takes `4/29`, and the `04/2029` that autofill gives. */
+/** Also takes `4/29`, `2029-04`, and `04/2029` whether it comes whole or key by key. */
 export function shapeExpiry(typed: string): string {
-  const tidy = typed.replace(/^([2-9]|1(?=\/))/, '0$1').replace(/\/\s*20(\d\d)$/, '$1');
-  return maskDigits(tidy, [DIGIT, DIGIT, '/', DIGIT, DIGIT]);
+  const digits = typed
+    .trim()
+    .replace(/^(20\d\d)\D+(\d\d?)$/, '$2/$1')
+    .replace(/^([2-9]|1(?=\D))/, '0$1')
+    .replace(/\D/g, '')
+    .replace(/^(\d\d)20(\d\d)/, '$1$2');
+  // No card that is still valid ends in 2020, so `20` begins a year of four digits.
+  const thirdDigit = /^\d\d20/.test(digits) ? [DIGIT] : [];
+  return maskDigits(digits, [DIGIT, DIGIT, '/', DIGIT, DIGIT, ...thirdDigit]);
 }
 
 export function shapeCvc(typed: string): string {
