@@ -1,6 +1,7 @@
 import * as account from './messages/account';
 import * as auth from './messages/auth';
 import * as balance from './messages/balance';
+import * as bank from './messages/bank';
 import * as booking from './messages/booking';
 import * as common from './messages/common';
 import * as driver from './messages/driver';
@@ -19,6 +20,7 @@ const AREAS = {
   account,
   auth,
   balance,
+  bank,
   booking,
   common,
   driver,

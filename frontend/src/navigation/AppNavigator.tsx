@@ -51,6 +51,7 @@ const SCREENS: Record<Stage, ReactElement> = {
       {PAYMENT_SCREENS}
     </>
   ),
+  atBank: <Stack.Screen name="Bank" component={laterScreen('Bank')} />,
   riding: (
     <>
       <Stack.Screen name="Ride" component={laterScreen('Ride')} />
@@ -74,7 +75,7 @@ export function AppNavigator(): ReactElement {
 
   useEffect(() => {
     if (stage !== 'signedOut') loadLaterScreens();
-    if (stage === 'tabs') takeNextStep();
+    takeNextStep();
   }, [stage]);
 
   return (

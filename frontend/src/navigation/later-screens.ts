@@ -3,6 +3,7 @@ import { DriverApplicationScreen } from '../screens/driver/DriverApplicationScre
 import { DriverHomeScreen } from '../screens/driver/DriverHomeScreen';
 import { DriverTripScreen } from '../screens/driver/DriverTripScreen';
 import { EarningsScreen } from '../screens/driver/EarningsScreen';
+import { BankScreen } from '../screens/rider/BankScreen';
 import { ChangeDestinationScreen } from '../screens/rider/ChangeDestinationScreen';
 import { FareOptionsScreen } from '../screens/rider/FareOptionsScreen';
 import { PaymentMethodsScreen } from '../screens/rider/PaymentMethodsScreen';
@@ -21,6 +22,7 @@ import { UnpaidRideScreen } from '../screens/rider/UnpaidRideScreen';
  */
 export const LATER_SCREENS = {
   Balance: BalanceScreen,
+  Bank: BankScreen,
   ChangeDestination: ChangeDestinationScreen,
   DriverApplication: DriverApplicationScreen,
   DriverHome: DriverHomeScreen,

@@ -27,12 +27,14 @@ export type Routes = {
   /** While booking, `cityId` is the pickup's city and a choice is for that ride alone. */
   PaymentMethods: { cityId?: string } | undefined;
   TripDetail: { rideId: string };
-  UnpaidRide: { rideId: string };
+  /** `cardId` is a card that was just added to pay it. */
+  UnpaidRide: { rideId: string; cardId?: string };
   Referral: undefined;
   Balance: { role: Role };
   /** Driver home, as a driver who is not verified reaches it from Account. */
   DriverApplication: undefined;
 
+  Bank: undefined;
   Ride: undefined;
   ChangeDestination: undefined;
   TripSummary: undefined;

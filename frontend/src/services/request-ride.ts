@@ -20,8 +20,10 @@ export async function requestRide(request: RideRequest): Promise<Ride> {
     useRideStore.setState({ unanswered: null });
     return ride;
   } catch (error) {
-    // A busy server has not looked, so it says nothing of an earlier try with this key.
-    if (!isUnanswered(error) && !failedWith(error, 'BUSY')) useRideStore.setState({ unanswered: null });
+    // Neither a busy server nor a wait for the bank is a verdict on this key.
+    const isUndecided =
+      isUnanswered(error) || failedWith(error, 'BUSY', 'CARD_NEEDS_ACTION', 'BANK_UNAVAILABLE');
+    if (!isUndecided) useRideStore.setState({ unanswered: null });
     if (failedWith(error, 'RIDE_ALREADY_ACTIVE')) await resyncRide();
     const { ride } = useRideStore.getState();
     if (ride && isActive(ride.status)) return ride;

@@ -1,11 +1,11 @@
-import type { Place, PlaceInput } from '@ride-hailing/domain/api/common';
+import type { PlaceInput } from '@ride-hailing/domain/api/common';
 import type { ServiceKind } from '@ride-hailing/domain/vocabulary';
 import { createSessionStore } from './session-stores';
 
 export type TripEnd = 'pickup' | 'destination';
 
 /** The ride that is being put together. */
-interface BookingDraft {
+export interface BookingDraft {
   /** Null while the pickup follows the device. */
   pickup: PlaceInput | null;
   /** The pickup is the device's position, held still for pricing, and not the rider's own choice. */
@@ -67,15 +67,17 @@ export function abandonTrip(): void {
   useBookingDraft.setState({ destination: null, pickupNote: '', paymentMethodId: null, splitCount: 1 });
 }
 
-/** Fills the draft from an earlier ride, to book it again. */
-export function draftAgain(ride: {
-  pickup: Place;
-  destination: Place;
+export interface ChosenTrip {
+  pickup: PlaceInput;
+  destination: PlaceInput;
   pickupNote: string | null;
   kind: ServiceKind;
   paymentMethodId: string | null;
   splitCount: number;
-}): void {
+}
+
+/** Fills the draft from an earlier ride, to book it again. */
+export function draftAgain(ride: ChosenTrip): void {
   const { pickup, destination, kind, paymentMethodId, splitCount } = ride;
   const pickupNote = ride.pickupNote ?? '';
   useBookingDraft.setState({

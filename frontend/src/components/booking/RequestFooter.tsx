@@ -7,27 +7,36 @@ import { useFormat } from '../../i18n/format';
 import { Button } from '../kit/Button';
 import { Notice } from '../kit/Notice';
 import { Row, Stack } from '../kit/Stack';
+import { Text } from '../kit/Text';
 import { AmountRows } from '../ride/AmountRows';
 import { PaymentAndSplit } from './PaymentAndSplit';
 import { PickupNote } from './PickupNote';
+import { RequestFailure } from './RequestFailure';
 import type { Booking } from './use-booking';
 
 /** What is pinned under the fares: all that the rider must have seen before a request, and the button. */
 export function RequestFooter({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNavigation();
-  const { estimate, option, payment, request } = booking;
+  const { estimate, option, payment, hold, request, requestError } = booking;
+  const changeMethod = (): void => navigation.navigate('PaymentMethods', { cityId: estimate?.cityId });
   return (
     <>
-      {estimate && <Caveat booking={booking} currency={estimate.currency} />}
+      {estimate && <Caveat booking={booking} currency={estimate.currency} onChangeMethod={changeMethod} />}
       {estimate && <Balance booking={booking} currency={estimate.currency} />}
       {estimate && option && payment && (
         <PaymentAndSplit
           method={payment.method}
           option={option}
           currency={estimate.currency}
-          onChangeMethod={() => navigation.navigate('PaymentMethods', { cityId: estimate.cityId })}
+          onChangeMethod={changeMethod}
         />
+      )}
+      {estimate && hold !== undefined && !requestError && (
+        <Text variant="label" numeric centered>
+          {t('bank.hold.ahead', { amount: format.money(hold, estimate.currency) })}
+        </Text>
       )}
       <Row gap="sm">
         <Stack grow>
@@ -49,11 +58,15 @@ interface PartProps {
   currency: Currency;
 }
 
-function Caveat({ booking, currency }: PartProps): ReactElement {
+function Caveat({
+  booking,
+  currency,
+  onChangeMethod,
+}: PartProps & { onChangeMethod: () => void }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { city, nextRide, payment, earlierPrice, loadError, requestError } = booking;
+  const { city, nextRide, payment, hold, earlierPrice, loadError, requestError } = booking;
   const rideId = nextRide?.unpaidRideId;
   if (rideId) {
     const settle = {
@@ -77,7 +90,12 @@ function Caveat({ booking, currency }: PartProps): ReactElement {
     <>
       {earlier && <Notice message={t('booking.fares.changed', { range: earlier })} />}
       {requestError ? (
-        <Notice tone="red" message={errorText(requestError)} />
+        <RequestFailure
+          error={requestError}
+          hold={hold}
+          currency={currency}
+          onPayAnotherWay={onChangeMethod}
+        />
       ) : (
         payment?.cashInstead && (
           <Notice

@@ -5,13 +5,14 @@ import { haveSameRange } from '@ride-hailing/domain/fare';
 import { cityAt } from '@ride-hailing/domain/service-area';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useCity, usePaymentMethods, useNextRideTerms } from '../../hooks/server-data';
-import { failedWith, isUnanswered } from '../../services/api-error';
+import { useCity, useConfig, usePaymentMethods, useNextRideTerms } from '../../hooks/server-data';
+import { isUnanswered } from '../../services/api-error';
 import { refreshQueries } from '../../services/query-client';
-import { requestRide } from '../../services/request-ride';
+import type { RideOrder } from '../../store/bank-step';
 import { clearBookingDraft, useBookingDraft } from '../../store/booking-draft';
 import { useIsOffline } from '../../store/connection';
 import { useRideStore } from '../../store/ride';
+import { orderRide } from './order-ride';
 import { ridePayment, type RidePayment } from './ride-payment';
 import { useFreshEtas } from './use-fresh-etas';
 import { useQuotes } from './use-quotes';
@@ -25,6 +26,8 @@ export interface Booking {
   /** The range that was on screen, if a renewal changed it. */
   earlierPrice: FareOption | undefined;
   payment: RidePayment | undefined;
+  /** What Request will hold on the card, if anything. */
+  hold: number | undefined;
   nextRide: NextRideTerms | undefined;
   /** Why the estimate, or something else that a request needs, is missing. */
   loadError: Error | null;
@@ -44,6 +47,7 @@ export function useBooking(): Booking {
   const city = useCity(estimate?.cityId) ?? (pickup ? cityAt(cities, pickup) : undefined);
   const methods = usePaymentMethods();
   const nextRide = useNextRideTerms(estimate?.currency ?? city?.currency);
+  const cardHolds = useConfig().data?.cardHolds;
   const isOffline = useIsOffline();
 
   const option = estimate?.options.find((offered) => offered.kind === kind) ?? estimate?.options[0];
@@ -52,23 +56,7 @@ export function useBooking(): Booking {
   const payment = methods.data && ridePayment(methods.data, paymentMethodId, terms);
 
   const booking = useMutation({
-    mutationFn: async ({ seen, methodId }: { seen: FareOption; methodId: string }): Promise<unknown> => {
-      const book = ({ quoteId }: FareOption): Promise<unknown> =>
-        requestRide({
-          quoteId,
-          paymentMethodId: methodId,
-          splitCount,
-          pickupNote: pickupNote.trim() || null,
-        });
-      try {
-        return await book(seen);
-      } catch (error) {
-        if (!failedWith(error, 'QUOTE_EXPIRED')) throw error;
-        // The tap stands for the same price. A different one is shown, and takes another tap.
-        const renewed = (await quotes.renew()).options.find((offered) => offered.kind === seen.kind);
-        return renewed && haveSameRange(renewed, seen) ? book(renewed) : null;
-      }
-    },
+    mutationFn: (order: RideOrder) => orderRide(order, quotes.renew),
     onError: (error) => {
       if (!isUnanswered(error)) void refreshQueries('nextRideTerms', 'paymentMethods', 'cities');
     },
@@ -82,13 +70,28 @@ export function useBooking(): Booking {
     [],
   );
 
-  const canRequest = option && payment && nextRide.data && !nextRide.data.unpaidRideId && !isOffline;
+  const order = pickup &&
+    destination &&
+    estimate &&
+    option &&
+    payment && {
+      pickup,
+      destination,
+      cityId: estimate.cityId,
+      kind: option.kind,
+      quote: option,
+      paymentMethodId: payment.method.id,
+      splitCount,
+      pickupNote: pickupNote.trim() || null,
+    };
+  const canRequest = order && nextRide.data && !nextRide.data.unpaidRideId && !isOffline;
   return {
     city,
     estimate,
     option,
     earlierPrice: option && earlier && !haveSameRange(option, earlier) ? earlier : undefined,
     payment,
+    hold: cardHolds && payment?.method.type === 'CARD' ? option?.estimateHigh : undefined,
     nextRide: nextRide.data,
     loadError:
       quotes.error ?? (methods.data ? null : methods.error) ?? (nextRide.data ? null : nextRide.error),
@@ -97,8 +100,9 @@ export function useBooking(): Booking {
       // A second failure shows as `loadError` again.
       if (!estimate) quotes.renew().catch(() => undefined);
     },
-    request: canRequest ? () => booking.mutate({ seen: option, methodId: payment.method.id }) : undefined,
+    request: canRequest ? () => booking.mutate(order) : undefined,
     isRequesting: booking.isPending,
-    requestError: booking.error,
+    // A card's refusal does not hold for the next way to pay.
+    requestError: booking.variables?.paymentMethodId === payment?.method.id ? booking.error : null,
   };
 }

@@ -7,6 +7,7 @@ import { Icon } from '../kit/Icon';
 import { Row, Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
 import { METHOD_LOOKS } from '../payments/method-text';
+import { holdStory } from './card-story';
 import { paymentName } from './payment-name';
 
 /** A price that a debt or credit changes belongs in the sheet's footer, where a small phone cannot scroll it away. */
@@ -29,7 +30,7 @@ export function QuotedPrice({ ride, place }: { ride: Ride; place: 'body' | 'foot
 function Price({ ride }: { ride: Ride }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { carriedDebt, credit } = ride.payment;
+  const { carriedDebt, credit, cardHold } = ride.payment;
   return (
     <Stack gap="xs">
       <Row gap="sm">
@@ -46,6 +47,11 @@ function Price({ ride }: { ride: Ride }): ReactElement {
           ? t('ride.price.uncapped')
           : t('booking.fares.promise', { amount: format.money(ride.estimateHigh, ride.currency) })}
       </Text>
+      {cardHold && (
+        <Text variant="label" color="secondary" numeric>
+          {holdStory(ride, t, format)}
+        </Text>
+      )}
       {carriedDebt > 0 && (
         <Text variant="captionStrong" color="amber" numeric>
           {t('summary.quoted.debt', { amount: format.money(carriedDebt, ride.currency) })}

@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { errorText } from '../../i18n/error-text';
 import { useFormat } from '../../i18n/format';
 import { leaveRideFor } from '../../navigation/leave-ride';
 import { useIsOffline } from '../../store/connection';
 import { dismissRide } from '../../store/ride';
+import { RequestFailure } from '../booking/RequestFailure';
 import { Button } from '../kit/Button';
 import { IconDisc } from '../kit/Icon';
 import { Notice } from '../kit/Notice';
 import { Sheet } from '../kit/Sheet';
 import { Row, Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
+import { CardNotices } from './CardNotices';
 import { PaymentCard } from './PaymentCard';
 import type { RideSheetProps } from './ride-sheet-props';
 import { RouteSummary } from './RouteSummary';
@@ -33,7 +34,14 @@ export function RideOverSheet({ ride, onHeightChange }: RideSheetProps): ReactEl
 
   const footer = (
     <>
-      {error && <Notice tone="red" message={errorText(error)} />}
+      {error && (
+        <RequestFailure
+          error={error}
+          hold={ride.payment.cardHold && (changedPrice ?? ride).estimateHigh}
+          currency={ride.currency}
+          onPayAnotherWay={() => openFareOptionsFor(ride)}
+        />
+      )}
       {changedPrice && (
         <Notice
           message={t('ride.over.priceChanged', {
@@ -81,11 +89,9 @@ export function RideOverSheet({ ride, onHeightChange }: RideSheetProps): ReactEl
         </Stack>
       </Row>
       <Text color="secondary">{explanation.filter(Boolean).join(' ')}</Text>
-      {hasFee ? (
-        <PaymentCard ride={ride} />
-      ) : (
-        <RouteSummary pickup={ride.pickup} destination={ride.destination} lines={1} />
-      )}
+      {hasFee && <PaymentCard ride={ride} />}
+      <CardNotices ride={ride} />
+      {!hasFee && <RouteSummary pickup={ride.pickup} destination={ride.destination} lines={1} />}
     </Sheet>
   );
 }

@@ -4,8 +4,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { errorText } from '../../i18n/error-text';
-import { payRide } from '../../services/api/rides';
-import { haptic } from '../../services/haptics';
 import { useIsOffline } from '../../store/connection';
 import { useFormat } from '../../i18n/format';
 import { Button, type ButtonProps } from '../kit/Button';
@@ -15,45 +13,39 @@ import { Notice } from '../kit/Notice';
 import { Screen } from '../kit/Screen';
 import { Stack } from '../kit/Stack';
 import { Text } from '../kit/Text';
-import { showToast } from '../kit/Toast';
-import { CardSheet } from '../payments/CardSheet';
+import { AddCardButton } from '../payments/AddCardButton';
 import { isExpiredCard, methodName } from '../payments/method-text';
 import { DebtCard } from './DebtCard';
 import { DisputeNotice } from './DisputeNotice';
+import { payDebt } from './pay-debt';
 import { PayAtDesk } from './PayAtDesk';
-import { paymentLine } from './payment-name';
 import { PaymentDispute } from './PaymentDispute';
 import { useWaysToPay } from './use-ways-to-pay';
 
 interface SettleRideProps {
   ride: Ride;
   methods: PaymentMethod[];
+  /** The card to start from, if not the ride's own. */
+  cardId?: string;
   onLeave: () => void;
 }
 
 /** The ways out of a debt: the same card again, another card, cash, the operator's desk, or a dispute. */
-export function SettleRide({ ride, methods, onLeave }: SettleRideProps): ReactElement {
+export function SettleRide({ ride, methods, cardId, onLeave }: SettleRideProps): ReactElement {
   const { t } = useTranslation();
   const amount = useFormat().money(ride.payment.owed, ride.currency);
   const isOffline = useIsOffline();
   const { byCard, inCash } = useWaysToPay(ride);
-  const [chosenId, setChosenId] = useState(ride.paymentMethodId);
-  const [isAdding, setIsAdding] = useState(false);
+  const [chosenId, setChosenId] = useState(cardId ?? ride.paymentMethodId);
   const cards = methods.filter((method) => byCard && method.type === 'CARD' && !isExpiredCard(method));
   const card = cards.find(({ id }) => id === chosenId) ?? cards[0];
   const cash = methods.find((method) => inCash && method.type === 'CASH');
   const { state, blocksBooking } = ride.payment;
 
   const payment = useMutation({
-    mutationFn: (method: PaymentMethod) => payRide(ride.id, method.id),
-    onSuccess: (paid) => {
-      const hasFailed = paid.payment.state === 'UNPAID';
-      haptic(hasFailed ? 'warning' : 'success');
-      // Until the bank answers, this screen is the one that can act on a refusal.
-      if (hasFailed || paid.payment.state === 'AWAITING_BANK') return;
-      showToast(paymentLine(paid));
-      onLeave();
-    },
+    mutationFn: (method: PaymentMethod) => payDebt(ride.id, method.id),
+    // Until the bank answers, this screen is the one that can act on a refusal.
+    onSuccess: (result) => result === 'SETTLED' && onLeave(),
   });
   const payWith = (method: PaymentMethod): Pick<ButtonProps, 'onPress' | 'busy' | 'disabled'> => ({
     onPress: () => payment.mutate(method),
@@ -64,9 +56,10 @@ export function SettleRide({ ride, methods, onLeave }: SettleRideProps): ReactEl
   const footer = (
     <>
       {payment.error && (byCard || inCash) && <Notice tone="red" message={errorText(payment.error)} />}
-      {payment.isSuccess && payment.variables.type === 'CARD' && state === 'UNPAID' && (
-        <Notice tone="red" message={t('summary.unpaid.failedAgain')} />
-      )}
+      {payment.isSuccess &&
+        payment.data !== 'NEEDS_PAYER' &&
+        payment.variables.type === 'CARD' &&
+        state === 'UNPAID' && <Notice tone="red" message={t('summary.unpaid.failedAgain')} />}
       {card && (
         <Button
           label={
@@ -104,24 +97,13 @@ export function SettleRide({ ride, methods, onLeave }: SettleRideProps): ReactEl
           ))}
         </Stack>
       )}
-      {byCard && (
-        <Button
-          label={t('payments.addCard')}
-          icon="add"
-          variant="muted"
-          compact
-          onPress={() => setIsAdding(true)}
-        />
-      )}
+      {byCard && <AddCardButton cityId={ride.cityId} onSaved={setChosenId} variant="muted" compact />}
       {blocksBooking && inCash && (
         <Text variant="caption" color="secondary">
           {t('summary.unpaid.toCashHint')}
         </Text>
       )}
       <PaymentDispute ride={ride} />
-      {isAdding && (
-        <CardSheet cityId={ride.cityId} onSaved={setChosenId} onClose={() => setIsAdding(false)} />
-      )}
     </Screen>
   );
 }

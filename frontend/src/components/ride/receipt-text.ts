@@ -1,6 +1,7 @@
 import type { Receipt, Ride } from '@ride-hailing/domain/api/rides';
 import type { TFunction } from 'i18next';
 import type { Formatters } from '../../i18n/format';
+import { refundStory } from './card-story';
 import { paymentLine } from './payment-name';
 import { paymentStory } from './payment-story';
 import { receiptRows } from './receipt-rows';
@@ -20,7 +21,7 @@ export function receiptText(ride: Ride, receipt: Receipt, t: TFunction, format: 
     ...receiptRows(ride, receipt, t, format).map((row) => line(row.label, money(row.amount))),
     '',
     line(t('summary.receipt.payment'), paymentLine(ride)),
-    paymentStory(ride, false, t, format),
+    `${paymentStory(ride, false, t, format)} ${refundStory(ride, t, format)}`.trim(),
     '',
   ].join('\n');
 }

@@ -6,8 +6,8 @@ import { useState } from 'react';
 import { leaveRideFor } from '../../navigation/leave-ride';
 import { failedWith } from '../../services/api-error';
 import { fetchEstimate } from '../../services/api/pricing';
-import { requestRide } from '../../services/request-ride';
 import { draftAgain } from '../../store/booking-draft';
+import { orderRide } from '../booking/order-ride';
 
 interface Rebooking {
   rebook: () => void;
@@ -25,7 +25,7 @@ export function openFareOptionsFor(ride: Ride): void {
 /** Books the same trip again in one tap, but never at a price that the rider has not seen. */
 export function useRebooking(ride: Ride): Rebooking {
   const [changedPrice, setChangedPrice] = useState<FareOption | null>(null);
-  const { pickup, destination, kind, paymentMethodId, splitCount, pickupNote } = ride;
+  const { pickup, destination, cityId, kind, paymentMethodId, splitCount, pickupNote } = ride;
 
   const { mutate, isPending, error } = useMutation({
     mutationFn: async () => {
@@ -33,7 +33,17 @@ export function useRebooking(ride: Ride): Rebooking {
       const option = options.find((offered) => offered.kind === kind);
       if (!option || !paymentMethodId) return openFareOptionsFor(ride);
       if (!haveSameRange(option, changedPrice ?? ride)) return setChangedPrice(option);
-      await requestRide({ quoteId: option.quoteId, paymentMethodId, splitCount, pickupNote });
+      const order = {
+        pickup,
+        destination,
+        cityId,
+        kind,
+        quote: option,
+        paymentMethodId,
+        splitCount,
+        pickupNote,
+      };
+      if (!(await orderRide(order))) openFareOptionsFor(ride);
     },
     onError: (refusal) => {
       const needsAnotherPayment = failedWith(refusal, 'CASH_REQUIRED', 'CARD_EXPIRED', 'CARDS_NOT_ALLOWED');

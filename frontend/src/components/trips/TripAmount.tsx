@@ -18,11 +18,11 @@ const IS_PAID_HERE: Record<SettlementKind, boolean> = {
   WAIVER: false,
 };
 
-function paidOn({ payment: { settledBy, keptAsCredit }, currency }: Ride): number {
+function paidOn({ payment: { settledBy, keptAsCredit, refunded = 0 }, currency }: Ride): number {
   const paid = settledBy.filter(({ kind }) => IS_PAID_HERE[kind]);
   const minor = paid.reduce(
     (sum, { amount }) => sum + toMinor(amount, currency),
-    -toMinor(keptAsCredit, currency),
+    -toMinor(keptAsCredit, currency) - toMinor(refunded, currency),
   );
   return toMajor(Math.max(0, minor), currency);
 }

@@ -18,6 +18,8 @@ const TONES: Record<Outcome, Tone> = {
   CARRIED: 'amber',
   WAIVED: 'green',
   DISPUTED: 'blue',
+  REFUNDED: 'green',
+  PART_REFUNDED: 'green',
 };
 
 const BY_STATUS: Record<RideStatus, Outcome> = {
@@ -42,8 +44,15 @@ const BY_PAYMENT: Record<PaymentState, Outcome | null> = {
   WAIVED: 'WAIVED',
 };
 
-export function TripStatus({ ride: { status, payment, disputeStatus } }: { ride: Ride }): ReactElement {
+function outcomeOf({ status, payment, disputeStatus }: Ride): Outcome {
+  if (disputeStatus === 'OPEN') return 'DISPUTED';
+  if (!payment.refunded || payment.owed > 0) return BY_PAYMENT[payment.state] ?? BY_STATUS[status];
+  const charged = payment.settledBy.find(({ kind }) => kind === 'CARD')?.amount ?? 0;
+  return payment.refunded < charged ? 'PART_REFUNDED' : 'REFUNDED';
+}
+
+export function TripStatus({ ride }: { ride: Ride }): ReactElement {
   const { t } = useTranslation();
-  const outcome = disputeStatus === 'OPEN' ? 'DISPUTED' : (BY_PAYMENT[payment.state] ?? BY_STATUS[status]);
+  const outcome = outcomeOf(ride);
   return <Pill label={t(`trips.status.${outcome}`)} tone={TONES[outcome]} />;
 }

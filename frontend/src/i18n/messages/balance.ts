@@ -105,7 +105,7 @@ export const fr: typeof en = {
     WAIVER: 'Offert par notre équipe',
     CORRECTION: 'Espèces corrigées par notre équipe',
     REFERRAL_REWARD: 'Récompense de parrainage',
-    REFUND: 'Crédit remboursé sur votre carte',
+    REFUND: 'Avoir remboursé sur votre carte',
     INHERITED_DEBT: 'Dû par un ancien compte de ce numéro',
   },
   settlement: { added: 'Votre règlement, ou un ajustement', taken: 'Versement reçu, ou un ajustement' },

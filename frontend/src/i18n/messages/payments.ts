@@ -27,6 +27,8 @@ export const en = {
     demo: 'Demo: use 4242 4242 4242 4242, or 4000 0000 0000 0341 to see a payment fail.',
     save: 'Save card',
     saved: 'Card saved',
+    alreadySaved: 'This card was already saved',
+    tooMany: 'You can keep {{most}} cards at most. Delete one first.',
   },
 };
 
@@ -59,5 +61,7 @@ export const fr: typeof en = {
     demo: 'Démo\u00a0: utilisez 4242 4242 4242 4242, ou 4000 0000 0000 0341 pour voir un paiement échouer.',
     save: 'Enregistrer la carte',
     saved: 'Carte enregistrée',
+    alreadySaved: 'Cette carte était déjà enregistrée',
+    tooMany: 'Vous pouvez garder {{most}} cartes au plus. Supprimez-en une.',
   },
 };

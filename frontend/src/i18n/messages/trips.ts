@@ -14,6 +14,8 @@ export const en = {
     CARRIED: 'Carried over',
     WAIVED: 'Waived',
     DISPUTED: 'Disputed',
+    REFUNDED: 'Refunded',
+    PART_REFUNDED: 'Partly refunded',
   },
   amount: {
     NOT_BILLED: 'not billed',
@@ -53,6 +55,8 @@ export const fr: typeof en = {
     UNPAID: 'Impayé',
     CARRIED: 'Reporté',
     WAIVED: 'Offert',
+    REFUNDED: 'Remboursé',
+    PART_REFUNDED: 'Remboursé en partie',
     DISPUTED: 'Contesté',
   },
   amount: {

@@ -23,7 +23,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { failedWith } from '../../services/api-error';
 import { useBookingDraft, type TripEnd } from '../../store/booking-draft';
 
-/** A notice or a balance makes the footer taller, and would push the price promise out of view on a short phone. */
+/** A notice, a hold or a balance makes the footer taller, and would push the price promise out of view on a short phone. */
 const SHEET_SHARE = { plain: 0.67, crowded: 0.82 };
 
 export function FareOptionsScreen({ navigation }: ScreenProps<'FareOptions'>): ReactElement {
@@ -34,8 +34,8 @@ export function FareOptionsScreen({ navigation }: ScreenProps<'FareOptions'>): R
   const now = useServerNow(MINUTE_MS / 4);
   const { inset, onTopLayout, onSheetHeight } = useMapInset();
 
-  const { estimate, option, loadError, payment, nextRide, earlierPrice } = booking;
-  const isCrowded = payment?.cashInstead || earlierPrice || nextRide?.carriedDebt || nextRide?.credit;
+  const { estimate, option, loadError, payment, nextRide, earlierPrice, hold } = booking;
+  const isCrowded = hold || payment?.cashInstead || earlierPrice || nextRide?.carriedDebt || nextRide?.credit;
   const boundary = failedWith(loadError, 'DESTINATION_OUTSIDE_AREA') ? booking.city : undefined;
   const etaS = option?.pickupEtaS ?? null;
   const arrival = option && estimate ? arrivalOf(option, estimate, now) : null;

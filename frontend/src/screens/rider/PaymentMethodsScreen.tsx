@@ -1,10 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/kit/Button';
 import { LoadFailure } from '../../components/kit/EmptyState';
 import { Screen } from '../../components/kit/Screen';
 import { Skeleton } from '../../components/kit/Skeleton';
-import { CardSheet } from '../../components/payments/CardSheet';
+import { AddCardButton } from '../../components/payments/AddCardButton';
 import { MethodList } from '../../components/payments/MethodList';
 import { useCardAcceptance } from '../../components/payments/use-card-acceptance';
 import { usePaymentMethods } from '../../hooks/server-data';
@@ -16,7 +15,6 @@ export function PaymentMethodsScreen({ navigation, route }: ScreenProps<'Payment
   const rideCityId = route.params?.cityId;
   const { data: methods, error, refetch } = usePaymentMethods();
   const { cityId, acceptsCards } = useCardAcceptance(rideCityId);
-  const [isAdding, setIsAdding] = useState(false);
   const chooseForRide = rideCityId
     ? (paymentMethodId: string): void => {
         useBookingDraft.setState({ paymentMethodId });
@@ -28,9 +26,7 @@ export function PaymentMethodsScreen({ navigation, route }: ScreenProps<'Payment
     <Screen
       title={t('payments.title')}
       onBack={navigation.goBack}
-      footer={
-        acceptsCards && <Button label={t('payments.addCard')} icon="add" onPress={() => setIsAdding(true)} />
-      }
+      footer={acceptsCards && <AddCardButton cityId={cityId} onSaved={chooseForRide} />}
     >
       {methods && acceptsCards !== undefined ? (
         <MethodList methods={methods} acceptsCards={acceptsCards} onChosenForRide={chooseForRide} />
@@ -39,7 +35,6 @@ export function PaymentMethodsScreen({ navigation, route }: ScreenProps<'Payment
       ) : (
         <Skeleton rows={2} height={80} />
       )}
-      {isAdding && <CardSheet cityId={cityId} onSaved={chooseForRide} onClose={() => setIsAdding(false)} />}
     </Screen>
   );
 }

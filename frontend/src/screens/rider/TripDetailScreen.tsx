@@ -8,6 +8,7 @@ import { ListRow } from '../../components/kit/ListRow';
 import { Screen } from '../../components/kit/Screen';
 import { Skeleton } from '../../components/kit/Skeleton';
 import { RideMap } from '../../components/map/RideMap';
+import { CardNotices } from '../../components/ride/CardNotices';
 import { DisputeNotice } from '../../components/ride/DisputeNotice';
 import { PaymentCard } from '../../components/ride/PaymentCard';
 import { PaymentDispute } from '../../components/ride/PaymentDispute';
@@ -60,6 +61,7 @@ export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'
       </View>
       <TripOutline ride={ride} inDetail />
       <PaymentCard ride={ride} />
+      <CardNotices ride={ride} />
       <DisputeNotice ride={ride} />
       {ride.receipt && (
         <Card>

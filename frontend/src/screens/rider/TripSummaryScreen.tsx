@@ -10,6 +10,7 @@ import { Notice } from '../../components/kit/Notice';
 import { Screen } from '../../components/kit/Screen';
 import { Text } from '../../components/kit/Text';
 import { showToast } from '../../components/kit/Toast';
+import { CardNotices } from '../../components/ride/CardNotices';
 import { DisputeNotice } from '../../components/ride/DisputeNotice';
 import { PaymentCard } from '../../components/ride/PaymentCard';
 import { PaymentDispute } from '../../components/ride/PaymentDispute';
@@ -37,7 +38,8 @@ function Summary({ ride }: { ride: Ride }): ReactElement {
   const hasCardFailed = owes && ride.paymentType === 'CARD';
 
   useEffect(() => {
-    if (hasCardFailed) navigation.navigate('UnpaidRide', { rideId: ride.id });
+    // Merged, since after the bank's page that screen is open already, with the card that was added.
+    if (hasCardFailed) navigation.navigate('UnpaidRide', { rideId: ride.id }, { merge: true });
   }, [hasCardFailed, navigation, ride.id]);
 
   const rating = useMutation({
@@ -71,6 +73,7 @@ function Summary({ ride }: { ride: Ride }): ReactElement {
   return (
     <Screen title={t('summary.title')} footer={footer}>
       <PaymentCard ride={ride} />
+      <CardNotices ride={ride} />
       <DisputeNotice ride={ride} />
       <Card>
         <ReceiptLines ride={ride} />

@@ -34,7 +34,9 @@ export function UnpaidRideScreen({ navigation, route }: ScreenProps<'UnpaidRide'
   };
 
   if (ride.data && methods.data && IS_TO_SETTLE[ride.data.payment.state]) {
-    return <SettleRide ride={ride.data} methods={methods.data} onLeave={leave} />;
+    return (
+      <SettleRide ride={ride.data} methods={methods.data} cardId={route.params.cardId} onLeave={leave} />
+    );
   }
   if (ride.data && methods.data && !ride.isFetching) {
     return (

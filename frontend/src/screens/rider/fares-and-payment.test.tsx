@@ -45,7 +45,13 @@ describe('Fare options', () => {
     await tap('Request');
 
     expect(booked()).toEqual([
-      { quoteId: 'quote-11.5', paymentMethodId: '4242', splitCount: 2, pickupNote: 'By the kiosk' },
+      {
+        quoteId: 'quote-11.5',
+        paymentMethodId: '4242',
+        splitCount: 2,
+        pickupNote: 'By the kiosk',
+        returnTo: 'PHONE',
+      },
     ]);
   });
 

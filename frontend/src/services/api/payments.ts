@@ -1,6 +1,7 @@
 import type { BalanceHistory } from '@ride-hailing/domain/api/balance';
 import type { NewCard, PaymentMethod, NextRideTerms } from '@ride-hailing/domain/api/payments';
 import type { Currency, Role } from '@ride-hailing/domain/vocabulary';
+import { RETURN_TO } from '../bank-page';
 import { refreshQueries } from '../query-client';
 import { signedCall } from '../signed-call';
 
@@ -9,7 +10,7 @@ export function fetchPaymentMethods(): Promise<PaymentMethod[]> {
 }
 
 export async function addCard(card: NewCard): Promise<PaymentMethod> {
-  const method = await signedCall('POST /payment-methods', { body: card });
+  const method = await signedCall('POST /payment-methods', { body: { ...card, returnTo: RETURN_TO } });
   await refreshQueries('paymentMethods');
   return method;
 }

@@ -12,6 +12,7 @@ import type {
   StartRequest,
 } from '@ride-hailing/domain/api/rides';
 import { applyRide } from '../apply-ride';
+import { RETURN_TO } from '../bank-page';
 import { refreshQueries } from '../query-client';
 import { signedCall } from '../signed-call';
 import { uploadTimeoutMs } from '../transport';
@@ -19,8 +20,9 @@ import { uploadTimeoutMs } from '../transport';
 // A call about one ride passes its reply to `applyRide`. The history does not, and the resync does so for the active ride.
 
 /** Screens book through `requestRide`, which looks after the key. */
-export function createRide(body: RideRequest, idempotencyKey: string): Promise<Ride> {
+export function createRide(request: RideRequest, idempotencyKey: string): Promise<Ride> {
   const headers = { 'idempotency-key': idempotencyKey };
+  const body = { ...request, returnTo: RETURN_TO };
   return signedCall('POST /rides', { body, headers }).then((ride) => applyRide(ride, 'booking'));
 }
 
@@ -86,9 +88,8 @@ export function stateCash(rideId: string, received: number, idempotencyKey: stri
 
 /** With a card it charges again; with Cash it switches the debt to cash. */
 export function payRide(rideId: string, paymentMethodId: string): Promise<Ride> {
-  return signedCall('POST /rides/:id/pay', { params: { id: rideId }, body: { paymentMethodId } }).then(
-    applyRide,
-  );
+  const body = { paymentMethodId, returnTo: RETURN_TO };
+  return signedCall('POST /rides/:id/pay', { params: { id: rideId }, body }).then(applyRide);
 }
 
 export function disputeRide(rideId: string, note: string): Promise<Ride> {
