@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Link, Redirect, Route, Switch, useLocation } from 'wouter';
 import { queryClient } from './api/queries';
 import { keepToken, useSession } from './api/session';
+import { ChargesPage } from './cards/ChargesPage';
 import { ChangesPage } from './changes/ChangesPage';
 import { CitiesPage } from './cities/CitiesPage';
 import { CityPage, NewCityPage } from './cities/CityPage';
@@ -18,7 +19,7 @@ import { RidePage } from './rides/RidePage';
 import { RidesPage } from './rides/RidesPage';
 import { SignInForm, SignInPage } from './SignIn';
 
-const SECTIONS = ['drivers', 'rides', 'cities', 'balances', 'rewards', 'changes'] as const;
+const SECTIONS = ['drivers', 'rides', 'cities', 'balances', 'charges', 'rewards', 'changes'] as const;
 
 function signOut(): void {
   if (!mayLeave()) return;
@@ -72,6 +73,7 @@ export function App(): ReactNode {
           <Route path="/cities/_new" component={NewCityPage} />
           <Route path="/cities/:id">{({ id }) => <CityPage key={id} id={id} />}</Route>
           <Route path="/balances" component={BalancesPage} />
+          <Route path="/charges" component={ChargesPage} />
           <Route path="/rewards" component={RewardsPage} />
           <Route path="/changes" component={ChangesPage} />
           <Redirect to="/drivers" replace />

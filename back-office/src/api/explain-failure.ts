@@ -15,7 +15,10 @@ const PROBLEMS: Partial<Record<RefusalCode, keyof typeof en.problems>> = {
   WRONG_RIDE_STATUS: 'rideMovedOn',
 };
 
-export function explainFailure(error: unknown): string {
+/** A form's own words for refusals that mean something particular there. */
+export type OwnProblems = Partial<Record<RefusalCode, string>>;
+
+export function explainFailure(error: unknown, own: OwnProblems = {}): string {
   if (!(error instanceof Refusal)) return t('problems.noAnswer');
   const { code, reason } = error.body;
   if (reason && isStaffReason(reason)) {
@@ -25,5 +28,5 @@ export function explainFailure(error: unknown): string {
     ]);
     return t(`reasons.${reason.type}`, { replace: Object.fromEntries(replace) });
   }
-  return t(`problems.${PROBLEMS[code] ?? 'server'}`);
+  return own[code] ?? t(`problems.${PROBLEMS[code] ?? 'server'}`);
 }

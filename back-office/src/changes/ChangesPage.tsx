@@ -15,6 +15,7 @@ const WORDS_OF: Record<string, string> = {
   verificationStatus: 'drivers.status',
   role: 'roles',
   action: 'decide.actions',
+  outcome: 'charges.outcomes',
   kind: 'kinds',
   kinds: 'kinds',
   serviceKinds: 'kinds',
@@ -53,6 +54,8 @@ function Details({ details }: Pick<Change, 'details'>): ReactNode {
 function Subject({ action, details, person }: Change): ReactNode {
   const nameCity = useCityNames();
   if ('userId' in details) return <PersonLink person={person} />;
+  // A card can be saved, held or removed with no ride.
+  if (action === 'RECORD_CHARGE' && !details.id) return <code>{String(details.callId)}</code>;
   const id = String(details.cityId ?? details.id);
   const isCity = action === 'SAVE_CITY' || 'cityId' in details;
   return isCity ? <Link href={`/cities/${id}`}>{nameCity(id)}</Link> : <RideLink id={id} />;

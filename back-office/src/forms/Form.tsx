@@ -13,7 +13,7 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { explainFailure } from '../api/explain-failure';
+import { explainFailure, type OwnProblems } from '../api/explain-failure';
 import { clearNotice } from '../kit/Notices';
 import { useUnsavedWarning } from './unsaved';
 
@@ -33,6 +33,7 @@ export function useSavingForm<Typed extends FieldValues, Read extends FieldValue
   stored: NoInfer<Typed>,
   save: (values: Read, button: string | undefined) => Promise<Saved>,
   onSaved?: (saved: Saved) => void,
+  problems?: OwnProblems,
 ): SavingForm<Typed, Read> {
   const methods = useForm<Typed, unknown, Read>({
     resolver: zodResolver(schema),
@@ -53,7 +54,7 @@ export function useSavingForm<Typed extends FieldValues, Read extends FieldValue
     } catch (error) {
       const named = error instanceof Refusal && (error.code === 'INVALID_PHONE' ? 'phone' : error.body.field);
       const field = named && get(methods.getValues(), named) !== undefined ? (named as Path<Typed>) : 'root';
-      methods.setError(field, { message: explainFailure(error) }, { shouldFocus: true });
+      methods.setError(field, { message: explainFailure(error, problems) }, { shouldFocus: true });
     }
   }
 

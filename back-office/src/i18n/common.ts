@@ -54,6 +54,8 @@ export const en = {
       REVIEW_RIDE: 'Flags reviewed',
       DECIDE_PAYMENT: 'Payment decided',
       SETTLE: 'Settlement',
+      REFUND: 'Refund to a card',
+      RECORD_CHARGE: 'Card outcome recorded',
     },
   },
 };
@@ -114,6 +116,8 @@ export const fr: typeof en = {
       REVIEW_RIDE: 'Signalements examinés',
       DECIDE_PAYMENT: 'Paiement arbitré',
       SETTLE: 'Règlement',
+      REFUND: 'Remboursement sur carte',
+      RECORD_CHARGE: 'Issue d’une opération notée',
     },
   },
 };

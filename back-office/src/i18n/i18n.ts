@@ -1,6 +1,7 @@
 import type { Language } from '@ride-hailing/domain/vocabulary';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import * as cards from './cards';
 import * as cityData from './city-data';
 import * as common from './common';
 import * as fields from './fields';
@@ -13,6 +14,7 @@ import * as tariffs from './tariffs';
 
 const LANGUAGE_KEY = 'back-office-language';
 const en = {
+  ...cards.en,
   ...cityData.en,
   ...common.en,
   ...fields.en,
@@ -24,6 +26,7 @@ const en = {
   ...tariffs.en,
 };
 const fr = {
+  ...cards.fr,
   ...cityData.fr,
   ...common.fr,
   ...fields.fr,

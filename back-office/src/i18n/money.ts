@@ -45,6 +45,7 @@ export const en = {
       CARDS: 'Platform: cards',
       REFERRALS: 'Platform: referrals',
       WAIVERS: 'Platform: waivers',
+      REFUNDS: 'Platform: refunds',
       SETTLEMENTS: 'Platform: settlements',
     },
     reasons: {
@@ -56,6 +57,7 @@ export const en = {
       REFERRAL_REWARD: 'Referral reward',
       WAIVER: 'Waiver',
       CORRECTION: 'Correction',
+      REFUND: 'Refund',
       SETTLEMENT: 'Settlement',
       INHERITED_DEBT: 'Debt of a deleted account',
     },
@@ -187,6 +189,7 @@ export const fr: typeof en = {
       CARDS: 'Plateforme\u00a0: cartes',
       REFERRALS: 'Plateforme\u00a0: parrainages',
       WAIVERS: 'Plateforme\u00a0: remises',
+      REFUNDS: 'Plateforme\u00a0: remboursements',
       SETTLEMENTS: 'Plateforme\u00a0: règlements',
     },
     reasons: {
@@ -198,6 +201,7 @@ export const fr: typeof en = {
       REFERRAL_REWARD: 'Prime de parrainage',
       WAIVER: 'Remise',
       CORRECTION: 'Correction',
+      REFUND: 'Remboursement',
       SETTLEMENT: 'Règlement',
       INHERITED_DEBT: 'Dette d’un compte supprimé',
     },

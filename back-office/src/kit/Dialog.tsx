@@ -2,6 +2,7 @@ import { useEffect, useId, useRef, useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import type { OwnProblems } from '../api/explain-failure';
 import { Form, useSavingForm } from '../forms/Form';
 import { notify } from './Notices';
 
@@ -35,22 +36,26 @@ interface Question {
   destructive?: boolean;
 }
 
-interface FormDialogProps<Typed extends FieldValues, Read> extends DialogProps, Question {
+interface FormDialogProps<Typed extends FieldValues, Read, Result> extends DialogProps, Question {
   schema: z.ZodType<Read, Typed>;
   start: NoInfer<Typed>;
-  act(values: Read): Promise<unknown>;
+  act(values: Read): Promise<Result>;
+  /** What to announce, where "Done" would say too little or too much. */
+  done?(result: Result): string;
+  problems?: OwnProblems;
 }
 
 /** Says what an action will do, and stays open with the reason if it fails. */
-export function FormDialog<Typed extends FieldValues, Read extends FieldValues>(
-  props: FormDialogProps<Typed, Read>,
+export function FormDialog<Typed extends FieldValues, Read extends FieldValues, Result>(
+  props: FormDialogProps<Typed, Read, Result>,
 ): ReactNode {
   const { t } = useTranslation();
   const { title, consequence, label, destructive, schema, start, act, onClose, children } = props;
-  const form = useSavingForm(schema, start, act, () => {
+  const finish = (result: Result): void => {
     onClose();
-    notify(t('done'));
-  });
+    notify(props.done?.(result) ?? t('done'));
+  };
+  const form = useSavingForm(schema, start, act, finish, props.problems);
   const back = (
     <button type="button" onClick={onClose}>
       {t('back')}

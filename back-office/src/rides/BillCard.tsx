@@ -4,6 +4,7 @@ import { RULINGS, type PaymentState } from '@ride-hailing/domain/payment/states'
 import { actionOn } from '@ride-hailing/domain/ride-actions';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RefundButton } from '../cards/RefundButton';
 import { moment, money, percent, signedMoney, typedNumber } from '../i18n/format';
 import { language } from '../i18n/i18n';
 import { Card, Facts, Pill, type Fact, type Tone } from '../kit/layout';
@@ -42,7 +43,7 @@ function Bill({ ride }: { ride: RideFile }): ReactNode {
 function Outcome({ ride }: { ride: RideFile }): ReactNode {
   const { t } = useTranslation();
   const { currency, card, payment, cashReceived } = ride;
-  const { cashDecidedBy, decision, laterRideId } = payment;
+  const { cashDecidedBy, decision, laterRideId, cardHold } = payment;
   const amount = (value?: number | null): ReactNode => value && money(value, currency);
   // The cash has a line of its own, which also shows a statement of nothing.
   const others = payment.settledBy.filter(({ kind }) => kind !== 'CASH' || cashReceived === null);
@@ -50,6 +51,15 @@ function Outcome({ ride }: { ride: RideFile }): ReactNode {
     <Facts
       facts={[
         [t('bill.method'), card ? `${card.brand} •••• ${card.last4}` : t(`bill.methods.${ride.paymentType}`)],
+        [
+          t('hold.title'),
+          cardHold && (
+            <>
+              {amount(cardHold.amount)}
+              <small>{t(`hold.${cardHold.state}`)}</small>
+            </>
+          ),
+        ],
         [
           t('bill.settledBy.CASH'),
           cashReceived !== null && (
@@ -60,6 +70,8 @@ function Outcome({ ride }: { ride: RideFile }): ReactNode {
           ),
         ],
         ...others.map((part): Fact => [t(`bill.settledBy.${part.kind}`), amount(part.amount)]),
+        [t('refund.refunded'), amount(payment.refunded)],
+        [t('refund.refunding'), amount(payment.refunding)],
         [t('bill.owed'), payment.owed && <strong>{amount(payment.owed)}</strong>],
         [t('bill.laterRide'), laterRideId && <RideLink id={laterRideId} />],
         [t('bill.keptAsCredit'), amount(payment.keptAsCredit)],
@@ -114,6 +126,7 @@ export function BillCard({ ride }: { ride: RideFile }): ReactNode {
             {t(`decide.actions.${action}`)}
           </button>
         ))}
+        <RefundButton ride={ride} />
       </div>
       {decision && <DecisionDialog {...decision} onClose={() => decide(undefined)} />}
     </Card>

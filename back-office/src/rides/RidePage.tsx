@@ -6,6 +6,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { request } from '../api/request';
+import { CardCallsCard } from '../cards/CardCallsCard';
 import { distance, moment, tripSize } from '../i18n/format';
 import { ConfirmButton } from '../kit/Dialog';
 import { Card, Facts, Page } from '../kit/layout';
@@ -92,6 +93,7 @@ function RideDetails({ ride }: { ride: RideFile }): ReactNode {
         </div>
         <BillCard ride={ride} />
       </div>
+      <CardCallsCard ride={ride} />
       <Card title={t('offers.title')}>
         <Table
           rows={ride.offers}
@@ -133,12 +135,17 @@ function RideDetails({ ride }: { ride: RideFile }): ReactNode {
   );
 }
 
+function isStillMoving({ status, paymentStatus, cardCalls }: RideFile): boolean {
+  return (
+    isActive(status) || paymentStatus === 'PENDING' || cardCalls.some(({ state }) => state === 'PENDING')
+  );
+}
+
 export function RidePage({ id }: { id: string }): ReactNode {
   const query = useQuery({
     queryKey: ['/rides/:id', id],
     queryFn: () => request('GET /ops/rides/:id', { params: { id } }),
-    refetchInterval: ({ state: { data } }) =>
-      data && (isActive(data.status) || data.paymentStatus === 'PENDING') ? REFRESH_MS : false,
+    refetchInterval: ({ state: { data } }) => (data && isStillMoving(data) ? REFRESH_MS : false),
   });
   return <Loaded query={query}>{(ride) => <RideDetails ride={ride} />}</Loaded>;
 }

@@ -279,3 +279,16 @@ blockquote {
     content: attr(data-title);
   }
 }
+
+.call-state,
+.call-names {
+  display: grid;
+  justify-items: start;
+  gap: 4px;
+}
+td code,
+.call-names code {
+  font-size: 12px;
+  overflow-wrap: anywhere;
+  user-select: all;
+}
