@@ -1,9 +1,12 @@
 import { test as base, expect, type BrowserContext } from '@playwright/test';
+import type { CardVault } from '../../backend/src/payments/card-vault';
 import { newPhoneContext, Phone, type PhoneOptions } from './phone';
 import { startService, type Service } from './service';
 import { Watchdog } from './watchdog';
 
 interface Fixtures {
+  /** The test vault with its card sheet, unless set. */
+  vault: CardVault | undefined;
   /** A fresh backend for this test alone. */
   service: Service;
   watchdog: Watchdog;
@@ -12,8 +15,10 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  service: async ({}, provide) => {
-    const service = await startService();
+  vault: [undefined, { option: true }],
+
+  service: async ({ vault }, provide) => {
+    const service = await startService({ vault });
     await provide(service);
     await service.close();
   },
