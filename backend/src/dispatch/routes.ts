@@ -4,6 +4,7 @@ import { Refusal } from '@ride-hailing/domain/refusal';
 import { withHold } from '../payments/place-hold';
 import type { Http } from '../platform/http/create-http';
 import { serve } from '../platform/http/serve';
+import { shedLoad } from '../platform/http/shed-load';
 import { answerEvent } from '../platform/realtime';
 import type { RidesContext } from '../rides/context';
 import { readOfferId } from '../rides/offers';
@@ -22,13 +23,18 @@ async function ownOffer(ctx: RidesContext, driverId: string, offerId: string): P
 }
 
 export function registerDispatch(app: Http, ctx: DispatchContext): void {
-  serve(app, 'POST /rides', async ({ identity, headers, body }) => {
-    const idempotencyKey = headers['idempotency-key'] ?? null;
-    const ride = await withHold(ctx, body.returnTo, () =>
-      requestRide(ctx, identity.userId, { ...body, idempotencyKey }),
-    );
-    return riderView(ctx, ride);
-  });
+  serve(
+    app,
+    'POST /rides',
+    async ({ identity, headers, body }) => {
+      const idempotencyKey = headers['idempotency-key'] ?? null;
+      const ride = await withHold(ctx, body.returnTo, () =>
+        requestRide(ctx, identity.userId, { ...body, idempotencyKey }),
+      );
+      return riderView(ctx, ride);
+    },
+    { preHandler: shedLoad(ctx) },
+  );
   serve(app, 'POST /driver/offers/:id/accept', async ({ identity, params }) =>
     rideView(
       await acceptOffer(ctx, identity.userId, await ownOffer(ctx, identity.userId, params.id)),

@@ -1,6 +1,6 @@
 import { DONE } from '@ride-hailing/domain/api/common';
 import type { Ride } from '@ride-hailing/domain/api/rides';
-import { TRACE_BODY_LIMIT_BYTES, type Http } from '../platform/http/create-http';
+import type { Http } from '../platform/http/create-http';
 import { serve, type RequestTo } from '../platform/http/serve';
 import { activeRideReader } from './active-ride';
 import type { RidesContext } from './context';
@@ -16,7 +16,7 @@ import { endTrip } from './steps/end-trip';
 import { rateRide } from './steps/rate-ride';
 import { findRide, rideOf, roleOn } from './store/find-ride';
 import type { RideRow } from './tables';
-import { guardTraceUpload } from './trace/guard-upload';
+import { traceUploadOptions } from './trace/trace-upload';
 
 function seenBy(ctx: RidesContext, userId: string, ride: RideRow): Ride {
   return roleOn(ride, userId) === 'RIDER' ? riderView(ctx, ride) : rideView(ride, 'DRIVER');
@@ -35,10 +35,7 @@ function registerSteps(app: Http, ctx: RidesContext): void {
 
   serve(app, 'POST /rides/:id/arrive', step(markArrived));
   serve(app, 'POST /rides/:id/start', step(startTrip));
-  serve(app, 'POST /rides/:id/end', step(endTrip), {
-    bodyLimit: TRACE_BODY_LIMIT_BYTES,
-    preParsing: (request) => guardTraceUpload(ctx, request),
-  });
+  serve(app, 'POST /rides/:id/end', step(endTrip), traceUploadOptions(ctx));
   serve(app, 'POST /rides/:id/cancel', step(cancelRide));
   serve(app, 'POST /rides/:id/destination', step(changeDestination));
   serve(app, 'POST /rides/:id/cash', async ({ identity: { userId }, params, body, headers }) =>

@@ -2,8 +2,8 @@ import { SECOND_MS } from '@ride-hailing/domain/timings';
 import type { NodeContext } from '../context';
 import { createQueue, type Patience } from '../queue';
 
-/** Well inside the app's time-out of 8 s. */
-const PATIENCE: Patience = { mostAhead: 100, mostWaitMs: 2 * SECOND_MS };
+/** The length of the queue makes a refusal quick. The wait is for a stalled database, and ends before the app gives up. */
+const PATIENCE: Patience = { mostAhead: 50, mostWaitMs: 6 * SECOND_MS };
 
 /**
  * A `preHandler` for requests that start new work. They get in line for the database one at a time, so work under way

@@ -80,18 +80,21 @@ export function announceRide(
   ride: RideRow,
   event?: string,
 ): void {
-  ctx.bus.publish('ride-changed', { ...announcementOf(ride), event });
+  ctx.bus.publish('ride-changed', { event, ...announcementOf(ride) });
   if (ride.riderId) ctx.io.to(userRoom(ride.riderId)).emit('ride:status', riderView(ctx, ride));
   if (ride.driverId) ctx.io.to(userRoom(ride.driverId)).emit('ride:status', rideView(ride, 'DRIVER'));
 }
 
+// Node 20 takes microseconds for each field added after a leading spread, so a statement's values start with none.
 function eventValues(ctx: RideWriter, { actor, type, note }: RideEvent): EventValues {
   return { at: ctx.clock.now(), actor, type, note: note ?? null };
 }
 
 export function insertRide(ctx: RideWriter, tx: Transaction, ride: RideRow): void {
   tx.queue(
-    insertRow.with({ ...ride, ...ride.payment, ...eventValues(ctx, { actor: 'RIDER', type: 'REQUESTED' }) }),
+    insertRow.with(
+      Object.assign(eventValues(ctx, { actor: 'RIDER', type: 'REQUESTED' }), ride, ride.payment),
+    ),
   );
   tx.afterCommit(() => announceRide(ctx, ride));
 }
@@ -113,7 +116,7 @@ export function saveRide(
     changes.status && !isActive(changes.status) ? { riderContact: null, driverContact: null } : {};
   const written = { ...changes, ...parting, version: ride.version + 1 };
   tx.queue(
-    updateOf(written).with({ ...written, ...changes.payment, id: ride.id, ...eventValues(ctx, event) }),
+    updateOf(written).with({ id: ride.id, ...written, ...changes.payment, ...eventValues(ctx, event) }),
   );
   const saved = { ...ride, ...written };
   const hold = changes.status && cardHoldOf(saved);
