@@ -23,6 +23,8 @@ export interface Hit {
   score: number;
   /** Some of what was typed speaks against it, so the rider should see it on the map. */
   isDoubtful: boolean;
+  /** The place or its street is from an import, even if the house on it is a guess. */
+  isSurveyed: boolean;
 }
 
 /** Once the rider has said where, their own position hardly matters. */
@@ -69,6 +71,8 @@ interface Strays {
   postcodes: string[];
   /** The rider typed "place", and this is an avenue. */
   isOtherType: boolean;
+  /** "15e" was typed without its town, and the place is in that one. */
+  hasArrondissement: boolean;
 }
 
 /** What the words that are neither name, house number nor locality say against a place. */
@@ -79,7 +83,14 @@ function straysOf(
   where: readonly Mention[],
   house?: TypedNumber,
 ): Strays {
-  const strays: Strays = { cost: 0, weight: 0, hasAny: false, postcodes: [], isOtherType: false };
+  const strays: Strays = {
+    cost: 0,
+    weight: 0,
+    hasAny: false,
+    postcodes: [],
+    isOtherType: false,
+    hasArrondissement: false,
+  };
   const isStreet = place.kind === 'street' || place.kind === 'address';
   query.words.forEach(({ text, isLast }, at) => {
     if (!isFree[at]) return;
@@ -91,6 +102,8 @@ function straysOf(
       (isOrdinalEnding(query.words[at + 1]?.text ?? '') || where.some(({ piece }) => piece.end === at));
     if (query.isDetail[at] || mayBePostcode(text) || isArrondissement || kindNamedBy(text) === place.kind) {
       strays.cost += COST.remark * (query.isDetail[at] ? weight : WEIGHT_OF_COMMON_WORD);
+      strays.hasArrondissement ||=
+        isArrondissement && !query.isDetail[at] && place.zone?.towns[0]?.match(/\d+/)?.[0] === text;
     } else if (weight === 0) {
       strays.cost +=
         isLast && !isOrdinalEnding(text) ? COST.strayWord * WEIGHT_OF_COMMON_WORD : COST.straySmallWord;
@@ -138,6 +151,12 @@ function hasGap({ name, ofName }: NameMatch): boolean {
   return name.some((word, at) => first < at && at < last && ofName[at] === 0 && weightOf(word) > 0);
 }
 
+/** In "rue de Paris Montreuil", Paris is the street's name and not the town of Rue de Montreuil. */
+function hasMentionInName(where: readonly Mention[], { ofTyped }: NameMatch): boolean {
+  const [first, last] = [ofTyped.findIndex(Boolean), ofTyped.findLastIndex(Boolean)];
+  return where.some(({ piece }) => first < piece.first && piece.end <= last);
+}
+
 /** Scores a place by what its name, its houses and its whereabouts explain of a query. Undefined if that is too little. */
 export function judgeMatch(
   index: PlaceIndex,
@@ -175,6 +194,7 @@ export function judgeMatch(
   const score =
     worth +
     WORTH.wholeName * wholeness +
+    (strays.hasArrondissement ? WORTH.arrondissement : 0) +
     WORTH.importance * place.importance +
     WORTH.nearness * nearness(metresBetween(near, place)) * (isPlaced ? NEARNESS_BESIDE_LOCALITY : 1) +
     (place.kind === 'airport' && !place.approximate && slips < LEAST_SLIP ? WORTH.terminal : 0) -
@@ -185,8 +205,10 @@ export function judgeMatch(
     (hasGap(match) ? COST.gap : 0) -
     strays.cost;
   const isOtherStreet =
-    strays.isOtherType && match.name.some((word, at) => isStreetType(word) && !match.ofName[at]);
+    (strays.isOtherType && match.name.some((word, at) => isStreetType(word) && !match.ofName[at])) ||
+    (isStreet && hasMentionInName(where, match));
   const isFarFetched = match.ofTyped.some((quality) => quality > 0 && quality < LIKENESS.slip);
   const isElsewhere = isSaidElsewhere(where, strays.postcodes, place, place.zone!);
-  return { place, score, isDoubtful: strays.weight > 0 || isOtherStreet || isFarFetched || isElsewhere };
+  const isDoubtful = strays.weight > 0 || isOtherStreet || isFarFetched || isElsewhere;
+  return { place, score, isDoubtful, isSurveyed: !named.approximate };
 }

@@ -8,6 +8,8 @@ export const WORTH = {
   nearness: 0.2,
   /** For being in the town, district or postcode that was typed. */
   locality: 0.45,
+  /** For being in the arrondissement whose number alone was typed. */
+  arrondissement: 0.3,
   /** For a street that has the number typed. */
   house: 0.3,
   /** For a terminal that is on the map, over an airfield or an unsurveyed point. */

@@ -38,6 +38,8 @@ street('Rue Pasteur', '1,3');
 street('Rue Pasteur', '1,5', ZONES.suburb, 9000);
 street('Rue Longue', '1,2');
 street('Rue Longue', '90', ZONES.tenth);
+street('Rue Neuve', '1');
+street('Rue Neuve', '3', ZONES.tenth, 4000);
 
 const place = (name: string, kind: KnownPlace['kind'], eastM: number, more = {}): KnownPlace => ({
   ...at(eastM, -3000),
@@ -106,6 +108,7 @@ test.each([
   ['10 rue des tamneors', '10 Rue des Tanneurs'],
   ['10 rue des tanneurs 92170', '10 Rue des Tanneurs'],
   ['10 rue des tanneurs gentilly', '10 Rue des Tanneurs'],
+  ['10 avenue de paris choisy', '10 Avenue de Choisy'],
   ['40 marche sandaga', 'Marché Sandaga'],
   ['wakam', 'Ouakam'],
   ['رويبة', 'Rouiba'],
@@ -123,11 +126,23 @@ test('a missing house is put between its neighbours on its side of the street', 
   expect(metresBetween(first('16 rue des tanneurs')!, at(160))).toBeLessThan(1);
 });
 
+test('a missing house is put by the real street, and not by its unsurveyed namesake', () => {
+  const listed = { ...place('Rue des Tanneurs', 'street', 0), ...at(700), importance: 1, approximate: true };
+  const indexes = [indexPlaces([listed]), ...source.indexes];
+  expect(searchPlaces('200 rue des tanneurs', [{ city, indexes }])[0]).toMatchObject({
+    label: '200 Rue des Tanneurs',
+    district: ZONES.ninth.towns[0],
+    approximate: true,
+  });
+});
+
 test.each([
   ['1 rue pasteur', ZONES.ninth, false],
   ['1 rue pasteur saint maur', ZONES.suburb, false],
   ['1 rue pasteur 94100', ZONES.suburb, false],
   ['5 rue pasteur', ZONES.suburb, false],
+  ['rue neuve 9e', ZONES.ninth, true],
+  ['rue neuve, 10ème arrondissement', ZONES.tenth, true],
   ['3 rue pasteur, st-maur-des-fossés', ZONES.suburb, true],
 ])('"%s" chooses between namesakes', (query, { towns }, approximate) => {
   expect(first(query)).toMatchObject({ district: towns[0], approximate });
@@ -142,6 +157,14 @@ describe('the town under a result', () => {
 
   test('is not the nearest one, but the one that it is surely in', () => {
     expect([-4500, -5500, -6500].map(townAt)).toEqual(['Paris', null, 'Neuilly']);
+  });
+
+  test('is not a district of unknown size, unless its middle is a few steps away', () => {
+    const districtAt = (eastM: number) => {
+      const places = [...towns, place('Marais', 'district', 1000), place('Kiosque', 'landmark', eastM)];
+      return searchPlaces('kiosque', [{ city, indexes: [indexPlaces(places)] }])[0]!.district;
+    };
+    expect([1200, 1400].map(districtAt)).toEqual(['Marais', 'Paris']);
   });
 
   test('is that of the houses around it', () => {

@@ -78,9 +78,10 @@ function withoutRepeats(hits: readonly CityHit[]): CityHit[] {
     const twin = kept.find((better) => better.key === key && isRepeatOf(better, hit));
     if (!twin) {
       if (kept.length < MOST_RESULTS) kept.push(Object.assign(hit, { key }));
-    } else if (twin.place.approximate && !hit.place.approximate) {
+    } else if (twin.place.approximate && (!hit.place.approximate || (hit.isSurveyed && !twin.isSurveyed))) {
       // The surveyed position takes the rank that the bundled place earned.
-      Object.assign(twin, { place: hit.place, index: hit.index, isDoubtful: hit.isDoubtful });
+      const { place, index, isDoubtful, isSurveyed } = hit;
+      Object.assign(twin, { place, index, isDoubtful, isSurveyed });
     }
   }
   return kept;

@@ -6,7 +6,7 @@ import { spotsAround } from './spots';
 const NEIGHBOURS = { count: 4, withinM: 200 };
 const AREAS = { count: 40, withinM: 12_000 };
 /** For an area whose size is not known. */
-const USUAL_CORE_M = 500;
+const USUAL_CORE_M = 250;
 /** A town can reach this many times further than its core. */
 const WIDEST_REACH = 2.5;
 /** A suburb's middle is often close to its border with the big town. */
