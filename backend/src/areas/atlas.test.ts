@@ -237,12 +237,14 @@ describe('an extract', () => {
 
   test('that is faulty is refused with its cause and changes nothing', async () => {
     const whole = readFileSync(join(dataDir, 'two.osm.pbf'));
+    const lastLabel = whole.lastIndexOf('OSMData');
     const unsorted = join(dataDir, 'unsorted.osm.pbf');
     await writePbf(unsorted, gridTown(centreOf('lyon')));
     const before = readdirSync(root);
     for (const [file, message] of [
       [saved('cut.osm.pbf', whole.subarray(0, -20)), 'is truncated'],
       [saved('damaged.osm.pbf', Buffer.from(whole).fill(0, 200, 260)), 'is damaged'],
+      [saved('label.osm.pbf', Buffer.from(whole).fill('?', lastLabel + 5, lastLabel + 6)), 'is damaged'],
       [saved('page.osm.pbf', '<html>Not found</html>'), 'not an OpenStreetMap extract'],
       [saved('empty.osm.pbf', ''), 'not an OpenStreetMap extract'],
       [
@@ -259,6 +261,41 @@ describe('an extract', () => {
     expect(readdirSync(root)).toEqual(before);
     expect(await search('lucy halt', { cityId: 'lyon' })).toHaveLength(1);
   });
+});
+
+test('a lagoon that runs out of the city at both ends is water, and its island and its banks are not', async () => {
+  const at = (eastKm: number, northKm: number) => corner(centreOf('abidjan'), 5 * eastKm, 5 * northKm);
+  const nodes: OsmElement[] = [];
+  const way = (id: number, points: Point[]) => {
+    const refs = points.map(({ lat, lng }) => {
+      nodes.push({ type: 'node', id: 1000 + nodes.length, lat, lon: lng });
+      return nodes.at(-1)!.id;
+    });
+    return { type: 'way' as const, id, refs };
+  };
+  const bank = (northKm: number) => Array.from({ length: 121 }, (_, step) => at(step - 60, northKm));
+  const ways = [
+    way(2000, bank(-2)),
+    way(2001, bank(-6)),
+    way(2002, [at(4, -3), at(7, -3), at(7, -5), at(4, -5)]),
+  ];
+  const members = ways.map(({ id }) => ({
+    type: 'way' as const,
+    ref: id,
+    role: id === 2002 ? 'inner' : 'outer',
+  }));
+  const tags = { type: 'multipolygon', natural: 'water', water: 'lagoon' };
+  const town = gridTown(centreOf('abidjan')).filter(({ type }) => type !== 'relation');
+  const lagoon = [...nodes, ...ways, { type: 'relation' as const, id: 3000, members, tags }];
+
+  // A file cut between two blocks is still well formed, and only its missing end gives it away.
+  expect(await load('abidjan', await extract('cut-town.osm.pbf', town))).toContain('may be cut short');
+  expect(await load('abidjan', await extract('lagoon.osm.pbf', [...town, ...lagoon]))).not.toContain(
+    'cut short',
+  );
+  const inWater = async (point: Point) => (await (await get('/geocode/reverse', point)).json()).inWater;
+  const points = [at(0, -4), at(-18, -4), at(5.5, -4), at(0, -1), at(0, -7)];
+  expect(await Promise.all(points.map(inWater))).toEqual([true, true, false, false, false]);
 });
 
 test('a list adds to the other places, replaces the last list, and clears up after a killed import', async () => {

@@ -63,6 +63,10 @@ export class ClippedExtract {
     else this.addRelation(element);
   }
 
+  hasRelations(): boolean {
+    return this.previous?.type === 'relation';
+  }
+
   coasts(): Point[][] {
     return chainsOf(this.coastWays).map((slots) => slots.map(this.nodes.pointAt));
   }

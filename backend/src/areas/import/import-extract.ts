@@ -17,6 +17,9 @@ import { readPbf } from './read-pbf';
 import { writeBlocks } from './write-pbf';
 
 const NETWORK_FILE = 'roads.osm.pbf';
+/** The format has no end mark, but relations come last and every published extract has some. */
+const NO_RELATIONS_NOTICE =
+  'The extract has no relations, so no turn restrictions or town boundaries. Unless you filtered it, it may be cut short.';
 
 function requireRoads({ city, allCities }: ImportJob, { hasRoadInCore, firstNode }: ClippedExtract): void {
   if (hasRoadInCore) return;
@@ -59,6 +62,7 @@ export async function importExtract(job: ImportJob, folder: string): Promise<voi
     }
   });
   requireRoads(job, extract);
+  if (!extract.hasRelations()) report(NO_RELATIONS_NOTICE);
 
   await cutSea(extract.coasts(), box, join(folder, SEA_FOLDER));
   if (hasRouter()) {

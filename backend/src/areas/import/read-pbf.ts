@@ -69,8 +69,9 @@ export async function* readPbf(
       isExtract ||= header.type === 'OSMHeader';
       if (!isExtract) throw new ImportError(NOT_AN_EXTRACT);
       const blob = await readExactly(file, header.size, MOST_BLOCK_BYTES);
+      // A block's type has no checksum, and skipping one that is garbled would lose its streets.
+      if (header.type !== 'OSMData' && header.type !== 'OSMHeader') throw new RangeError('unknown block');
       const elements = header.type === 'OSMData' ? elementsIn(blob, position) : [];
-      if (!header.type.startsWith('OSM')) throw new RangeError('unknown block');
       position += 4 + headerBytes + header.size;
       yield { elements, share: position / size };
     } while (position < size);
