@@ -43,11 +43,17 @@ export function PinPicker({ end, city, onConfirm, onBack, ...props }: PinPickerP
   const point = moved?.to ?? start;
   const isOutside = cities.length > 0 && !cityAt(cities, point);
   const isKnownSpot = !moved && isNameEnough(start, point);
-  const { data: spot, isLoading } = useDescribedPoint(isOutside || isKnownSpot ? null : point);
+  const lookup = useDescribedPoint(isOutside || isKnownSpot ? null : point);
+  const { data: spot, isLoading, isError } = lookup;
+  // An unchecked pin may be in the water. Yet a pin must always work, so the rider decides after a second failure.
+  const mustRetry = isError && lookup.errorUpdateCount === 1;
   const label = pinLabel(start, point, spot?.label);
   const obstacle = isOutside ? t('booking.pin.notServed') : spot?.inWater && t('booking.pin.inWater');
   const isElsewhere = city && !cityHolds(city, point);
-  const warning = obstacle || (isElsewhere && t('booking.pin.outside', { city: format.cityName(city) }));
+  const warning =
+    obstacle ||
+    (isElsewhere && t('booking.pin.outside', { city: format.cityName(city) })) ||
+    (isError && t('booking.pin.unchecked'));
 
   return (
     <View style={styles.screen}>
@@ -73,10 +79,12 @@ export function PinPicker({ end, city, onConfirm, onBack, ...props }: PinPickerP
         onHeightChange={setSheetHeight}
         footer={
           <Button
-            label={props.confirmLabel ?? t(`booking.pin.${end}`)}
+            label={mustRetry ? t('common.retry') : (props.confirmLabel ?? t(`booking.pin.${end}`))}
             disabled={moved?.moving || Boolean(obstacle)}
             busy={isLoading}
-            onPress={() => onConfirm({ lat: point.lat, lng: point.lng, label })}
+            onPress={() =>
+              mustRetry ? void lookup.refetch() : onConfirm({ lat: point.lat, lng: point.lng, label })
+            }
           />
         }
       >

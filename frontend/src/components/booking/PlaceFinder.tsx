@@ -17,6 +17,7 @@ interface PlaceFinderProps {
   city: City | undefined;
   /** Results are ranked, and their distance counted, from here. */
   near: Point | null;
+  staysInCity?: boolean;
   /** Where "Set on map" starts. */
   current: PlaceInput;
   onChoose: (place: PlaceInput) => void;
@@ -31,6 +32,7 @@ export function PlaceFinder({
   wording,
   city,
   near,
+  staysInCity,
   current,
   onChoose,
   onBack,
@@ -66,6 +68,7 @@ export function PlaceFinder({
         query={query}
         near={near}
         city={city}
+        staysInCity={staysInCity}
         onSetOnMap={(typed) => setPinStart(typed ? pinForTyped(current, typed) : current)}
         onChoose={(place) => {
           const pin = pinToCheck(place);

@@ -21,6 +21,8 @@ export interface PlaceMatchesProps {
   near: Point | null;
   /** The city that is searched first. */
   city: City | undefined;
+  /** The ride starts at `near`, so it cannot end in another city. */
+  staysInCity?: boolean;
   onChoose: (place: ListedPlace) => void;
   /** `typed` is the name that the rider wants the pin to keep. */
   onSetOnMap: (typed?: string) => void;
@@ -32,9 +34,16 @@ export function SetOnMapRow({ onPress }: { onPress: () => void }): ReactElement 
 }
 
 /** What matches the typed text. Whatever the outcome, the rider can keep that text and place the pin. */
-export function PlaceMatches({ query, near, city, onChoose, onSetOnMap }: PlaceMatchesProps): ReactElement {
+export function PlaceMatches({
+  query,
+  near,
+  city,
+  staysInCity,
+  onChoose,
+  onSetOnMap,
+}: PlaceMatchesProps): ReactElement {
   const { t } = useTranslation();
-  const { data: matches, error, refetch } = usePlaceSearch(query, near, city);
+  const { data: matches, error, refetch } = usePlaceSearch(query, near, city, staysInCity);
   const keepTyped = (
     <ListRow
       icon="create-outline"

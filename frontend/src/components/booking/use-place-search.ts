@@ -18,10 +18,11 @@ async function searchOutwards(
   q: string,
   near: Point | null,
   cityId: string | undefined,
+  staysInCity: boolean,
   signal: AbortSignal,
 ): Promise<Matches> {
   const here = await searchPlaces(near ? { q, lat: near.lat, lng: near.lng } : { q, cityId }, signal);
-  if (!cityId || (near && here.length > 0)) return { q, here, elsewhere: [] };
+  if (!cityId || (near && (staysInCity || here.length > 0))) return { q, here, elsewhere: [] };
   const anywhere = await searchPlaces({ q }, signal);
   return { q, here, elsewhere: anywhere.filter((place) => place.cityId !== cityId) };
 }
@@ -31,6 +32,7 @@ export function usePlaceSearch(
   typed: string,
   near: Point | null,
   city: City | undefined,
+  staysInCity = false,
 ): UseQueryResult<Matches> {
   const [q, setQ] = useState(typed);
   useEffect(() => {
@@ -39,8 +41,8 @@ export function usePlaceSearch(
   }, [typed]);
 
   return useQuery({
-    queryKey: ['places', q, near?.lat, near?.lng, city?.id],
-    queryFn: ({ signal }) => searchOutwards(q, near, city?.id, signal),
+    queryKey: ['places', q, near?.lat, near?.lng, city?.id, staysInCity],
+    queryFn: ({ signal }) => searchOutwards(q, near, city?.id, staysInCity, signal),
     placeholderData: keepPreviousData,
   });
 }

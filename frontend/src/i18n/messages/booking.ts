@@ -68,6 +68,7 @@ export const en = {
     },
     notServed: "We don't serve this spot. Move the pin inside one of our cities.",
     inWater: 'This point is in the water. Move the pin onto land.',
+    unchecked: "We couldn't check this spot. Make sure that a car can reach the pin.",
     outside: 'This point is outside {{city}}.',
   },
   fares: {
@@ -192,6 +193,7 @@ export const fr: typeof en = {
     },
     notServed: 'Ce point n’est pas desservi. Placez le repère dans l’une de nos villes.',
     inWater: 'Ce point est dans l’eau. Placez le repère sur la terre ferme.',
+    unchecked: 'Impossible de vérifier ce point. Assurez-vous qu’une voiture peut y aller.',
     outside: 'Ce point est hors de la zone de {{city}}.',
   },
   fares: {

@@ -38,6 +38,7 @@ export function ChangeDestinationScreen({
         title={t('ride.change.title')}
         city={city}
         near={(ride.startedAt && carAt) || ride.pickup}
+        staysInCity
         current={ride.destination}
         onChoose={choose}
         onBack={navigation.goBack}

@@ -93,6 +93,7 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
         query={typed ?? ''}
         near={near}
         city={city}
+        staysInCity={end === 'destination'}
         onSetOnMap={(name) => navigation.navigate('PickOnMap', { end, typed: name })}
         onChoose={choose}
       >

@@ -205,6 +205,48 @@ test('a pin in the water or outside every city cannot be confirmed', async () =>
   }
 });
 
+describe('a pin whose lookup fails', () => {
+  beforeEach(async () => {
+    await launch(<App />);
+    await tap('Where to?');
+    await tap('Set on map');
+    server.outage = UNREACHABLE;
+    await movePinTo(LOUVRE, { label: 'Paris', inWater: true });
+    expect(screen.queryByRole('button', { name: 'Confirm destination' })).toBeNull();
+  });
+
+  test('is looked up again before it can be confirmed', async () => {
+    server.outage = null;
+    await tap('Retry');
+    expect(screen.getByText(/^This point is in the water/)).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Confirm destination' })).toBeDisabled();
+  });
+
+  test('can be confirmed after a second failure, under a warning', async () => {
+    await tap('Retry');
+    expect(screen.getByText(/^We couldn't check this spot/)).toBeVisible();
+    await tap('Confirm destination');
+    expect(priced()).toMatchObject([{ destination: { lat: LOUVRE.lat } }]);
+  });
+});
+
+test("another city's places are offered as a pickup, and not as the destination of a pickup here", async () => {
+  const far = {
+    ...foundPlace({ ...movedBy(PICKUP, 500_000, 200), label: 'Quinconces' }),
+    cityId: 'bordeaux',
+  };
+  server.on('GET /places', ({ query }) => (query.lat === undefined ? [far] : []));
+  await launch(<App />);
+  await tap('Where to?');
+  await type('Where to?', 'quinconces');
+  expect(screen.getByText('No places found')).toBeVisible();
+  expect(screen.queryByText('In other cities')).toBeNull();
+
+  fireEvent(screen.getByPlaceholderText('Pickup address'), 'focus');
+  await type('Pickup address', 'quinconces');
+  expect(screen.getByText('In other cities')).toBeVisible();
+});
+
 test('a vague fix is not priced until its pin is confirmed', async () => {
   await moveDeviceTo(PICKUP, 3000);
   await launch(<App />);
