@@ -4,6 +4,8 @@ import type { PlaceKind } from '@ride-hailing/domain/vocabulary';
 import { countOf, listAt, stringAt, type Packed } from './packed';
 import type { KnownPlace } from './place';
 import { PlaceGatherer } from './place-gatherer';
+import { kindNamedBy } from './word-meanings';
+import { wordsOf } from './words';
 
 /** What is read of release 1.0.0's index. Spellings past the last place are aliases, kept only as folded words. */
 interface FirstFormat {
@@ -24,6 +26,8 @@ const KINDS =
     ' ',
   ) as PlaceKind[];
 
+const AIRLINE_CODE = /^[a-z]{3}$/;
+
 function aliasesByPlace(old: FirstFormat): Map<number, string[]> {
   const aliases = new Map<number, string[]>();
   for (let spelling = countOf(old.names); spelling < old.placeOfSpelling.length; spelling++) {
@@ -32,6 +36,14 @@ function aliasesByPlace(old: FirstFormat): Map<number, string[]> {
     aliases.set(id, [...(aliases.get(id) ?? []), words.join(' ')]);
   }
   return aliases;
+}
+
+/** That release took a railway station with an airline code for a terminal, which "airport" would now find first. */
+export function withTrueKind(place: KnownPlace): KnownPlace {
+  const { kind, name, aliases = [], approximate } = place;
+  if (kind !== 'airport' || approximate || !aliases.some((alias) => AIRLINE_CODE.test(alias))) return place;
+  const isNamedSo = [name, ...aliases].flatMap(wordsOf).some((word) => kindNamedBy(word) === 'airport');
+  return isNamedSo ? place : { ...place, kind: 'station' };
 }
 
 /** That release kept each house as a place named "12 Rue Pasteur". Here they go back to their streets. */
@@ -53,7 +65,7 @@ export function placesInFirstFormat(bytes: Buffer): KnownPlace[] {
       const [lat, lng, importance] = [old.lats[id]!, old.lngs[id]!, old.importances[id]!];
       const approximate = old.approximates[id] === 1;
       gatherer.addPlace(
-        { lat, lng, name, kind: KINDS[old.kinds[id]!]!, importance, aliases, approximate },
+        withTrueKind({ lat, lng, name, kind: KINDS[old.kinds[id]!]!, importance, aliases, approximate }),
         0,
       );
     }

@@ -8,6 +8,7 @@ import { createLog } from '../../platform/log';
 import { packagePath } from '../../platform/paths';
 import { SEED_CITIES } from '../seed-cities';
 import { describePoint } from './describe-point';
+import { withTrueKind } from './first-places-format';
 import { loadPlaces, PLACES_FILE } from './places-file';
 import { searchPlaces } from './search-places';
 
@@ -48,4 +49,12 @@ test('a city imported by 1.0.0 keeps all it had and gains the new search, conver
       rmSync(join(folder, 'places.bin'), { force: true });
     }
   }
+});
+
+test.each([
+  ['Antwerpen-Centraal', ['zwe'], 'station'],
+  ['Luchthaven Antwerpen', ['anr'], 'airport'],
+  ['Terminal 2', [], 'airport'],
+])("1.0.0's airport %s (%s) is a %s", (name, aliases, kind) => {
+  expect(withTrueKind({ ...city.centre, name, aliases, kind: 'airport', importance: 1 }).kind).toBe(kind);
 });
