@@ -74,6 +74,7 @@ export const CALLER_SCENES: Record<string, Stage> = {
   'GET /account/places': asRider(),
   'PUT /account/places/:kind': asRider(() => ({ params: { kind: 'HOME' }, body: PARIS })),
   'DELETE /account/places/:kind': asRider(() => ({ params: { kind: 'HOME' } })),
+  'GET /account/deleted-trips': asRider(),
   'GET /referrals': asRider(),
   'GET /standing': asRider(() => ({ query: { currency: 'EUR' } })),
   'GET /balance': asRider(() => ({ query: { role: 'DRIVER', cursor: 1000 } })),

@@ -11,6 +11,7 @@ import type { Http } from '../platform/http/create-http';
 import { serve } from '../platform/http/serve';
 import { acceptReferralCode } from '../referrals/accept-code';
 import { rides } from '../rides/tables';
+import { deletedTripsOf } from './deleted-trips';
 import { describeUser } from './describe-user';
 import { removeSavedPlace, savedPlacesOf, savePlace } from './saved-places';
 
@@ -44,6 +45,7 @@ export function registerProfileRoutes(app: Http, ctx: ProfileContext): void {
   serve(app, 'PATCH /account', ({ identity, body }) =>
     ctx.db.transaction((tx) => changeAccount(ctx, tx, identity.userId, body)),
   );
+  serve(app, 'GET /account/deleted-trips', ({ identity }) => deletedTripsOf(ctx.db, identity.userId));
   serve(app, 'GET /account/places', ({ identity }) => savedPlacesOf(ctx.db, identity.userId));
   serve(app, 'PUT /account/places/:kind', ({ identity, params, body }) =>
     ctx.db.transaction((tx) => savePlace(tx, identity.userId, params.kind, body)),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_LABEL_LENGTH } from '../text-limits';
 import { SAVED_PLACE_KINDS } from '../vocabulary';
-import { Place, Point, text } from './common';
+import { Id, Place, Point, text } from './common';
 
 export const SavedPlaceParams = z.object({ kind: z.enum(SAVED_PLACE_KINDS) });
 
@@ -12,3 +12,8 @@ export const SavedPlace = Place.extend(SavedPlaceParams.shape);
 export type SavedPlace = z.infer<typeof SavedPlace>;
 
 export const SavedPlaces = z.array(SavedPlace);
+
+export const DeletedTrip = z.object({ id: Id, pickup: Point, destination: Point });
+export type DeletedTrip = z.infer<typeof DeletedTrip>;
+
+export const DeletedTrips = z.array(DeletedTrip);

@@ -1,4 +1,5 @@
 import type { Place } from '@ride-hailing/domain/api/common';
+import type { DeletedTrip } from '@ride-hailing/domain/api/saved-places';
 import { metresBetween, type Point } from '@ride-hailing/domain/geo';
 import { SAME_PLACE_M } from '@ride-hailing/domain/service-area';
 import { array, nullable, string, type } from 'superstruct';
@@ -13,11 +14,18 @@ export interface RecentPlace extends Place {
   approximate?: boolean;
 }
 
-/** Newest first, kept on this phone only. */
-export const useRecentPlaces = createSavedStore<{ places: RecentPlace[]; lastCityId: string | null }>(
+interface RecentPlaces {
+  /** Newest first, kept on this phone only. */
+  places: RecentPlace[];
+  lastCityId: string | null;
+  /** A deleted trip clears its ends once, so that a place chosen again afterwards stays. */
+  forgottenTripIds: string[];
+}
+
+export const useRecentPlaces = createSavedStore<RecentPlaces>(
   'recent-places',
-  { places: [], lastCityId: null },
-  { places: array(type(PLACE)), lastCityId: nullable(string()) },
+  { places: [], lastCityId: null, forgottenTripIds: [] },
+  { places: array(type(PLACE)), lastCityId: nullable(string()), forgottenTripIds: array(string()) },
   // Version 0 kept the one point of a whole street or town as if it were a door.
   ({ places }: { places: RecentPlace[] }) => ({
     places: places.map((place) => ({ ...place, approximate: true })),
@@ -33,6 +41,13 @@ export function forgetPlaces(...points: Point[]): void {
   useRecentPlaces.setState(({ places }) => ({
     places: places.filter((place) => points.every((point) => metresBetween(place, point) >= SAME_PLACE_M)),
   }));
+}
+
+export function forgetTrip({ id, pickup, destination }: DeletedTrip): void {
+  const { forgottenTripIds } = useRecentPlaces.getState();
+  if (forgottenTripIds.includes(id)) return;
+  forgetPlaces(pickup, destination);
+  useRecentPlaces.setState({ forgottenTripIds: [...forgottenTripIds, id] });
 }
 
 export function rememberPlace({ lat, lng, label, district }: RecentPlace): void {

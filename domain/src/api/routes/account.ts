@@ -1,7 +1,7 @@
 import * as api from '../accounts';
 import { Done } from '../common';
 import type { RouteSpecs } from '../route';
-import { PlaceToSave, SavedPlaceParams, SavedPlaces } from '../saved-places';
+import { DeletedTrips, PlaceToSave, SavedPlaceParams, SavedPlaces } from '../saved-places';
 
 export const ACCOUNT_ROUTES = {
   'POST /auth/otp/request': {
@@ -46,6 +46,10 @@ export const ACCOUNT_ROUTES = {
     summary: 'Remove Home or Work',
     params: SavedPlaceParams,
     reply: SavedPlaces,
+  },
+  'GET /account/deleted-trips': {
+    summary: 'The ends of the latest trips that the caller deleted, for their phones to forget',
+    reply: DeletedTrips,
   },
   'GET /referrals': { summary: "The caller's code and rewards", reply: api.Referrals },
 } satisfies RouteSpecs;

@@ -2,8 +2,10 @@ import type { City, FoundPlace } from '@ride-hailing/domain/api/areas';
 import { metresBetween, type Point } from '@ride-hailing/domain/geo';
 import { cityHolds, SAME_PLACE_M } from '@ride-hailing/domain/service-area';
 import { skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { fetchSuggestedPlaces } from '../../services/api/areas';
-import { useRecentPlaces, type RecentPlace } from '../../store/recent-places';
+import { fetchDeletedTrips } from '../../services/api/saved-places';
+import { forgetTrip, useRecentPlaces, type RecentPlace } from '../../store/recent-places';
 import { useSavedPlaces } from './use-saved-places';
 
 export type ListedPlace = FoundPlace | RecentPlace;
@@ -15,8 +17,15 @@ interface PlaceShortcuts {
   isLoading: boolean;
 }
 
+/** A trip may have been deleted on another phone. */
+function useForgettingDeletedTrips(): void {
+  const { data: trips } = useQuery({ queryKey: ['deleted-trips'], queryFn: fetchDeletedTrips });
+  useEffect(() => trips?.forEach(forgetTrip), [trips]);
+}
+
 /** At most `most` places that a ride from `from` could go to. Without a city, the recent ones of every city. */
 export function usePlaceShortcuts(city: City | undefined, from: Point | null, most: number): PlaceShortcuts {
+  useForgettingDeletedTrips();
   const { data: known = [], isLoading } = useQuery({
     queryKey: ['suggested-places', city?.id],
     queryFn: city ? () => fetchSuggestedPlaces(city.id) : skipToken,

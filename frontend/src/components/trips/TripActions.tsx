@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hideRide } from '../../services/api/rides';
 import { draftAgain } from '../../store/booking-draft';
-import { forgetPlaces } from '../../store/recent-places';
+import { forgetTrip } from '../../store/recent-places';
 import { ActionDialog } from '../kit/ActionDialog';
 import { ListRow } from '../kit/ListRow';
 import { Stack } from '../kit/Stack';
@@ -23,7 +23,7 @@ export function TripActions({ ride }: { ride: Ride }): ReactElement {
 
   const remove = async (): Promise<void> => {
     await hideRide(ride.id);
-    forgetPlaces(ride.pickup, ride.destination);
+    forgetTrip(ride);
     showToast(t('trips.detail.deleted'));
     navigation.goBack();
   };

@@ -114,6 +114,20 @@ describe('Trips', () => {
   });
 });
 
+test('a trip deleted on another phone leaves the shortcuts, until its place is chosen again', async () => {
+  const { id, pickup, destination } = tripTo('Orly');
+  server.on('GET /account/deleted-trips', () => [{ id, pickup, destination }]);
+  rememberPlace(destination);
+  await launch(<App />);
+  expect(useRecentPlaces.getState().places).toEqual([]);
+
+  await act(async () => rememberPlace(destination));
+  await kill();
+  await launch(<App />);
+  expect(server.callsTo('GET /account/deleted-trips')).toHaveLength(2);
+  expect(useRecentPlaces.getState().places).toMatchObject([{ label: 'Orly' }]);
+});
+
 describe('Referral', () => {
   beforeEach(async () => {
     const totals = [

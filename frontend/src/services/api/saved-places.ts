@@ -1,10 +1,14 @@
-import type { PlaceToSave, SavedPlace } from '@ride-hailing/domain/api/saved-places';
+import type { DeletedTrip, PlaceToSave, SavedPlace } from '@ride-hailing/domain/api/saved-places';
 import type { SavedPlaceKind } from '@ride-hailing/domain/vocabulary';
 import { QUERY_KEYS, queryClient } from '../query-client';
 import { signedCall } from '../signed-call';
 
 export function fetchSavedPlaces(): Promise<SavedPlace[]> {
   return signedCall('GET /account/places');
+}
+
+export function fetchDeletedTrips(): Promise<DeletedTrip[]> {
+  return signedCall('GET /account/deleted-trips');
 }
 
 export async function savePlace(kind: SavedPlaceKind, body: PlaceToSave): Promise<void> {
