@@ -4,7 +4,7 @@ import type { PlatformContext } from '../platform/context';
 import { callGateway } from '../platform/webhook';
 import type { RideAnnouncement } from '../rides/context';
 import { findRide } from '../rides/store/find-ride';
-import { onNews } from './on-news';
+import { onRideEvent } from './on-ride-event';
 import { describeCar, titleOf, type Alert } from './wording';
 
 const GATEWAY_TIMEOUT_MS = 5000;
@@ -66,7 +66,7 @@ export function pushAlerts(ctx: PlatformContext, url: string): void {
   ctx.bus.subscribe('offer-made', ({ driverId, rideId }, isOwn) => {
     if (isOwn) void ctx.jobs.start('alert a driver', () => alertDriver(driverId, rideId, 'OFFER'));
   });
-  onNews(ctx.bus, (ride) => {
+  onRideEvent(ctx.bus, (ride) => {
     const { rideId, riderId, driverId } = ride;
     const { rider, driver } = alertsFor(ride);
     if (rider && riderId) void ctx.jobs.start('alert a rider', () => alertRider(riderId, rideId, rider));

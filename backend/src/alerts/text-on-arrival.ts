@@ -3,7 +3,7 @@ import { devicesOf } from '../accounts/devices';
 import { DEAD_LINK_MS, socketsOf } from '../platform/realtime';
 import { findRide } from '../rides/store/find-ride';
 import type { AlertsContext } from './context';
-import { onNews } from './on-news';
+import { onRideEvent } from './on-ride-event';
 import { describeCar, titleOf } from './wording';
 
 /** Also how long the other nodes get to say that they hold the rider's socket. */
@@ -36,7 +36,7 @@ export function textOnArrival(ctx: AlertsContext): void {
     ctx.bus.publish('rider-sought', { riderId });
   }
 
-  onNews(ctx.bus, ({ event, riderId, rideId }) => {
+  onRideEvent(ctx.bus, ({ event, riderId, rideId }) => {
     if (event === 'ARRIVED' && riderId) seek(riderId, { rideId, arrivedAt: ctx.clock.now() });
   });
   ctx.bus.subscribe('rider-sought', (rider) => {
