@@ -4,7 +4,7 @@ import { isoTime } from '../platform/clock';
 import type { CardVault, Order, SetupOrder } from './card-vault';
 import type { VaultContext } from './context';
 import { readAnswer } from './read-answer';
-import { isStillNeeded } from './remove-cards';
+import { isSaved, isStillNeeded } from './remove-cards';
 import type { CallRow } from './tables';
 import { resendsUntil, type News } from './vault-calls';
 
@@ -43,7 +43,7 @@ async function dispatch(ctx: VaultContext, vault: CardVault, call: CallRow): Pro
       return { status: 'SUCCEEDED' };
     case 'REMOVE_CARD':
       if (await isStillNeeded(ctx.db, providerRef)) return { status: 'PENDING' };
-      await vault.removeCard!(providerRef);
+      if (!(await isSaved(ctx.db, providerRef))) await vault.removeCard!(providerRef);
       return { status: 'SUCCEEDED' };
   }
 }

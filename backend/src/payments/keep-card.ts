@@ -22,7 +22,7 @@ export async function keepCard(ctx: VaultContext, tx: Transaction, call: CallRow
 
   const twin = (await cardsOf(tx, userId)).find((saved) => PRINTED.every((key) => saved[key] === card[key]));
   const saved = { cardId: twin?.id ?? newId(), alreadySaved: twin !== undefined };
-  if (twin) await removeAtProvider(ctx, tx, card.providerRef);
+  if (twin) removeAtProvider(ctx, tx, card.providerRef);
   else await tx.orm.insert(cards).values({ ...card, id: saved.cardId, userId, isFavorite: false });
   await tx.orm.update(vaultCalls).set({ saved }).where(eq(vaultCalls.id, call.id));
 }

@@ -7,11 +7,14 @@ import { openCall } from './vault-calls';
 
 export type Remover = Pick<VaultContext, 'vault' | 'clock'>;
 
-/** Has the provider forget a card, unless it gave the same reference for one that is still saved. */
-export async function removeAtProvider(ctx: Remover, tx: Transaction, providerRef: string): Promise<void> {
-  if (!ctx.vault?.removeCard || (await tx.orm.$count(cards, eq(cards.providerRef, providerRef))) > 0) return;
-  const now = ctx.clock.now();
-  openCall(tx, now, { type: 'REMOVE_CARD', providerRef, retryAt: now });
+export function removeAtProvider({ vault, clock }: Remover, tx: Transaction, providerRef: string): void {
+  const now = clock.now();
+  if (vault?.removeCard) openCall(tx, now, { type: 'REMOVE_CARD', providerRef, retryAt: now });
+}
+
+/** A provider may give the same reference each time that a card is saved. */
+export async function isSaved(executor: Executor, providerRef: string): Promise<boolean> {
+  return (await executor.orm.$count(cards, eq(cards.providerRef, providerRef))) > 0;
 }
 
 /** A removal waits for the calls that may have to be sent to the card again. */
@@ -26,7 +29,7 @@ export async function isStillNeeded(executor: Executor, providerRef: string): Pr
 
 export async function removeCards(ctx: Remover, tx: Transaction, chosen: SQL): Promise<void> {
   for (const { providerRef } of await tx.orm.delete(cards).where(chosen).returning())
-    await removeAtProvider(ctx, tx, providerRef);
+    removeAtProvider(ctx, tx, providerRef);
 }
 
 /** For an account that is being deleted. */

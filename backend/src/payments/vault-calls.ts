@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@ride-hailing/domain/timi
 import { and, eq, getTableColumns, lte } from 'drizzle-orm';
 import type { Executor, Transaction } from '../platform/database/database';
 import { statement } from '../platform/database/statement';
-import { newId } from '../platform/ids';
+import { isId, newId } from '../platform/ids';
 import type { CardVault, Earlier, SavedCard } from './card-vault';
 import type { VaultContext } from './context';
 import { IS_OPEN_CALL, vaultCalls, type CallRow } from './tables';
@@ -75,7 +75,7 @@ export function openCall(
 }
 
 export async function findCall(executor: Executor, callId: string): Promise<CallRow | undefined> {
-  return (await selectCall(executor, { id: callId }))[0];
+  return isId(callId) ? (await selectCall(executor, { id: callId }))[0] : undefined;
 }
 
 export function callsOfRide(executor: Executor, rideId: string): Promise<CallRow[]> {

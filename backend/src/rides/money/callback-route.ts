@@ -5,7 +5,6 @@ import { readAnswer } from '../../payments/read-answer';
 import { findCall } from '../../payments/vault-calls';
 import { PUBLIC } from '../../platform/http/access';
 import type { Http } from '../../platform/http/create-http';
-import { isId } from '../../platform/ids';
 import { pursueCall } from './collect-charge';
 import type { ChargingContext } from './context';
 import { recordNews } from './record-news';
@@ -32,7 +31,7 @@ export function registerCallbackRoute(scope: Http, ctx: ChargingContext): void {
     }
     for (const answer of answers) {
       // The provider's account may serve other programs too.
-      const call = isId(answer.idempotencyKey) && (await findCall(ctx.db, answer.idempotencyKey));
+      const call = await findCall(ctx.db, answer.idempotencyKey);
       if (!call) continue;
       const next = await ctx.db.transaction((tx) => recordNews(ctx, tx, call, readAnswer(call, answer)));
       if (next) await pursueCall(ctx, next);

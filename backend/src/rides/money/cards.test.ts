@@ -216,6 +216,17 @@ describe('saving a card', () => {
     });
   });
 
+  test('again just after deleting it does not remove it at a provider that reuses references', async () => {
+    const rider = await newRider(server);
+    const id = await addCard(rider);
+    const [card] = await cardsOf(rider);
+    await rider.send('DELETE', `/payment-methods/${id}`);
+    vault.addCard = async () => card;
+    await addCard(rider);
+    await server.advance(5000);
+    expect([(await cardsOf(rider)).length, testBank.removedCards.has(card.providerRef)]).toEqual([1, false]);
+  });
+
   test('tells an unreachable vault from a refusal', async () => {
     const rider = await newRider(server);
     const save = async () => (await rider.post('/payment-methods', typed(CHECKED))).body.code;

@@ -157,6 +157,8 @@ async function letAllSettle() {
 async function play(begin: () => Promise<Story>, killAfter?: number) {
   const story = await begin();
   const stale = await callbacks();
+  // Renewing a token takes the database.
+  for (const person of story.people) await person.token();
   if (killAfter) server.lifeline().cutAfter(killAfter);
   const { length: queries } = await server.lifeline().queriesDuring(story.step);
   if (killAfter) {
@@ -193,6 +195,7 @@ test(
   async () => {
     const town = await MoneyTown.open(server, dice, new Set(), 'paris');
     town.interrupt = async (step, people) => {
+      for (const person of people) await person.token();
       server.lifeline().cutAfter(Math.ceil(dice.between(0, 30)));
       losesCalls = true;
       await step();
