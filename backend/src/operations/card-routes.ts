@@ -12,7 +12,7 @@ import type { Http } from '../platform/http/create-http';
 import { serve } from '../platform/http/serve';
 import { pursueCall } from '../rides/money/collect-charge';
 import type { ChargingContext } from '../rides/money/context';
-import { recordNews } from '../rides/money/record-news';
+import { recordReport } from '../rides/money/record-report';
 import { openRefunds } from '../rides/money/refund-ride';
 import { rideView } from '../rides/ride-view';
 import { findRide } from '../rides/store/find-ride';
@@ -32,7 +32,7 @@ async function recordOutcome(
   if (call.type === 'SAVE_CARD') throw new Refusal('NOT_FOUND');
   if (call.state === outcome) return;
   if (call.state !== 'PENDING') throw new Refusal('EDITED_MEANWHILE');
-  const next = await recordNews(ctx, tx, call, { status: outcome }, { actor: 'OPERATIONS', note });
+  const next = await recordReport(ctx, tx, call, { status: outcome }, { actor: 'OPERATIONS', note });
   if ((await findCall(tx, callId))!.state !== outcome) throw new Refusal('EDITED_MEANWHILE');
   await logChange(ctx, tx, 'RECORD_CHARGE', { id: call.rideId ?? undefined, callId, outcome });
   return next;

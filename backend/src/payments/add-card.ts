@@ -36,8 +36,8 @@ async function checkMaySave(
 }
 
 async function inquire(ctx: PaymentsContext, call: CallRow, inquiry: Inquiry): Promise<CallRow> {
-  await askVault(ctx, call, inquiry, (asked, news) =>
-    ctx.db.transaction((tx) => keepCard(ctx, tx, asked, news)),
+  await askVault(ctx, call, inquiry, (asked, report) =>
+    ctx.db.transaction((tx) => keepCard(ctx, tx, asked, report)),
   );
   return (await findCall(ctx.db, call.id))!;
 }

@@ -6,7 +6,7 @@ import type { VaultContext } from './context';
 import { readAnswer } from './read-answer';
 import { isSaved, isStillNeeded } from './remove-cards';
 import type { CallRow } from './tables';
-import { resendsUntil, type News } from './vault-calls';
+import { resendsUntil, type CallReport } from './vault-calls';
 
 /** Short enough for the app, which waits 8 s, to get a reply. */
 const VAULT_WAIT_MS = 5000;
@@ -49,7 +49,7 @@ async function dispatch(ctx: VaultContext, vault: CardVault, call: CallRow): Pro
 }
 
 /** One way to learn how a call stands. It rejects if the vault does not say. */
-export type Inquiry = (ctx: VaultContext, vault: CardVault, call: CallRow) => Promise<News>;
+export type Inquiry = (ctx: VaultContext, vault: CardVault, call: CallRow) => Promise<CallReport>;
 
 export const send: Inquiry = async (ctx, vault, call) => readAnswer(call, await dispatch(ctx, vault, call));
 
@@ -68,8 +68,8 @@ export const followUp: Inquiry = async (ctx, vault, call) => {
   });
   const now = ctx.clock.now();
   if (found && found.status !== 'NOT_FOUND') {
-    const news = readAnswer(call, found);
-    return news.status === 'NEEDS_PAYER' && now >= expiresAt! ? { ...news, status: 'EXPIRED' } : news;
+    const report = readAnswer(call, found);
+    return report.status === 'NEEDS_PAYER' && now >= expiresAt! ? { ...report, status: 'EXPIRED' } : report;
   }
   if (now >= resendsUntil(call, vault))
     return { status: found || type === 'SAVE_CARD' ? 'EXPIRED' : 'PENDING' };
@@ -77,8 +77,8 @@ export const followUp: Inquiry = async (ctx, vault, call) => {
   return type === 'SAVE_CARD' || state === 'NEEDS_PAYER' ? { status: 'PENDING' } : send(ctx, vault, call);
 };
 
-/** Stores news with all that follows from it, and gives the call to make next, if there is one. */
-export type Recorder = (call: CallRow, news: News) => Promise<CallRow | void>;
+/** Stores a report with all that follows from it, and gives the call to make next, if there is one. */
+export type Recorder = (call: CallRow, report: CallReport) => Promise<CallRow | void>;
 
 /**
  * Inquires outside any transaction, records what it learns, and goes on with any next call. It resolves within 5 s,
@@ -91,16 +91,16 @@ export function askVault(
   record: Recorder,
 ): Promise<void> {
   async function pursue(vault: CardVault, call: CallRow, inquire: Inquiry): Promise<void> {
-    const news = await inquire(ctx, vault, call).catch((error: unknown) => {
+    const report = await inquire(ctx, vault, call).catch((error: unknown) => {
       ctx.log.warn(
         { err: error, callId: call.id, type: call.type },
         'the outcome of a vault call is unknown',
       );
     });
-    if (!news) return;
+    if (!report) return;
     let next: CallRow | undefined;
     await ctx.jobs.start("record the vault's answer", async () => {
-      next = (await record(call, news)) ?? undefined;
+      next = (await record(call, report)) ?? undefined;
     });
     if (next) await pursue(vault, next, send);
   }

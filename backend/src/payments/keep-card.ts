@@ -7,15 +7,20 @@ import { cardsOf } from './methods';
 import { lockPayer } from './payer-lock';
 import { removeAtProvider } from './remove-cards';
 import { cards, vaultCalls, type CallRow } from './tables';
-import { noteNews, type News } from './vault-calls';
+import { noteReport, type CallReport } from './vault-calls';
 
 const PRINTED = ['brand', 'last4', 'expMonth', 'expYear'] satisfies (keyof SavedCard)[];
 
-/** Records news of a card being saved. A card that the account has already, or whose account is gone, is not kept. */
-export async function keepCard(ctx: VaultContext, tx: Transaction, call: CallRow, news: News): Promise<void> {
+/** Records a report of a card being saved. A card that the account has already, or whose account is gone, is not kept. */
+export async function keepCard(
+  ctx: VaultContext,
+  tx: Transaction,
+  call: CallRow,
+  report: CallReport,
+): Promise<void> {
   if (call.payerId) lockPayer(tx, call.payerId);
-  const known = await noteNews(tx, ctx.clock.now(), call.id, news);
-  const { card } = news;
+  const known = await noteReport(tx, ctx.clock.now(), call.id, report);
+  const { card } = report;
   if (!known || !card) return;
   const userId = known.payerId;
   if (!userId) return removeAtProvider(ctx, tx, card.providerRef);

@@ -14,7 +14,7 @@ import { keepHoldFor, letHoldGo, unusedHoldOf } from './holds';
 import type { SavedMethod } from './methods';
 import { lockPayer } from './payer-lock';
 import type { CallRow } from './tables';
-import { findCall, noteNews, openCall } from './vault-calls';
+import { findCall, noteReport, openCall } from './vault-calls';
 
 interface Wanted {
   payerId: string;
@@ -51,8 +51,8 @@ export async function claimHold(
 
 async function inquire(ctx: VaultContext, hold: CallRow, inquiry: Inquiry): Promise<CallRow> {
   if (!isOpen(hold.state)) return hold;
-  await askVault(ctx, hold, inquiry, async ({ id }, news) => {
-    await ctx.db.transaction((tx) => noteNews(tx, ctx.clock.now(), id, news));
+  await askVault(ctx, hold, inquiry, async ({ id }, report) => {
+    await ctx.db.transaction((tx) => noteReport(tx, ctx.clock.now(), id, report));
   });
   return (await findCall(ctx.db, hold.id))!;
 }

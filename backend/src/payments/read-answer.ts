@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { CallRow } from './tables';
-import type { News } from './vault-calls';
+import type { CallReport } from './vault-calls';
 
 const Card = z.object({
   providerRef: z.coerce.string(),
@@ -23,7 +23,7 @@ const Answer = z.discriminatedUnion('status', [
 ]);
 
 /** Throws on what is not an answer to this call, which leaves its outcome unknown. */
-export function readAnswer(call: CallRow, given: unknown): News {
+export function readAnswer(call: CallRow, given: unknown): CallReport {
   const answer = Answer.parse(given);
   if (answer.status === 'SUCCEEDED' && call.type === 'SAVE_CARD' && !answer.card)
     throw new Error('The vault saved a card and did not describe it.');

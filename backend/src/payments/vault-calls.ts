@@ -1,4 +1,4 @@
-import { isNews, type VaultCallState } from '@ride-hailing/domain/payment/vault-calls';
+import { movesForward, type VaultCallState } from '@ride-hailing/domain/payment/vault-calls';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@ride-hailing/domain/timings';
 import { and, eq, getTableColumns, lte } from 'drizzle-orm';
 import type { Executor, Transaction } from '../platform/database/database';
@@ -19,7 +19,7 @@ const PAGE_LIFE_MS: Partial<Record<CallRow['type'], number>> = {
 const USABLE_KEY_LIFE = 0.95;
 
 /** What has been learned of a call. */
-export interface News {
+export interface CallReport {
   status: VaultCallState;
   reference?: string;
   actionUrl?: string;
@@ -95,20 +95,20 @@ export function resendsUntil(call: CallRow, vault: CardVault | undefined): numbe
   );
 }
 
-/** Writes news on a call, and returns the call as it was before, or nothing if this was known already. */
-export async function noteNews(
+/** Writes a report on a call, and returns the call as it was before, or nothing if this was known already. */
+export async function noteReport(
   tx: Transaction,
   now: number,
   callId: string,
-  news: News,
+  report: CallReport,
 ): Promise<CallRow | undefined> {
   const known = (await selectLocked(tx, { id: callId }))[0]!;
-  const moves = isNews(known.state, news.status);
-  const learned = { ...known, reference: known.reference ?? news.reference ?? null };
+  const moves = movesForward(known.state, report.status);
+  const learned = { ...known, reference: known.reference ?? report.reference ?? null };
   if (moves) {
-    learned.state = news.status;
-    learned.actionUrl ??= news.actionUrl ?? null;
-    learned.expiresAt &&= Math.min(learned.expiresAt, news.expiresAt ?? Infinity);
+    learned.state = report.status;
+    learned.actionUrl ??= report.actionUrl ?? null;
+    learned.expiresAt &&= Math.min(learned.expiresAt, report.expiresAt ?? Infinity);
     // A hold that comes to stand after it was given up is of use to nobody.
     if (known.type === 'HOLD') learned.releaseAt ??= now;
   }

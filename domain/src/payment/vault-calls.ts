@@ -21,8 +21,8 @@ export function isOpen(state: VaultCallState): boolean {
   return state === 'PENDING' || state === 'NEEDS_PAYER';
 }
 
-/** Answers come repeated and in any order, so a call only moves forward. Success is news even after a refusal: money moved. */
-export function isNews(known: VaultCallState, heard: VaultCallState): boolean {
+/** Answers come repeated and in any order, so a call only moves forward. Success counts even after a refusal: money moved. */
+export function movesForward(known: VaultCallState, heard: VaultCallState): boolean {
   if (heard === known || heard === 'PENDING') return false;
   return isOpen(known) || heard === 'SUCCEEDED';
 }

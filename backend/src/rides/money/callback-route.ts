@@ -7,7 +7,7 @@ import { PUBLIC } from '../../platform/http/access';
 import type { Http } from '../../platform/http/create-http';
 import { pursueCall } from './collect-charge';
 import type { ChargingContext } from './context';
-import { recordNews } from './record-news';
+import { recordReport } from './record-report';
 
 const BODY_LIMIT_BYTES = 1024 * 1024;
 
@@ -33,7 +33,7 @@ export function registerCallbackRoute(scope: Http, ctx: ChargingContext): void {
       // The provider's account may serve other programs too.
       const call = await findCall(ctx.db, answer.idempotencyKey);
       if (!call) continue;
-      const next = await ctx.db.transaction((tx) => recordNews(ctx, tx, call, readAnswer(call, answer)));
+      const next = await ctx.db.transaction((tx) => recordReport(ctx, tx, call, readAnswer(call, answer)));
       if (next) await pursueCall(ctx, next);
     }
     return DONE;

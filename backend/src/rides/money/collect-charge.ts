@@ -7,14 +7,14 @@ import { findRide } from '../store/find-ride';
 import type { RideRow } from '../tables';
 import type { Changed } from './change-payment';
 import type { ChargingContext } from './context';
-import { recordNews } from './record-news';
+import { recordReport } from './record-report';
 
 const PAUSE_MS = 5000;
 const PARALLEL_CALLS = 20;
 
 export function pursueCall(ctx: ChargingContext, call: CallRow, inquiry: Inquiry = send): Promise<void> {
-  return askVault(ctx, call, inquiry, (asked, news) =>
-    ctx.db.transaction((tx) => recordNews(ctx, tx, asked, news)),
+  return askVault(ctx, call, inquiry, (asked, report) =>
+    ctx.db.transaction((tx) => recordReport(ctx, tx, asked, report)),
   );
 }
 

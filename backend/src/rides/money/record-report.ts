@@ -3,7 +3,7 @@ import { isOpen } from '@ride-hailing/domain/payment/vault-calls';
 import { letHoldGo } from '../../payments/holds';
 import { keepCard } from '../../payments/keep-card';
 import type { CallRow } from '../../payments/tables';
-import { noteNews, type News } from '../../payments/vault-calls';
+import { noteReport, type CallReport } from '../../payments/vault-calls';
 import type { Transaction } from '../../platform/database/database';
 import { changePayment } from './change-payment';
 import type { ChargingContext } from './context';
@@ -11,7 +11,7 @@ import type { ChargingContext } from './context';
 /** Staff who record an outcome, and what they wrote. */
 type Staff = { actor: 'OPERATIONS'; note?: string };
 
-function commandFor(known: CallRow, { status }: News, byStaff: boolean): RideCommand {
+function commandFor(known: CallRow, { status }: CallReport, byStaff: boolean): RideCommand {
   const answer = { amountMinor: known.amountMinor!, isLate: !isOpen(known.state) };
   if (known.type === 'REFUND')
     return { ...answer, type: 'REFUND_ANSWERED', succeeded: status === 'SUCCEEDED' };
@@ -25,24 +25,24 @@ function commandFor(known: CallRow, { status }: News, byStaff: boolean): RideCom
  * The one way that the vault's word counts, whether it was an answer, a look-up, a callback or staff's reading. Returns
  * the call to send once the transaction has committed, if one follows.
  */
-export async function recordNews(
+export async function recordReport(
   ctx: ChargingContext,
   tx: Transaction,
   call: CallRow,
-  news: News,
+  report: CallReport,
   by?: Staff,
 ): Promise<CallRow | void> {
   const now = ctx.clock.now();
-  if (call.type === 'SAVE_CARD') return keepCard(ctx, tx, call, news);
+  if (call.type === 'SAVE_CARD') return keepCard(ctx, tx, call, report);
   const movesMoney = call.type === 'CHARGE' || call.type === 'CAPTURE' || call.type === 'REFUND';
-  if (!movesMoney || isOpen(news.status)) return void (await noteNews(tx, now, call.id, news));
+  if (!movesMoney || isOpen(report.status)) return void (await noteReport(tx, now, call.id, report));
 
   const { charge } = await changePayment(ctx, tx, call.rideId!, async (ride) => {
-    const known = await noteNews(tx, now, call.id, news);
+    const known = await noteReport(tx, now, call.id, report);
     if (!known) return ride;
-    if (call.type === 'CAPTURE' && news.status !== 'SUCCEEDED')
+    if (call.type === 'CAPTURE' && report.status !== 'SUCCEEDED')
       letHoldGo(tx, now, call.about!.idempotencyKey);
-    return { command: commandFor(known, news, by !== undefined), event: by, after: call };
+    return { command: commandFor(known, report, by !== undefined), event: by, after: call };
   });
   return charge;
 }
