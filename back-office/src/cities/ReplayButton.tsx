@@ -38,7 +38,7 @@ function Replay({ body, currency }: ReplayProps): ReactNode {
             rows={rides > 0 ? FIGURES : []}
             empty={t('replay.none')}
             columns={[
-              { title: t('replay.figure'), cell: (figure) => t(`replay.${figure}`) },
+              { title: t('replay.figure'), cell: (figure) => <strong>{t(`replay.${figure}`)}</strong> },
               {
                 title: t('replay.billed'),
                 kind: 'figure',

@@ -7,6 +7,7 @@ import { Notice } from '../kit/Notice';
 import { Text } from '../kit/Text';
 import { fareRows } from '../ride/receipt-rows';
 import { AmountRows } from '../ride/AmountRows';
+import { leastFare } from './fare-notes';
 
 interface PriceSheetProps {
   option: FareOption;
@@ -20,6 +21,7 @@ export function PriceSheet({ option, estimate, onClose }: PriceSheetProps): Reac
   const { rates, lines, estimateLow, estimateHigh } = option;
   const money = (amount: number): string => format.money(amount, estimate.currency);
   const trip = { ...(option.route ?? estimate), rates };
+  const sumLabel = t(rates.flatFare ? 'summary.receipt.fare' : 'booking.price.expected');
   return (
     <ModalSheet title={t('booking.price.title')} onClose={onClose}>
       <Text variant="caption" color="secondary">
@@ -29,13 +31,10 @@ export function PriceSheet({ option, estimate, onClose }: PriceSheetProps): Reac
               kind: t(`common.kinds.${option.kind}`),
               perKm: money(rates.perKm),
               perMin: money(rates.perMin),
-              minimum: money(rates.minimumFare),
+              minimum: money(leastFare(rates, estimate.currency)),
             })}
       </Text>
-      <AmountRows
-        rows={fareRows(lines, t('booking.price.expected'), trip, t, format)}
-        currency={estimate.currency}
-      />
+      <AmountRows rows={fareRows(lines, sumLabel, trip, t, format)} currency={estimate.currency} />
       {!rates.flatFare && (
         <Text variant="caption" color="secondary">
           {t('booking.price.range', {

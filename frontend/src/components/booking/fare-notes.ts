@@ -10,6 +10,10 @@ import { lineLabel } from '../ride/receipt-rows';
 /** They make a price differ from the same trip's yesterday, or from a shorter one's. */
 const WORTH_A_NOTE: FareLineKind[] = ['FLAT_FARE', 'TIME_BAND'];
 
+export function leastFare(rates: FareOption['rates'], currency: Estimate['currency']): number {
+  return toMajor(minimumToPay(tariffFrom(rates, currency)), currency);
+}
+
 /** What a rider should know of a price without opening its details. */
 export function fareNotes(
   { estimateLow, rates, lines }: FareOption,
@@ -21,7 +25,7 @@ export function fareNotes(
   const notes = lines.items
     .filter(({ kind }) => WORTH_A_NOTE.includes(kind))
     .map(({ kind }) => lineLabel(kind, { ...estimate, rates }, t, format));
-  const minimum = toMajor(minimumToPay(tariffFrom(rates, currency)), currency);
+  const minimum = leastFare(rates, currency);
   if (estimateLow < minimum)
     notes.push(t('booking.fares.minimum', { amount: format.money(minimum, currency) }));
   return notes;

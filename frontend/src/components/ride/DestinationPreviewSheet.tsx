@@ -124,7 +124,9 @@ function NewPrice({ ride, preview }: { ride: Ride; preview: DestinationPreview }
         <Notice
           icon="warning"
           message={
-            ride.destinationChanged ? t('ride.change.capGone') : t('ride.change.capLifts', { amount: before })
+            ride.destinationChanged
+              ? t('ride.change.capGone')
+              : t(ride.rates.flatFare ? 'ride.change.flatEnds' : 'ride.change.capLifts', { amount: before })
           }
         />
       )}

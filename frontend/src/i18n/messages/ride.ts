@@ -79,6 +79,8 @@ export const en = {
     field: 'New destination',
     estimate: 'New estimate',
     capLifts: 'The limit of {{amount}} will no longer apply. You will pay for the actual distance and time.',
+    flatEnds:
+      'The fixed price of {{amount}} will no longer apply. You will pay for the actual distance and time.',
     capGone: 'You will pay for the actual distance and time, with no upper limit.',
     capMoves: 'Your new limit is {{amount}}, in place of {{before}}.',
     flat: 'This trip has a fixed price of {{amount}}.',
@@ -175,6 +177,7 @@ export const fr: typeof en = {
     field: 'Nouvelle destination',
     estimate: 'Nouvelle estimation',
     capLifts: 'Le plafond de {{amount}} ne s’appliquera plus. Vous paierez la distance et la durée réelles.',
+    flatEnds: 'Le forfait de {{amount}} ne s’appliquera plus. Vous paierez la distance et la durée réelles.',
     capGone: 'Vous paierez la distance et la durée réelles, sans plafond.',
     capMoves: 'Votre nouveau plafond est de {{amount}}, au lieu de {{before}}.',
     flat: 'Ce trajet a un prix fixe de {{amount}}.',

@@ -37,6 +37,7 @@ test("a tariff's extras each have a line before Request, and in a driver's offli
   for (const text of [
     /^First 1.5.km included/,
     /^First 2.min included/,
+    /with a minimum fare of €9\.40/,
     'Booking fee',
     '€10.48',
     'Of which VAT (10%)',
@@ -51,6 +52,8 @@ test("a tariff's extras each have a line before Request, and in a driver's offli
 test('a flat fare is one figure, with its name', async () => {
   await openFares(5, 5, { ...EXTRAS, flatFare: { name: 'Airport', fare: 5 } });
   expect(screen.getByRole('radio', { name: /^VTC, €5.00, Flat fare: Airport, No driver/ })).toBeVisible();
+  await tap(/^Never more than/);
+  expect(screen.getByText('Final fare')).toBeVisible();
 });
 
 test('a busy server is asked again, and the rider is not told that they are offline', async () => {
@@ -63,16 +66,25 @@ test('a busy server is asked again, and the rider is not told that they are offl
   expect(screen.getByText(/^Never more than €11\.50/)).toBeVisible();
 });
 
-test('the present destination cannot be confirmed as a change', async () => {
-  const ride = startedAt(server.now());
+async function previewChange(ride: ReturnType<typeof startedAt>, isUnchanged: boolean) {
   server.on('GET /places', () => [foundPlace(DESTINATION)]);
-  server.on('POST /rides/ride/destination/preview', () => ({ ...ride, quoteId: null, isUnchanged: true }));
+  server.on('POST /rides/ride/destination/preview', () => ({ ...ride, quoteId: null, isUnchanged }));
   await launch(<App />);
   await server.publish(ride);
   await tap('Change destination');
   fireEvent.changeText(screen.getByPlaceholderText('Where to?'), 'Chapelle');
   await passMs(1000);
   await tap(/Porte de la Chapelle/);
+}
+
+test('a change after Start says that it ends a flat fare', async () => {
+  const rates = { ...PLAIN, flatFare: { name: 'Airport', fare: 56 } };
+  await previewChange({ ...startedAt(server.now()), rates, estimateLow: 56, estimateHigh: 56 }, false);
+  expect(screen.getByText(/^The fixed price of €56\.00 will no longer apply/)).toBeVisible();
+});
+
+test('the present destination cannot be confirmed as a change', async () => {
+  await previewChange(startedAt(server.now()), true);
   expect(screen.getByText('This is already your destination. Your price stays as it is.')).toBeVisible();
   expect(screen.queryByText(/Confirm new destination|no longer apply/)).toBeNull();
 });
