@@ -2,6 +2,7 @@ import { toMajor } from '../money';
 import { Refusal } from '../refusal';
 import { checkAllowed, mostCorrected } from './allowed';
 import type { Draft, PaymentEdit } from './draft';
+import { reopenDebtsOn } from './moved-debts';
 import { isSuspended, priceOf, type PayableRide } from './payment';
 import type { Ruling } from './states';
 import { changeFor, type Transfer } from './transfers';
@@ -65,4 +66,5 @@ export function correct(draft: Draft, ride: PayableRide, receivedMinor: number, 
   rule(draft, ride, { action: 'CORRECT', at }, edit, [
     { from: 'DRIVER', to: 'RIDER', amountMinor, reason: 'CORRECTION' },
   ]);
+  if (amountMinor < 0 && ride.payment.outstandingMinor > 0) reopenDebtsOn(draft, ride);
 }

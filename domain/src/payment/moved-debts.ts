@@ -56,3 +56,13 @@ export function takeBackDisputedDebt(draft: Draft): void {
   for (const bill of draft.rides.filter(({ payment }) => isDebt(payment.state)))
     takeBackFrom(draft, bill, bill.payment.outstandingMinor);
 }
+
+/** A paid bill is owed again, so the earlier debts on it are no longer collected either. */
+export function reopenDebtsOn(draft: Draft, bill: PayableRide): void {
+  for (const ride of draft.rides) {
+    const { state, laterRideId } = ride.payment;
+    if (state !== 'PAID' || laterRideId !== bill.id || ride.driverId === null) continue;
+    draft.edit(ride, { actor: 'SYSTEM', type: 'DEBT_PUT_ON_NEXT_RIDE' }, { state: 'ON_LATER_BILL' });
+    reopenDebtsOn(draft, ride);
+  }
+}

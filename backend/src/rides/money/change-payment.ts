@@ -95,8 +95,9 @@ export async function decideOrder(
 ): Promise<{ payer: StoredPayer; outcome: Outcome }> {
   const { payerId } = ride.payment;
   const subject = { ...ride, ...changes };
+  const withCollectedDebts = command.type === 'CORRECT' && ride.payment.carriedDebtMinor > 0;
   const payer = payerId
-    ? await readPayer(tx, payerId, ride.tariff.currency, subject)
+    ? await readPayer(tx, payerId, ride.tariff.currency, subject, { withCollectedDebts })
     : { balanceMinor: 0, rides: [subject] };
   return { payer, outcome: decidePayment(payer, { ...command, rideId: ride.id }, now) };
 }

@@ -246,6 +246,23 @@ describe('operations', () => {
     });
   });
 
+  test("holds an earlier driver's money again when the cash that paid it is corrected away", async () => {
+    const { rider, driver, ride, carry, paymentOf, balanceOfDriver } = await meet();
+    const first = await ride(5);
+    await carry(first);
+    await driver.post('/driver/offline');
+    const next = await newDriver(server);
+    const { id } = await started(rider, next);
+    await next.post(`/rides/${id}/end`);
+    await next.post(`/rides/${id}/cash`, { received: 17 });
+    expect((await balanceOfDriver()).held).toBe(0);
+
+    await decide(id, { action: 'CORRECT', received: 13 });
+    expect([(await balanceOfDriver()).held, (await paymentOf(first)).state]).toEqual([4, 'ON_LATER_BILL']);
+    await settle(rider, 4);
+    expect([(await balanceOfDriver()).held, (await paymentOf(first)).state]).toEqual([0, 'PAID']);
+  });
+
   test('can decide while cash is awaited, which frees the driver, and the ride says who decided', async () => {
     const { driver, ride, cash, paymentOf } = await meet();
     const corrected = await ride();

@@ -40,6 +40,17 @@ const lockOpen = statement(OF_PAYER, (orm, given) =>
     .for('update'),
 );
 
+const lockCollectedLater = statement(OF_PAYER, (orm, { payerId, exceptId }) =>
+  orm
+    .select(RIDE_COLUMNS)
+    .from(rides)
+    .where(
+      sql`rides.rider_id = ${payerId} and rides.id <> ${exceptId} and exists (select 1 from ${payments}
+        where ride_id = rides.id and payer_id = ${payerId} and state = 'PAID' and later_ride_id is not null)`,
+    )
+    .for('update'),
+);
+
 // Most riders have no other open ride, and then this is all that is read.
 const selectOutline = statement({ ...OF_PAYER, currency: balances.currency }, (orm, given) =>
   orm
@@ -76,10 +87,12 @@ export async function readPayer(
   payerId: string,
   currency: Currency,
   subject?: RideRow,
+  { withCollectedDebts = false } = {},
 ): Promise<StoredPayer> {
   const chosen = { payerId, currency, exceptId: subject?.id ?? null };
   const { balanceMinor, hasOthers } = (await selectOutline(tx, chosen))[0]!;
   const open = hasOthers ? await lockOpen(tx, chosen) : [];
+  if (withCollectedDebts) open.push(...(await lockCollectedLater(tx, chosen)));
   const own = inCurrency(open, currency).concat(subject ?? []);
   own.sort((a, b) => a.createdAt - b.createdAt || a.id.localeCompare(b.id));
   return { balanceMinor, rides: own };
