@@ -8,7 +8,10 @@ type Call = [id: number, name: string, given: unknown[]];
 type Answer = [id: number, result: unknown, failure?: [error: Error, fields: Record<string, unknown>]];
 
 export interface Thread<Served extends Service<Served>> {
-  call<Name extends keyof Served & string>(name: Name, ...given: Parameters<Served[Name]>): Promise<Awaited<ReturnType<Served[Name]>>>;
+  call<Name extends keyof Served & string>(
+    name: Name,
+    ...given: Parameters<Served[Name]>
+  ): Promise<Awaited<ReturnType<Served[Name]>>>;
   /** Whether it was stopped or has crashed. Every call then fails. */
   hasEnded(): boolean;
   stop(): Promise<void>;

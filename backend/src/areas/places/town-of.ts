@@ -9,8 +9,8 @@ const AREAS = { count: 40, withinM: 12_000 };
 const USUAL_CORE_M = 250;
 /** A town can reach this many times further than its core. */
 const WIDEST_REACH = 2.5;
-/** A suburb's middle is often close to its border with the big town. */
-const SURE_SHARE_OF_SUBURB = 0.5;
+/** No town this large is another's suburb, which spares most points the search for a larger one. */
+const SMALLEST_CITY_CORE_M = 2000;
 
 export function withoutArrondissement(town: string): string {
   return town.replace(/\s+\d.*/, '');
@@ -28,24 +28,47 @@ function townOfNeighbours(indexes: readonly PlaceIndex[], point: Point): string 
   return [towns, towns.map(withoutArrondissement)].find((names) => new Set(names).size === 1)?.[0];
 }
 
-/** The district or town whose middle is close for its size, unless the point may as well be in a nearer town. */
-export function areaSurelyAt(indexes: readonly PlaceIndex[], point: Point): string | undefined {
-  const areas = indexes
+interface Area {
+  index: PlaceIndex;
+  placeId: number;
+  distanceM: number;
+  coreM: number;
+}
+
+/** Of the `count` nearest districts and towns, those that could hold a point, nearest first. */
+function areasInReach(indexes: readonly PlaceIndex[], point: Point, count: number): Area[] {
+  return indexes
     .flatMap((index) =>
-      spotsAround(index.spots.area, point, AREAS).map(({ placeId, distanceM }) => ({
-        index,
-        placeId,
-        distanceM,
-        coreM: index.coresM[placeId] || USUAL_CORE_M,
-      })),
+      spotsAround(index.spots.area, point, { count, withinM: AREAS.withinM }).map(
+        ({ placeId, distanceM }) => ({
+          index,
+          placeId,
+          distanceM,
+          coreM: index.coresM[placeId] || USUAL_CORE_M,
+        }),
+      ),
     )
+    .filter(({ distanceM, coreM }) => distanceM <= coreM * WIDEST_REACH)
     .sort((a, b) => a.distanceM - b.distanceM);
-  const inReach = areas.filter(({ distanceM, coreM }) => distanceM <= coreM * WIDEST_REACH);
-  for (const { index, placeId, distanceM, coreM } of inReach) {
+}
+
+/** The district or town whose middle is close for its size, unless the point may as well be in another town. */
+export function areaSurelyAt(indexes: readonly PlaceIndex[], point: Point): string | undefined {
+  for (const { index, placeId, distanceM, coreM } of areasInReach(indexes, point, AREAS.count)) {
     const { name, kind } = placeAt(index, placeId);
-    const isSuburb = kind === 'town' && inReach.some((other) => other.coreM > coreM * WIDEST_REACH);
-    if (distanceM <= (isSuburb ? coreM * SURE_SHARE_OF_SUBURB : coreM)) return name;
-    if (kind === 'town') return undefined;
+    if (kind !== 'town') {
+      if (distanceM <= coreM) return name;
+      continue;
+    }
+    // A suburb's middle can be a street away from its border with the big town, whose own middle is far off.
+    const couldBeSuburb = coreM < SMALLEST_CITY_CORE_M;
+    const isSure =
+      distanceM <= coreM &&
+      !(
+        couldBeSuburb &&
+        areasInReach(indexes, point, Infinity).some((other) => other.coreM > coreM * WIDEST_REACH)
+      );
+    return isSure ? name : undefined;
   }
   return undefined;
 }
