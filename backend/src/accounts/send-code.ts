@@ -4,6 +4,7 @@ import type { MobileNumber } from '@ride-hailing/domain/phone';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { HOUR_MS, SECOND_MS } from '@ride-hailing/domain/timings';
 import { and, eq } from 'drizzle-orm';
+import { within } from '../platform/clock';
 import type { Transaction } from '../platform/database/database';
 import { refund, spend, type RateLimit } from '../platform/rate-limits';
 import { liveHashes, refuseIfLocked, RESEND_AFTER_S, type StoredCode } from './code-rules';
@@ -124,11 +125,8 @@ export async function sendCode(
   const [phone, code] = [number.e164, String(randomInt(1_000_000)).padStart(6, '0')];
   const stored = await ctx.db.transaction((tx) => storeCode(ctx, tx, number, code, address));
 
-  let stopWaiting = (): void => undefined;
-  const outcome = await Promise.race([
-    new Promise((resolve) => (stopWaiting = ctx.clock.after(GATEWAY_WAIT_MS, () => resolve('UNCONFIRMED')))),
-    deliver(ctx, { to: phone, text: `${MESSAGES[request.language ?? 'fr']} ${code}` }, stored),
-  ]).finally(() => stopWaiting());
+  const delivery = deliver(ctx, { to: phone, text: `${MESSAGES[request.language ?? 'fr']} ${code}` }, stored);
+  const outcome = (await within(ctx.clock, GATEWAY_WAIT_MS, delivery)) ?? 'UNCONFIRMED';
   if (outcome === 'REFUSED') throw new Refusal('SMS_UNAVAILABLE');
   return { phone, code, isDelayed: outcome === 'UNCONFIRMED' };
 }

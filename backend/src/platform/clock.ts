@@ -32,6 +32,18 @@ export const systemClock: Clock = {
   },
 };
 
+/** What `work` gives, or undefined if it takes longer than `waitMs`. It then goes on by itself. */
+export function within<Result>(
+  clock: Clock,
+  waitMs: number,
+  work: Promise<Result>,
+): Promise<Result | undefined> {
+  return new Promise((resolve, reject) => {
+    const stopWaiting = clock.after(waitMs, () => resolve(undefined));
+    void work.finally(stopWaiting).then(resolve, reject);
+  });
+}
+
 export function isoTime(time: number): string;
 export function isoTime(time: number | null): string | null;
 export function isoTime(time: number | null): string | null {

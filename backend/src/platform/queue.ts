@@ -4,6 +4,8 @@ import type { Clock } from './clock';
 
 const RETRY_IN_S = 2;
 
+export const busy = (): Refusal => new Refusal('BUSY', { retryInS: RETRY_IN_S });
+
 /** How long a queue a caller joins, and how long it stays. Past either, it is refused with BUSY. */
 export interface Patience {
   mostAhead: number;
@@ -19,7 +21,6 @@ export type Queue = <Answer>(
 
 export function createQueue(callsAtOnce: number): Queue {
   const limit = pLimit(callsAtOnce);
-  const busy = (): Refusal => new Refusal('BUSY', { retryInS: RETRY_IN_S });
   return async (clock, { mostAhead, mostWaitMs }, calls) => {
     if (limit.pendingCount >= mostAhead) throw busy();
     const givesUpAt = clock.now() + mostWaitMs;

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@ride-hailing/domain/timings';
+import { within } from '../clock';
 import type { NodeContext } from '../context';
-import { createQueue, type Patience } from '../queue';
+import { busy, createQueue, type Patience } from '../queue';
 
 /** The length of the queue makes a refusal quick. The wait is for a stalled database, and ends before the app gives up. */
 const PATIENCE: Patience = { mostAhead: 50, mostWaitMs: 6 * SECOND_MS };
@@ -11,5 +12,8 @@ const PATIENCE: Patience = { mostAhead: 50, mostWaitMs: 6 * SECOND_MS };
  */
 export function shedLoad({ clock, db }: Pick<NodeContext, 'clock' | 'db'>): () => Promise<void> {
   const queue = createQueue(1);
-  return async () => void (await queue(clock, PATIENCE, [db.waitInLine]));
+  return async () => {
+    // The queue looks at the time only when it moves.
+    if (!(await within(clock, PATIENCE.mostWaitMs, queue(clock, PATIENCE, [db.waitInLine])))) throw busy();
+  };
 }
