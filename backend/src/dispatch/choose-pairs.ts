@@ -1,11 +1,12 @@
 import { CLOSEST_FEW, MATCH_RADIUS_M } from '@ride-hailing/domain/ride-rules';
 import { carAt } from '../areas/roads/journey';
+import { within } from '../platform/clock';
 import type { PricingContext } from '../pricing/context';
 import { timed } from '../pricing/plan-route';
 import { wayIfSoon } from '../pricing/way-if-soon';
 import { bestFirst, type Pair } from './pairs';
 
-/** How long one round may go on asking the router. Its later pairs are chosen by the straight line. */
+/** How long one round may wait for the router. Its later pairs are chosen by the straight line. */
 const ROUTING_MS = 200;
 
 type Chooser = Pick<PricingContext, 'atlas' | 'cities' | 'clock' | 'pace'>;
@@ -44,7 +45,10 @@ export async function choosePairs(ctx: Chooser, pairs: Pair[]): Promise<Pair[]> 
     const rivals = rivalsOf(pair, open);
     if (rivals.length === 1) return pair;
     const unrouted = rivals.filter((rival) => !routedM.has(rival));
-    await Promise.all(unrouted.map(async (rival) => routedM.set(rival, await drivingM(ctx, rival))));
+    const routing = Promise.all(
+      unrouted.map(async (rival) => routedM.set(rival, await drivingM(ctx, rival))),
+    );
+    if (!(await within(ctx.clock, routingEndsAt - ctx.clock.now(), routing))) return pair;
     const [best = pair] = rivals.sort(bestFirst((rival) => routedM.get(rival)!));
     return best === pair ? pair : byRoad(best, open);
   }

@@ -2,6 +2,7 @@ import { phaseOf, type RidePhase } from '@ride-hailing/domain/ride-rules';
 import { DRIVER_VANISHED_MS, SECOND_MS } from '@ride-hailing/domain/timings';
 import { and, lte, sql, type SQL } from 'drizzle-orm';
 import pMap from 'p-map';
+import { within } from '../platform/clock';
 import { statement, type Statement } from '../platform/database/statement';
 import type { RidesContext } from '../rides/context';
 import { changePayment } from '../rides/money/change-payment';
@@ -16,6 +17,8 @@ import type { DispatchContext } from './context';
 import { passOnOffer } from './pass-on-offer';
 
 const SEARCH_PAUSE_MS = 200;
+/** A round that takes longer goes on beside the next sweep. */
+const ROUND_WAIT_MS = 100;
 const OVERDUE_PAUSE_MS = SECOND_MS / 4;
 const BATCH = 1000;
 const PARALLEL_RIDES = 4;
@@ -77,8 +80,9 @@ export function keepDeadlines(ctx: DispatchContext): void {
     await pMap(due, tend, { concurrency: PARALLEL_RIDES });
     return due;
   }
-  ctx.jobs.every('tend searches', SEARCH_PAUSE_MS, async () =>
-    ctx.matcher.match(...(await sweep(selectDueSearches)).map(({ cityId }) => cityId)),
-  );
+  ctx.jobs.every('tend searches', SEARCH_PAUSE_MS, async () => {
+    const cityIds = (await sweep(selectDueSearches)).map(({ cityId }) => cityId);
+    await within(ctx.clock, ROUND_WAIT_MS, ctx.matcher.match(...cityIds));
+  });
   ctx.jobs.every('tend overdue rides', OVERDUE_PAUSE_MS, () => sweep(selectOverdue));
 }

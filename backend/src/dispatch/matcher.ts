@@ -1,3 +1,4 @@
+import { offerDeadline } from '@ride-hailing/domain/ride-rules';
 import { SECOND_MS } from '@ride-hailing/domain/timings';
 import pMap from 'p-map';
 import type { NearbyDriver } from '../fleet/position-index';
@@ -38,7 +39,7 @@ export async function openMatcher(ctx: RidesContext): Promise<Matcher> {
         const ride = await lockRide(tx, pair.search.id);
         if (ride?.status !== 'REQUESTED' || ride.offers.length !== pair.search.offers.length) return 'search';
         const changes = await makeOffer(ctx, tx, ride, pair);
-        if (!changes) return 'driver';
+        if (!changes) return offerDeadline(ride.createdAt, ctx.clock.now()) === null ? 'search' : 'driver';
         announceSearch(ctx, tx, noteOnRide(tx, ride, changes));
         return undefined;
       });
