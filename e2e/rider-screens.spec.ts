@@ -129,8 +129,9 @@ for (const handset of handsetsFor('en-390')) {
     const phone = await openPhone({ at: null, ...HANDSETS[handset] });
     const { booking, common, payments, ride, summary, trips } = phone.words;
     const inspect = inspectorOf(phone, `card-${handset}`);
-    await phone.signUp(FRENCH_NUMBER, 'Awa');
     const rider = await newRider(service, FRENCH_NUMBER);
+    await rider.send('PUT', '/account/places/WORK', { lat: 45.76, lng: 4.86, label: 'Part-Dieu' });
+    await phone.signUp(FRENCH_NUMBER, 'Awa');
     await inspect('refused', booking.home.refused);
     await phone.page.context().grantPermissions(['geolocation']);
     await phone.moveTo(MADRID);
@@ -155,7 +156,7 @@ for (const handset of handsetsFor('en-390')) {
 
     await phone.tap(common.tabs.ride, 'tab');
     const driver = await newDriver(service, { at: movedBy(PARIS, 900, 250) });
-    await phone.chooseDestination('Part-Dieu');
+    await phone.tap(/Part-Dieu/);
     await inspect('far-destination', booking.area.staysInside);
     await phone.tap(booking.area.changeDestination);
     await findPlace(phone, 'Gare du Nord');
