@@ -54,7 +54,12 @@ export type Inquiry = (ctx: VaultContext, vault: CardVault, call: CallRow) => Pr
 export const send: Inquiry = async (ctx, vault, call) => readAnswer(call, await dispatch(ctx, vault, call));
 
 /** Asks before it sends again, and never sends a key that the provider may have forgotten. */
-export const followUp: Inquiry = async (ctx, vault, call) => {
+async function askFirst(
+  ctx: VaultContext,
+  vault: CardVault,
+  call: CallRow,
+  isStillWanted: boolean,
+): Promise<CallReport> {
   const { type, id: idempotencyKey, state, expiresAt } = call;
   if (type === 'RELEASE' || type === 'REMOVE_CARD') return send(ctx, vault, call);
 
@@ -71,11 +76,14 @@ export const followUp: Inquiry = async (ctx, vault, call) => {
     const report = readAnswer(call, found);
     return report.status === 'NEEDS_PAYER' && now >= expiresAt! ? { ...report, status: 'EXPIRED' } : report;
   }
-  if (now >= resendsUntil(call, vault))
+  if (!isStillWanted || now >= resendsUntil(call, vault))
     return { status: found || type === 'SAVE_CARD' ? 'EXPIRED' : 'PENDING' };
   // A typed number is not kept, and a page that nobody was shown is not worth opening.
   return type === 'SAVE_CARD' || state === 'NEEDS_PAYER' ? { status: 'PENDING' } : send(ctx, vault, call);
-};
+}
+
+export const followUp: Inquiry = (ctx, vault, call) => askFirst(ctx, vault, call, true);
+export const followUpWithoutSending: Inquiry = (ctx, vault, call) => askFirst(ctx, vault, call, false);
 
 /** Stores a report with all that follows from it, and gives the call to make next, if there is one. */
 export type Recorder = (call: CallRow, report: CallReport) => Promise<CallRow | void>;

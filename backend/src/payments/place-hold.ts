@@ -25,7 +25,11 @@ interface Wanted {
 
 /** Undoes a step that passed all its other checks, for `withHold` to place the hold and run it again. */
 class HoldNeeded extends Refusal {
-  constructor(readonly wanted: Wanted) {
+  constructor(
+    readonly wanted: Wanted,
+    /** The unused hold that the step found, and could not take. */
+    readonly seenHoldId?: string,
+  ) {
     super('BANK_UNAVAILABLE');
   }
 }
@@ -44,7 +48,7 @@ export async function claimHold(
   if (method.type !== 'CARD' || !vault?.hold || amountMinor === 0) return null;
   const wanted = { payerId: method.card.userId, providerRef: method.card.providerRef, amountMinor, currency };
   const hold = await unusedHoldOf(tx, clock.now(), wanted.payerId);
-  if (hold?.state !== 'SUCCEEDED' || !covers(hold, wanted)) throw new HoldNeeded(wanted);
+  if (hold?.state !== 'SUCCEEDED' || !covers(hold, wanted)) throw new HoldNeeded(wanted, hold?.id);
   keepHoldFor(tx, hold, rideId);
   return { id: hold.id, amountMinor: hold.amountMinor!, state: 'HELD' };
 }
@@ -58,7 +62,11 @@ async function inquire(ctx: VaultContext, hold: CallRow, inquiry: Inquiry): Prom
 }
 
 /** Resolves once the hold stands. A repeat takes up the same hold, so a challenge outlives the app. */
-async function placeHold(ctx: VaultContext, wanted: Wanted, returnTo: ReturnTo): Promise<void> {
+async function placeHold(
+  ctx: VaultContext,
+  { wanted, seenHoldId }: HoldNeeded,
+  returnTo: ReturnTo,
+): Promise<void> {
   const { db, clock } = ctx;
   const { call, inquiry } = await db.transaction(async (tx) => {
     const now = clock.now();
@@ -69,6 +77,9 @@ async function placeHold(ctx: VaultContext, wanted: Wanted, returnTo: ReturnTo):
     ]);
     if (earlier && earlier.state !== 'EXPIRED' && covers(earlier, wanted))
       return { call: earlier, inquiry: followUp };
+    // A repeat that overlaps this call has used that hold meanwhile, so the step is done and needs no other.
+    const seen = seenHoldId && !earlier ? await findCall(tx, seenHoldId) : undefined;
+    if (seen?.rideId) return { call: seen, inquiry: followUp };
     if (earlier) letHoldGo(tx, now, earlier.id);
     const page = { returnUrl: returnUrl(ctx, returnTo) };
     return { call: openCall(tx, now, { ...wanted, type: 'HOLD', page }), inquiry: send };
@@ -91,7 +102,7 @@ export async function withHold<Result>(
     return await step();
   } catch (error) {
     if (!(error instanceof HoldNeeded)) throw error;
-    await placeHold(ctx, error.wanted, returnTo);
+    await placeHold(ctx, error, returnTo);
     return step();
   }
 }

@@ -42,6 +42,15 @@ export interface RefundAnswer {
   isLate?: boolean;
 }
 
+/** Credit that was spent while the bank took its time is taken back too, or the rider would have that money twice. */
+function creditTakenBack(payer: Payer, payment: Payment, amountMinor: number): number {
+  const { payerId, cardPaidMinor, refundCostMinor } = payment;
+  const keptMinor = payerId ? keptAsCredit(payment) : 0;
+  const mostCostMinor = Math.max(0, cardPaidMinor - keptMinor - refundCostMinor);
+  const dueMinor = Math.max(unspentCredit(payer, payment), amountMinor - mostCostMinor);
+  return Math.min(dueMinor, amountMinor, cardPaidMinor, keptMinor);
+}
+
 /** A refund first takes back the credit that its ride left. The platform bears the rest, and the driver keeps their net. */
 export function recordRefund(draft: Draft, ride: PayableRide, answer: RefundAnswer): void {
   const [{ payment }, { amountMinor }] = [ride, answer];
@@ -49,7 +58,7 @@ export function recordRefund(draft: Draft, ride: PayableRide, answer: RefundAnsw
   if (!answer.succeeded)
     return draft.edit(ride, { actor: 'SYSTEM', type: 'REFUND_DECLINED' }, { refundingMinor });
 
-  const creditMinor = Math.min(amountMinor, payment.cardPaidMinor, unspentCredit(draft, payment));
+  const creditMinor = creditTakenBack(draft, payment, amountMinor);
   const costMinor = amountMinor - creditMinor;
   draft.edit(
     ride,

@@ -2,7 +2,7 @@ import { DONE } from '@ride-hailing/domain/api/common';
 import { Refusal } from '@ride-hailing/domain/refusal';
 import { CALLBACK_PATH } from '../../payments/ask-vault';
 import { readAnswer } from '../../payments/read-answer';
-import { findCall } from '../../payments/vault-calls';
+import { findCall, type CallReport } from '../../payments/vault-calls';
 import { PUBLIC } from '../../platform/http/access';
 import type { Http } from '../../platform/http/create-http';
 import { pursueCall } from './collect-charge';
@@ -33,7 +33,15 @@ export function registerCallbackRoute(scope: Http, ctx: ChargingContext): void {
       // The provider's account may serve other programs too.
       const call = await findCall(ctx.db, answer.idempotencyKey);
       if (!call) continue;
-      const next = await ctx.db.transaction((tx) => recordReport(ctx, tx, call, readAnswer(call, answer)));
+      let report: CallReport;
+      try {
+        report = readAnswer(call, answer);
+      } catch (error) {
+        // Refusing it would lose the answers behind it, each time that the provider repeats the callback.
+        log.warn({ err: error, callId: call.id }, "a callback's answer cannot be read");
+        continue;
+      }
+      const next = await ctx.db.transaction((tx) => recordReport(ctx, tx, call, report));
       if (next) await pursueCall(ctx, next);
     }
     return DONE;

@@ -159,6 +159,16 @@ describe('a challenge', () => {
     expect(keys.map((key) => testBank.books.get(key)!.isSpent)).toEqual([true, true]);
   });
 
+  test('that was passed is not asked again of a repeat that overlaps', async () => {
+    const { rider, id } = await rideAfter(server, 'cash');
+    const body = { paymentMethodId: await addCard(rider, CHALLENGED) };
+    const pay = async () => (await rider.post(`/rides/${id}/pay`, body)).body;
+    testBank.answerPage(keyOf((await pay()).actionUrl), true);
+    const replies = await Promise.all(Array.from({ length: 8 }, pay));
+    expect(replies.filter(({ code }) => code)).toEqual([]);
+    expect(await rider.get('/card-hold')).toEqual({ hold: null });
+  });
+
   test('on a debt leaves it unpaid meanwhile, and takes nothing if cash is chosen instead', async () => {
     for (const [paysByCard, state] of [
       [true, 'PAID'],
@@ -262,8 +272,10 @@ describe('an unknown outcome', () => {
     await server.advance(15_000);
     expect(testBank.removedCards).not.toContain(providerRef);
     vault.lookUp = testVault.lookUp;
-    for (let turn = 0; turn < 2; turn++) await server.advance(60_000);
+    await server.advance(60_000);
     expect([sent.length, (await fileOf(id)).paymentStatus]).toEqual([1, 'PAID']);
+    // The removal may be looked at just before the capture is known, and then waits for its next turn.
+    await server.advance(HOUR);
     expect(testBank.removedCards).toContain(providerRef);
   });
 
@@ -300,6 +312,31 @@ describe('an unknown outcome', () => {
     expect((await refund(id, { amount: 11 })).body.payment).toMatchObject({ keptAsCredit: 0, refunded: 11 });
     expect((await rider.get('/account')).balances).toEqual([{ currency: 'EUR', amount: 0 }]);
   });
+
+  test('is not sent again once a late payment has covered its ride', async () => {
+    const { id, end } = await onTrip();
+    vault.capture = (...given) => testVault.capture(...given).then(() => ({ status: 'DECLINED' }));
+    vault.charge = unreachable;
+    await end();
+    vault.charge = testVault.charge;
+    await callBack(testBank.callbackFor((await fileOf(id)).cardCalls[1].id));
+    await server.advance(15_000);
+    expect(await callsOf(id)).toContain('CHARGE EXPIRED');
+    expect((await fileOf(id)).payment).toMatchObject({ state: 'PAID', keptAsCredit: 0 });
+  });
+
+  test('is settled by a callback that also holds an answer that cannot be read', async () => {
+    const { id, end } = await onTrip();
+    vault.capture = async () => ({ status: 'PENDING' });
+    await end();
+    const [hold, capture] = (await fileOf(id)).cardCalls;
+    vault.readCallback = async () => [
+      { idempotencyKey: hold.id, status: 'NEEDS_PAYER', actionUrl: '' },
+      { idempotencyKey: capture.id, status: 'SUCCEEDED' },
+    ];
+    expect(await callBack({ body: '', headers: {} })).toBe(200);
+    expect((await fileOf(id)).paymentStatus).toBe('PAID');
+  });
 });
 
 describe('a refund', () => {
@@ -334,6 +371,19 @@ describe('a refund', () => {
     await refund(id, { amount: 5 });
     expect((await rider.get('/balance?role=RIDER')).items[0]).toMatchObject({ kind: 'REFUND', amount: -5 });
     expect((await fileOf(id)).refundable).toBe(0);
+  });
+
+  test('takes back credit that was spent while the bank took its time', async () => {
+    const { rider, id, end } = await onTrip();
+    await end();
+    await ops(server, 'POST', `/ops/rides/${id}/payment`, { action: 'WAIVE' });
+    vault.refund = (...given) => testVault.refund(...given).then(() => ({ status: 'PENDING' }));
+    await refund(id, { amount: 11 });
+    const spend = { userId: rider.id, role: 'RIDER', currency: 'EUR', amount: -8, note: '' };
+    await ops(server, 'POST', '/ops/settlements', spend, newKey());
+    await server.advance(15_000);
+    expect((await fileOf(id)).payment).toMatchObject({ refunded: 11, keptAsCredit: 0 });
+    expect((await rider.get('/account')).balances).toEqual([{ currency: 'EUR', amount: -8 }]);
   });
 
   test('that the bank declines moves nothing, and can be tried again after the account is deleted', async () => {

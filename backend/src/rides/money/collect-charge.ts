@@ -1,5 +1,5 @@
 import pMap from 'p-map';
-import { askVault, followUp, send, type Inquiry } from '../../payments/ask-vault';
+import { askVault, followUp, followUpWithoutSending, send, type Inquiry } from '../../payments/ask-vault';
 import { openDueReleases } from '../../payments/holds';
 import type { CallRow } from '../../payments/tables';
 import { takeDueCalls } from '../../payments/vault-calls';
@@ -25,12 +25,19 @@ export async function collectCharge(ctx: ChargingContext, { ride, charge }: Chan
   return (await findRide(ctx.db, ride.id))!;
 }
 
+/** A late payment may have covered the ride, and sending this one again would charge its rider twice. */
+async function followUpCall(ctx: ChargingContext, call: CallRow): Promise<void> {
+  const isPayment = call.type === 'CHARGE' || call.type === 'CAPTURE';
+  const isCovered = isPayment && (await findRide(ctx.db, call.rideId!))?.payment.state !== 'AWAITING_BANK';
+  await pursueCall(ctx, call, isCovered ? followUpWithoutSending : followUp);
+}
+
 /** Releases holds, removes cards, and follows up every call whose outcome is unknown. */
 export function keepFollowingVaultCalls(ctx: ChargingContext): void {
   if (!ctx.vault) return;
   ctx.jobs.every('follow up vault calls', PAUSE_MS, async () => {
     await openDueReleases(ctx);
-    await pMap(await takeDueCalls(ctx), (call) => pursueCall(ctx, call, followUp), {
+    await pMap(await takeDueCalls(ctx), (call) => followUpCall(ctx, call), {
       concurrency: PARALLEL_CALLS,
     });
   });

@@ -53,6 +53,21 @@ async function requesting(number?: string) {
 }
 
 const STORIES: Record<string, () => Promise<Story>> = {
+  async 'saving a card'() {
+    const rider = await newRider(server);
+    const card = {
+      number: '4242424242424242',
+      expMonth: 12,
+      expYear: new Date().getFullYear() + 2,
+      cvc: '123',
+    };
+    return {
+      people: [rider],
+      step: () => rider.post('/payment-methods', card),
+      mayBeLeft: true,
+      taken: () => 0,
+    };
+  },
   'a request that finds no driver': () => requesting(),
   async 'a request after its challenge'() {
     const story = await requesting(CHALLENGED);
