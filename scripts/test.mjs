@@ -10,7 +10,7 @@ const { startRedis } = await import('./checks/redis.mjs');
 const { installedChromium } = await import('../e2e/support/chromium.mjs');
 
 const ON_POSTGRES =
-  'accounts backup dispatch erasure operations retention rides sharing stored-data tracking';
+  'accounts backup dispatch erasure operations pricing/tariffs retention rides sharing stored-data tracking';
 const ON_TWO_NODES = 'platform/redis dispatch/races';
 const PHONE_EXPORT = '-p ios -p android --no-bytecode --no-minify --output-dir dist/phones';
 
