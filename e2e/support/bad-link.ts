@@ -2,8 +2,13 @@ import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 
 const ONE_WAY_MS = 200;
+/** A phone falls back to it if a cut happens to hit its WebSocket attempt, and the next cut then ends in a 400. */
+const LONG_POLLING = /^(GET|POST) \/socket\.io\/\S*transport=polling/;
 
-/** A TCP proxy between one phone and the service, which adds 400 ms to each round trip and fails when told to. */
+/**
+ * A TCP proxy between one phone and the service, which adds 400 ms to each round trip and fails when told to.
+ * It carries no long polling, so that every run takes the same transport.
+ */
 export class BadLink {
   private readonly sockets = new Set<Socket>();
   private readonly proxy = createServer({ noDelay: true }, (phone) => this.join(phone));
@@ -55,7 +60,9 @@ export class BadLink {
   private relay(from: Socket, to: Socket, passes: () => boolean): void {
     this.sockets.add(from);
     from.on('data', (chunk: Buffer) => {
-      if (this.trigger?.pattern.test(chunk.toString('latin1'))) {
+      const text = chunk.toString('latin1');
+      if (LONG_POLLING.test(text)) return void from.destroy();
+      if (this.trigger?.pattern.test(text)) {
         this.state = 'deaf';
         this.trigger.fired();
         this.trigger = undefined;
