@@ -1,19 +1,10 @@
+import { groupBy } from './group-by';
 import { median } from './statistics';
 
 /** Fewer drivers than this move nothing. */
 export const FEWEST_DRIVERS = 5;
 /** Until there are this many, what was believed before votes too. */
 export const DRIVERS_WHO_DECIDE = 2 * FEWEST_DRIVERS - 1;
-
-export function groupBy<Item>(items: readonly Item[], keyOf: (item: Item) => string): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key)!.push(item);
-  }
-  return groups;
-}
 
 export function byDriver<Trip extends { driverId: string }>(trips: readonly Trip[]): Trip[][] {
   return [...groupBy(trips, (trip) => trip.driverId).values()];

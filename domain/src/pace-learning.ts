@@ -1,5 +1,6 @@
-import { byDriver, DRIVERS_WHO_DECIDE, FEWEST_DRIVERS, groupBy, panelsOf, vote } from './drivers-vote';
+import { byDriver, DRIVERS_WHO_DECIDE, FEWEST_DRIVERS, panelsOf, vote } from './drivers-vote';
 import type { TripSize } from './fare';
+import { groupBy } from './group-by';
 import {
   expectedDurationS,
   isWeekend,

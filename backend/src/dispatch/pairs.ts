@@ -1,4 +1,5 @@
 import { metresBetween, metresPerDegreeEast, type Point } from '@ride-hailing/domain/geo';
+import { groupBy } from '@ride-hailing/domain/group-by';
 import { MATCH_RADIUS_M, METRES_PER_SECOND_WAITED } from '@ride-hailing/domain/ride-rules';
 import { OFFER_MS, SEARCH_MS, SECOND_MS } from '@ride-hailing/domain/timings';
 import type { ListedDriver } from '../fleet/position-index';
@@ -44,12 +45,7 @@ function bandOf({ lat }: Point): number {
 
 /** Every possible pair, best first by the straight line. */
 export function pairsAmong(searches: Search[], cars: ListedDriver[], now: number): Pair[] {
-  const bands = new Map<number, ListedDriver[]>();
-  for (const car of cars) {
-    const band = bandOf(car.position);
-    if (!bands.get(band)?.push(car)) bands.set(band, [car]);
-  }
-
+  const bands = groupBy(cars, (car) => bandOf(car.position));
   const pairs: Pair[] = [];
   for (const search of searches.toSorted((one, other) => one.createdAt - other.createdAt)) {
     if (pairs.length >= MOST_PAIRS) break;

@@ -1,5 +1,6 @@
 import type { FareRule } from '@ride-hailing/domain/api/pricing';
 import type { Point } from '@ride-hailing/domain/geo';
+import { groupBy } from '@ride-hailing/domain/group-by';
 import { BASIS_POINTS, toMajor } from '@ride-hailing/domain/money';
 import { bandAt, flatFaresFrom, flatPriceOf, type Tariff } from '@ride-hailing/domain/tariff';
 import type { ServiceKind } from '@ride-hailing/domain/vocabulary';
@@ -21,13 +22,9 @@ export interface TariffBook {
 
 export async function openTariffBook(ctx: PlatformContext): Promise<TariffBook> {
   await ctx.db.orm.insert(fareRules).values(SEED_FARE_RULES).onConflictDoNothing();
-  const copy = await keepTableCopy(ctx, 'fare rules', async () => {
-    const byCity = new Map<string, FareRuleRow[]>();
-    for (const rule of await ctx.db.orm.select().from(fareRules).orderBy(fareRules.kind)) {
-      byCity.set(rule.cityId, [...(byCity.get(rule.cityId) ?? []), rule]);
-    }
-    return byCity;
-  });
+  const copy = await keepTableCopy(ctx, 'fare rules', async () =>
+    groupBy(await ctx.db.orm.select().from(fareRules).orderBy(fareRules.kind), (rule) => rule.cityId),
+  );
   const rulesOf = (cityId: string): FareRuleRow[] => copy.current().get(cityId) ?? [];
   return {
     rulesOf,

@@ -1,5 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { groupBy } from '@ride-hailing/domain/group-by';
 import type { Feature as TileFeature } from '@maplibre/vt-pbf';
 import { MAX_TILE_ZOOM, type RoadClass, type TileLayer } from '@ride-hailing/domain/map-style';
 import type { Feature, Geometry } from 'geojson';
@@ -65,11 +66,7 @@ function sheetsOf(shapes: readonly MapShape[], box: Box, { first, last }: ZoomBa
 
 /** Shapes that look alike become one feature, which is much quicker to cut and makes a tile much smaller. */
 function featuresOf({ shapes, hasNames }: Sheet): Feature<Geometry, Look>[] {
-  const alike = new Map<string, MapShape[]>();
-  for (const shape of shapes) {
-    const key = `${shape.layer}/${shape.class}/${hasNames ? shape.name : ''}`;
-    if (!alike.get(key)?.push(shape)) alike.set(key, [shape]);
-  }
+  const alike = groupBy(shapes, (shape) => `${shape.layer}/${shape.class}/${hasNames ? shape.name : ''}`);
   return [...alike.values()].map((group) => {
     const { layer, class: roadClass, name } = group[0]!;
     const properties = { layer, class: roadClass, name: hasNames ? name : undefined };

@@ -52,23 +52,19 @@ function areasInReach(indexes: readonly PlaceIndex[], point: Point, count: numbe
     .sort((a, b) => a.distanceM - b.distanceM);
 }
 
+/** A suburb's middle can be a street away from its border with the big town, whose own middle is far off. */
+function isSuburb(indexes: readonly PlaceIndex[], point: Point, coreM: number): boolean {
+  if (coreM >= SMALLEST_CITY_CORE_M) return false;
+  return areasInReach(indexes, point, Infinity).some((other) => other.coreM > coreM * WIDEST_REACH);
+}
+
 /** The district or town whose middle is close for its size, unless the point may as well be in another town. */
 export function areaSurelyAt(indexes: readonly PlaceIndex[], point: Point): string | undefined {
   for (const { index, placeId, distanceM, coreM } of areasInReach(indexes, point, AREAS.count)) {
     const { name, kind } = placeAt(index, placeId);
-    if (kind !== 'town') {
-      if (distanceM <= coreM) return name;
-      continue;
-    }
-    // A suburb's middle can be a street away from its border with the big town, whose own middle is far off.
-    const couldBeSuburb = coreM < SMALLEST_CITY_CORE_M;
-    const isSure =
-      distanceM <= coreM &&
-      !(
-        couldBeSuburb &&
-        areasInReach(indexes, point, Infinity).some((other) => other.coreM > coreM * WIDEST_REACH)
-      );
-    return isSure ? name : undefined;
+    const isInCore = distanceM <= coreM;
+    if (kind === 'town') return isInCore && !isSuburb(indexes, point, coreM) ? name : undefined;
+    if (isInCore) return name;
   }
   return undefined;
 }

@@ -1,5 +1,5 @@
 import type { CityQuotes, QuoteAccuracy, QuoteOutcomes } from '@ride-hailing/domain/api/pricing';
-import { groupBy } from '@ride-hailing/domain/drivers-vote';
+import { groupBy } from '@ride-hailing/domain/group-by';
 import { BASIS_POINTS, CURRENCY_RULES, roundDownTo, toMajor } from '@ride-hailing/domain/money';
 import { TYPICAL_TRIP_M } from '@ride-hailing/domain/town-driving';
 import { DAY_MS, HOUR_MS } from '@ride-hailing/domain/timings';
@@ -99,20 +99,18 @@ export async function reportCityQuotes(
   days: number,
 ): Promise<CityQuotes> {
   const tallies = await talliesOf(ctx, city, days);
-  const byHour = groupBy(tallies, (tally) => `${hourOfWeek(city.timeZone, tally.epochHour * HOUR_MS) % 24}`);
+  const byHour = groupBy(tallies, (tally) => hourOfWeek(city.timeZone, tally.epochHour * HOUR_MS) % 24);
+  const byLength = groupBy(tallies, (tally) => tally.lengthClass);
   return {
     all: outcomesOf(tallies, city),
     byHour: Array.from({ length: 24 }, (_, hour) => ({
       hour,
-      ...outcomesOf(byHour.get(`${hour}`) ?? [], city),
+      ...outcomesOf(byHour.get(hour) ?? [], city),
     })),
     byLength: LENGTHS_KM.map((fromKm, index) => ({
       fromKm,
       toKm: LENGTHS_KM[index + 1] ?? null,
-      ...outcomesOf(
-        tallies.filter((tally) => tally.lengthClass === index + 1),
-        city,
-      ),
+      ...outcomesOf(byLength.get(index + 1) ?? [], city),
     })),
   };
 }
